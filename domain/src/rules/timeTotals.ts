@@ -1,0 +1,42 @@
+import type { ClockEntry, TimeEntry } from '../model';
+import { addCalendarDays, getDayStart } from './calendar';
+import { exceedsShiftLimit, isClockEntryFlagged } from './clock';
+import { createInterval, sumIntervalsMs, type Interval } from './intervals';
+
+type TimedEntry = Pick<TimeEntry, 'uid' | 'start' | 'end'>;
+
+/** `dayCount` whole days from `date` in the workspace's time zone. */
+export function createDaysInterval(date: string, dayCount: number, timeZone: string): Interval {
+  return createInterval(getDayStart(date, timeZone), getDayStart(addCalendarDays(date, dayCount), timeZone));
+}
+
+/** Flagged entries are excluded until a manager corrects them. */
+export function listClockedIntervals(
+  entries: readonly Pick<ClockEntry, 'inAt' | 'outAt' | 'needsCorrection'>[],
+  now: string,
+): Interval[] {
+  return entries
+    .filter((entry) => !isClockEntryFlagged(entry, now))
+    .map((entry) => createInterval(entry.inAt, entry.outAt ?? now));
+}
+
+/** A timer that ran beyond the shift limit was left on, so it is excluded like the shift around it. */
+export function isTimeEntryFlagged(entry: Pick<TimeEntry, 'start' | 'end'>, now: string): boolean {
+  return exceedsShiftLimit(entry.start, entry.end ?? now);
+}
+
+export function listWorkedIntervals(entries: readonly Pick<TimeEntry, 'start' | 'end'>[], now: string): Interval[] {
+  return entries
+    .filter((entry) => !isTimeEntryFlagged(entry, now))
+    .map((entry) => createInterval(entry.start, entry.end ?? now));
+}
+
+/** Labour time: several members' entries add up, and one member's overlaps count once. */
+export function sumWorkedMs(entries: readonly TimedEntry[], now: string): number {
+  let totalMs = 0;
+  for (const uid of new Set(entries.map((entry) => entry.uid))) {
+    const memberEntries = entries.filter((entry) => entry.uid === uid);
+    totalMs += sumIntervalsMs(listWorkedIntervals(memberEntries, now));
+  }
+  return totalMs;
+}

@@ -1,0 +1,3 @@
+export * from './limits';
+export * from './pull';
+export * from './push';

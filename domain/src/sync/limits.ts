@@ -1,0 +1,6 @@
+export const MAX_PUSH_OPERATIONS = 500;
+export const MAX_PUSH_BYTES = 1024 * 1024;
+export const PULLED_ACTIVITY_EVENT_COUNT = 30;
+export const PULLED_PARKING_FIX_COUNT = 5;
+export const CLOCK_HISTORY_DAYS = 35;
+export const HEARTBEAT_INTERVAL_MS = 15_000;
