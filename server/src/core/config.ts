@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+const DVSA_SETTINGS = ['DVSA_CLIENT_ID', 'DVSA_CLIENT_SECRET', 'DVSA_API_KEY', 'DVSA_TOKEN_URL'] as const;
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const configSchema = z
+  .object({
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+    DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+    PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+    ACCESS_TOKEN_SECRET: z.string().min(32),
+    ACCESS_TOKEN_SECONDS: positiveIntegerSchema.default(900),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    AUTH_REQUESTS_PER_ADDRESS: positiveIntegerSchema.default(1000),
+    PULL_PAGE_SIZE: positiveIntegerSchema.default(500),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    DVSA_CLIENT_ID: z.string().optional(),
+    DVSA_CLIENT_SECRET: z.string().optional(),
+    DVSA_API_KEY: z.string().optional(),
+    DVSA_TOKEN_URL: z.url().optional(),
+    DVSA_BASE_URL: z.url().default('https://history.mot.api.gov.uk'),
+  })
+  .superRefine((config, context) => {
+    const missingNames = DVSA_SETTINGS.filter((name) => config[name] === undefined);
+    if (missingNames.length === DVSA_SETTINGS.length) return;
+    for (const name of missingNames) {
+      context.addIssue({ code: 'custom', path: [name], message: 'required when any other DVSA setting is present' });
+    }
+  });
+
+export type Config = z.infer<typeof configSchema>;
+
+/** An operator's mistake; commands print its message without a stack trace. */
+export class SetupError extends Error {}
+
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const presentEntries = Object.entries(environment).filter(([, value]) => value);
+  const result = configSchema.safeParse(Object.fromEntries(presentEntries));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new SetupError(['Invalid environment variables:', ...problems].join('\n'));
+}

@@ -1,0 +1,67 @@
+import { emailSchema } from '@prepline/domain';
+import type { Request, RequestHandler } from 'express';
+import { ipKeyGenerator, rateLimit, type Options, type Store } from 'express-rate-limit';
+import { HttpError } from '../core/HttpError';
+import { hashToken } from '../core/tokens';
+import type { Dependencies } from '../dependencies';
+import { decrementHitCount, deleteHitCount, incrementHitCount } from '../queries/rateLimits';
+
+const WINDOW_MINUTES = 15;
+const WINDOW_MS = WINDOW_MINUTES * 60_000;
+const FAILED_LOGINS_PER_ACCOUNT = 10;
+
+type LimitOptions = Pick<Options, 'keyGenerator'> &
+  Partial<Pick<Options, 'skipSuccessfulRequests'>> & { limit: number };
+
+/** Counts in PostgreSQL, so that every API process shares the limit. Limits with the same `name` share counters. */
+export function createRateLimit({ database }: Dependencies, name: string, options: LimitOptions): RequestHandler {
+  const hashKey = (key: string) => hashToken(`${name}/${key}`);
+  const store: Store = {
+    prefix: name,
+    async increment(key) {
+      const { hitCount, resetsAt } = await incrementHitCount(database.pool, hashKey(key), WINDOW_MS);
+      return { totalHits: hitCount, resetTime: new Date(resetsAt) };
+    },
+    decrement: (key) => decrementHitCount(database.pool, hashKey(key)),
+    resetKey: (key) => deleteHitCount(database.pool, hashKey(key)),
+  };
+  return rateLimit({
+    ...options,
+    store,
+    windowMs: WINDOW_MS,
+    standardHeaders: true,
+    legacyHeaders: false,
+    handler: (_request, _response, next) =>
+      next(
+        new HttpError(
+          429,
+          'rate_limited',
+          `${name} is limited to ${options.limit} requests in ${WINDOW_MINUTES} minutes`,
+        ),
+      ),
+  });
+}
+
+export function getAddressKey(request: Request): string {
+  return ipKeyGenerator(request.ip ?? '');
+}
+
+export function getEmailKey(request: Request): string {
+  return emailSchema.safeParse((request.body as { email?: unknown } | undefined)?.email).data ?? getAddressKey(request);
+}
+
+/** Generous, because a whole dealership signs in from one address. */
+export function createAddressLimit(dependencies: Dependencies): RequestHandler {
+  return createRateLimit(dependencies, 'address', {
+    limit: dependencies.config.AUTH_REQUESTS_PER_ADDRESS,
+    keyGenerator: getAddressKey,
+  });
+}
+
+export function createFailedLoginLimit(dependencies: Dependencies): RequestHandler {
+  return createRateLimit(dependencies, 'failed login', {
+    limit: FAILED_LOGINS_PER_ACCOUNT,
+    keyGenerator: getEmailKey,
+    skipSuccessfulRequests: true,
+  });
+}

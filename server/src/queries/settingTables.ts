@@ -1,0 +1,77 @@
+import type { Settings } from '@prepline/domain';
+import { describeTable, type CollectionTables } from './recordTable';
+
+/** In foreign-key order. */
+export const SETTING_TABLES: CollectionTables<Settings> = {
+  sites: describeTable('sites', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    name: 'text',
+    lat: 'double precision',
+    lng: 'double precision',
+    fieldUpdatedAt: 'json',
+  }),
+  members: describeTable('members', ['uid'], {
+    workspaceId: 'uuid',
+    uid: 'uuid',
+    email: 'text',
+    displayName: 'text',
+    role: 'text',
+    siteIds: 'uuid[]',
+    processIds: 'uuid[]',
+    active: 'boolean',
+    fieldUpdatedAt: 'json',
+  }),
+  processes: describeTable('processes', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    name: 'text',
+    colour: 'text',
+    order: 'integer',
+    requiresApproval: 'boolean',
+    waitsForEarlierProcesses: 'boolean',
+    archived: 'boolean',
+    fieldUpdatedAt: 'json',
+  }),
+  jobTemplates: describeTable('job_templates', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    processId: 'uuid',
+    title: 'text',
+    amountPence: 'integer',
+    labourMinutes: 'integer',
+    asksTestResult: 'boolean',
+    fieldUpdatedAt: 'json',
+  }),
+  repairTypes: describeTable('repair_types', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    name: 'text',
+    fieldUpdatedAt: 'json',
+  }),
+  routingRules: describeTable('routing_rules', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    repairType: 'text',
+    processId: 'uuid',
+    fieldUpdatedAt: 'json',
+  }),
+  priceEntries: describeTable('price_entries', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    repairType: 'text',
+    severity: 'text',
+    panelCount: 'integer',
+    amountPence: 'integer',
+    labourMinutes: 'integer',
+    isExample: 'boolean',
+    fieldUpdatedAt: 'json',
+  }),
+  prepPlans: describeTable('prep_plans', ['id'], {
+    workspaceId: 'uuid',
+    id: 'uuid',
+    name: 'text',
+    processIds: 'uuid[]',
+    fieldUpdatedAt: 'json',
+  }),
+};

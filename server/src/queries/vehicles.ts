@@ -1,0 +1,105 @@
+import {
+  PULLED_ACTIVITY_EVENT_COUNT,
+  PULLED_PARKING_FIX_COUNT,
+  type ChangedVehicle,
+  type PullPosition,
+  type StateRequirements,
+  type Vehicle,
+  type VehicleChildren,
+  type VehicleFields,
+} from '@prepline/domain';
+import type { Transaction } from '../core/database';
+import { createJsonArraySql, saveCollectionChanges, upsertRecords, type VersionedTransaction } from './recordTable';
+import { VEHICLE_CHILD_TABLES, VEHICLES_TABLE } from './vehicleTables';
+
+const OF_VEHICLE = 'WHERE workspace_id = $1 AND vehicle_id = vehicles.id';
+const { activityEvents, parkingFixes, ...unboundedTables } = VEHICLE_CHILD_TABLES;
+
+/** One row per id in $2, holding the vehicle and its children in the wire format. */
+const DOCUMENTS_SQL = `
+  SELECT row_to_json(document)::text AS json
+    FROM (SELECT ${VEHICLES_TABLE.selectList},
+                 ${Object.entries(unboundedTables)
+                   .map(([name, table]) => `${createJsonArraySql(table, OF_VEHICLE)} AS "${name}"`)
+                   .join(', ')},
+                 ${createJsonArraySql(parkingFixes, `${OF_VEHICLE} ORDER BY recorded_at DESC LIMIT ${PULLED_PARKING_FIX_COUNT}`)} AS "parkingFixes",
+                 ${createJsonArraySql(activityEvents, `${OF_VEHICLE} ORDER BY sequence DESC LIMIT ${PULLED_ACTIVITY_EVENT_COUNT}`, 'ORDER BY sequence')} AS "activityEvents"
+            FROM vehicles
+           WHERE workspace_id = $1 AND id = ANY($2)) document`;
+
+/** Returns a JSON array as text, so that a pull passes it through without parsing it. */
+export async function getVehiclesJson(transaction: Transaction, vehicleIds: readonly string[]): Promise<string> {
+  if (vehicleIds.length === 0) return '[]';
+  const { rows } = await transaction.query<{ json: string }>(DOCUMENTS_SQL, [transaction.workspaceId, vehicleIds]);
+  return `[${rows.map((row) => row.json).join()}]`;
+}
+
+export async function listVehicles(transaction: Transaction, vehicleIds: readonly string[]): Promise<Vehicle[]> {
+  return JSON.parse(await getVehiclesJson(transaction, vehicleIds)) as Vehicle[];
+}
+
+export async function findVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle | undefined> {
+  const [vehicle] = await listVehicles(transaction, [vehicleId]);
+  return vehicle;
+}
+
+/** The vehicles that a push can affect without addressing them. */
+export async function listRelatedVehicleIds(
+  transaction: Transaction,
+  { vehicleIds, registrations, processIds, uids }: StateRequirements,
+): Promise<string[]> {
+  const { rows } = await transaction.query<{ id: string }>(
+    `SELECT id FROM vehicles
+      WHERE workspace_id = $1 AND status <> 'archived'
+        AND registration = ANY($3::text[] || ARRAY(SELECT registration FROM vehicles
+                                                    WHERE workspace_id = $1 AND id = ANY($2) AND status = 'archived'))
+     UNION
+     SELECT vehicle_id FROM vehicle_processes
+      WHERE cardinality($4::uuid[]) > 0 AND workspace_id = $1 AND process_id = ANY($4) AND state <> 'done'
+     UNION
+     SELECT vehicle_id FROM time_entries WHERE workspace_id = $1 AND uid = ANY($5) AND "end" IS NULL`,
+    [transaction.workspaceId, vehicleIds, registrations, processIds, uids],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listChangedVehicles(
+  transaction: Transaction,
+  position: PullPosition,
+  limit: number,
+): Promise<ChangedVehicle[]> {
+  const { rows } = await transaction.query<ChangedVehicle>(
+    `SELECT id, version, status, site_id AS "siteId",
+            array_to_json(ARRAY(SELECT json_build_object('processId', process_id) FROM jobs ${OF_VEHICLE})) AS jobs
+       FROM vehicles
+      WHERE workspace_id = $1 AND (version, id) > ($2, $3) AND (status <> 'archived' OR version > $4)
+      ORDER BY version, id
+      LIMIT $5`,
+    [transaction.workspaceId, position.vehicleVersion, position.vehicleId, position.baseVersion, limit],
+  );
+  return rows;
+}
+
+function omitChildren({
+  processes,
+  jobs,
+  timeEntries,
+  damageItems,
+  media,
+  parkingFixes,
+  holds,
+  activityEvents,
+  ...fields
+}: Vehicle): VehicleFields {
+  return fields;
+}
+
+/** `previousVehicles` holds the loaded version of each of `vehicles` that already existed. */
+export async function saveVehicles(
+  transaction: VersionedTransaction,
+  previousVehicles: readonly Vehicle[],
+  vehicles: readonly Vehicle[],
+): Promise<void> {
+  await upsertRecords(transaction, VEHICLES_TABLE, vehicles.map(omitChildren));
+  await saveCollectionChanges<VehicleChildren>(transaction, VEHICLE_CHILD_TABLES, previousVehicles, vehicles);
+}

@@ -1,0 +1,45 @@
+import { idSchema, loginSchema, signUpSchema } from '@prepline/domain';
+import { z } from 'zod';
+import { describeRoute } from './describeRoute';
+
+export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200) });
+
+export const sessionSchema = z
+  .object({ uid: idSchema, workspaceId: idSchema, accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: 'Session' });
+
+export type Session = z.infer<typeof sessionSchema>;
+
+export const authRoutes = [
+  describeRoute({
+    method: 'post',
+    path: '/auth/signup',
+    summary: 'Create a workspace and its first admin',
+    isPublic: true,
+    body: signUpSchema.meta({ id: 'SignUpRequest' }),
+    response: sessionSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/login',
+    summary: 'Start a session',
+    isPublic: true,
+    body: loginSchema.meta({ id: 'LoginRequest' }),
+    response: sessionSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/refresh',
+    summary: 'Rotate the tokens of a session',
+    isPublic: true,
+    body: refreshRequestSchema,
+    response: sessionSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/logout',
+    summary: 'Revoke a session',
+    isPublic: true,
+    body: refreshRequestSchema,
+  }),
+];

@@ -1,0 +1,33 @@
+import { decidePush, listOperations, listStateRequirements, parsePushItems } from '@prepline/domain';
+import type { Identity } from '../core/tokens';
+import type { Dependencies } from '../dependencies';
+import { insertOperationResults, listOperationResults } from '../queries/operationResults';
+import type { PushResponse } from '../schemas/sync';
+import { enqueueLookups, listVehiclesNeedingLookup } from './vehicleLookup';
+import { writeAsMember } from './transactions';
+import { loadState, saveState } from './workspaceState';
+
+export function pushOperations(
+  dependencies: Dependencies,
+  identity: Identity,
+  inputs: readonly unknown[],
+): Promise<PushResponse> {
+  const items = parsePushItems(inputs);
+  const operations = listOperations(items);
+
+  return writeAsMember(dependencies, identity, async (transaction, { workspace }) => {
+    const context = { uid: identity.uid, now: new Date().toISOString() };
+    const storedResults = await listOperationResults(
+      transaction,
+      operations.map((operation) => operation.id),
+    );
+    const initialState = await loadState(transaction, workspace, listStateRequirements(operations, context));
+
+    const { state, results, newResults } = decidePush(initialState, items, storedResults, context);
+
+    await saveState(transaction, initialState, state);
+    await insertOperationResults(transaction, newResults);
+    await enqueueLookups(transaction, listVehiclesNeedingLookup(initialState, state));
+    return { results, serverTime: context.now };
+  });
+}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { hashPassword } from '../core/passwords';
+import { createDefaultSettings, createWorkspace, type SignUpInput } from '@prepline/domain';
+import { isUniqueViolation } from '../core/database';
+import { HttpError } from '../core/HttpError';
+import type { Dependencies } from '../dependencies';
+import { savePasswordHash } from '../queries/accounts';
+import { saveSettings } from '../queries/settings';
+import { insertWorkspace } from '../queries/workspaces';
+import type { Session } from '../schemas/auth';
+import { startSession } from './sessions';
+
+export function rethrowEmailConflict(error: unknown): never {
+  if (!isUniqueViolation(error, 'members_email_key')) throw error;
+  throw new HttpError(409, 'email_in_use', 'email already belongs to an account');
+}
+
+export async function signUp(
+  { database, config }: Dependencies,
+  { password, ...names }: SignUpInput,
+): Promise<Session> {
+  const input = { ...names, workspaceId: randomUUID(), uid: randomUUID(), now: new Date().toISOString() };
+  const passwordHash = await hashPassword(password);
+
+  return database
+    .write(input.workspaceId, async (transaction) => {
+      const { version } = await insertWorkspace(transaction, createWorkspace(input));
+      await saveSettings({ ...transaction, version }, undefined, createDefaultSettings(input));
+      await savePasswordHash(transaction, input.uid, passwordHash);
+      return startSession(transaction, config, input.uid);
+    })
+    .catch(rethrowEmailConflict);
+}

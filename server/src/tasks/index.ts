@@ -1,0 +1,3 @@
+import { lookupTasks } from './lookup';
+
+export const TASKS = [...lookupTasks];
