@@ -1,0 +1,12 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/createApp';
+import { createDeviceAdapters } from '@/device';
+import { registerBackgroundSync } from '@/device/registerBackgroundSync';
+import { createServices } from '@/services/createServices';
+import { runBackgroundSync } from '@/services/runBackgroundSync';
+
+const services = createServices(createDeviceAdapters());
+
+void registerBackgroundSync(() => runBackgroundSync(services));
+registerRootComponent(createApp(services));

@@ -1,0 +1,3 @@
+export { AuthLayout as default } from '@/screens/layouts/AuthLayout';
+
+export const unstable_settings = { anchor: 'sign-in' };

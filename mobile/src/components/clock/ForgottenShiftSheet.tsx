@@ -1,0 +1,48 @@
+import { actions, addCalendarDays, addMs, getCalendarDate, getZonedTimestamp, type ClockEntry } from '@prepline/domain';
+import { millisecondsInHour } from 'date-fns/constants';
+import { formatInTimeZone } from 'date-fns-tz';
+import { useState } from 'react';
+import { AppText, Button, DateTimeField, Sheet } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
+import { clockStrings } from '@/i18n/clock';
+import { formatDateTime } from '@/lib/time';
+import { closeSheet } from '@/stores/sheetStore';
+
+const USUAL_SHIFT_MS = 8 * millisecondsInHour;
+
+export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; onClosed?: () => void }) {
+  const { timeZone } = useWorkspace();
+  const now = useNow();
+  const submitAction = useSubmitAction();
+  const [time, setTime] = useState(() => formatInTimeZone(addMs(entry.inAt, USUAL_SHIFT_MS), timeZone, 'HH:mm'));
+  const startDate = getCalendarDate(entry.inAt, timeZone);
+  const sameDayOutAt = getZonedTimestamp(startDate, time, timeZone);
+  const outAt =
+    sameDayOutAt > entry.inAt ? sameDayOutAt : getZonedTimestamp(addCalendarDays(startDate, 1), time, timeZone);
+
+  async function saveFinishTime(): Promise<void> {
+    if (!(await submitAction(actions.clockOut(entry.id, outAt)))) return;
+    closeSheet();
+    onClosed?.();
+  }
+
+  return (
+    <Sheet
+      title={clockStrings.forgottenTitle}
+      footer={<Button label={clockStrings.saveFinishTime} isDisabled={outAt > now} onPress={saveFinishTime} />}
+    >
+      <AppText tone="secondary">{clockStrings.formatForgottenMessage(formatDateTime(entry.inAt, timeZone))}</AppText>
+      <DateTimeField
+        mode="time"
+        label={clockStrings.finishTime}
+        value={time}
+        defaultValue={time}
+        hint={formatDateTime(outAt, timeZone)}
+        error={outAt > now ? clockStrings.futureFinishTime : undefined}
+        onChange={setTime}
+      />
+    </Sheet>
+  );
+}

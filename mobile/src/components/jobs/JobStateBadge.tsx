@@ -1,0 +1,26 @@
+import { sumWorkedMs } from '@prepline/domain';
+import { Badge } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { jobStrings } from '@/i18n/jobs';
+import type { VehicleJob } from '@/lib/jobLists';
+import { getDisplayState, listJobTimeEntries } from '@/lib/jobText';
+import { formatTimer } from '@/lib/time';
+
+const STATE_STYLES = {
+  planned: { tone: 'neutral', icon: 'prepPlan' },
+  requested: { tone: 'warning', icon: 'waiting' },
+  rejected: { tone: 'danger', icon: 'close' },
+  approved: { tone: 'action', icon: 'check' },
+  in_progress: { tone: 'action', icon: 'play' },
+  paused: { tone: 'warning', icon: 'pause' },
+  completed: { tone: 'success', icon: 'success' },
+  cancelled: { tone: 'neutral', icon: 'cancelled' },
+} as const;
+
+export function JobStateBadge({ vehicle, job }: VehicleJob) {
+  const state = getDisplayState(vehicle, job);
+  const isRunning = state === 'in_progress';
+  const now = useNow(isRunning ? 1000 : null);
+  const timer = isRunning ? ` ${formatTimer(sumWorkedMs(listJobTimeEntries(vehicle, job), now))}` : '';
+  return <Badge {...STATE_STYLES[state]} label={jobStrings.states[state] + timer} />;
+}

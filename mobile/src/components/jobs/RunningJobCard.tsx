@@ -1,0 +1,80 @@
+import { sumWorkedMs } from '@prepline/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { router } from 'expo-router';
+import { AppText, Button, Card, Column, ProgressBar, Row, Touchable } from '@/components/ui';
+import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { useJobTimerActions } from '@/hooks/useJobTimerActions';
+import { useNow } from '@/hooks/useNow';
+import { useTheme } from '@/hooks/useTheme';
+import { jobStrings } from '@/i18n/jobs';
+import type { VehicleJob } from '@/lib/jobLists';
+import { getJobPath, listJobTimeEntries } from '@/lib/jobText';
+import { formatMinutes, formatTimer } from '@/lib/time';
+import { formatMakeAndModel } from '@/lib/vehicleText';
+
+function LiveTimer({ vehicle, job }: VehicleJob) {
+  const theme = useTheme();
+  const workedMs = sumWorkedMs(listJobTimeEntries(vehicle, job), useNow(1000));
+  const hasAllowance = job.labourMinutes > 0;
+  return (
+    <Column gap="sm">
+      <Row align="baseline" isWrapping>
+        <AppText variant="display" tone="onFill" role="timer">
+          {formatTimer(workedMs)}
+        </AppText>
+        {hasAllowance && (
+          <AppText tone="onFill">{jobStrings.formatAllowance(formatMinutes(job.labourMinutes))}</AppText>
+        )}
+      </Row>
+      {hasAllowance && (
+        <ProgressBar
+          label={jobStrings.labourTime}
+          fraction={workedMs / millisecondsInMinute / job.labourMinutes}
+          colour={theme.onFill}
+          trackColour={theme.actionFillDeep}
+        />
+      )}
+    </Column>
+  );
+}
+
+export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
+  const theme = useTheme();
+  const { pauseJob, completeJob } = useJobTimerActions(vehicle, job);
+  return (
+    <Card style={{ backgroundColor: theme.actionFill, borderColor: theme.actionFill }}>
+      <Touchable onPress={() => router.navigate(getJobPath(job))}>
+        <Column gap="sm">
+          <Row>
+            <NumberPlate registration={vehicle.registration} />
+            <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
+              {formatMakeAndModel(vehicle)}
+            </AppText>
+          </Row>
+          <AppText variant="subheading" tone="onFill" numberOfLines={3}>
+            {job.title}
+          </AppText>
+        </Column>
+      </Touchable>
+      <LiveTimer vehicle={vehicle} job={job} />
+      <Row isWrapping>
+        <Button
+          isFlexible
+          variant="onFillSecondary"
+          icon="pause"
+          label={jobStrings.pause}
+          isInert={isInert}
+          onPress={pauseJob}
+        />
+        <Button
+          isFlexible
+          variant="onFill"
+          icon="check"
+          label={jobStrings.complete}
+          isInert={isInert}
+          onPress={completeJob}
+        />
+      </Row>
+    </Card>
+  );
+}

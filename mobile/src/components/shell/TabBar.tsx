@@ -1,0 +1,73 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
+import { AppText, CountBadge, Icon, Touchable } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { useIsManager, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { shellStrings } from '@/i18n/shell';
+import { countRequestedJobs } from '@/lib/jobLists';
+
+const { tabs } = shellStrings;
+
+const MANAGER_TABS = [
+  { route: 'index', label: tabs.vehicles, icon: 'vehicle' },
+  { route: 'jobs', label: tabs.jobs, icon: 'jobs' },
+  { route: 'approvals', label: tabs.approvals, icon: 'approvals' },
+  { route: 'clock', label: tabs.clock, icon: 'clock' },
+  { route: 'reports', label: tabs.reports, icon: 'reports' },
+] as const;
+
+const PROCESS_USER_TABS = [
+  { route: 'index', label: tabs.vehicles, icon: 'vehicle' },
+  { route: 'jobs', label: tabs.myJobs, icon: 'jobs' },
+  { route: 'clock', label: tabs.clock, icon: 'clock' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const theme = useTheme();
+  const visibleTabs = useIsManager() ? MANAGER_TABS : PROCESS_USER_TABS;
+  const requestedJobCount = useWorkspaceState(({ vehicles }) => countRequestedJobs(vehicles.values()));
+
+  return (
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { backgroundColor: theme.background, borderColor: theme.border, paddingBottom: insets.bottom },
+      ]}
+    >
+      {visibleTabs.map(({ route, label, icon }) => {
+        const isSelected = state.routes[state.index]?.name === route;
+        const count = route === 'approvals' ? requestedJobCount : 0;
+        const tone = isSelected ? 'action' : 'secondary';
+        return (
+          <Touchable
+            key={route}
+            role="tab"
+            aria-selected={isSelected}
+            aria-label={count > 0 ? shellStrings.formatTabWithCount(label, count) : label}
+            onPress={() => navigation.navigate(route)}
+            style={styles.tab}
+          >
+            <View
+              collapsable={false}
+              style={[styles.pill, isSelected && { backgroundColor: theme.tones.action.background }]}
+            >
+              <Icon name={isSelected ? `${icon}Selected` : icon} size={24} tone={tone} />
+              <CountBadge count={count} />
+            </View>
+            <AppText variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
+  tab: { flex: 1, maxWidth: 144, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  pill: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
+});

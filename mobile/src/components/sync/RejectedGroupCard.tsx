@@ -1,0 +1,97 @@
+import { router } from 'expo-router';
+import { AppText, Banner, Button, Card, Column, ConfirmSheet, Row } from '@/components/ui';
+import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { useMemberServices } from '@/hooks/useServices';
+import { useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { describeErrorCode } from '@/i18n/errors';
+import { syncStrings } from '@/i18n/sync';
+import { describeOperation } from '@/lib/describeOperation';
+import { formatDateTime } from '@/lib/time';
+import { redirectDependants, type RejectedGroup } from '@/services/sync/rejectedGroups';
+import { openSheet } from '@/stores/sheetStore';
+import { showToast } from '@/stores/showToast';
+
+const REDIRECT_LABELS: Record<string, string> = {
+  duplicate_registration: syncStrings.addToExistingVehicle,
+  already_clocked_in: syncStrings.applyToExistingShift,
+};
+
+function showStorageFailure(): void {
+  showToast({ tone: 'danger', message: describeErrorCode('storage_failed') });
+}
+
+export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
+  const { replica } = useMemberServices();
+  const state = useWorkspaceState((view) => view);
+  const { cause, dependants, rejection } = group;
+  const { existingId } = rejection;
+  const entries = [cause, ...dependants];
+  const redirectLabel = dependants.length > 0 ? REDIRECT_LABELS[rejection.code] : undefined;
+
+  async function applyToExistingRecord(recordId: string): Promise<void> {
+    await replica.resend(redirectDependants(group, recordId));
+    await replica.discard([cause]);
+  }
+
+  function confirmDiscard(): void {
+    openSheet(
+      <ConfirmSheet
+        isDestructive
+        title={syncStrings.discardTitle}
+        message={syncStrings.formatDiscardMessage(entries.length)}
+        confirmLabel={syncStrings.discard}
+        onConfirm={() => replica.discard(entries).catch(showStorageFailure)}
+      />,
+    );
+  }
+
+  return (
+    <Card>
+      <Row justify="space-between" isWrapping>
+        {cause.registration && <NumberPlate registration={cause.registration} />}
+        <AppText variant="caption" tone="secondary">
+          {formatDateTime(cause.operation.createdAt, state.workspace.timeZone)}
+        </AppText>
+      </Row>
+      <AppText variant="subheading" selectable>
+        {describeOperation(cause.operation, state)}
+      </AppText>
+      <Banner tone="warning" message={syncStrings.describeRejection(rejection.code)} />
+      {dependants.length > 0 && (
+        <Column gap="none">
+          <AppText variant="captionStrong">{syncStrings.formatDependants(dependants.length)}</AppText>
+          {dependants.map((entry) => (
+            <AppText key={entry.sequence} variant="caption" tone="secondary" numberOfLines={2}>
+              {describeOperation(entry.operation, state)}
+            </AppText>
+          ))}
+        </Column>
+      )}
+      {existingId && redirectLabel && (
+        <Button
+          label={redirectLabel}
+          size="standard"
+          onPress={() => applyToExistingRecord(existingId).catch(showStorageFailure)}
+        />
+      )}
+      {rejection.code === 'duplicate_registration' && !redirectLabel && (
+        <Button
+          label={syncStrings.openExistingVehicle}
+          size="standard"
+          onPress={() => router.navigate(`/vehicles/${existingId}`)}
+        />
+      )}
+      <Row>
+        <Button isFlexible label={syncStrings.discard} variant="secondary" size="standard" onPress={confirmDiscard} />
+        <Button
+          isFlexible
+          label={syncStrings.retry}
+          variant="secondary"
+          size="standard"
+          icon="retry"
+          onPress={() => replica.resend(entries).catch(showStorageFailure)}
+        />
+      </Row>
+    </Card>
+  );
+}

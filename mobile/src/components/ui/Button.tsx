@@ -1,0 +1,101 @@
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { RADIUS, SPACING, TARGET_SIZE, type Theme } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText' | 'onFill' | 'onFillSecondary';
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  /** Replaces `label` for screen readers, where several buttons share a label. */
+  accessibilityLabel?: string;
+  variant?: ButtonVariant;
+  size?: keyof typeof TARGET_SIZE;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Ignores presses without looking disabled. */
+  isInert?: boolean;
+  isLoading?: boolean;
+  /** Shares the width of a row. */
+  isFlexible?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function getColours(theme: Theme): Record<ButtonVariant, { fill: string; label: string; border?: string }> {
+  return {
+    primary: { fill: theme.actionFill, label: theme.onFill },
+    secondary: { fill: theme.background, label: theme.text, border: theme.borderStrong },
+    text: { fill: 'transparent', label: theme.tones.action.text },
+    danger: { fill: theme.dangerFill, label: theme.onFill },
+    dangerText: { fill: 'transparent', label: theme.tones.danger.text },
+    onFill: { fill: theme.onFill, label: theme.actionFillDeep },
+    onFillSecondary: { fill: theme.actionFillDeep, label: theme.onFill },
+  };
+}
+
+export function Button({
+  label,
+  onPress,
+  accessibilityLabel,
+  variant = 'primary',
+  size,
+  icon,
+  isDisabled,
+  isInert,
+  isLoading,
+  isFlexible,
+  style,
+}: ButtonProps) {
+  const colours = getColours(useTheme())[variant];
+  const isTextOnly = variant === 'text' || variant === 'dangerText';
+  return (
+    <Touchable
+      onPress={onPress}
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isInert || isLoading}
+      style={[
+        styles.base,
+        {
+          minHeight: TARGET_SIZE[size ?? (isTextOnly ? 'standard' : 'primary')],
+          backgroundColor: colours.fill,
+          borderColor: colours.border ?? 'transparent',
+        },
+        isTextOnly && styles.textOnly,
+        isFlexible && styles.flexible,
+        isDisabled && styles.disabled,
+        style,
+      ]}
+    >
+      {isLoading ? (
+        <ActivityIndicator color={colours.label} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} colour={colours.label} />
+      )}
+      <AppText variant="bodyStrong" isCentred style={{ color: colours.label }}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    minWidth: TARGET_SIZE.standard,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  textOnly: { paddingHorizontal: SPACING.xs },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+  disabled: { opacity: 0.45 },
+});

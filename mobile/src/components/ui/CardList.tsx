@@ -1,0 +1,36 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { Column } from './Stack';
+
+// With the default, a row inserted at the top would appear above the viewport.
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+function Separator() {
+  return <View style={styles.separator} />;
+}
+
+/** A recycling list with pull to refresh. Rows are reused, so they keep state with `useRecyclingState`. */
+export function CardList<Item>({ header, ...props }: FlashListProps<Item> & { header?: ReactNode }) {
+  return (
+    <FlashList
+      {...usePullToRefresh()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      ItemSeparatorComponent={Separator}
+      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The bottom padding clears a floating button or a toast.
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: 96 },
+  header: { paddingBottom: SPACING.md },
+  separator: { height: SPACING.md },
+});

@@ -1,0 +1,59 @@
+import type { IconName } from '@/constants/icons';
+import { useTheme } from '@/hooks/useTheme';
+import { commonStrings } from '@/i18n/common';
+import { openSheet } from '@/stores/sheetStore';
+import { AppText } from './AppText';
+import { Field, getControlStyle, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { OptionSheet, type Option } from './OptionSheet';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps extends FieldProps {
+  valueLabel: string | undefined;
+  placeholder?: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+/** Looks like a text field, and opens a sheet. */
+export function PickerField({
+  valueLabel,
+  placeholder = commonStrings.choose,
+  icon = 'expand',
+  onPress,
+  ...fieldProps
+}: PickerFieldProps) {
+  const theme = useTheme();
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={`${fieldProps.label}: ${valueLabel ?? placeholder}`}
+        onPress={onPress}
+        style={getControlStyle(theme, fieldProps)}
+      >
+        <AppText isFlexible numberOfLines={1} tone={valueLabel ? 'primary' : 'secondary'}>
+          {valueLabel ?? placeholder}
+        </AppText>
+        <Icon name={icon} size={18} />
+      </Touchable>
+    </Field>
+  );
+}
+
+interface SelectFieldProps<Value> extends FieldProps {
+  options: readonly Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SelectField<Value>({ options, value, onChange, ...fieldProps }: SelectFieldProps<Value>) {
+  return (
+    <PickerField
+      {...fieldProps}
+      valueLabel={options.find((option) => option.value === value)?.label}
+      onPress={() =>
+        openSheet(<OptionSheet title={fieldProps.label} options={options} value={value} onSelect={onChange} />)
+      }
+    />
+  );
+}

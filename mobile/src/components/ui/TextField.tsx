@@ -1,0 +1,139 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { SPACING, TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { commonStrings } from '@/i18n/common';
+import { AppText } from './AppText';
+import { Field, getControlStyle, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+
+interface TextControlProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+  label: string;
+  error?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export type TextFieldProps = TextControlProps & FieldProps;
+
+/** A text input without a visible label. */
+export function TextControl({ label, error, leading, trailing, ...props }: TextControlProps) {
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[getControlStyle(theme, { error, isFocused }), Boolean(trailing) && styles.withTrailing]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={theme.textSecondary}
+        {...props}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, { color: theme.text }, props.multiline && styles.multiline]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export function TextField({ hint, isFlexible, ...props }: TextFieldProps) {
+  return (
+    <Field label={props.label} error={props.error} hint={hint} isFlexible={isFlexible}>
+      <TextControl {...props} />
+    </Field>
+  );
+}
+
+export function EmailField(props: TextFieldProps) {
+  return <TextField inputMode="email" autoComplete="email" autoCapitalize="none" autoCorrect={false} {...props} />;
+}
+
+export function PasswordField(props: TextFieldProps) {
+  const [isVisible, setIsVisible] = useState(false);
+  const toggle = (
+    <IconButton
+      isPlain
+      tone="secondary"
+      icon={isVisible ? 'hide' : 'show'}
+      label={isVisible ? commonStrings.hidePassword : commonStrings.showPassword}
+      onPress={() => setIsVisible(!isVisible)}
+    />
+  );
+  return (
+    <TextField
+      autoComplete="current-password"
+      autoCapitalize="none"
+      autoCorrect={false}
+      secureTextEntry={!isVisible}
+      trailing={toggle}
+      {...props}
+    />
+  );
+}
+
+export function MoneyField(props: TextFieldProps) {
+  return (
+    <TextField
+      inputMode="decimal"
+      returnKeyType="done"
+      leading={
+        <AppText tone="secondary" aria-hidden style={styles.prefix}>
+          £
+        </AppText>
+      }
+      {...props}
+    />
+  );
+}
+
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+}: {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}) {
+  return (
+    <TextControl
+      label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="characters"
+      autoCorrect={false}
+      returnKeyType="search"
+      leading={<Icon name="search" tone="secondary" />}
+      trailing={
+        value !== '' && (
+          <IconButton
+            isPlain
+            icon="close"
+            tone="secondary"
+            label={commonStrings.clearSearch}
+            onPress={() => onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The container's border shows focus.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET_SIZE.standard,
+    padding: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 88, paddingVertical: SPACING.md, textAlignVertical: 'top' },
+  prefix: { flexShrink: 0 },
+  withTrailing: { paddingRight: 0 },
+});

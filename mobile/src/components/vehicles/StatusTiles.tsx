@@ -1,0 +1,45 @@
+import { useMemo } from 'react';
+import { Row, StatTile } from '@/components/ui';
+import { useToday } from '@/hooks/useNow';
+import { useSiteVehicles } from '@/hooks/useVehicleIndex';
+import { vehicleStrings } from '@/i18n/vehicles';
+import { matchesStatus, type StatusFilter } from '@/lib/vehicleFilters';
+
+const TILES = [
+  { status: 'in_prep', tone: 'primary' },
+  { status: 'overdue', tone: 'danger' },
+  { status: 'ready', tone: 'success' },
+] as const;
+
+export function StatusTiles({
+  value,
+  onChange,
+}: {
+  value: StatusFilter | null;
+  onChange: (status: StatusFilter | null) => void;
+}) {
+  const entries = useSiteVehicles();
+  const today = useToday();
+  const tiles = useMemo(
+    () =>
+      TILES.map((tile) => ({
+        ...tile,
+        count: entries.filter((entry) => matchesStatus(entry, tile.status, today)).length,
+      })),
+    [entries, today],
+  );
+  return (
+    <Row align="stretch" isWrapping>
+      {tiles.map(({ status, tone, count }) => (
+        <StatTile
+          key={status}
+          value={count.toLocaleString('en-GB')}
+          label={vehicleStrings.statuses[status]}
+          tone={count > 0 ? tone : 'primary'}
+          isSelected={value === status}
+          onPress={() => onChange(value === status ? null : status)}
+        />
+      ))}
+    </Row>
+  );
+}

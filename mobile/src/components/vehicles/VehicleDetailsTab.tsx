@@ -1,0 +1,32 @@
+import type { Vehicle } from '@prepline/domain';
+import { DetailRow, ListGroup } from '@/components/ui';
+import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
+import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
+import { getSiteName } from '@/lib/settingNames';
+import { formatDate, formatDateTime } from '@/lib/time';
+import { formatRecordText } from '@/lib/vehicleText';
+
+export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {
+  const { timeZone } = useWorkspace();
+  const details: [string, string | null | undefined][] = [
+    [vehicleStrings.site, getSiteName(useSettings(), vehicle.siteId)],
+    [labels.make, formatRecordText(vehicle.make)],
+    [labels.model, formatRecordText(vehicle.model)],
+    [labels.year, vehicle.year?.toString()],
+    [labels.colour, formatRecordText(vehicle.colour)],
+    [labels.fuelType, formatRecordText(vehicle.fuelType)],
+    [labels.mileage, vehicle.mileage === null ? null : labels.formatMileage(vehicle.mileage)],
+    [labels.testExpiry, vehicle.testExpiry && formatDate(vehicle.testExpiry)],
+    [labels.testStatus, vehicle.testStatus && labels.testStatuses[vehicle.testStatus]],
+    [labels.stockNo, vehicle.stockNo],
+    [labels.keyTag, vehicle.keyTag],
+    [labels.vin, vehicle.vin],
+    [labels.checkedInAt, formatDateTime(vehicle.checkedInAt, timeZone)],
+    [labels.completedAt, vehicle.completedAt && formatDateTime(vehicle.completedAt, timeZone)],
+  ];
+  return (
+    <ListGroup>
+      {details.map(([label, value]) => (value ? <DetailRow key={label} label={label} value={value} /> : null))}
+    </ListGroup>
+  );
+}

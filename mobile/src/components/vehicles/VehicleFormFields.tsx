@@ -1,0 +1,82 @@
+import { vehicleLookupSchema } from '@prepline/domain';
+import { DateTimeField, Row, SelectField, TextField } from '@/components/ui';
+import type { Form } from '@/hooks/useForm';
+import { useToday } from '@/hooks/useNow';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
+import { listSiteOptions } from '@/lib/settingNames';
+import type { VehicleFormValues } from '@/lib/vehicleForm';
+
+const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus
+  .unwrap()
+  .options.map((value) => ({ value, label: labels.testStatuses[value] }));
+const CODE_INPUT = {
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+  returnKeyType: 'done',
+  isFlexible: true,
+} as const;
+const NAME_INPUT = { ...CODE_INPUT, autoCapitalize: 'words' } as const;
+const NUMBER_INPUT = { ...CODE_INPUT, inputMode: 'numeric' } as const;
+
+/** What the dealership knows about the car. */
+export function StockFields({ form }: { form: Form<VehicleFormValues> }) {
+  const siteOptions = listSiteOptions(useSettings());
+  return (
+    <>
+      <Row align="flex-start">
+        <SelectField
+          isFlexible
+          label={vehicleStrings.site}
+          options={siteOptions}
+          value={form.values.siteId}
+          onChange={(siteId) => form.setValue('siteId', siteId)}
+        />
+        <TextField label={labels.stockNo} {...CODE_INPUT} {...form.getTextProps('stockNo')} />
+      </Row>
+      <Row align="flex-start">
+        <TextField label={labels.mileage} {...NUMBER_INPUT} {...form.getTextProps('mileage')} />
+        <TextField label={labels.keyTag} {...CODE_INPUT} {...form.getTextProps('keyTag')} />
+      </Row>
+    </>
+  );
+}
+
+/** What a look-up fills in, and the VIN. */
+export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
+  const today = useToday();
+  return (
+    <>
+      <Row align="flex-start">
+        <TextField label={labels.make} {...NAME_INPUT} {...form.getTextProps('make')} />
+        <TextField label={labels.model} {...NAME_INPUT} {...form.getTextProps('model')} />
+      </Row>
+      <Row align="flex-start">
+        <TextField label={labels.colour} {...NAME_INPUT} {...form.getTextProps('colour')} />
+        <TextField label={labels.fuelType} {...NAME_INPUT} {...form.getTextProps('fuelType')} />
+      </Row>
+      <Row align="flex-start">
+        <TextField label={labels.year} maxLength={4} {...NUMBER_INPUT} {...form.getTextProps('year')} />
+        <TextField label={labels.vin} {...CODE_INPUT} {...form.getTextProps('vin')} />
+      </Row>
+      <Row align="flex-start">
+        <DateTimeField
+          isFlexible
+          mode="date"
+          label={labels.testExpiry}
+          value={form.values.testExpiry}
+          defaultValue={today}
+          onChange={(date) => form.setValue('testExpiry', date)}
+          onClear={() => form.setValue('testExpiry', null)}
+        />
+        <SelectField
+          isFlexible
+          label={labels.testStatus}
+          options={TEST_STATUS_OPTIONS}
+          value={form.values.testStatus}
+          onChange={(status) => form.setValue('testStatus', status)}
+        />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Vehicle } from '@prepline/domain';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { AppText, Touchable } from '@/components/ui';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { formatMakeAndModel } from '@/lib/vehicleText';
+import { NumberPlate } from './NumberPlate';
+import { PriorityBadge } from './PriorityBadge';
+
+/** One line that identifies a vehicle and opens it. */
+export function VehicleLink({ vehicle }: { vehicle: Vehicle }) {
+  return (
+    <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.link}>
+      <NumberPlate registration={vehicle.registration} />
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+        {formatMakeAndModel(vehicle)}
+      </AppText>
+      <PriorityBadge vehicle={vehicle} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    gap: SPACING.sm,
+    minHeight: TARGET_SIZE.standard,
+  },
+  name: { flexGrow: 1, flexBasis: 70 },
+});

@@ -1,0 +1,79 @@
+import {
+  countCalendarDays,
+  getCalendarDate,
+  getDueDate,
+  getPrepDayNumber,
+  isVehicleUnfinished,
+  sumEstimates,
+  sumWorkedMs,
+  type Vehicle,
+} from '@prepline/domain';
+import { AppText, Column, Row, StatTile } from '@/components/ui';
+import { useNow, useToday } from '@/hooks/useNow';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
+import { jobStrings } from '@/i18n/jobs';
+import { vehicleDetailStrings, vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
+import { formatPence } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { formatDuration } from '@/lib/time';
+import { formatRecordText, formatVehicleName } from '@/lib/vehicleText';
+import { PriorityBadge } from './PriorityBadge';
+
+export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
+  const { colour, fuelType, stockNo, keyTag, lookupPending } = vehicle;
+  const details = joinDetails(
+    formatRecordText(colour),
+    formatRecordText(fuelType),
+    stockNo,
+    keyTag && vehicleFieldStrings.formatKeyTag(keyTag),
+  );
+  return (
+    <Column gap="none">
+      <Row justify="space-between" gap="xs" isWrapping>
+        <AppText variant="heading" role="heading">
+          {formatVehicleName(vehicle) || (lookupPending ? vehicleStrings.lookupPending : vehicleStrings.unknownVehicle)}
+        </AppText>
+        <PriorityBadge vehicle={vehicle} />
+      </Row>
+      {details ? (
+        <AppText variant="caption" tone="secondary">
+          {details}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+function DayTile({ vehicle }: { vehicle: Vehicle }) {
+  const workspace = useWorkspace();
+  const today = useToday();
+  const endedAt = isVehicleUnfinished(vehicle) ? null : (vehicle.completedAt ?? vehicle.archivedAt);
+  const dayNumber = getPrepDayNumber(
+    vehicle,
+    workspace,
+    endedAt ? getCalendarDate(endedAt, workspace.timeZone) : today,
+  );
+  const targetDays = Math.max(1, dayNumber + countCalendarDays(today, getDueDate(vehicle, workspace)));
+  const endLabel = vehicle.completedAt ? vehicleDetailStrings.finished : vehicleStrings.statuses.archived;
+  return (
+    <StatTile
+      value={vehicleStrings.formatDay(dayNumber)}
+      label={endedAt ? endLabel : vehicleStrings.formatTarget(targetDays)}
+    />
+  );
+}
+
+export function VehicleStats({ vehicle }: { vehicle: Vehicle }) {
+  const now = useNow();
+  const { totalPence, unpricedCount } = sumEstimates(vehicle.jobs);
+  return (
+    <Row align="stretch" isWrapping>
+      <DayTile vehicle={vehicle} />
+      <StatTile
+        value={formatPence(totalPence)}
+        label={unpricedCount > 0 ? jobStrings.formatUnpriced(unpricedCount) : vehicleDetailStrings.estimate}
+      />
+      <StatTile value={formatDuration(sumWorkedMs(vehicle.timeEntries, now))} label={vehicleDetailStrings.worked} />
+    </Row>
+  );
+}

@@ -1,0 +1,21 @@
+/** The colours in DVLA's list, as drawn on a vehicle's thumbnail. White cars are drawn as an outline. */
+export const PAINT_COLOURS: Record<string, string> = {
+  beige: '#b9a07a',
+  black: '#111827',
+  blue: '#1d4ed8',
+  bronze: '#9a6b34',
+  brown: '#7c4a21',
+  cream: '#c9b98f',
+  gold: '#b8901f',
+  green: '#15803d',
+  grey: '#64748b',
+  maroon: '#7f1d1d',
+  navy: '#1e3a8a',
+  orange: '#ea580c',
+  pink: '#db2777',
+  purple: '#7e22ce',
+  red: '#b91c1c',
+  silver: '#94a3b8',
+  turquoise: '#0d9488',
+  yellow: '#d4a106',
+};

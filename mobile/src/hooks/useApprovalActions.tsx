@@ -1,0 +1,33 @@
+import { actions, combineActions, type Job } from '@prepline/domain';
+import { ReasonSheet } from '@/components/ui';
+import { approvalStrings } from '@/i18n/jobs';
+import { openSheet } from '@/stores/sheetStore';
+import { showToast } from '@/stores/showToast';
+import { useSubmitAction } from './useSubmitAction';
+
+export function useApprovalActions(jobs: readonly Job[]) {
+  const submitAction = useSubmitAction();
+
+  async function approveJobs(): Promise<void> {
+    if (await submitAction(combineActions(...jobs.map(actions.approveJob))))
+      showToast({ message: approvalStrings.formatApproved(jobs.length) });
+  }
+
+  function askRejectReason(): void {
+    const label = approvalStrings.formatReject(jobs.length);
+    const rejectJobs = (reason: string) =>
+      submitAction(combineActions(...jobs.map((job) => actions.rejectJob(job, reason))));
+    openSheet(
+      <ReasonSheet
+        isDestructive
+        title={label}
+        subtitle={jobs.map((job) => job.title).join(', ')}
+        confirmLabel={label}
+        suggestions={approvalStrings.rejectReasons}
+        onSubmit={rejectJobs}
+      />,
+    );
+  }
+
+  return { approveJobs, askRejectReason };
+}

@@ -1,0 +1,72 @@
+import { useFormik, type FormikErrors, type FormikHelpers } from 'formik';
+import type { z } from 'zod';
+import { describeErrorCode } from '@/i18n/errors';
+import { describeInputIssue } from '@/i18n/validation';
+import { getErrorCode } from '@/services/api/ApiError';
+
+type TextFieldName<Values> = { [Name in keyof Values]: string extends Values[Name] ? Name : never }[keyof Values] &
+  string;
+
+interface FormOptions<Values, Output> {
+  /** Built from the domain's field schemas, so that the form and the server apply the same rules. */
+  schema: z.ZodType<Output>;
+  initialValues: Values;
+  /** Replaces the generic message for any problem with a field. */
+  messages?: Partial<Record<keyof Values, string>>;
+  /** A thrown `ApiError` is shown through `submitError`. */
+  onSubmit(output: Output, helpers: FormikHelpers<Values> & { values: Values }): Promise<unknown> | void;
+}
+
+export type Form<Values extends object> = ReturnType<typeof useForm<Values, unknown>>;
+
+/** Formik with a zod schema, and messages in the user's words. */
+export function useForm<Values extends object, Output>({
+  schema,
+  initialValues,
+  messages,
+  onSubmit,
+}: FormOptions<Values, Output>) {
+  const formik = useFormik<Values>({
+    initialValues,
+    validate(values) {
+      const errors: Partial<Record<keyof Values, string>> = {};
+      for (const issue of schema.safeParse(values).error?.issues ?? []) {
+        const name = issue.path[0] as keyof Values;
+        errors[name] ??= messages?.[name] ?? describeInputIssue(issue);
+      }
+      return errors as FormikErrors<Values>;
+    },
+    async onSubmit(values, helpers) {
+      helpers.setStatus(undefined);
+      try {
+        await onSubmit(schema.parse(values), { ...helpers, values });
+      } catch (error) {
+        helpers.setStatus(describeErrorCode(getErrorCode(error)));
+      }
+    },
+  });
+
+  function setValue<Name extends keyof Values & string>(name: Name, value: Values[Name]): void {
+    void formik.setFieldValue(name, value);
+  }
+
+  /** Errors appear after the first attempt to submit, not while the user is still typing. */
+  function getError(name: keyof Values): string | undefined {
+    return formik.submitCount > 0 ? (formik.errors[name] as string | undefined) : undefined;
+  }
+
+  return {
+    values: formik.values,
+    isDirty: formik.dirty,
+    isSubmitting: formik.isSubmitting,
+    submitError: formik.status as string | undefined,
+    setValue,
+    getError,
+    getTextProps: (name: TextFieldName<Values>) => ({
+      value: formik.values[name] as string,
+      error: getError(name),
+      onChangeText: (text: string) => void formik.setFieldValue(name, text),
+    }),
+    submit: () => void (formik.isSubmitting || formik.submitForm()),
+  };
+}

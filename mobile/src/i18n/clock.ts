@@ -1,0 +1,21 @@
+export const clockStrings = {
+  title: 'Clock',
+  clockIn: 'Clock in',
+  clockOut: 'Clock out',
+  formatClockedIn: (time: string) => `Clocked in since ${time}`,
+  clockedOut: 'Not clocked in',
+  today: 'today',
+  formatJobTime: (duration: string) => `${duration} on jobs`,
+  thisWeek: 'This week',
+  emptyWeek: 'No hours yet this week. Clock in when you start work.',
+  now: 'now',
+  flagged: 'Flagged',
+  forgottenBanner: 'You did not clock out',
+  forgottenTitle: 'When did you finish?',
+  formatForgottenMessage: (start: string) =>
+    `You clocked in on ${start} and did not clock out. A manager checks the time that you give.`,
+  finishTime: 'Finish time',
+  saveFinishTime: 'Save finish time',
+  enterFinishTime: 'Enter finish time',
+  futureFinishTime: 'Choose a time that has passed',
+};

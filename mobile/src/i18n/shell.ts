@@ -1,0 +1,33 @@
+import { formatCount } from './common';
+
+export const shellStrings = {
+  tabs: {
+    vehicles: 'Vehicles',
+    jobs: 'Jobs',
+    myJobs: 'My jobs',
+    approvals: 'Approvals',
+    clock: 'Clock',
+    reports: 'Reports',
+  },
+  formatTabWithCount: (label: string, count: number) => `${label}, ${count} waiting`,
+  settings: 'Settings',
+  goToVehicles: 'Go to vehicles',
+  goToStart: 'Go to the start',
+  notFoundTitle: 'Nothing here',
+  notFoundMessage: 'That link does not lead anywhere in Prepline.',
+  notAvailableTitle: 'Not available for your role',
+  notAvailableMessages: {
+    manager: 'Only managers and admins can open this screen.',
+    admin: 'Only admins can open this screen.',
+  },
+  vehicleMissingTitle: 'Vehicle not available',
+  vehicleMissingMessage: 'It may have been archived, or have no jobs in your processes.',
+  readOnly: 'Your trial has ended. Prepline is read-only.',
+  formatTrialDays: (dayCount: number) => `Free trial: ${formatCount(dayCount, 'day')} left`,
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Your work is saved on this phone, including changes that have not been sent yet.',
+  updateTitle: 'Update Prepline',
+  updateMessage: 'This phone holds work saved by a newer version. Install the latest version to open it.',
+  firstSyncFailedTitle: 'Could not load your dealership',
+  firstSyncFailedMessage: 'The first load needs a connection. After that, Prepline works without signal.',
+};

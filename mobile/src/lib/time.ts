@@ -1,0 +1,60 @@
+import { getCalendarDate, getElapsedMs } from '@prepline/domain';
+import { format, parseISO } from 'date-fns';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { formatInTimeZone } from 'date-fns-tz';
+import { commonStrings, formatCount } from '@/i18n/common';
+
+/** Formats a `YYYY-MM-DD` calendar date, by default as "14 Mar 2027". */
+export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
+  return format(parseISO(date), pattern);
+}
+
+export function formatTimestampDate(timestamp: string, timeZone: string, pattern?: string): string {
+  return formatDate(getCalendarDate(timestamp, timeZone), pattern);
+}
+
+/** "7:58" */
+export function formatTime(timestamp: string, timeZone: string): string {
+  return formatInTimeZone(timestamp, timeZone, 'H:mm');
+}
+
+/** "14 Mar, 7:58" */
+export function formatDateTime(timestamp: string, timeZone: string): string {
+  return `${formatTimestampDate(timestamp, timeZone, 'd MMM')}, ${formatTime(timestamp, timeZone)}`;
+}
+
+/** "45m", "2h" or "8h 04m" */
+export function formatMinutes(minuteCount: number): string {
+  const hours = Math.floor(minuteCount / 60);
+  const minutes = minuteCount % 60;
+  if (hours === 0) return `${minutes}m`;
+  return minutes === 0 ? `${hours}h` : `${hours}h ${String(minutes).padStart(2, '0')}m`;
+}
+
+export function formatDuration(durationMs: number): string {
+  return formatMinutes(Math.round(durationMs / millisecondsInMinute));
+}
+
+/** "42:10" or "1:02:05" */
+export function formatTimer(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = Math.floor(totalSeconds / 60) % 60;
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`;
+}
+
+/** "35 min", "2 h" or "3 days" */
+export function formatAge(timestamp: string, now: string): string {
+  const ageMs = getElapsedMs(timestamp, now);
+  if (ageMs < millisecondsInHour) return `${Math.max(1, Math.floor(ageMs / millisecondsInMinute))} min`;
+  if (ageMs < millisecondsInDay) return `${Math.floor(ageMs / millisecondsInHour)} h`;
+  return formatCount(Math.floor(ageMs / millisecondsInDay), 'day');
+}
+
+/** "just now" or "25 min ago" */
+export function formatTimeAgo(timestamp: string, now: string): string {
+  return getElapsedMs(timestamp, now) < millisecondsInMinute
+    ? commonStrings.justNow
+    : commonStrings.formatAgo(formatAge(timestamp, now));
+}

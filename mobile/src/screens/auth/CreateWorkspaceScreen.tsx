@@ -1,0 +1,63 @@
+import { signUpSchema } from '@prepline/domain';
+import { BackHeader } from '@/components/shell/BackHeader';
+import { Banner, Button, EmailField, PasswordField, Screen, SectionHeader, TextField } from '@/components/ui';
+import { useAuth } from '@/hooks/useAuth';
+import { useFocusOrder } from '@/hooks/useFocusOrder';
+import { useForm } from '@/hooks/useForm';
+import { authStrings } from '@/i18n/auth';
+
+const INITIAL_VALUES = { workspaceName: '', siteName: '', displayName: '', email: '', password: '' };
+
+export function CreateWorkspaceScreen() {
+  const { createWorkspace } = useAuth();
+  const form = useForm({ schema: signUpSchema, initialValues: INITIAL_VALUES, onSubmit: createWorkspace });
+  const getFocusProps = useFocusOrder(5, form.submit);
+  const footer = (
+    <>
+      {form.submitError && <Banner tone="danger" message={form.submitError} />}
+      <Button label={authStrings.createWorkspace} isLoading={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+
+  return (
+    <Screen header={<BackHeader title={authStrings.createWorkspaceLink} />} footer={footer}>
+      <Banner tone="action" icon="trial" message={authStrings.trialOffer} />
+      <SectionHeader title={authStrings.dealershipSection} />
+      <TextField
+        label={authStrings.workspaceName}
+        autoCapitalize="words"
+        autoComplete="organization"
+        {...form.getTextProps('workspaceName')}
+        {...getFocusProps(0)}
+      />
+      <TextField
+        label={authStrings.siteName}
+        hint={authStrings.siteNameHint}
+        autoCapitalize="words"
+        {...form.getTextProps('siteName')}
+        {...getFocusProps(1)}
+      />
+      <SectionHeader title={authStrings.accountSection} />
+      <TextField
+        label={authStrings.displayName}
+        autoCapitalize="words"
+        autoComplete="name"
+        {...form.getTextProps('displayName')}
+        {...getFocusProps(2)}
+      />
+      <EmailField
+        label={authStrings.email}
+        placeholder={authStrings.emailPlaceholder}
+        {...form.getTextProps('email')}
+        {...getFocusProps(3)}
+      />
+      <PasswordField
+        label={authStrings.password}
+        hint={authStrings.passwordHint}
+        autoComplete="new-password"
+        {...form.getTextProps('password')}
+        {...getFocusProps(4)}
+      />
+    </Screen>
+  );
+}

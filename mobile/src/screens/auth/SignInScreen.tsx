@@ -1,0 +1,65 @@
+import { loginSchema } from '@prepline/domain';
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { BrandMark } from '@/components/auth/BrandMark';
+import { AppText, Banner, Button, Card, Column, EmailField, PasswordField, Screen } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useAuth } from '@/hooks/useAuth';
+import { useFocusOrder } from '@/hooks/useFocusOrder';
+import { useForm } from '@/hooks/useForm';
+import { useSession } from '@/hooks/useServices';
+import { authStrings } from '@/i18n/auth';
+import { commonStrings } from '@/i18n/common';
+
+export function SignInScreen() {
+  const session = useSession();
+  const { signIn } = useAuth();
+  const form = useForm({ schema: loginSchema, initialValues: { email: '', password: '' }, onSubmit: signIn });
+  const getFocusProps = useFocusOrder(2, form.submit);
+
+  return (
+    <Screen>
+      <Column gap="sm" style={styles.brand}>
+        <BrandMark />
+        <AppText variant="title" role="heading" style={styles.name}>
+          {commonStrings.appName}
+        </AppText>
+        <AppText tone="secondary">{authStrings.tagline}</AppText>
+      </Column>
+      {session.status === 'signed_out' && session.wasExpired && (
+        <Banner tone="warning" message={authStrings.sessionExpired} />
+      )}
+      <EmailField
+        label={authStrings.email}
+        placeholder={authStrings.emailPlaceholder}
+        {...form.getTextProps('email')}
+        {...getFocusProps(0)}
+      />
+      <PasswordField label={authStrings.password} {...form.getTextProps('password')} {...getFocusProps(1)} />
+      {form.submitError && <Banner tone="danger" message={form.submitError} />}
+      <Button label={authStrings.signIn} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Column gap="xs" style={styles.offer}>
+        <Card>
+          <Column gap="xs">
+            <AppText variant="subheading">{authStrings.newTitle}</AppText>
+            <AppText variant="caption" tone="secondary">
+              {authStrings.trialOffer}
+            </AppText>
+          </Column>
+          <Button
+            label={authStrings.createWorkspaceLink}
+            variant="secondary"
+            size="standard"
+            onPress={() => router.navigate('/create-workspace')}
+          />
+        </Card>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: SPACING.xl },
+  name: { marginTop: SPACING.sm },
+  offer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.md },
+});

@@ -1,0 +1,49 @@
+import { getWeekStartDate, listMemberClockEntries } from '@prepline/domain';
+import { useMemo, useState } from 'react';
+import { ShiftCard } from '@/components/clock/ShiftCard';
+import { WeekList } from '@/components/clock/WeekList';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { OptionSheet } from '@/components/ui';
+import { useOpenClockEntry } from '@/hooks/useClock';
+import { useToday } from '@/hooks/useNow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useMember, useSettings, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { clockStrings } from '@/i18n/clock';
+import { vehicleStrings } from '@/i18n/vehicles';
+import { getDefaultSiteId, getSiteName, listSiteOptions } from '@/lib/settingNames';
+import { joinDetails } from '@/lib/text';
+import { formatDate } from '@/lib/time';
+import { openSheet } from '@/stores/sheetStore';
+
+export function ClockScreen() {
+  const today = useToday();
+  const member = useMember();
+  const settings = useSettings();
+  const refresh = usePullToRefresh();
+  const openEntry = useOpenClockEntry();
+  const clockEntries = useWorkspaceState((state) => state.clockEntries);
+  const entries = useMemo(() => listMemberClockEntries(clockEntries.values(), member.uid), [clockEntries, member.uid]);
+  const [chosenSiteId, setChosenSiteId] = useState<string>();
+  const siteId = openEntry?.siteId ?? chosenSiteId ?? getDefaultSiteId(settings, member.siteIds);
+  const chooseSite = () =>
+    openSheet(
+      <OptionSheet
+        title={vehicleStrings.site}
+        options={listSiteOptions(settings)}
+        value={siteId}
+        onSelect={setChosenSiteId}
+      />,
+    );
+
+  return (
+    <TabScreen
+      title={clockStrings.title}
+      overline={joinDetails(formatDate(today, 'EEEE d MMMM'), getSiteName(settings, siteId))}
+      onOverlinePress={!openEntry && settings.sites.length > 1 ? chooseSite : undefined}
+      refresh={refresh}
+    >
+      <ShiftCard entries={entries} siteId={siteId} />
+      <WeekList entries={entries} weekStartDate={getWeekStartDate(today)} />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,6 @@
+import { Stack } from 'expo-router';
+import { useStackOptions } from '@/hooks/useStackOptions';
+
+export function AuthLayout() {
+  return <Stack screenOptions={useStackOptions()} />;
+}

@@ -1,0 +1,30 @@
+import { AppText, Button, EmptyState, Screen, Skeleton } from '@/components/ui';
+import { useMemberServices, useServices } from '@/hooks/useServices';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { commonStrings } from '@/i18n/common';
+import { shellStrings } from '@/i18n/shell';
+import { syncStrings } from '@/i18n/sync';
+
+export function FirstSyncScreen() {
+  const { signOut } = useServices();
+  const { syncEngine } = useMemberServices();
+  const { failure, isSyncing } = useSyncStatus((status) => status);
+
+  return (
+    <Screen header={<AppText variant="title">{commonStrings.appName}</AppText>}>
+      {failure ? (
+        <EmptyState
+          icon="offline"
+          tone="warning"
+          title={shellStrings.firstSyncFailedTitle}
+          message={failure === 'storage' ? syncStrings.failureDetails.storage : shellStrings.firstSyncFailedMessage}
+        >
+          <Button label={commonStrings.retry} isLoading={isSyncing} onPress={syncEngine.sync} />
+          <Button label={syncStrings.signOut} variant="text" onPress={signOut} />
+        </EmptyState>
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { SheetHost } from '@/components/ui';
+import { CalendarContext, useCalendarValue } from '@/hooks/useNow';
+import { useRejectionToasts } from '@/hooks/useRejectionToasts';
+import { useMemberServices, useSession } from '@/hooks/useServices';
+import { useStackOptions } from '@/hooks/useStackOptions';
+import { useVehicleIndexValue, VehicleIndexContext } from '@/hooks/useVehicleIndex';
+import { useReplicaState } from '@/hooks/useWorkspaceState';
+import { MemberServicesContext } from '@/stores/servicesContext';
+import { FirstSyncScreen } from './FirstSyncScreen';
+
+/** For data that is read online only. Requests are always attempted: the reported network state is unreliable. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: { queries: { networkMode: 'always', retry: false }, mutations: { networkMode: 'always' } },
+  });
+}
+
+function DerivedStateProvider({ children }: { children: ReactNode }) {
+  return (
+    <CalendarContext value={useCalendarValue()}>
+      <VehicleIndexContext value={useVehicleIndexValue()}>{children}</VehicleIndexContext>
+    </CalendarContext>
+  );
+}
+
+function MemberStack() {
+  const { startForegroundWork } = useMemberServices();
+  const [queryClient] = useState(createQueryClient);
+  const hasWorkspace = useReplicaState((state) => state.view !== null);
+  const screenOptions = useStackOptions();
+  useEffect(() => startForegroundWork(), [startForegroundWork]);
+  useRejectionToasts();
+
+  if (!hasWorkspace) return <FirstSyncScreen />;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <DerivedStateProvider>
+        <SheetHost>
+          <Stack screenOptions={screenOptions} />
+        </SheetHost>
+      </DerivedStateProvider>
+    </QueryClientProvider>
+  );
+}
+
+export function MemberLayout() {
+  const session = useSession();
+  if (session.status !== 'signed_in') return null;
+  return (
+    <MemberServicesContext value={session.memberServices}>
+      <MemberStack />
+    </MemberServicesContext>
+  );
+}
