@@ -2,6 +2,11 @@ import { getAdapter } from 'axios';
 import { delMany, getMany, keys, setMany } from 'idb-keyval';
 import type { Adapters, KeyValueStorage, Lifecycle } from '@/device/types';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { documentAdapters } from './documents';
+import { sharingAdapters } from './sharing';
+import { notificationAdapters } from './notifications';
+import { locationAdapters } from './location';
+import { captureAdapters } from './capture';
 
 function subscribeToEvents(target: EventTarget, eventNames: string[], listener: (event: Event) => void): () => void {
   const controller = new AbortController();
@@ -47,5 +52,10 @@ export function createPreviewAdapters(): Adapters {
     // A browser has no settings screen to return from, so this only signals the return.
     openSystemSettings: async () => void document.dispatchEvent(new Event('visibilitychange')),
     DateTimePicker: BrowserDateTimePicker,
+    ...documentAdapters,
+    ...sharingAdapters,
+    ...notificationAdapters,
+    ...locationAdapters,
+    ...captureAdapters,
   };
 }

@@ -4,3 +4,5 @@ export * from './model';
 export * from './operations';
 export * from './rules';
 export * from './sync';
+export * from './classifier';
+export * from './reports';

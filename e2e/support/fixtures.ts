@@ -5,6 +5,7 @@ import express from 'express';
 import { sampleVehicleRecords } from '../../dev/stand-ins/sampleVehicleRecords';
 import { createDealership, type Dealership } from '../../server/tests/support/createDealership';
 import { startTestServer, type TestServer } from '../../server/tests/support/startTestServer';
+import { recordingMailer } from './mailbox';
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
@@ -40,7 +41,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     async ({}, provide) => {
       const server = await startTestServer({
         hasWorker: true,
-        providers: { vehicleRecords: sampleVehicleRecords },
+        providers: { vehicleRecords: sampleVehicleRecords, mailer: recordingMailer },
         wrapApp: servePreview,
       });
       await provide(server);

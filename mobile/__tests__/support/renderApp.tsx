@@ -5,6 +5,11 @@ import { createServices } from '@/services/createServices';
 import { ServicesContext } from '@/stores/servicesContext';
 import { createMemoryNetwork } from '../../../dev/memory-server/createMemoryNetwork';
 import { createMemoryKeyValueStorage, createMemorySecureStorage } from '../../../dev/stand-ins/createMemoryStorage';
+import { createCaptureAdapters } from './adapters/capture';
+import { createLocationAdapters } from './adapters/location';
+import { createNotificationAdapters } from './adapters/notifications';
+import { createSharingAdapters } from './adapters/sharing';
+import { createDocumentAdapters } from './adapters/documents';
 import { TEST_PASSWORD } from './createTestDealership';
 
 /** Runs pending promises and timers. The default outlasts debounces and the double-tap guard. */
@@ -56,6 +61,11 @@ export async function renderApp(dealership, { member = dealership.admin, url = '
     DateTimePicker: ({ label, value, onConfirm }) => (
       <TextInput aria-label={label} value={value} onChangeText={onConfirm} />
     ),
+    ...createCaptureAdapters(),
+    ...createLocationAdapters(),
+    ...createNotificationAdapters(),
+    ...createSharingAdapters(),
+    ...createDocumentAdapters(),
     ...adapters,
   });
 

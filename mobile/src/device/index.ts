@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { captureAdapters } from './capture';
+import { locationAdapters } from './location';
+import { notificationAdapters } from './notifications';
+import { sharingAdapters } from './sharing';
+import { documentAdapters } from './documents';
 import { DateTimePicker } from './DateTimePicker';
 import { lifecycle } from './lifecycle';
 import { createNetwork } from './createNetwork';
@@ -19,5 +24,10 @@ export function createDeviceAdapters(): Adapters {
     playHaptic,
     openSystemSettings: openSettings,
     DateTimePicker,
+    ...documentAdapters,
+    ...sharingAdapters,
+    ...notificationAdapters,
+    ...locationAdapters,
+    ...captureAdapters,
   };
 }

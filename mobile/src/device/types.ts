@@ -1,5 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { DocumentAdapters } from './documents/types';
+import type { SharingAdapters } from './sharing/types';
+import type { NotificationAdapters } from './notifications/types';
+import type { LocationAdapters } from './location/types';
+import type { CaptureAdapters } from './capture/types';
 
 type Unsubscribe = () => void;
 
@@ -58,4 +63,9 @@ export interface CoreAdapters {
 }
 
 /** Everything that differs between a phone, the browser preview and a test. Each entry point supplies its own. */
-export type Adapters = CoreAdapters;
+export type Adapters = CoreAdapters &
+  CaptureAdapters &
+  LocationAdapters &
+  NotificationAdapters &
+  SharingAdapters &
+  DocumentAdapters;

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-const DVSA_SETTINGS = ['DVSA_CLIENT_ID', 'DVSA_CLIENT_SECRET', 'DVSA_API_KEY', 'DVSA_TOKEN_URL'] as const;
+/** Each group is optional, but must be complete. */
+const SETTING_GROUPS = [
+  ['DVSA_CLIENT_ID', 'DVSA_CLIENT_SECRET', 'DVSA_API_KEY', 'DVSA_TOKEN_URL'],
+  ['SMTP_URL', 'MAIL_FROM'],
+] as const;
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
@@ -15,6 +19,8 @@ const configSchema = z
     AUTH_REQUESTS_PER_ADDRESS: positiveIntegerSchema.default(1000),
     PULL_PAGE_SIZE: positiveIntegerSchema.default(500),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    MAIL_FROM: z.string().optional(),
     DVSA_CLIENT_ID: z.string().optional(),
     DVSA_CLIENT_SECRET: z.string().optional(),
     DVSA_API_KEY: z.string().optional(),
@@ -22,10 +28,12 @@ const configSchema = z
     DVSA_BASE_URL: z.url().default('https://history.mot.api.gov.uk'),
   })
   .superRefine((config, context) => {
-    const missingNames = DVSA_SETTINGS.filter((name) => config[name] === undefined);
-    if (missingNames.length === DVSA_SETTINGS.length) return;
-    for (const name of missingNames) {
-      context.addIssue({ code: 'custom', path: [name], message: 'required when any other DVSA setting is present' });
+    for (const names of SETTING_GROUPS) {
+      const presentName = names.find((name) => config[name] !== undefined);
+      if (!presentName) continue;
+      for (const name of names.filter((other) => config[other] === undefined)) {
+        context.addIssue({ code: 'custom', path: [name], message: `required when ${presentName} is set` });
+      }
     }
   });
 

@@ -1,4 +1,6 @@
 import type { Config } from '../core/config';
+import { createSmtpMailer } from './mail/createSmtpMailer';
+import type { Mailer } from './mail/types';
 import { createDvsaClient } from './vehicleRecords/createDvsaClient';
 import type { VehicleRecords } from './vehicleRecords/types';
 
@@ -6,8 +8,10 @@ import type { VehicleRecords } from './vehicleRecords/types';
 export interface Providers {
   /** Null when unconfigured, in which case the app offers manual entry. */
   vehicleRecords: VehicleRecords | null;
+  /** Null when unconfigured, in which case invites and password resets are refused. */
+  mailer: Mailer | null;
 }
 
 export function createProviders(config: Config): Providers {
-  return { vehicleRecords: createDvsaClient(config) };
+  return { vehicleRecords: createDvsaClient(config), mailer: createSmtpMailer(config) };
 }

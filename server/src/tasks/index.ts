@@ -1,3 +1,6 @@
+import { archiveTasks } from './archive';
+import { mailTasks } from './mail';
+import { mediaTasks } from './media';
 import { lookupTasks } from './lookup';
 
-export const TASKS = [...lookupTasks];
+export const TASKS = [...lookupTasks, ...archiveTasks, ...mailTasks, ...mediaTasks];

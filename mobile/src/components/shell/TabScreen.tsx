@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
+import { InboxButton } from '@/components/inbox/InboxButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText, Column, Icon, IconButton, Row, Screen, Touchable, type ScreenProps } from '@/components/ui';
 import { shellStrings } from '@/i18n/shell';
@@ -40,6 +41,7 @@ export function TabScreen({ title, overline, onOverlinePress, ...screenProps }: 
             {heading}
           </Column>
         )}
+        <InboxButton />
         <IconButton icon="settings" label={shellStrings.settings} onPress={() => router.navigate('/settings')} />
       </Row>
       <ReadOnlyBanner />

@@ -1,0 +1,3 @@
+import type { CaptureAdapters } from '@/device/capture/types';
+
+export const captureAdapters: CaptureAdapters = {};

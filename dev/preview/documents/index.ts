@@ -1,0 +1,3 @@
+import type { DocumentAdapters } from '@/device/documents/types';
+
+export const documentAdapters: DocumentAdapters = {};

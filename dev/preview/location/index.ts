@@ -1,0 +1,3 @@
+import type { LocationAdapters } from '@/device/location/types';
+
+export const locationAdapters: LocationAdapters = {};

@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from '@/device/notifications/types';
+
+export const notificationAdapters: NotificationAdapters = {};

@@ -1,0 +1,3 @@
+import type { SharingAdapters } from '@/device/sharing/types';
+
+export const sharingAdapters: SharingAdapters = {};

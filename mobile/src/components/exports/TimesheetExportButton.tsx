@@ -1,0 +1,3 @@
+export function TimesheetExportButton(_props: { startDate: string; endDate: string }) {
+  return null;
+}

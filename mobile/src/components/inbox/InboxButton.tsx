@@ -1,0 +1,3 @@
+export function InboxButton(_props: object) {
+  return null;
+}

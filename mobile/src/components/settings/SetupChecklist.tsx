@@ -1,0 +1,3 @@
+export function SetupChecklist(_props: object) {
+  return null;
+}

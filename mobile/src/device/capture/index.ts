@@ -1,0 +1,3 @@
+import type { CaptureAdapters } from './types';
+
+export const captureAdapters: CaptureAdapters = {};

@@ -1,0 +1,3 @@
+import type { DocumentAdapters } from './types';
+
+export const documentAdapters: DocumentAdapters = {};

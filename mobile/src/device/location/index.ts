@@ -1,0 +1,3 @@
+import type { LocationAdapters } from './types';
+
+export const locationAdapters: LocationAdapters = {};

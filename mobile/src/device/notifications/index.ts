@@ -1,0 +1,3 @@
+import type { NotificationAdapters } from './types';
+
+export const notificationAdapters: NotificationAdapters = {};

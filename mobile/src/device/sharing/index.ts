@@ -1,0 +1,3 @@
+import type { SharingAdapters } from './types';
+
+export const sharingAdapters: SharingAdapters = {};
