@@ -1,4 +1,5 @@
 export * from './access';
+export * from './budget';
 export * from './calendar';
 export * from './clock';
 export * from './defaults';
