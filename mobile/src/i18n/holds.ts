@@ -1,0 +1,17 @@
+export const holdStrings = {
+  onHold: 'On hold',
+  start: 'Put on hold',
+  startDescription: 'Waiting for parts, a supplier or a decision',
+  edit: 'Edit hold',
+  release: 'Release hold',
+  released: 'Hold released',
+  reason: 'Waiting for',
+  reasons: { parts: 'Parts', supplier: 'Outside supplier', decision: 'Decision' },
+  note: 'Note',
+  notePlaceholder: 'What is needed, and from whom',
+  chaseDate: 'Chase date',
+  chaseToday: 'Chase today',
+  formatChaseDate: (date: string) => `Chase ${date}`,
+  formatChaseOverdue: (date: string) => `Chase was due ${date}`,
+  formatStarted: (name: string, date: string) => `Put on hold by ${name}, ${date}`,
+};
