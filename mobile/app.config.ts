@@ -5,6 +5,7 @@ const BUNDLE_IDENTIFIER = 'uk.prepline.app';
 const BRAND_COLOUR = '#4f46e5';
 const STORAGE_SIZE_PROPERTY = 'AsyncStorage_db_size_in_MB';
 const MICROPHONE_PURPOSE = 'Prepline uses the microphone to record your description of damage to a vehicle.';
+const MAPS_KEYS = { android: process.env.GOOGLE_MAPS_ANDROID_API_KEY, ios: process.env.GOOGLE_MAPS_IOS_API_KEY };
 
 /** Android caps AsyncStorage at 6 MB by default; 2,000 vehicles need about 20 MB. */
 const withLargerStorage: ConfigPlugin = (config) =>
@@ -37,6 +38,7 @@ const config: ExpoConfig = {
       backgroundColor: BRAND_COLOUR,
     },
   },
+  extra: { hasMapsKey: { android: Boolean(MAPS_KEYS.android), ios: Boolean(MAPS_KEYS.ios) } },
   plugins: [
     'expo-router',
     'expo-asset',
@@ -76,13 +78,7 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
-    [
-      'react-native-maps',
-      {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-      },
-    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEYS.android, iosGoogleMapsApiKey: MAPS_KEYS.ios }],
   ],
 };
 

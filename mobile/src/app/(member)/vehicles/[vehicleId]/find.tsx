@@ -1,0 +1,1 @@
+export { FindVehicleScreen as default } from '@/screens/parking/FindVehicleScreen';

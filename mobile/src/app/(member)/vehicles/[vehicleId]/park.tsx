@@ -1,0 +1,1 @@
+export { RecordParkingScreen as default } from '@/screens/parking/RecordParkingScreen';

@@ -1,0 +1,63 @@
+import type { Vehicle } from '@prepline/domain';
+import { StyleSheet, View } from 'react-native';
+import { AccuracyBanner } from '@/components/parking/AccuracyBanner';
+import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
+import { RecentBayNotes } from '@/components/parking/RecentBayNotes';
+import { VehicleMap } from '@/components/parking/VehicleMap';
+import { StackScreen } from '@/components/shell/StackScreen';
+import { VehicleGate } from '@/components/shell/VehicleGate';
+import { Button, IconButton, TextField } from '@/components/ui';
+import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { SPACING } from '@/constants/theme';
+import { useParkingForm } from '@/hooks/useParkingForm';
+import { usePosition } from '@/hooks/usePosition';
+import { parkingStrings } from '@/i18n/parking';
+import { selectBestFix } from '@/lib/positionFix';
+
+function RecordParking({ vehicle }: { vehicle: Vehicle }) {
+  const position = usePosition(selectBestFix);
+  const { pin, setPlacedCoordinate, bayNoteProps, submitForm } = useParkingForm(vehicle.id, position.fix);
+  const footer = pin ? (
+    <Button label={parkingStrings.savePosition} icon="parking" onPress={submitForm} />
+  ) : (
+    <Button label={parkingStrings.saveBayNote} variant="secondary" onPress={submitForm} />
+  );
+
+  return (
+    <StackScreen
+      title={parkingStrings.title}
+      trailing={<NumberPlate registration={vehicle.registration} size="small" />}
+      footer={footer}
+    >
+      {pin ? (
+        <>
+          <VehicleMap coordinate={pin} accuracyM={pin.accuracyM} onMovePin={setPlacedCoordinate}>
+            {pin.accuracyM === null && (
+              <View style={styles.resetButton}>
+                <IconButton icon="locate" label={parkingStrings.resetPin} onPress={() => setPlacedCoordinate(null)} />
+              </View>
+            )}
+          </VehicleMap>
+          <AccuracyBanner accuracyM={pin.accuracyM} />
+        </>
+      ) : (
+        <PositionStatusCard isExpanded position={position} />
+      )}
+      <TextField
+        label={parkingStrings.bayNote}
+        placeholder={parkingStrings.bayNotePlaceholder}
+        hint={pin ? undefined : parkingStrings.bayNoteOnlyHint}
+        autoCorrect={false}
+        returnKeyType="done"
+        {...bayNoteProps}
+      />
+      <RecentBayNotes siteId={vehicle.siteId} value={bayNoteProps.value} onChange={bayNoteProps.onChangeText} />
+    </StackScreen>
+  );
+}
+
+export function RecordParkingScreen() {
+  return <VehicleGate>{(vehicle) => <RecordParking vehicle={vehicle} />}</VehicleGate>;
+}
+
+const styles = StyleSheet.create({ resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm } });
