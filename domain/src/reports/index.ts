@@ -1,1 +1,2 @@
-export {};
+export * from './buckets';
+export * from './periods';
