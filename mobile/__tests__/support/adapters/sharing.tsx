@@ -1,3 +1,11 @@
 export function createSharingAdapters() {
-  return {};
+  return {
+    sharing: {
+      downloadFile: jest.fn(async ({ fileName }) => ({
+        ok: true,
+        file: { uri: `file:///cache/${fileName}`, name: fileName },
+      })),
+      shareFile: jest.fn().mockResolvedValue(undefined),
+    },
+  };
 }

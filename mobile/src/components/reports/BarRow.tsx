@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText, Column, Row } from '@/components/ui';
+import { useTheme } from '@/hooks/useTheme';
+
+export interface Bar {
+  id: string;
+  label: string;
+  value: number;
+  valueLabel: string;
+  detail?: string;
+  colour?: string;
+  /** A part of `value`, drawn solid over a translucent whole. */
+  partValue?: number;
+  /** A reference value, drawn as a line across the bar. */
+  markerValue?: number;
+}
+
+const BAR_HEIGHT = 12;
+
+export function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
+  const theme = useTheme();
+  const { label, value, valueLabel, detail, colour = theme.actionFill, partValue = value, markerValue } = bar;
+  const getLength = (length: number) => `${maxValue === 0 ? 0 : (length / maxValue) * 100}%` as const;
+
+  return (
+    <Column gap="xs" accessible>
+      <Row align="baseline">
+        <AppText isFlexible>{label}</AppText>
+        <AppText variant="bodyStrong">{valueLabel}</AppText>
+      </Row>
+      <View style={styles.track}>
+        <View style={[styles.bar, styles.translucent, { width: getLength(value), backgroundColor: colour }]} />
+        <View style={[styles.bar, { width: getLength(partValue), backgroundColor: colour }]} />
+        {markerValue !== undefined && (
+          <View style={[styles.marker, { left: getLength(markerValue), backgroundColor: theme.text }]} />
+        )}
+      </View>
+      {detail ? (
+        <AppText variant="caption" tone="secondary">
+          {detail}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: BAR_HEIGHT },
+  bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 4 },
+  translucent: { opacity: 0.3, minWidth: 4 },
+  marker: { position: 'absolute', top: -3, width: 2, height: BAR_HEIGHT + 6, marginLeft: -2, borderRadius: 1 },
+});

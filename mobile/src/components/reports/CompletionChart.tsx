@@ -1,0 +1,122 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart, type barDataItem } from 'react-native-gifted-charts';
+import Svg, { Line } from 'react-native-svg';
+import { AppText, Column, Row } from '@/components/ui';
+import { TYPOGRAPHY } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { reportStrings } from '@/i18n/reports';
+import { formatDayCount, listBucketLabels } from '@/lib/reportText';
+import { formatDate } from '@/lib/time';
+import type { Reports } from '@/types/reports';
+
+const strings = reportStrings.speed;
+
+const CHART_HEIGHT = 116;
+const BAR_SPACING = 6;
+/** With more bars than fit at this width, the chart scrolls horizontally. */
+const MIN_BAR_WIDTH = 26;
+const MIN_HEIGHT_FOR_INNER_LABEL = 22;
+const DASH_LENGTH = 4;
+/** The alpha channel of every bar but the latest. */
+const TRANSLUCENT_ALPHA = '66';
+
+function ValueLabel({ dayCount, isOnFill }: { dayCount: number | null; isOnFill: boolean }) {
+  return (
+    <View style={styles.valueLabel}>
+      <AppText variant="micro" tone={isOnFill ? 'onFill' : 'primary'} maxFontSizeMultiplier={1} numberOfLines={1}>
+        {formatDayCount(dayCount)}
+      </AppText>
+    </View>
+  );
+}
+
+function describeBuckets({ buckets }: Reports['speed']): string {
+  return buckets
+    .map(({ startDate, averageDays }) =>
+      strings.formatChartEntry(
+        formatDate(startDate, 'd MMMM'),
+        averageDays === null ? null : formatDayCount(averageDays),
+      ),
+    )
+    .join('. ');
+}
+
+export function CompletionChart({ report }: { report: Reports['speed'] }) {
+  const theme = useTheme();
+  const [width, setWidth] = useState(0);
+  const { buckets, bucketUnit, targetDays } = report;
+  const maxValue = Math.max(targetDays, ...buckets.map((bucket) => bucket.averageDays ?? 0));
+  const fittedBarWidth = width / buckets.length - BAR_SPACING;
+  const labels = listBucketLabels(report);
+
+  const bars = buckets.map(({ averageDays }, index): barDataItem => {
+    const value = averageDays ?? 0;
+    const isLatest = index === buckets.length - 1;
+    const hasInnerLabel = (value / maxValue) * CHART_HEIGHT >= MIN_HEIGHT_FOR_INNER_LABEL;
+    const renderLabel = () => <ValueLabel dayCount={averageDays} isOnFill={isLatest && hasInnerLabel} />;
+    return {
+      value,
+      label: labels[index],
+      frontColor: isLatest ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA,
+      ...(hasInnerLabel ? { barInnerComponent: renderLabel } : { topLabelComponent: renderLabel }),
+    };
+  });
+
+  return (
+    <Column gap="none">
+      <Row isWrapping justify="space-between">
+        <AppText variant="caption" tone="secondary">
+          {strings.formatChartCaption(bucketUnit)}
+        </AppText>
+        <Row gap="xs">
+          <Svg width={DASH_LENGTH * 5} height={2} aria-hidden>
+            <Line x2="100%" y1={1} y2={1} stroke={theme.text} strokeDasharray={[DASH_LENGTH, DASH_LENGTH]} />
+          </Svg>
+          <AppText variant="captionStrong">{strings.formatTarget(targetDays)}</AppText>
+        </Row>
+      </Row>
+      <View
+        accessible
+        role="img"
+        aria-label={describeBuckets(report)}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+        style={styles.chart}
+      >
+        {width > 0 && (
+          <BarChart
+            data={bars}
+            width={width}
+            height={CHART_HEIGHT}
+            maxValue={maxValue}
+            barWidth={Math.max(MIN_BAR_WIDTH, fittedBarWidth)}
+            barBorderRadius={6}
+            spacing={BAR_SPACING}
+            initialSpacing={BAR_SPACING / 2}
+            endSpacing={0}
+            disablePress
+            disableScroll={fittedBarWidth >= MIN_BAR_WIDTH}
+            scrollToEnd={fittedBarWidth < MIN_BAR_WIDTH}
+            scrollAnimation={false}
+            hideRules
+            hideYAxisText
+            yAxisLabelWidth={0}
+            yAxisThickness={0}
+            xAxisThickness={0}
+            xAxisTextNumberOfLines={2}
+            xAxisLabelTextStyle={[styles.axisLabel, { color: theme.textSecondary }]}
+            showReferenceLine1
+            referenceLine1Position={targetDays}
+            referenceLine1Config={{ width, color: theme.text, dashWidth: DASH_LENGTH, dashGap: DASH_LENGTH }}
+          />
+        )}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT + 50, overflow: 'hidden' },
+  axisLabel: { ...TYPOGRAPHY.micro, fontWeight: '400' },
+  valueLabel: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4 },
+});

@@ -1,0 +1,48 @@
+import { PERIOD_PRESETS, setPeriodEnd, setPeriodStart } from '@prepline/domain';
+import { StyleSheet } from 'react-native';
+import { ChipField, Column, DateTimeField, PickerField, Row } from '@/components/ui';
+import { useReportFilter } from '@/hooks/useReportFilter';
+import { useSiteFilter } from '@/hooks/useSiteFilter';
+import { reportStrings } from '@/i18n/reports';
+
+const PRESET_OPTIONS = PERIOD_PRESETS.map((value) => ({ value, label: reportStrings.presets[value] }));
+
+const DATE_FIELDS = [
+  { name: 'startDate', setDate: setPeriodStart },
+  { name: 'endDate', setDate: setPeriodEnd },
+] as const;
+
+export function ReportFilterFields() {
+  const { filter, preset, selectPeriod } = useReportFilter();
+  const siteFilter = useSiteFilter();
+
+  return (
+    <>
+      <ChipField
+        label={reportStrings.period}
+        options={PRESET_OPTIONS}
+        value={preset}
+        onChange={selectPeriod}
+        hint={reportStrings.periodHint}
+      />
+      <Row isWrapping>
+        {DATE_FIELDS.map(({ name, setDate }) => (
+          <Column key={name} style={styles.dateField}>
+            <DateTimeField
+              mode="date"
+              label={reportStrings[name]}
+              value={filter[name]}
+              defaultValue={filter[name]}
+              onChange={(date) => selectPeriod(setDate(filter, date))}
+            />
+          </Column>
+        ))}
+      </Row>
+      {siteFilter.openPicker && (
+        <PickerField label={reportStrings.site} valueLabel={siteFilter.label} onPress={siteFilter.openPicker} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: 160 } });

@@ -1,0 +1,89 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { Row, StatTile } from '@/components/ui';
+import { reportStrings } from '@/i18n/reports';
+import { formatDayCount, formatPercentage, formatWait, getCompletionTrend } from '@/lib/reportText';
+import { joinDetails } from '@/lib/text';
+import type { Reports } from '@/types/reports';
+import { BarListCard } from './BarListCard';
+import type { Bar } from './BarRow';
+import { CompletionChart } from './CompletionChart';
+import { HeadlineCard } from './HeadlineCard';
+import { ReportFrame } from './ReportFrame';
+
+type Report = Reports['speed'];
+
+const strings = reportStrings.speed;
+
+function isReportEmpty({ total, processes, approvals }: Report): boolean {
+  return total.vehicleCount === 0 && processes.length === 0 && approvals.jobCount === 0;
+}
+
+function createProcessBar({ processId, name, colour, averageDays }: Report['processes'][number]): Bar {
+  return { id: processId, label: name, colour, value: averageDays, valueLabel: formatDayCount(averageDays) };
+}
+
+function createSiteBar({ siteId, name, averageDays, vehicleCount, withinTargetCount }: Report['sites'][number]): Bar {
+  const withinTarget = strings.formatWithinTarget(formatPercentage(withinTargetCount, vehicleCount));
+  const detail = joinDetails(reportStrings.formatCarCount(vehicleCount), withinTarget);
+  return { id: siteId, label: name, value: averageDays ?? 0, valueLabel: formatDayCount(averageDays), detail };
+}
+
+function createWaitBar(label: string, waitMs: number, detail: string): Bar {
+  return { id: label, label, value: waitMs, valueLabel: formatWait(waitMs), detail };
+}
+
+function listWaitBars({ approvals: { averageWaitMs, jobCount }, holds }: Report): Bar[] {
+  const holdBars = holds.map(({ reason, averageDays, vehicleCount }) =>
+    createWaitBar(
+      strings.holdReasons[reason],
+      averageDays * millisecondsInDay,
+      reportStrings.formatCarCount(vehicleCount),
+    ),
+  );
+  if (averageWaitMs === null) return holdBars;
+  return [createWaitBar(strings.approval, averageWaitMs, strings.formatApprovalDetail(jobCount)), ...holdBars];
+}
+
+function CompletionTiles({ vehicleCount, withinTargetCount, averageDays, averageHeldDays }: Report['total']) {
+  if (averageDays === null || averageHeldDays === null) return null;
+  return (
+    <Row align="stretch" isWrapping>
+      <StatTile label={strings.withinTarget} value={formatPercentage(withinTargetCount, vehicleCount)} />
+      <StatTile label={strings.heldDays} value={formatDayCount(averageHeldDays)} />
+      <StatTile label={strings.daysWithoutHolds} value={formatDayCount(averageDays - averageHeldDays)} />
+    </Row>
+  );
+}
+
+export function SpeedReport() {
+  return (
+    <ReportFrame name="speed" isEmpty={isReportEmpty}>
+      {(report) => (
+        <>
+          <HeadlineCard
+            title={strings.headline}
+            value={formatDayCount(report.total.averageDays)}
+            trend={getCompletionTrend(report)}
+            meaning={strings.formatMeaning(report.total.vehicleCount)}
+          >
+            {report.total.vehicleCount > 0 && <CompletionChart report={report} />}
+          </HeadlineCard>
+          <CompletionTiles {...report.total} />
+          <BarListCard
+            title={strings.processesTitle}
+            meaning={strings.processesMeaning}
+            bars={report.processes.map(createProcessBar)}
+          />
+          <BarListCard title={strings.delaysTitle} meaning={strings.delaysMeaning} bars={listWaitBars(report)} />
+          {report.sites.length > 1 && (
+            <BarListCard
+              title={reportStrings.sitesTitle}
+              meaning={strings.sitesMeaning}
+              bars={report.sites.map(createSiteBar)}
+            />
+          )}
+        </>
+      )}
+    </ReportFrame>
+  );
+}

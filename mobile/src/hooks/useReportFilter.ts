@@ -1,0 +1,25 @@
+import { getPresetPeriod, type PeriodPreset, type ReportPeriod } from '@prepline/domain';
+import { reportStrings } from '@/i18n/reports';
+import { formatPeriod } from '@/lib/reportText';
+import { joinDetails } from '@/lib/text';
+import { useReportPeriodStore } from '@/stores/reportPeriodStore';
+import { useToday } from './useNow';
+import { useSiteFilter } from './useSiteFilter';
+import { useMember } from './useWorkspaceState';
+
+/** The period and sites that reports and exports share. `preset` is null for a custom period. */
+export function useReportFilter() {
+  const { uid } = useMember();
+  const today = useToday();
+  const siteFilter = useSiteFilter();
+  const selection = useReportPeriodStore((selections) => selections[uid]) ?? 'last8Weeks';
+  const preset = typeof selection === 'string' ? selection : null;
+  const period = typeof selection === 'string' ? getPresetPeriod(selection, today) : selection;
+
+  return {
+    filter: { ...period, siteIds: siteFilter.siteIds },
+    preset,
+    label: joinDetails(siteFilter.label, preset ? reportStrings.presets[preset].toLowerCase() : formatPeriod(period)),
+    selectPeriod: (value: PeriodPreset | ReportPeriod) => useReportPeriodStore.setState({ [uid]: value }),
+  };
+}
