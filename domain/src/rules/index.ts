@@ -8,6 +8,7 @@ export * from './intervals';
 export * from './jobs';
 export * from './lookup';
 export * from './prices';
+export * from './processArchiving';
 export * from './processes';
 export * from './repairTypes';
 export * from './timeTotals';

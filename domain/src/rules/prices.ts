@@ -1,4 +1,12 @@
-import type { Job, PriceEntry, Process, Settings, Severity } from '../model';
+import {
+  severitySchema,
+  type Job,
+  type PriceEntry,
+  type Process,
+  type RoutingRule,
+  type Settings,
+  type Severity,
+} from '../model';
 import { listAvailableProcesses } from './processes';
 
 export interface EstimateTotal {
@@ -16,6 +24,13 @@ export function findPriceEntry(settings: Settings, repairType: string, severity:
   return settings.priceEntries.find((entry) => entry.severity === severity && isSameName(entry.repairType, repairType));
 }
 
+/** The cells of the matrix of repair types and severities that have no price. */
+export function countMissingPrices(settings: Settings): number {
+  return settings.repairTypes.flatMap(({ name }) =>
+    severitySchema.options.filter((severity) => !findPriceEntry(settings, name, severity)),
+  ).length;
+}
+
 export function calculateRepairEstimate(priceEntry: PriceEntry | undefined, panelCount: number): RepairEstimate {
   return {
     estimatePence: (priceEntry?.amountPence ?? 0) * panelCount,
@@ -24,10 +39,14 @@ export function calculateRepairEstimate(priceEntry: PriceEntry | undefined, pane
   };
 }
 
+export function findRoutingRule(settings: Settings, repairType: string): RoutingRule | undefined {
+  return settings.routingRules.find((rule) => isSameName(rule.repairType, repairType));
+}
+
 /** An unmatched repair type goes to the first process, flagged for review. */
 export function routeRepair(settings: Settings, repairType: string): { process: Process; needsRoutingReview: boolean } {
   const processes = listAvailableProcesses(settings);
-  const rule = settings.routingRules.find((candidate) => isSameName(candidate.repairType, repairType));
+  const rule = findRoutingRule(settings, repairType);
   const routedProcess = processes.find((candidate) => candidate.id === rule?.processId);
   const process = routedProcess ?? processes[0];
   if (!process) throw new Error('settings.processes must contain an unarchived process');

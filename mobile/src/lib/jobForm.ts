@@ -1,13 +1,23 @@
 import { jobSchema, minutesSchema, type Job } from '@prepline/domain';
+import { z } from 'zod';
 import { moneyInputSchema, wholeNumberInputSchema } from './inputSchemas';
 import { formatPenceInput } from './money';
 
+export const labourMinutesInputSchema = wholeNumberInputSchema.transform((minutes) => minutes ?? 0).pipe(minutesSchema);
+
 export const jobFormSchema = jobSchema.pick({ title: true, note: true, processId: true }).extend({
   estimatePence: moneyInputSchema.transform((pence) => pence ?? undefined),
-  labourMinutes: wholeNumberInputSchema.transform((minutes) => minutes ?? 0).pipe(minutesSchema),
+  labourMinutes: labourMinutesInputSchema,
 });
 
+export const actualCostFormSchema = z.object({ actualPence: moneyInputSchema });
+
 export type JobFormValues = ReturnType<typeof createJobFormValues>;
+
+/** Zero means no allowance, which the field shows as blank. */
+export function formatLabourMinutesInput(labourMinutes = 0): string {
+  return labourMinutes > 0 ? String(labourMinutes) : '';
+}
 
 export function createJobFormValues(processId: string, job?: Job) {
   return {
@@ -15,6 +25,6 @@ export function createJobFormValues(processId: string, job?: Job) {
     title: job?.title ?? '',
     note: job?.note ?? '',
     estimatePence: job && !job.isPriceMissing ? formatPenceInput(job.estimatePence) : '',
-    labourMinutes: job?.labourMinutes ? String(job.labourMinutes) : '',
+    labourMinutes: formatLabourMinutesInput(job?.labourMinutes),
   };
 }

@@ -1,7 +1,7 @@
 import { priceEntrySchema, repairTypeSchema, routingRuleSchema } from '../../model';
 import { isSameName } from '../../rules';
 import { requireAvailableProcess, requireRecord } from '../guards';
-import type { HandlerContext, StateChanges } from '../types';
+import type { HandlerContext, Operation, StateChanges } from '../types';
 import { createSettingHandlers } from './createSettingHandlers';
 
 export const routingRuleHandlers = createSettingHandlers({
@@ -11,12 +11,19 @@ export const routingRuleHandlers = createSettingHandlers({
   validate: (context, rule) => requireAvailableProcess(context, rule.processId),
 });
 
-export const priceEntryHandlers = createSettingHandlers({
+const priceEntryRecordHandlers = createSettingHandlers({
   collection: 'priceEntries',
   schema: priceEntrySchema,
   defaults: { panelCount: 1, labourMinutes: 0, isExample: false },
   isDuplicate: (first, second) => first.severity === second.severity && isSameName(first.repairType, second.repairType),
 });
+
+/** An example price becomes the dealership's own once an admin saves it, changed or not. */
+function updatePriceEntry(context: HandlerContext, payload: Operation['payload']): StateChanges {
+  return priceEntryRecordHandlers.update(context, { ...payload, isExample: false });
+}
+
+export const priceEntryHandlers = { ...priceEntryRecordHandlers, update: updatePriceEntry };
 
 const repairTypeRecordHandlers = createSettingHandlers({
   collection: 'repairTypes',

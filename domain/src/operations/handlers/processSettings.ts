@@ -1,29 +1,17 @@
 import { jobTemplateSchema, prepPlanSchema, processSchema, type Process } from '../../model';
-import { findProcess, findVehicleProcess, isJobOpen, isSameName, listAvailableProcesses } from '../../rules';
+import { findArchiveBlockers, findProcess, isSameName, listVehiclesInProcess } from '../../rules';
 import { removeProcess } from '../effects/processFlow';
 import { requireAvailableProcess, requireRecord } from '../guards';
 import { RejectionError } from '../rejections';
 import type { HandlerContext, StateChanges } from '../types';
 import { createSettingHandlers } from './createSettingHandlers';
 
-function listVehiclesInProcess({ vehicles }: HandlerContext, processId: string) {
-  return Array.from(vehicles.values()).filter((vehicle) => {
-    const state = findVehicleProcess(vehicle, processId)?.state;
-    return vehicle.status !== 'archived' && (state === 'pending' || state === 'active');
-  });
-}
-
-function validateArchiving(context: HandlerContext, { id, archived }: Process): void {
-  if (!archived) return;
-  if (listAvailableProcesses(context.settings).every((process) => process.id === id)) {
-    throw new RejectionError('last_process', `processId ${id} is the only unarchived process`);
-  }
-  const hasRoutingRules = context.settings.routingRules.some((rule) => rule.processId === id);
-  const hasOpenJobs = listVehiclesInProcess(context, id).some((vehicle) =>
-    vehicle.jobs.some((job) => job.processId === id && isJobOpen(job)),
-  );
-  if (hasRoutingRules || hasOpenJobs)
-    throw new RejectionError('process_in_use', `processId ${id} has open jobs or routing rules`);
+function validateArchiving({ settings, vehicles }: HandlerContext, { id, archived }: Process): void {
+  const blockers = archived && findArchiveBlockers(settings, vehicles.values(), id);
+  if (!blockers) return;
+  throw blockers.isLastProcess
+    ? new RejectionError('last_process', `processId ${id} is the only unarchived process`)
+    : new RejectionError('process_in_use', `processId ${id} has open jobs or routing rules`);
 }
 
 const processRecordHandlers = createSettingHandlers({
@@ -41,7 +29,9 @@ function updateProcess(context: HandlerContext, payload: unknown): StateChanges 
   if (!findProcess(settings, processId)?.archived) return { settings };
   return {
     settings,
-    vehicles: listVehiclesInProcess(context, processId).map((vehicle) => removeProcess(vehicle, context, processId)),
+    vehicles: listVehiclesInProcess(context.vehicles.values(), processId).map((vehicle) =>
+      removeProcess(vehicle, context, processId),
+    ),
   };
 }
 

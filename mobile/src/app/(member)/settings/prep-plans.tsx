@@ -1,0 +1,1 @@
+export { PrepPlansScreen as default } from '@/screens/settings/PrepPlansScreen';

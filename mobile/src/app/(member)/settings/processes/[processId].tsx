@@ -1,0 +1,1 @@
+export { ProcessSettingsScreen as default } from '@/screens/settings/ProcessSettingsScreen';

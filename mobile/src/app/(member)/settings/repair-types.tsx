@@ -1,0 +1,1 @@
+export { RepairTypesScreen as default } from '@/screens/settings/RepairTypesScreen';

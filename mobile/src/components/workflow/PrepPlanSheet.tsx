@@ -1,0 +1,47 @@
+import { actions, listAvailableProcesses, type PrepPlan } from '@prepline/domain';
+import { ChoiceRow, ColourDot, Field, ListGroup, TextField } from '@/components/ui';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { prepPlanSettingStrings } from '@/i18n/workflow';
+import { toggleItem } from '@/lib/toggleItem';
+import { saveSetting } from '@/lib/workflowActions';
+import { createPrepPlanFormSchema, listOtherNames } from '@/lib/workflowForms';
+import { SettingFormSheet } from './SettingFormSheet';
+
+export function PrepPlanSheet({ plan }: { plan?: PrepPlan }) {
+  const settings = useSettings();
+  return (
+    <SettingFormSheet
+      title={plan ? prepPlanSettingStrings.edit : prepPlanSettingStrings.add}
+      schema={createPrepPlanFormSchema(listOtherNames(settings.prepPlans, plan?.id))}
+      initialValues={{ name: plan?.name ?? '', processIds: plan?.processIds ?? [] }}
+      createSaveAction={(fields) => saveSetting('prepPlans', plan, fields)}
+      deletion={
+        plan && {
+          label: prepPlanSettingStrings.delete,
+          message: prepPlanSettingStrings.deleteMessage,
+          action: actions.deleteSetting('prepPlans', plan.id),
+        }
+      }
+    >
+      {(form) => (
+        <>
+          <TextField label={prepPlanSettingStrings.name} returnKeyType="done" {...form.getTextProps('name')} />
+          <Field label={prepPlanSettingStrings.processes} error={form.getError('processIds')}>
+            <ListGroup>
+              {listAvailableProcesses(settings).map(({ id, name, colour }) => (
+                <ChoiceRow
+                  key={id}
+                  kind="checkbox"
+                  title={name}
+                  trailing={<ColourDot colour={colour} size={14} />}
+                  isSelected={form.values.processIds.includes(id)}
+                  onPress={() => form.setValue('processIds', toggleItem(form.values.processIds, id))}
+                />
+              ))}
+            </ListGroup>
+          </Field>
+        </>
+      )}
+    </SettingFormSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Process } from '@prepline/domain';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+import { Card, ColourDot, Column, Icon, ListRow } from '@/components/ui';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { processSettingStrings } from '@/i18n/workflow';
+import { joinDetails } from '@/lib/text';
+
+/** With `moveButtons`, the row shows them in place of its link. */
+export function ProcessOrderRow({ process, moveButtons }: { process: Process; moveButtons: ReactNode }) {
+  const templateCount = useSettings().jobTemplates.filter(({ processId }) => processId === process.id).length;
+  const summary = joinDetails(
+    process.requiresApproval && processSettingStrings.requiresApproval,
+    process.waitsForEarlierProcesses && processSettingStrings.waitsSummary,
+    processSettingStrings.formatStandardJobs(templateCount),
+  );
+  const linkProps = { subtitle: summary, onPress: () => router.navigate(`/settings/processes/${process.id}`) };
+
+  return (
+    <Card style={styles.card}>
+      <Sortable.Handle>
+        <View testID={`drag-handle-${process.id}`} style={styles.handle}>
+          <Icon name="dragHandle" size={26} tone="secondary" />
+        </View>
+      </Sortable.Handle>
+      <Column isFlexible>
+        <ListRow
+          title={process.name}
+          leading={<ColourDot colour={process.colour} size={14} />}
+          {...(!moveButtons && linkProps)}
+        />
+      </Column>
+      {moveButtons}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    paddingVertical: SPACING.xs,
+    paddingLeft: 0,
+    paddingRight: SPACING.sm,
+  },
+  handle: { width: TARGET_SIZE.standard, height: 60, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,50 @@
+import { findRoutingRule } from '@prepline/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
+import { RoutingBadge } from '@/components/workflow/RoutingBadge';
+import { WorkflowScreen } from '@/components/workflow/WorkflowScreen';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { repairTypeStrings } from '@/i18n/workflow';
+import { sortByName } from '@/lib/settingNames';
+import { capitaliseFirst } from '@/lib/text';
+import { openSheet } from '@/stores/sheetStore';
+
+export function RepairTypesScreen() {
+  const settings = useSettings();
+  const repairTypes = sortByName(settings.repairTypes);
+  const unroutedCount = repairTypes.filter(({ name }) => !findRoutingRule(settings, name)).length;
+
+  return (
+    <WorkflowScreen title={repairTypeStrings.title} addLabel={repairTypeStrings.add} addSheet={<RepairTypeSheet />}>
+      {repairTypes.length === 0 ? (
+        <EmptyState icon="routing" title={repairTypeStrings.emptyTitle} message={repairTypeStrings.emptyMessage} />
+      ) : (
+        <AppText tone="secondary">{repairTypeStrings.introduction}</AppText>
+      )}
+      {unroutedCount > 0 && (
+        <Banner
+          tone="warning"
+          message={repairTypeStrings.formatUnroutedCount(unroutedCount)}
+          detail={repairTypeStrings.unroutedHint}
+        />
+      )}
+      <ListGroup>
+        {repairTypes.map((repairType) => (
+          <ListRow
+            key={repairType.id}
+            title={capitaliseFirst(repairType.name)}
+            trailing={
+              <View style={styles.badge}>
+                <RoutingBadge repairType={repairType.name} />
+              </View>
+            }
+            onPress={() => openSheet(<RepairTypeSheet repairType={repairType} />)}
+          />
+        ))}
+      </ListGroup>
+    </WorkflowScreen>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { maxWidth: '55%' } });
