@@ -5,10 +5,14 @@ import { HttpError } from '../core/HttpError';
 import { hashToken } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { decrementHitCount, deleteHitCount, incrementHitCount } from '../queries/rateLimits';
+import { authenticateRequest } from './authenticateRequest';
 
 const WINDOW_MINUTES = 15;
 const WINDOW_MS = WINDOW_MINUTES * 60_000;
 const FAILED_LOGINS_PER_ACCOUNT = 10;
+const FAILED_CONFIRMATIONS_PER_MEMBER = 5;
+const RESET_MAILS_PER_EMAIL = 3;
+const INVITE_MAILS_PER_ADMIN = 100;
 
 type LimitOptions = Pick<Options, 'keyGenerator'> &
   Partial<Pick<Options, 'skipSuccessfulRequests'>> & { limit: number };
@@ -62,6 +66,36 @@ export function createFailedLoginLimit(dependencies: Dependencies): RequestHandl
   return createRateLimit(dependencies, 'failed login', {
     limit: FAILED_LOGINS_PER_ACCOUNT,
     keyGenerator: getEmailKey,
+    skipSuccessfulRequests: true,
+  });
+}
+
+/** Counts unknown emails too, so that the limit does not reveal which accounts exist. */
+export function createResetMailLimit(dependencies: Dependencies): RequestHandler {
+  return createRateLimit(dependencies, 'password reset mail', {
+    limit: RESET_MAILS_PER_EMAIL,
+    keyGenerator: getEmailKey,
+  });
+}
+
+function createMemberLimit(
+  dependencies: Dependencies,
+  name: string,
+  options: Omit<LimitOptions, 'keyGenerator'>,
+): RequestHandler {
+  return createRateLimit(dependencies, name, {
+    ...options,
+    keyGenerator: async (request) => (await authenticateRequest(request, dependencies)).uid,
+  });
+}
+
+export function createInviteMailLimit(dependencies: Dependencies): RequestHandler {
+  return createMemberLimit(dependencies, 'invite mail', { limit: INVITE_MAILS_PER_ADMIN });
+}
+
+export function createFailedConfirmationLimit(dependencies: Dependencies): RequestHandler {
+  return createMemberLimit(dependencies, 'failed password confirmation', {
+    limit: FAILED_CONFIRMATIONS_PER_MEMBER,
     skipSuccessfulRequests: true,
   });
 }

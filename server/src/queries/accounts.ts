@@ -46,3 +46,15 @@ export async function savePasswordHash(transaction: Transaction, uid: string, pa
     [transaction.workspaceId, uid, passwordHash],
   );
 }
+
+export async function deleteCredential(transaction: Transaction, uid: string): Promise<void> {
+  await transaction.query('DELETE FROM credentials WHERE workspace_id = $1 AND uid = $2', [
+    transaction.workspaceId,
+    uid,
+  ]);
+}
+
+/** Precedes sign-in, so it runs outside any workspace. Replaces a queued `taskName` task for the same email. */
+export async function enqueueAccountTask(pool: Queryable, taskName: string, email: string): Promise<void> {
+  await pool.query('SELECT enqueue_task($1, $2, $3, 0, now())', [taskName, { email }, `${taskName}/${email}`]);
+}

@@ -50,3 +50,14 @@ export async function deleteSession(transaction: Transaction, { uid, sessionId }
     sessionId,
   ]);
 }
+
+export async function deleteMemberSessions(
+  transaction: Transaction,
+  uid: string,
+  retainedSessionId?: string,
+): Promise<void> {
+  await transaction.query(
+    'DELETE FROM refresh_tokens WHERE workspace_id = $1 AND uid = $2 AND session_id IS DISTINCT FROM $3',
+    [transaction.workspaceId, uid, retainedSessionId],
+  );
+}

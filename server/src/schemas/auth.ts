@@ -1,4 +1,11 @@
-import { idSchema, loginSchema, signUpSchema } from '@prepline/domain';
+import {
+  idSchema,
+  inviteAcceptanceSchema,
+  loginSchema,
+  passwordResetSchema,
+  resetCodeRequestSchema,
+  signUpSchema,
+} from '@prepline/domain';
 import { z } from 'zod';
 import { describeRoute } from './describeRoute';
 
@@ -41,5 +48,28 @@ export const authRoutes = [
     summary: 'Revoke a session',
     isPublic: true,
     body: refreshRequestSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/accept-invite',
+    summary: 'Join a workspace with an invite code',
+    isPublic: true,
+    body: inviteAcceptanceSchema.meta({ id: 'AcceptInviteRequest' }),
+    response: sessionSchema,
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset code; the response is the same whether or not the account exists',
+    isPublic: true,
+    body: resetCodeRequestSchema.meta({ id: 'ResetCodeRequest' }),
+  }),
+  describeRoute({
+    method: 'post',
+    path: '/auth/reset-password',
+    summary: 'Set a password with a reset code, revoke every session and start a new one',
+    isPublic: true,
+    body: passwordResetSchema.meta({ id: 'ResetPasswordRequest' }),
+    response: sessionSchema,
   }),
 ];

@@ -38,16 +38,21 @@ export function startSession(transaction: Transaction, config: Config, uid: stri
 }
 
 export async function logIn({ database, config }: Dependencies, { email, password }: LoginInput): Promise<Session> {
+  const mismatchError = new HttpError(401, 'invalid_credentials', 'email and password do not match an account');
   const account = await findAccount(database.pool, email);
   const credential =
     account && (await database.read(account.workspaceId, (transaction) => findCredential(transaction, account.uid)));
   // An unknown email costs one hash too, so that timing does not reveal which accounts exist.
   if (!credential) await hashPassword(password);
-  if (!credential || !(await verifyPassword(credential.passwordHash, password))) {
-    throw new HttpError(401, 'invalid_credentials', 'email and password do not match an account');
-  }
+  if (!credential || !(await verifyPassword(credential.passwordHash, password))) throw mismatchError;
   if (!credential.active) throw new HttpError(401, 'account_deactivated', `uid ${account.uid} is deactivated`);
-  return database.write(account.workspaceId, (transaction) => startSession(transaction, config, account.uid));
+
+  return database.write(account.workspaceId, async (transaction) => {
+    // The password may have been reset, or the account deleted, while the hash was being verified.
+    const currentCredential = await findCredential(transaction, account.uid);
+    if (currentCredential?.passwordHash !== credential.passwordHash) throw mismatchError;
+    return startSession(transaction, config, account.uid);
+  });
 }
 
 /** A token stays valid until its successor is first used, so a lost response signs nobody out. */

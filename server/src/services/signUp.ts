@@ -10,9 +10,12 @@ import { insertWorkspace } from '../queries/workspaces';
 import type { Session } from '../schemas/auth';
 import { startSession } from './sessions';
 
+export function createEmailConflictError(): HttpError {
+  return new HttpError(409, 'email_in_use', 'email already belongs to an account');
+}
+
 export function rethrowEmailConflict(error: unknown): never {
-  if (!isUniqueViolation(error, 'members_email_key')) throw error;
-  throw new HttpError(409, 'email_in_use', 'email already belongs to an account');
+  throw isUniqueViolation(error, 'members_email_key') ? createEmailConflictError() : error;
 }
 
 export async function signUp(
