@@ -1,5 +1,5 @@
-import type { LoginInput, SignUpInput } from '@prepline/domain';
-import { logIn, signUp } from '@/services/api/auth';
+import type { InviteAcceptanceInput, LoginInput, PasswordResetInput, SignUpInput } from '@prepline/domain';
+import { acceptInvite, logIn, requestResetCode, resetPassword, signUp } from '@/services/api/auth';
 import { useServices } from './useServices';
 
 export function useAuth() {
@@ -7,5 +7,8 @@ export function useAuth() {
   return {
     signIn: async (input: LoginInput) => startSession(await logIn(http, input)),
     createWorkspace: async (input: SignUpInput) => startSession(await signUp(http, input)),
+    acceptInvite: async (input: InviteAcceptanceInput) => startSession(await acceptInvite(http, input)),
+    requestResetCode: (email: string) => requestResetCode(http, { email }),
+    resetPassword: async (input: PasswordResetInput) => startSession(await resetPassword(http, input)),
   };
 }

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, TRIAL_DAYS } from '@prepline/domain';
+import { CODE_LENGTH, MIN_PASSWORD_LENGTH, RESET_CODE_MINUTES, TRIAL_DAYS } from '@prepline/domain';
 
 export const authStrings = {
   tagline: 'Every car, from check-in to forecourt.',
@@ -18,4 +18,26 @@ export const authStrings = {
   siteName: 'First site',
   siteNameHint: 'The town or branch name. You can add more sites later.',
   displayName: 'Your name',
+  newPassword: 'New password',
+  codePlaceholder: 'XXXX-XXXX',
+  codeFormatError: `Enter the ${CODE_LENGTH} letters and numbers from the email`,
+  inviteLink: 'I have an invite code',
+  inviteTitle: 'Join your team',
+  inviteIntroduction: 'Use the email address that your invite was sent to. No invite yet? Ask your admin.',
+  inviteCode: 'Invite code',
+  choosePassword: 'Choose a password',
+  acceptInvite: 'Join',
+  forgotPasswordLink: 'Forgot password?',
+  forgotPasswordTitle: 'Reset password',
+  forgotPasswordIntroduction: 'Enter the email you sign in with. We will send you a code for choosing a new password.',
+  sendCode: 'Send code',
+  enterExistingCode: 'I already have a code',
+  resetTitle: 'Check your email',
+  formatCodeSent: (email: string) =>
+    `If ${email} has an account, we have sent it a code. The code lasts ${RESET_CODE_MINUTES} minutes.`,
+  resetCode: 'Reset code',
+  resetPassword: 'Save and sign in',
+  resendCode: 'Send a new code',
+  codeResent: 'New code requested. Use the latest email.',
+  otherSessionsNotice: 'You will be signed out on your other phones.',
 };

@@ -30,6 +30,14 @@ const ERROR_MESSAGES: Record<string, string> = {
   invalid_credentials: 'That email and password do not match.',
   account_deactivated: 'Your account has been deactivated. Ask your admin.',
   email_in_use: 'This email already has a Prepline account.',
+  wrong_password: 'That is not your current password.',
+  invalid_invite_code:
+    'That code does not match this email, or has expired. Check both, or ask your admin to resend it.',
+  invalid_password_reset_code: 'That code is wrong or has expired. Check it, or send a new one.',
+  invite_not_found: 'This invite has already been accepted or revoked.',
+  invite_workspace_read_only: 'This dealership’s trial has ended, so you cannot join yet. Ask your admin.',
+  unknown_setting: 'A site or process you chose has not synced yet. Try again in a moment.',
+  mail_not_configured: 'Prepline is not set up to send email. Ask whoever runs your Prepline server.',
 };
 
 /** The user's words for a rejection or API error code. Server messages are for programmers and never shown. */

@@ -1,7 +1,9 @@
 import { Banner } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
+import { useTrialNextStep } from '@/hooks/useTrial';
 import { shellStrings } from '@/i18n/shell';
 
 export function ReadOnlyBanner() {
-  return useIsReadOnly() ? <Banner tone="warning" icon="lock" message={shellStrings.readOnly} /> : null;
+  const nextStep = useTrialNextStep();
+  return useIsReadOnly() ? <Banner tone="warning" icon="lock" message={shellStrings.readOnly} {...nextStep} /> : null;
 }

@@ -1,6 +1,8 @@
 import { signUpSchema } from '@prepline/domain';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SubmitButton } from '@/components/auth/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
-import { Banner, Button, EmailField, PasswordField, Screen, SectionHeader, TextField } from '@/components/ui';
+import { Banner, EmailField, Screen, SectionHeader, TextField } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';
 import { useFocusOrder } from '@/hooks/useFocusOrder';
 import { useForm } from '@/hooks/useForm';
@@ -12,12 +14,7 @@ export function CreateWorkspaceScreen() {
   const { createWorkspace } = useAuth();
   const form = useForm({ schema: signUpSchema, initialValues: INITIAL_VALUES, onSubmit: createWorkspace });
   const getFocusProps = useFocusOrder(5, form.submit);
-  const footer = (
-    <>
-      {form.submitError && <Banner tone="danger" message={form.submitError} />}
-      <Button label={authStrings.createWorkspace} isLoading={form.isSubmitting} onPress={form.submit} />
-    </>
-  );
+  const footer = <SubmitButton form={form} label={authStrings.createWorkspace} />;
 
   return (
     <Screen header={<BackHeader title={authStrings.createWorkspaceLink} />} footer={footer}>
@@ -51,13 +48,7 @@ export function CreateWorkspaceScreen() {
         {...form.getTextProps('email')}
         {...getFocusProps(3)}
       />
-      <PasswordField
-        label={authStrings.password}
-        hint={authStrings.passwordHint}
-        autoComplete="new-password"
-        {...form.getTextProps('password')}
-        {...getFocusProps(4)}
-      />
+      <NewPasswordField label={authStrings.password} {...form.getTextProps('password')} {...getFocusProps(4)} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { loginSchema } from '@prepline/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { BrandMark } from '@/components/auth/BrandMark';
+import { SubmitButton } from '@/components/auth/SubmitButton';
 import { AppText, Banner, Button, Card, Column, EmailField, PasswordField, Screen } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';
@@ -35,9 +36,16 @@ export function SignInScreen() {
         {...form.getTextProps('email')}
         {...getFocusProps(0)}
       />
-      <PasswordField label={authStrings.password} {...form.getTextProps('password')} {...getFocusProps(1)} />
-      {form.submitError && <Banner tone="danger" message={form.submitError} />}
-      <Button label={authStrings.signIn} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Column gap="none">
+        <PasswordField label={authStrings.password} {...form.getTextProps('password')} {...getFocusProps(1)} />
+        <Button
+          label={authStrings.forgotPasswordLink}
+          variant="text"
+          style={styles.forgotPassword}
+          onPress={() => router.navigate({ pathname: '/forgot-password', params: { email: form.values.email } })}
+        />
+      </Column>
+      <SubmitButton form={form} label={authStrings.signIn} />
       <Column gap="xs" style={styles.offer}>
         <Card>
           <Column gap="xs">
@@ -53,6 +61,7 @@ export function SignInScreen() {
             onPress={() => router.navigate('/create-workspace')}
           />
         </Card>
+        <Button label={authStrings.inviteLink} variant="text" onPress={() => router.navigate('/accept-invite')} />
       </Column>
     </Screen>
   );
@@ -61,5 +70,6 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, justifyContent: 'flex-end', paddingVertical: SPACING.xl },
   name: { marginTop: SPACING.sm },
+  forgotPassword: { alignSelf: 'flex-end', marginBottom: -SPACING.sm },
   offer: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: SPACING.md },
 });

@@ -1,11 +1,14 @@
+import { isAdmin, isManager } from '@prepline/domain';
 import { router } from 'expo-router';
+import { DealershipLinks, RecordLinks, WorkflowLinks } from '@/components/settings/SettingsLinks';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { TrialBanner } from '@/components/shell/TrialBanner';
 import { SignOutRow } from '@/components/sync/SignOutRow';
 import { useSyncSummary } from '@/components/sync/SyncSummary';
-import { ListGroup, ListRow } from '@/components/ui';
+import { MemberCard } from '@/components/team/MemberCard';
+import { Badge, ListGroup, ListRow } from '@/components/ui';
 import { useMember, useWorkspace } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
+import { settingsHomeStrings } from '@/i18n/settingsHome';
 import { shellStrings } from '@/i18n/shell';
 import { syncStrings } from '@/i18n/sync';
 
@@ -16,12 +19,14 @@ export function SettingsScreen() {
 
   return (
     <StackScreen title={shellStrings.settings}>
-      <TrialBanner />
-      <ListGroup>
-        <ListRow icon="account" title={member.displayName} subtitle={member.email ?? undefined} />
-        <ListRow icon="site" title={workspace.name} subtitle={commonStrings.roles[member.role]} />
-      </ListGroup>
-      <ListGroup>
+      <MemberCard member={member} onPress={() => router.navigate('/settings/account')}>
+        <Badge tone="action" label={commonStrings.roles[member.role]} />
+        <Badge label={workspace.name} />
+      </MemberCard>
+      {isAdmin(member) && <DealershipLinks />}
+      {isAdmin(member) && <WorkflowLinks />}
+      {isManager(member) && <RecordLinks />}
+      <ListGroup title={settingsHomeStrings.deviceGroup}>
         <ListRow
           icon="sync"
           title={syncStrings.title}

@@ -16,3 +16,15 @@ export function refreshSession(http: HttpClient, refreshToken: string): Promise<
 export function logOut(http: HttpClient, refreshToken: string): Promise<void> {
   return http.request({ method: 'post', url: '/auth/logout', data: { refreshToken } });
 }
+
+export function acceptInvite(http: HttpClient, data: ApiSchemas['AcceptInviteRequest']): Promise<Session> {
+  return http.request({ method: 'post', url: '/auth/accept-invite', data });
+}
+
+export function requestResetCode(http: HttpClient, data: ApiSchemas['ResetCodeRequest']): Promise<void> {
+  return http.request({ method: 'post', url: '/auth/forgot-password', data });
+}
+
+export function resetPassword(http: HttpClient, data: ApiSchemas['ResetPasswordRequest']): Promise<Session> {
+  return http.request({ method: 'post', url: '/auth/reset-password', data });
+}

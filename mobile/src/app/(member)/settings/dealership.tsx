@@ -1,0 +1,1 @@
+export { DealershipScreen as default } from '@/screens/settings/DealershipScreen';

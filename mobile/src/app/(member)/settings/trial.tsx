@@ -1,0 +1,1 @@
+export { TrialScreen as default } from '@/screens/settings/TrialScreen';

@@ -1,0 +1,19 @@
+import { resetCodeRequestSchema } from '@prepline/domain';
+import { useAuth } from '@/hooks/useAuth';
+import { useForm } from '@/hooks/useForm';
+import { authStrings } from '@/i18n/auth';
+import { showToast } from '@/stores/showToast';
+import { SubmitButton } from './SubmitButton';
+
+export function ResendCodeButton({ email }: { email: string }) {
+  const { requestResetCode } = useAuth();
+  const form = useForm({
+    schema: resetCodeRequestSchema,
+    initialValues: { email },
+    async onSubmit() {
+      await requestResetCode(email);
+      showToast({ tone: 'success', message: authStrings.codeResent });
+    },
+  });
+  return <SubmitButton form={form} label={authStrings.resendCode} variant="text" />;
+}

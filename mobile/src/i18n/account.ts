@@ -1,0 +1,31 @@
+import { DELETED_MEMBER_NAME } from '@prepline/domain';
+import { formatCount } from './common';
+
+export const accountStrings = {
+  title: 'Your account',
+  changeName: 'Change name',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  passwordChanged: 'Password changed',
+  confirmationPassword: 'Your password',
+  confirmationHint: 'Enter it to confirm that this is you.',
+  irreversible: 'This cannot be undone.',
+  deleteAccount: 'Delete account',
+  confirmAccountDeletion: 'Delete my account',
+  accountDeleted: 'Your account has been deleted',
+  loginErased: 'Your sign-in is erased',
+  loginErasedDetail: 'Your name, email and password are removed, and you are signed out on every phone.',
+  historyRetained: 'Your work history stays',
+  historyRetainedDetail: `Jobs, hours, photos and comments will show “${DELETED_MEMBER_NAME}”.`,
+  lastAdminTitle: 'You are the only admin',
+  lastAdminMessage: 'Make someone else an admin first, or delete the whole workspace along with your account.',
+  chooseAdmin: 'Choose another admin',
+  deleteWorkspace: 'Delete workspace',
+  confirmWorkspaceDeletion: 'Delete everything',
+  workspaceDeleted: 'The workspace has been deleted',
+  formatRecordsErased: (workspaceName: string) => `${workspaceName} is erased`,
+  recordsErasedDetail: 'Every vehicle, job, photo, price and timesheet goes, including the archive.',
+  formatAccountsErased: (count: number) => `${formatCount(count, 'account is', 'accounts are')} deleted`,
+  accountsErasedDetail: 'Everyone is signed out at once, including you.',
+  exportFirst: 'Export your data first',
+};

@@ -1,0 +1,12 @@
+import type { Settings } from '@prepline/domain';
+
+export type SetupStep = ReturnType<typeof listSetupSteps>[number];
+
+export function listSetupSteps({ members, priceEntries, sites }: Settings, hasVehicles: boolean) {
+  return [
+    { id: 'vehicle', icon: 'vehicle', path: '/check-in', isDone: hasVehicles },
+    { id: 'team', icon: 'team', path: '/settings/team', isDone: members.length > 1 },
+    { id: 'prices', icon: 'price', path: '/settings/prices', isDone: priceEntries.some((entry) => !entry.isExample) },
+    { id: 'sitePosition', icon: 'map', path: '/settings/sites', isDone: sites.some((site) => site.lat !== null) },
+  ] as const;
+}

@@ -1,0 +1,43 @@
+import { passwordChangeSchema } from '@prepline/domain';
+import { NewPasswordField } from '@/components/auth/NewPasswordField';
+import { SubmitButton } from '@/components/auth/SubmitButton';
+import { BackHeader, navigateBack } from '@/components/shell/BackHeader';
+import { Banner, PasswordField, Screen } from '@/components/ui';
+import { useAccount } from '@/hooks/useAccount';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFocusOrder } from '@/hooks/useFocusOrder';
+import { useForm } from '@/hooks/useForm';
+import { accountStrings } from '@/i18n/account';
+import { authStrings } from '@/i18n/auth';
+import { commonStrings } from '@/i18n/common';
+import { showToast } from '@/stores/showToast';
+
+export function ChangePasswordScreen() {
+  const { changePassword } = useAccount();
+  const form = useForm({
+    schema: passwordChangeSchema,
+    initialValues: { currentPassword: '', newPassword: '' },
+    async onSubmit(input) {
+      await changePassword(input);
+      showToast({ tone: 'success', message: accountStrings.passwordChanged });
+      navigateBack();
+    },
+  });
+  const getFocusProps = useFocusOrder(2, form.submit);
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
+
+  return (
+    <Screen
+      header={<BackHeader title={accountStrings.changePassword} />}
+      footer={<SubmitButton form={form} label={commonStrings.save} />}
+    >
+      <PasswordField
+        label={accountStrings.currentPassword}
+        {...form.getTextProps('currentPassword')}
+        {...getFocusProps(0)}
+      />
+      <NewPasswordField label={authStrings.newPassword} {...form.getTextProps('newPassword')} {...getFocusProps(1)} />
+      <Banner message={authStrings.otherSessionsNotice} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { NewInviteInput } from '@prepline/domain';
+import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
+import { navigateBack } from '@/components/shell/BackHeader';
+import { RoleGate } from '@/components/shell/RoleGate';
+import { AccessFields } from '@/components/team/AccessFields';
+import { EmailField } from '@/components/ui';
+import { useForm } from '@/hooks/useForm';
+import { useInviteActions } from '@/hooks/useInvites';
+import { authStrings } from '@/i18n/auth';
+import { teamStrings } from '@/i18n/team';
+import { inviteFormSchema } from '@/lib/memberForm';
+
+const INITIAL_VALUES: NewInviteInput = { email: '', role: 'process_user', siteIds: [], processIds: [] };
+
+function InviteForm() {
+  const { sendInvite } = useInviteActions();
+  const form = useForm({
+    schema: inviteFormSchema,
+    initialValues: INITIAL_VALUES,
+    async onSubmit(input) {
+      await sendInvite(input);
+      navigateBack();
+    },
+  });
+
+  return (
+    <SettingsFormScreen title={teamStrings.invite} form={form} submitLabel={teamStrings.sendInvite}>
+      <EmailField
+        label={authStrings.email}
+        placeholder={teamStrings.inviteEmailPlaceholder}
+        hint={teamStrings.inviteEmailHint}
+        autoComplete="off"
+        returnKeyType="done"
+        {...form.getTextProps('email')}
+      />
+      <AccessFields form={form} />
+    </SettingsFormScreen>
+  );
+}
+
+export function InviteScreen() {
+  return (
+    <RoleGate minimumRole="admin">
+      <InviteForm />
+    </RoleGate>
+  );
+}
