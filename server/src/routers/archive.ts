@@ -1,6 +1,22 @@
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
+import { authenticateRequest } from '../middlewares/authenticateRequest';
+import { archivedVehicleParamsSchema, archiveQuerySchema } from '../schemas/archive';
+import { getArchivedVehicle, searchArchive } from '../services/archive';
 
-export function createArchiveRouter(_dependencies: Dependencies): Router {
-  return Router();
+export function createArchiveRouter(dependencies: Dependencies): Router {
+  const router = Router();
+
+  router.get('/archive/vehicles', async (request, response) => {
+    const identity = await authenticateRequest(request, dependencies);
+    response.json(await searchArchive(dependencies, identity, archiveQuerySchema.parse(request.query)));
+  });
+
+  router.get('/archive/vehicles/:vehicleId', async (request, response) => {
+    const identity = await authenticateRequest(request, dependencies);
+    const { vehicleId } = archivedVehicleParamsSchema.parse(request.params);
+    response.json(await getArchivedVehicle(dependencies, identity, vehicleId));
+  });
+
+  return router;
 }

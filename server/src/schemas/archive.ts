@@ -1,3 +1,53 @@
-import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
+import { createTextSchema, idSchema, MAX_NAME_LENGTH, timestampSchema, vehicleFieldsSchema } from '@prepline/domain';
+import { z } from 'zod';
+import { describeRoute } from './describeRoute';
+import { vehicleResponseSchema } from './sync';
 
-export const archiveRoutes: RouteConfig[] = [];
+export const archiveQuerySchema = z.object({
+  search: createTextSchema(MAX_NAME_LENGTH).default(''),
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split(','))
+    .pipe(z.tuple([timestampSchema, idSchema]))
+    .optional(),
+});
+
+export const archivedVehicleParamsSchema = z.object({ vehicleId: idSchema });
+
+const archivedVehicleSummarySchema = vehicleFieldsSchema
+  .pick({
+    id: true,
+    siteId: true,
+    registration: true,
+    stockNo: true,
+    make: true,
+    model: true,
+    colour: true,
+    year: true,
+  })
+  .extend({ archivedAt: timestampSchema })
+  .meta({ id: 'ArchivedVehicleSummary' });
+
+const archivePageSchema = z
+  .object({ vehicles: z.array(archivedVehicleSummarySchema), nextCursor: z.string().nullable() })
+  .meta({ id: 'ArchivePage' });
+
+export type ArchiveQuery = z.infer<typeof archiveQuerySchema>;
+export type ArchivePage = z.infer<typeof archivePageSchema>;
+
+export const archiveRoutes = [
+  describeRoute({
+    method: 'get',
+    path: '/archive/vehicles',
+    summary: 'Search archived vehicles, most recently archived first',
+    query: archiveQuerySchema,
+    response: archivePageSchema,
+  }),
+  describeRoute({
+    method: 'get',
+    path: '/archive/vehicles/{vehicleId}',
+    summary: 'Read one archived vehicle',
+    params: archivedVehicleParamsSchema,
+    response: vehicleResponseSchema,
+  }),
+];
