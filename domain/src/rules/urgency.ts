@@ -24,6 +24,12 @@ export function isVehicleOverdue(vehicle: Pick<VehicleFields, 'status'>, dueDate
   return isVehicleUnfinished(vehicle) && dueDate < today;
 }
 
+/** A sold or explicitly dated vehicle that is due today, or is late and still unfinished. */
+export function isVehicleLeavingToday(vehicle: DueFields, dueDate: string, today: string): boolean {
+  const hasDeadline = vehicle.isSold || vehicle.dueDate !== null;
+  return hasDeadline && (dueDate === today || isVehicleOverdue(vehicle, dueDate, today));
+}
+
 /** Sorts ascending: unfinished before ready, sold before stock, then by due date and check-in time. */
 export function createUrgencyKey(vehicle: DueFields, policy: DuePolicy): string {
   const statusRank = isVehicleUnfinished(vehicle) ? 0 : 1;

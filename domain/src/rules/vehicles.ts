@@ -1,4 +1,7 @@
+import { addMonths, parseISO } from 'date-fns';
 import { normaliseRegistration, type Hold, type ParkingFix, type Vehicle, type VehicleFields } from '../model';
+
+const SHORT_TEST_MONTHS = 6;
 
 type SearchFields = Pick<VehicleFields, 'registration' | 'stockNo' | 'make' | 'model'>;
 
@@ -30,4 +33,20 @@ export function findCurrentParkingFix(vehicle: Vehicle): ParkingFix | undefined 
     if (!latestFix || fix.recordedAt >= latestFix.recordedAt) latestFix = fix;
   }
   return latestFix?.siteId === vehicle.siteId ? latestFix : undefined;
+}
+
+export function hasOutstandingRecall(vehicle: Pick<VehicleFields, 'recallStatus' | 'isRecallResolved'>): boolean {
+  return vehicle.recallStatus === 'outstanding' && !vehicle.isRecallResolved;
+}
+
+/** True when the MOT has under six months left. */
+export function isTestExpiringSoon(testExpiry: string, today: string): boolean {
+  return parseISO(testExpiry) < addMonths(parseISO(today), SHORT_TEST_MONTHS);
+}
+
+export function isMileageBelowLastTest({
+  mileage,
+  lastTestMileage,
+}: Pick<VehicleFields, 'mileage' | 'lastTestMileage'>): boolean {
+  return mileage !== null && lastTestMileage !== null && mileage < lastTestMileage;
 }

@@ -1,20 +1,27 @@
-import { actions, createSearchKey, findActiveVehicle, registrationSchema, type Vehicle } from '@prepline/domain';
+import {
+  actions,
+  combineActions,
+  createSearchKey,
+  findActiveVehicle,
+  registrationSchema,
+  type Vehicle,
+} from '@prepline/domain';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { pickChangedFields } from '@/lib/pickChangedFields';
-import { getDefaultSiteId } from '@/lib/settingNames';
+import { addAdvisoryJob } from '@/lib/vehicleAdvisories';
 import {
   createLookupFormValues,
   createVehicleFormValues,
   VEHICLE_FORM_MESSAGES,
   vehicleFormSchema,
 } from '@/lib/vehicleForm';
+import { applyPrepPlan } from '@/lib/vehiclePlans';
 import { useForm } from './useForm';
 import { useAdapters } from './useServices';
-import { useSiteFilter } from './useSiteFilter';
 import { useSubmitAction } from './useSubmitAction';
 import { useIndexedVehicles } from './useVehicleIndex';
 import { useVehicleLookup } from './useVehicleLookup';
-import { useSettings, useVehicles } from './useWorkspaceState';
+import { useVehicles } from './useWorkspaceState';
 
 /** The active vehicle with this registration, or failing that, one that differs only in O/0 and I/1. */
 function useMatchingVehicle(registration: string | undefined): Vehicle | undefined {
@@ -30,10 +37,24 @@ function useMatchingVehicle(registration: string | undefined): Vehicle | undefin
   }, [vehicles, entries, registration]);
 }
 
-export function useCheckInForm(onCheckedIn: (vehicleId: string) => void) {
+/** The choices that carry over from one check-in to the next. */
+export interface CheckInDefaults {
+  siteId: string;
+  prepPlanId: string | null;
+}
+
+export interface CheckInResult extends CheckInDefaults {
+  vehicleId: string;
+  registration: string;
+  shouldAddAnother: boolean;
+}
+
+export function useCheckInForm(defaults: CheckInDefaults, onCheckedIn: (result: CheckInResult) => void) {
   const submitAction = useSubmitAction();
   const [vehicleId] = useState(useAdapters().createId);
-  const defaultSiteId = getDefaultSiteId(useSettings(), useSiteFilter().siteIds);
+  const [prepPlanId, setPrepPlanId] = useState(defaults.prepPlanId);
+  const [selectedAdvisories, setSelectedAdvisories] = useState<string[]>([]);
+  const shouldAddAnother = useRef(false);
   const [registration, setRegistration] = useState<string>();
   const matchingVehicle = useMatchingVehicle(registration);
   const existingVehicle = matchingVehicle?.id === vehicleId ? undefined : matchingVehicle;
@@ -43,12 +64,18 @@ export function useCheckInForm(onCheckedIn: (vehicleId: string) => void) {
 
   const form = useForm({
     schema: vehicleFormSchema,
-    initialValues: createVehicleFormValues(defaultSiteId),
+    initialValues: createVehicleFormValues(defaults.siteId),
     messages: VEHICLE_FORM_MESSAGES,
     async onSubmit(fields, { values }) {
       const lookupPending = lookupStatus === 'loading' || lookupStatus === 'unavailable';
       const input = { ...fields, ...lookup, ...pickChangedFields(fields, values, lookupValues), lookupPending };
-      if (await submitAction(actions.checkInVehicle(vehicleId, input))) onCheckedIn(vehicleId);
+      const action = combineActions(
+        actions.checkInVehicle(vehicleId, input),
+        applyPrepPlan(vehicleId, prepPlanId),
+        ...selectedAdvisories.map((advisory) => addAdvisoryJob(vehicleId, advisory)),
+      );
+      if (await submitAction(action))
+        onCheckedIn({ ...fields, vehicleId, prepPlanId, shouldAddAnother: shouldAddAnother.current });
     },
   });
 
@@ -65,8 +92,27 @@ export function useCheckInForm(onCheckedIn: (vehicleId: string) => void) {
 
   function changeRegistration(text: string): void {
     form.setValue('registration', text);
-    setRegistration(registrationSchema.safeParse(text).data);
+    const parsedRegistration = registrationSchema.safeParse(text).data;
+    if (parsedRegistration !== registration) setSelectedAdvisories([]);
+    setRegistration(parsedRegistration);
   }
 
-  return { form, lookup, lookupStatus, existingVehicle, isDuplicate, changeRegistration };
+  function submitCheckIn(options: Pick<CheckInResult, 'shouldAddAnother'>): void {
+    shouldAddAnother.current = options.shouldAddAnother;
+    form.submit();
+  }
+
+  return {
+    form,
+    lookup,
+    lookupStatus,
+    existingVehicle,
+    isDuplicate,
+    prepPlanId,
+    selectedAdvisories,
+    changeRegistration,
+    setPrepPlanId,
+    setSelectedAdvisories,
+    submitCheckIn,
+  };
 }

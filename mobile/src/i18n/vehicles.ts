@@ -10,9 +10,26 @@ export const vehicleStrings = {
   site: 'Site',
   process: 'Process',
   status: 'Status',
-  statuses: { checked_in: 'Checked in', in_prep: 'In prep', overdue: 'Overdue', ready: 'Ready', archived: 'Archived' },
+  statuses: {
+    leaving_today: 'Leaving today',
+    on_hold: 'On hold',
+    sold: 'Sold',
+    checked_in: 'Checked in',
+    in_prep: 'In prep',
+    overdue: 'Overdue',
+    ready: 'Ready',
+    archived: 'Archived',
+  },
+  sort: 'Sort by',
+  sortOrders: { urgency: 'Most urgent', newest: 'Newest', registration: 'Registration' },
+  showMap: 'Show map',
+  showList: 'Show list',
   emptyTitle: 'No vehicles yet — check one in',
   emptyMessage: 'Type a registration and Prepline fills in the rest.',
+  importStock: 'Import a stock list',
+  emptySiteTitle: 'No vehicles at this site',
+  emptySiteMessage: 'Your other sites have some.',
+  changeSite: 'Choose another site',
   processUserEmptyTitle: 'No vehicles for you yet',
   processUserEmptyMessage: 'A car appears here as soon as it has a job in one of your processes.',
   noResultsTitle: 'No vehicles match',
@@ -21,7 +38,6 @@ export const vehicleStrings = {
   unknownVehicle: 'No details yet',
   lookupPending: 'Details to follow',
   noProcesses: 'No processes yet',
-  parked: 'Parked',
   sold: 'Sold',
   formatDay: (dayNumber: number) => `Day ${dayNumber}`,
   formatTarget: (targetDays: number) => `of ${targetDays}`,
@@ -63,11 +79,74 @@ export const vehicleFieldStrings = {
   formatTestExpired: (date: string) => `MOT expired ${date}`,
   formatFirstTestDue: (date: string) => `First MOT due ${date}`,
   testFailed: 'Last MOT failed',
+  shortTest: 'under 6 months',
+  lastTestMileage: 'Mileage at last MOT',
+  formatLowMileage: (lastTestMileage: number) =>
+    `Mileage is below the last MOT’s ${formatCount(lastTestMileage, 'mile')}`,
+};
+
+export const advisoryStrings = {
+  title: 'MOT advisories',
+  formatCount: (count: number) => formatCount(count, 'advisory', 'advisories'),
+  selectionLabel: 'MOT advisories to add as jobs',
+  added: 'Job added',
+  formatJobNote: (advisory: string) => `MOT advisory: ${advisory}`,
+};
+
+export const recallStrings = {
+  title: 'Safety recall',
+  statuses: {
+    outstanding: 'Recall outstanding',
+    resolved: 'Recall dealt with',
+    repaired: 'Recall repaired',
+    none_found: 'No recall found',
+    unavailable: 'Recall check unavailable',
+    unchecked: 'Recalls not checked',
+  },
+  advice: 'Have the maker’s dealer fix it before the car is handed over.',
+  resolve: 'Record as dealt with',
+  resolveTitle: 'Has the recall been dealt with?',
+  resolveMessage: 'This removes the warning for everyone, and records your name in the car’s activity.',
+  check: 'Check for recalls',
+  checkFailed: 'Cannot check for recalls right now. Try later, or ask the maker.',
+};
+
+export const priorityStrings = {
+  open: 'Mark sold or set due date',
+  title: 'Sale and due date',
+  soldDescription: 'Sold cars go to the top of every list',
+  dueDate: 'Due date',
+  formatDefaultDueDate: (date: string, targetDays: number) =>
+    `Without a date, it is due on ${date}, your ${targetDays}-day target.`,
+};
+
+export const quickDateStrings = { today: 'Today', tomorrow: 'Tomorrow', nextWeek: 'In a week' };
+
+export const keyStrings = {
+  take: 'I have the keys',
+  return: 'Keys returned',
+  available: 'Nobody has the keys',
+  heldByMember: 'You have the keys',
+  formatHolder: (name: string) => `${name} has the keys`,
+};
+
+export const vehicleBudgetStrings = {
+  title: 'Budget',
+  set: 'Set budget',
+  formatHint: (spend: string) => `${spend} is approved or spent so far. Leave blank for no budget.`,
+  formatSpend: (spend: string, budget: string) => `${spend} approved or spent of ${budget}`,
+  formatRemaining: (amount: string) => `${amount} left`,
+  formatExcess: (amount: string) => `${amount} over`,
 };
 
 export const checkInStrings = {
   title: 'Check in',
   submit: 'Check in vehicle',
+  submitAndRepeat: 'Save and add another',
+  formatCheckedIn: (registration: string) => `${registration} checked in`,
+  formatBatchCount: (count: number) => `${formatCount(count, 'car')} so far. Type the next registration.`,
+  prepPlan: 'Prep plan',
+  noPrepPlan: 'None',
   prompt: 'Type the registration to look the car up.',
   promptDetail: 'No plate? Use the last 8 characters of the VIN.',
   lookingUp: 'Looking it up…',
@@ -89,7 +168,18 @@ export const vehicleDetailStrings = {
   worked: 'Worked',
   finished: 'Finished',
   formatJobsTab: (count: number) => (count > 0 ? `Jobs ${count}` : 'Jobs'),
+  formatDamageTab: (count: number) => (count > 0 ? `Damage ${count}` : 'Damage'),
+  activityTab: 'Activity',
   detailsTab: 'Details',
+  recordParking: 'Record parking',
+  addDamage: 'Add damage',
+  preparationRecord: 'Preparation record',
+  requestAll: 'Request all',
+  formatPlannedCount: (count: number) => `${formatCount(count, 'job')} planned`,
+  formatCompletedCount: (count: number) => `${count} completed`,
+  formatCancelledCount: (count: number) => `${count} cancelled`,
+  move: 'Move to site',
+  formatMoved: (siteName: string) => `Moved to ${siteName}`,
   noJobs: 'No jobs yet',
   markComplete: 'Mark complete',
   formatOpenJobsWarning: (count: number) => `This cancels ${formatCount(count, 'open job')}`,

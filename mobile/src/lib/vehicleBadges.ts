@@ -2,18 +2,17 @@ import {
   countCalendarDays,
   getDueDate,
   getPrepDayNumber,
+  isMileageBelowLastTest,
+  isTestExpiringSoon,
   type DuePolicy,
   type Vehicle,
   type VehicleLookup,
 } from '@prepline/domain';
-import { addMonths, parseISO } from 'date-fns';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
-import { vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
+import { advisoryStrings, recallStrings, vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
 import { capitaliseFirst, joinDetails } from './text';
 import { formatDate } from './time';
-
-const SHORT_TEST_MONTHS = 6;
 
 export interface BadgeDescription {
   label: string;
@@ -66,8 +65,47 @@ export function listTestBadges(
   const date = formatDate(testExpiry);
   if (testExpiry < today)
     return [...badges, { label: vehicleFieldStrings.formatTestExpired(date), tone: 'danger', icon: 'error' }];
-  const isShort = parseISO(testExpiry) < addMonths(parseISO(today), SHORT_TEST_MONTHS);
   const label =
     testStatus === 'NOT_DUE' ? vehicleFieldStrings.formatFirstTestDue(date) : vehicleFieldStrings.formatTestValid(date);
-  return [...badges, { label, tone: isShort ? 'warning' : 'success', icon: isShort ? 'warning' : 'test' }];
+  if (isTestExpiringSoon(testExpiry, today))
+    return [...badges, { label: joinDetails(label, vehicleFieldStrings.shortTest), tone: 'warning', icon: 'warning' }];
+  return [...badges, { label, tone: 'success', icon: 'test' }];
+}
+
+const RECALL_STYLES = {
+  outstanding: { tone: 'danger', icon: 'error' },
+  unavailable: { tone: 'warning', icon: 'warning' },
+  unchecked: { tone: 'warning', icon: 'warning' },
+  resolved: { tone: 'neutral' },
+  repaired: { tone: 'neutral' },
+  none_found: { tone: 'neutral' },
+} as const;
+
+export function describeRecall(recallStatus: VehicleLookup['recallStatus'], isResolved = false): BadgeDescription {
+  const status = recallStatus === 'outstanding' && isResolved ? 'resolved' : (recallStatus ?? 'unchecked');
+  return { label: recallStrings.statuses[status], ...RECALL_STYLES[status] };
+}
+
+/** The advisory count and recall status of a look-up. */
+export function listHistoryBadges({ advisories, recallStatus }: VehicleLookup): BadgeDescription[] {
+  const recallBadge = describeRecall(recallStatus);
+  if (advisories.length === 0) return [recallBadge];
+  return [{ label: advisoryStrings.formatCount(advisories.length), tone: 'neutral' }, recallBadge];
+}
+
+export function getMileageWarning({
+  mileage,
+  lastTestMileage,
+}: Pick<Vehicle, 'mileage' | 'lastTestMileage'>): string | null {
+  if (lastTestMileage === null || !isMileageBelowLastTest({ mileage, lastTestMileage })) return null;
+  return vehicleFieldStrings.formatLowMileage(lastTestMileage);
+}
+
+/** The MOT, mileage and recall-check problems of a vehicle. An outstanding recall has a banner of its own. */
+export function listWarningBadges(vehicle: Vehicle, today: string): BadgeDescription[] {
+  const badges = listTestBadges(vehicle, today).filter(({ tone }) => tone !== 'success');
+  const mileageWarning = getMileageWarning(vehicle);
+  if (mileageWarning) badges.push({ label: mileageWarning, tone: 'warning', icon: 'warning' });
+  if (vehicle.recallStatus === 'unavailable') badges.push(describeRecall(vehicle.recallStatus));
+  return badges;
 }

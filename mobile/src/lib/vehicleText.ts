@@ -1,4 +1,5 @@
 import type { VehicleLookup } from '@prepline/domain';
+import { vehicleStrings } from '@/i18n/vehicles';
 import { capitaliseFirst } from './text';
 
 const PLATE_FORMATS = [
@@ -35,6 +36,11 @@ export function formatVehicleName({
   model,
 }: Pick<VehicleLookup, 'make' | 'model'> & { year?: number | string | null }): string {
   return [year, formatRecordText(make), formatRecordText(model)].filter(Boolean).join(' ');
+}
+
+/** Stands in for the name of a vehicle that has none. */
+export function getNamePlaceholder(isLookupPending = false): string {
+  return isLookupPending ? vehicleStrings.lookupPending : vehicleStrings.unknownVehicle;
 }
 
 export function formatMakeAndModel({ make, model }: Pick<VehicleLookup, 'make' | 'model'>): string {

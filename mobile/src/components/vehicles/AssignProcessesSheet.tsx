@@ -4,16 +4,30 @@ import {
   getDefaultAssignMode,
   listAvailableProcesses,
   type AssignMode,
+  type PrepPlan,
   type Process,
   type Vehicle,
 } from '@prepline/domain';
 import { useState } from 'react';
-import { AppText, Button, ChoiceRow, ColourDot, ListGroup, SegmentedControl, Sheet } from '@/components/ui';
+import {
+  AppText,
+  Button,
+  Chip,
+  ChoiceRow,
+  ColourDot,
+  Field,
+  ListGroup,
+  Row,
+  SegmentedControl,
+  Sheet,
+} from '@/components/ui';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
-import { processStrings } from '@/i18n/vehicles';
+import { checkInStrings, processStrings } from '@/i18n/vehicles';
+import { sortByName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { toggleItem } from '@/lib/toggleItem';
+import { listPlanProcesses } from '@/lib/vehiclePlans';
 import { closeSheet } from '@/stores/sheetStore';
 
 const MODE_SEGMENTS = (['active', 'pending'] as const).map((value) => ({ value, label: processStrings.modes[value] }));
@@ -32,6 +46,12 @@ export function AssignProcessesSheet({ vehicle }: { vehicle: Vehicle }) {
       .filter((template) => template.processId === process.id)
       .map((template) => template.title);
     return joinDetails(titles.join(', '), process.requiresApproval && processStrings.needsApproval);
+  }
+
+  function selectPlan(plan: PrepPlan): void {
+    const processIds = listPlanProcesses(settings, plan.id).map(({ id }) => id);
+    setSelectedIds(processIds.filter((id) => !findVehicleProcess(vehicle, id)));
+    setChosenMode('pending');
   }
 
   function assignSelection(): void {
@@ -55,6 +75,15 @@ export function AssignProcessesSheet({ vehicle }: { vehicle: Vehicle }) {
 
   return (
     <Sheet title={processStrings.assign} footer={footer}>
+      {settings.prepPlans.length > 0 && (
+        <Field label={checkInStrings.prepPlan}>
+          <Row isWrapping>
+            {sortByName(settings.prepPlans).map((plan) => (
+              <Chip key={plan.id} kind="button" label={plan.name} onPress={() => selectPlan(plan)} />
+            ))}
+          </Row>
+        </Field>
+      )}
       <ListGroup>
         {listAvailableProcesses(settings).map((process) => {
           const isUnfinished = (findVehicleProcess(vehicle, process.id)?.state ?? 'done') !== 'done';

@@ -1,10 +1,11 @@
+import type { VehicleLookup } from '@prepline/domain';
 import { AppText, Badge, Banner, Button, Card, Column, Divider, Row, Skeleton } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import type { LookupStatus } from '@/hooks/useVehicleLookup';
 import { commonStrings } from '@/i18n/common';
 import { checkInStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
-import { listTestBadges } from '@/lib/vehicleBadges';
+import { listHistoryBadges, listTestBadges } from '@/lib/vehicleBadges';
 import type { VehicleFormValues } from '@/lib/vehicleForm';
 import { formatVehicleName } from '@/lib/vehicleText';
 import { VehicleThumbnail } from './VehicleThumbnail';
@@ -18,14 +19,16 @@ const STATUS_BANNERS = {
 
 export function LookupResult({
   status,
+  lookup,
   values,
   onEdit,
 }: {
   status: LookupStatus;
+  lookup: VehicleLookup | undefined;
   values: VehicleFormValues;
   onEdit?: () => void;
 }) {
-  const testBadges = listTestBadges(values, useToday());
+  const badges = [...listTestBadges(values, useToday()), ...(lookup ? listHistoryBadges(lookup) : [])];
   if (status === 'loading') return <Skeleton cardCount={1} />;
   if (status !== 'found') {
     return (
@@ -55,16 +58,12 @@ export function LookupResult({
         </Column>
         {onEdit && <Button label={commonStrings.edit} variant="text" onPress={onEdit} />}
       </Row>
-      {testBadges.length > 0 && (
-        <>
-          <Divider />
-          <Row isWrapping>
-            {testBadges.map((badge) => (
-              <Badge key={badge.label} {...badge} />
-            ))}
-          </Row>
-        </>
-      )}
+      <Divider />
+      <Row gap="xs" isWrapping>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+      </Row>
     </Card>
   );
 }

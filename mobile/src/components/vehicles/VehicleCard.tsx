@@ -1,56 +1,79 @@
-import { listProcessSteps, type Vehicle } from '@prepline/domain';
+import { findOpenHold, hasOutstandingRecall, listProcessSteps, type ProcessStep, type Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, Card, ColourBadge, Column, Row } from '@/components/ui';
-import { RADIUS } from '@/constants/theme';
+import { DamageDraftBadge } from '@/components/damage/DamageDraftBadge';
+import { ParkingLink } from '@/components/parking/ParkingLink';
+import { AppText, Badge, Card, ColourBadge, Row, Touchable } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
-import { joinDetails } from '@/lib/text';
-import { formatRecordText, formatVehicleName } from '@/lib/vehicleText';
-import { NumberPlate } from './NumberPlate';
+import { describeRecall } from '@/lib/vehicleBadges';
+import { HoldBadge } from './HoldBadge';
+import { KeyHolderBadge } from './KeyHolder';
 import { PriorityBadge } from './PriorityBadge';
-import { VehicleThumbnail } from './VehicleThumbnail';
+import { VehicleIdentity } from './VehicleIdentity';
+
+function StepBar({ steps }: { steps: ProcessStep[] }) {
+  const theme = useTheme();
+  const stepColours = { done: theme.successFill, active: theme.actionFill, pending: theme.borderStrong };
+  return (
+    <Row gap="xs">
+      {steps.map(({ assignment }) => (
+        <View key={assignment.id} style={[styles.step, { backgroundColor: stepColours[assignment.state] }]} />
+      ))}
+    </Row>
+  );
+}
 
 export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
-  const theme = useTheme();
   const steps = listProcessSteps(vehicle, useSettings());
   const activeSteps = steps.filter(({ assignment }) => assignment.state === 'active');
-  const stepColours = { done: theme.successFill, active: theme.actionFill, pending: theme.borderStrong };
-  const description = joinDetails(formatVehicleName(vehicle), formatRecordText(vehicle.colour));
+  const hold = findOpenHold(vehicle);
+  const openVehicle = () => router.navigate(`/vehicles/${vehicle.id}`);
 
   return (
-    <Card onPress={() => router.navigate(`/vehicles/${vehicle.id}`)}>
-      <Row gap="md">
-        <VehicleThumbnail colour={vehicle.colour} />
-        <Column gap="xs" isFlexible>
-          <Row gap="xs" justify="space-between" isWrapping>
-            <NumberPlate registration={vehicle.registration} />
-            <PriorityBadge vehicle={vehicle} />
+    // The wrapper extends the touch target to the whole card. It has no role, so the two buttons inside are not nested.
+    <Touchable role={undefined} accessible={false} tabIndex={-1} onPress={openVehicle} style={styles.growing}>
+      <Card style={styles.card}>
+        <Touchable onPress={openVehicle} style={styles.summary}>
+          <VehicleIdentity vehicle={vehicle} badge={<PriorityBadge vehicle={vehicle} />} />
+          {steps.length > 0 && <StepBar steps={steps} />}
+          {hold && (
+            <Row gap="xs" isWrapping>
+              <HoldBadge vehicle={vehicle} />
+              <AppText variant="caption" tone="secondary" numberOfLines={2}>
+                {hold.note}
+              </AppText>
+            </Row>
+          )}
+        </Touchable>
+        <Row>
+          <Row gap="xs" isFlexible isWrapping style={styles.badges}>
+            {activeSteps.map(({ process }) => (
+              <ColourBadge key={process.id} label={process.name} colour={process.colour} />
+            ))}
+            {vehicle.status === 'checked_in' && <Badge label={vehicleStrings.noProcesses} />}
+            {hasOutstandingRecall(vehicle) && <Badge {...describeRecall(vehicle.recallStatus)} />}
+            <DamageDraftBadge vehicle={vehicle} />
+            <KeyHolderBadge vehicle={vehicle} />
           </Row>
-          <AppText variant="bodyStrong" tone={description ? 'primary' : 'secondary'} numberOfLines={2}>
-            {description || (vehicle.lookupPending ? vehicleStrings.lookupPending : vehicleStrings.unknownVehicle)}
-          </AppText>
-        </Column>
-      </Row>
-      {steps.length > 0 && (
-        <Row gap="xs">
-          {steps.map(({ assignment }) => (
-            <View key={assignment.id} style={[styles.step, { backgroundColor: stepColours[assignment.state] }]} />
-          ))}
+          <View style={styles.parking}>
+            <ParkingLink vehicle={vehicle} />
+          </View>
         </Row>
-      )}
-      {vehicle.status !== 'ready' && (
-        <Row gap="xs" isWrapping>
-          {activeSteps.map(({ process }) => (
-            <ColourBadge key={process.id} label={process.name} colour={process.colour} />
-          ))}
-          {steps.length === 0 && <Badge label={vehicleStrings.noProcesses} />}
-        </Row>
-      )}
-    </Card>
+      </Card>
+    </Touchable>
   );
 });
 
-const styles = StyleSheet.create({ step: { flex: 1, height: 6, borderRadius: RADIUS.pill } });
+const styles = StyleSheet.create({
+  growing: { flexGrow: 1 },
+  // The last row supplies the bottom spacing, so that the parking link's touch target adds no height.
+  card: { flexGrow: 1, gap: 0, paddingBottom: 0 },
+  summary: { gap: SPACING.md },
+  step: { flex: 1, height: 6, borderRadius: RADIUS.pill },
+  badges: { paddingVertical: SPACING.md - 2 },
+  parking: { maxWidth: '45%' },
+});

@@ -1,13 +1,16 @@
-import type { Vehicle } from '@prepline/domain';
+import { getDueDate, type Vehicle } from '@prepline/domain';
 import { DetailRow, ListGroup } from '@/components/ui';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
-import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
+import { priorityStrings, recallStrings, vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { getSiteName } from '@/lib/settingNames';
 import { formatDate, formatDateTime } from '@/lib/time';
+import { describeRecall } from '@/lib/vehicleBadges';
 import { formatRecordText } from '@/lib/vehicleText';
 
 export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {
-  const { timeZone } = useWorkspace();
+  const workspace = useWorkspace();
+  const { timeZone } = workspace;
+  const formatMileage = (mileage: number | null) => (mileage === null ? null : labels.formatMileage(mileage));
   const details: [string, string | null | undefined][] = [
     [vehicleStrings.site, getSiteName(useSettings(), vehicle.siteId)],
     [labels.make, formatRecordText(vehicle.make)],
@@ -15,13 +18,16 @@ export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {
     [labels.year, vehicle.year?.toString()],
     [labels.colour, formatRecordText(vehicle.colour)],
     [labels.fuelType, formatRecordText(vehicle.fuelType)],
-    [labels.mileage, vehicle.mileage === null ? null : labels.formatMileage(vehicle.mileage)],
+    [labels.mileage, formatMileage(vehicle.mileage)],
+    [labels.lastTestMileage, formatMileage(vehicle.lastTestMileage)],
     [labels.testExpiry, vehicle.testExpiry && formatDate(vehicle.testExpiry)],
     [labels.testStatus, vehicle.testStatus && labels.testStatuses[vehicle.testStatus]],
+    [recallStrings.title, describeRecall(vehicle.recallStatus, vehicle.isRecallResolved).label],
     [labels.stockNo, vehicle.stockNo],
     [labels.keyTag, vehicle.keyTag],
     [labels.vin, vehicle.vin],
     [labels.checkedInAt, formatDateTime(vehicle.checkedInAt, timeZone)],
+    [priorityStrings.dueDate, formatDate(getDueDate(vehicle, workspace))],
     [labels.completedAt, vehicle.completedAt && formatDateTime(vehicle.completedAt, timeZone)],
   ];
   return (

@@ -1,13 +1,15 @@
 import { listAvailableProcesses } from '@prepline/domain';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Chip, OptionSheet, SearchField, type Option } from '@/components/ui';
+import { Chip, Column, IconButton, OptionSheet, Row, SearchField, type Option } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
-import { STATUS_FILTERS, type VehicleFilters } from '@/lib/vehicleFilters';
+import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicleFilters';
 import { openSheet } from '@/stores/sheetStore';
 
 const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({ value, label: vehicleStrings.statuses[value] }));
+const SORT_OPTIONS = SORT_ORDERS.map((value) => ({ value, label: vehicleStrings.sortOrders[value] }));
 
 interface FilterChipProps<Value> {
   title: string;
@@ -39,13 +41,31 @@ export function FilterChip<Value>({ title, anyLabel, options, value, onChange }:
   );
 }
 
-export function VehicleFilterBar({
-  filters,
-  onChange,
-}: {
+export function SortChip({ value, onChange }: { value: SortOrder; onChange: (order: SortOrder) => void }) {
+  const label = vehicleStrings.sortOrders[value];
+  return (
+    <Chip
+      kind="button"
+      icon="sort"
+      label={label}
+      accessibilityLabel={`${vehicleStrings.sort}: ${label}`}
+      onPress={() =>
+        openSheet(<OptionSheet title={vehicleStrings.sort} options={SORT_OPTIONS} value={value} onSelect={onChange} />)
+      }
+    />
+  );
+}
+
+interface VehicleFilterBarProps {
   filters: VehicleFilters;
   onChange: (filters: VehicleFilters) => void;
-}) {
+  isMapVisible: boolean;
+  onToggleMap: () => void;
+  /** Further chips, after the filters. */
+  children?: ReactNode;
+}
+
+export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap, children }: VehicleFilterBarProps) {
   const processOptions = listAvailableProcesses(useSettings()).map(({ id, name, colour }) => ({
     value: id,
     label: name,
@@ -53,11 +73,20 @@ export function VehicleFilterBar({
   }));
   return (
     <>
-      <SearchField
-        label={vehicleStrings.search}
-        value={filters.searchText}
-        onChangeText={(searchText) => onChange({ ...filters, searchText })}
-      />
+      <Row>
+        <Column isFlexible>
+          <SearchField
+            label={vehicleStrings.search}
+            value={filters.searchText}
+            onChangeText={(searchText) => onChange({ ...filters, searchText })}
+          />
+        </Column>
+        <IconButton
+          icon={isMapVisible ? 'list' : 'map'}
+          label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
+          onPress={onToggleMap}
+        />
+      </Row>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -79,6 +108,7 @@ export function VehicleFilterBar({
           value={filters.processId}
           onChange={(processId) => onChange({ ...filters, processId })}
         />
+        {children}
       </ScrollView>
     </>
   );

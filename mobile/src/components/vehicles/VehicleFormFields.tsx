@@ -1,12 +1,15 @@
 import { vehicleLookupSchema } from '@prepline/domain';
-import { DateTimeField, Row, SelectField, TextField } from '@/components/ui';
+import { Banner, DateTimeField, Row, SelectField, TextField } from '@/components/ui';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Form } from '@/hooks/useForm';
 import { useToday } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { listSiteOptions } from '@/lib/settingNames';
-import type { VehicleFormValues } from '@/lib/vehicleForm';
+import { getMileageWarning } from '@/lib/vehicleBadges';
+import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicleForm';
 
+const MILEAGE_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus
   .unwrap()
   .options.map((value) => ({ value, label: labels.testStatuses[value] }));
@@ -20,8 +23,20 @@ const NAME_INPUT = { ...CODE_INPUT, autoCapitalize: 'words' } as const;
 const NUMBER_INPUT = { ...CODE_INPUT, inputMode: 'numeric' } as const;
 
 /** What the dealership knows about the car. */
-export function StockFields({ form }: { form: Form<VehicleFormValues> }) {
+export function StockFields({
+  form,
+  lastTestMileage,
+}: {
+  form: Form<VehicleFormValues>;
+  lastTestMileage: number | null;
+}) {
   const siteOptions = listSiteOptions(useSettings());
+  const mileage = vehicleFormSchema.shape.mileage.safeParse(form.values.mileage).data ?? null;
+  // Every mileage is too low while its first digits are being typed.
+  const mileageWarning = getMileageWarning({
+    mileage: useDebouncedValue(mileage, MILEAGE_DEBOUNCE_MS),
+    lastTestMileage,
+  });
   return (
     <>
       <Row align="flex-start">
@@ -38,6 +53,7 @@ export function StockFields({ form }: { form: Form<VehicleFormValues> }) {
         <TextField label={labels.mileage} {...NUMBER_INPUT} {...form.getTextProps('mileage')} />
         <TextField label={labels.keyTag} {...CODE_INPUT} {...form.getTextProps('keyTag')} />
       </Row>
+      {mileageWarning ? <Banner tone="warning" message={mileageWarning} /> : null}
     </>
   );
 }

@@ -1,81 +1,61 @@
-import { actions, isJobOpen, type Vehicle } from '@prepline/domain';
+import { findOpenHold, type Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
-import { navigateBack } from '@/components/shell/BackHeader';
-import { ConfirmSheet, ListGroup, ListRow, MenuSheet, ReasonSheet } from '@/components/ui';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useSettings } from '@/hooks/useWorkspaceState';
-import { processStrings, vehicleDetailStrings as strings } from '@/i18n/vehicles';
-import { getProcessName } from '@/lib/settingNames';
+import type { ComponentType } from 'react';
+import { PrintRecordSheet } from '@/components/records/PrintRecordSheet';
+import { MenuSheet, type MenuItem } from '@/components/ui';
+import { useVehicleClosingActions } from '@/hooks/useVehicleClosingActions';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
+import { holdStrings } from '@/i18n/holds';
+import {
+  priorityStrings,
+  processStrings,
+  vehicleBudgetStrings,
+  vehicleDetailStrings as strings,
+} from '@/i18n/vehicles';
 import { formatRegistration, formatVehicleName } from '@/lib/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
-import { showToast } from '@/stores/showToast';
 import { AssignProcessesSheet } from './AssignProcessesSheet';
+import { BudgetSheet } from './BudgetSheet';
+import { HoldSheet } from './HoldSheet';
+import { MoveVehicleSheet } from './MoveVehicleSheet';
+import { PrioritySheet } from './PrioritySheet';
 
 export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
-  const settings = useSettings();
-  const submitAction = useSubmitAction();
-  const registration = formatRegistration(vehicle.registration);
-  const openJobs = vehicle.jobs.filter(isJobOpen);
+  const { canManage } = useVehiclePermissions(vehicle);
+  const { completeVehicle, confirmArchiving } = useVehicleClosingActions(vehicle);
+  const hasOtherSites = useSettings().sites.length > 1;
+  // The edit form stays reachable in a read-only workspace, where saving explains the refusal.
+  const canOpenEditForm = useIsManager() && vehicle.status !== 'archived';
 
-  async function markComplete(reason?: string): Promise<boolean> {
-    const isSaved = await submitAction(actions.markVehicleComplete(vehicle.id, reason));
-    if (isSaved) showToast({ message: strings.formatReady(registration) });
-    return isSaved;
-  }
-
-  function askCompletionReason(): void {
-    openSheet(
-      <ReasonSheet
-        title={strings.markComplete}
-        subtitle={strings.formatOpenJobsWarning(openJobs.length)}
-        confirmLabel={strings.markComplete}
-        suggestions={strings.completionReasons}
-        onSubmit={markComplete}
-      >
-        <ListGroup>
-          {openJobs.map((job) => (
-            <ListRow key={job.id} title={job.title} subtitle={getProcessName(settings, job.processId)} />
-          ))}
-        </ListGroup>
-      </ReasonSheet>,
-    );
-  }
-
-  async function archiveVehicle(): Promise<void> {
-    if (!(await submitAction(actions.archiveVehicle(vehicle.id)))) return;
-    navigateBack();
-    showToast({ message: strings.formatArchived(registration) });
-  }
-
-  function confirmArchiving(): void {
-    openSheet(
-      <ConfirmSheet
-        isDestructive
-        title={strings.formatArchiveTitle(registration)}
-        message={strings.archiveMessage}
-        confirmLabel={strings.archive}
-        onConfirm={archiveVehicle}
-      />,
-    );
+  function createSheetItem(
+    label: string,
+    icon: MenuItem['icon'],
+    VehicleSheet: ComponentType<{ vehicle: Vehicle }>,
+  ): MenuItem {
+    return { label, icon, onPress: () => openSheet(<VehicleSheet vehicle={vehicle} />) };
   }
 
   return (
     <MenuSheet
-      title={registration}
+      title={formatRegistration(vehicle.registration)}
       subtitle={formatVehicleName(vehicle)}
       items={[
-        {
-          label: processStrings.assign,
-          icon: 'process',
-          onPress: () => openSheet(<AssignProcessesSheet vehicle={vehicle} />),
+        canManage &&
+          createSheetItem(vehicle.isSold ? priorityStrings.title : priorityStrings.open, 'flag', PrioritySheet),
+        canManage && createSheetItem(processStrings.assign, 'process', AssignProcessesSheet),
+        canManage && !findOpenHold(vehicle) && createSheetItem(holdStrings.start, 'hold', HoldSheet),
+        canManage && hasOtherSites && createSheetItem(strings.move, 'move', MoveVehicleSheet),
+        canManage && createSheetItem(vehicleBudgetStrings.set, 'money', BudgetSheet),
+        canOpenEditForm && {
+          label: strings.editTitle,
+          icon: 'edit',
+          onPress: () => router.navigate(`/vehicles/${vehicle.id}/edit`),
         },
-        { label: strings.editTitle, icon: 'edit', onPress: () => router.navigate(`/vehicles/${vehicle.id}/edit`) },
-        vehicle.status !== 'ready' && {
-          label: strings.markComplete,
-          icon: 'check',
-          onPress: openJobs.length > 0 ? askCompletionReason : markComplete,
-        },
-        {
+        createSheetItem(strings.preparationRecord, 'document', PrintRecordSheet),
+        canManage &&
+          vehicle.status !== 'ready' && { label: strings.markComplete, icon: 'check', onPress: completeVehicle },
+        canManage && {
           label: strings.archive,
           description: strings.archiveDescription,
           icon: 'archive',

@@ -16,7 +16,7 @@ import { vehicleDetailStrings, vehicleFieldStrings, vehicleStrings } from '@/i18
 import { formatPence } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
-import { formatRecordText, formatVehicleName } from '@/lib/vehicleText';
+import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicleText';
 import { PriorityBadge } from './PriorityBadge';
 
 export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
@@ -31,7 +31,7 @@ export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
     <Column gap="none">
       <Row justify="space-between" gap="xs" isWrapping>
         <AppText variant="heading" role="heading">
-          {formatVehicleName(vehicle) || (lookupPending ? vehicleStrings.lookupPending : vehicleStrings.unknownVehicle)}
+          {formatVehicleName(vehicle) || getNamePlaceholder(lookupPending)}
         </AppText>
         <PriorityBadge vehicle={vehicle} />
       </Row>

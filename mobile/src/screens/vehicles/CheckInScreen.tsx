@@ -1,55 +1,44 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { RoleGate } from '@/components/shell/RoleGate';
-import { StackScreen } from '@/components/shell/StackScreen';
-import { Banner, Button } from '@/components/ui';
-import { LookupResult } from '@/components/vehicles/LookupResult';
-import { PlateInput } from '@/components/vehicles/PlateInput';
-import { DescriptionFields, StockFields } from '@/components/vehicles/VehicleFormFields';
-import { useCheckInForm } from '@/hooks/useCheckInForm';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { Banner } from '@/components/ui';
+import { CheckInForm } from '@/components/vehicles/CheckInForm';
+import type { CheckInResult } from '@/hooks/useCheckInForm';
+import { useSiteFilter } from '@/hooks/useSiteFilter';
+import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { checkInStrings } from '@/i18n/vehicles';
+import { getDefaultSiteId } from '@/lib/settingNames';
 import { formatRegistration } from '@/lib/vehicleText';
 
-function CheckInForm() {
-  const [isEditingDetails, setIsEditingDetails] = useState(false);
-  const { form, lookupStatus, existingVehicle, isDuplicate, changeRegistration } = useCheckInForm((vehicleId) =>
-    router.replace(`/vehicles/${vehicleId}`),
-  );
-  useDiscardGuard(form.isDirty && !form.isSubmitting);
-  const formatMatch = isDuplicate ? checkInStrings.formatDuplicate : checkInStrings.formatSimilar;
-
-  return (
-    <StackScreen
-      title={checkInStrings.title}
-      footer={<Button label={checkInStrings.submit} isDisabled={isDuplicate} onPress={form.submit} />}
-    >
-      <PlateInput {...form.getTextProps('registration')} onChangeText={changeRegistration} />
-      {existingVehicle && (
-        <Banner
-          tone={isDuplicate ? 'danger' : 'warning'}
-          message={formatMatch(formatRegistration(existingVehicle.registration))}
-          detail={checkInStrings.openExisting}
-          onPress={() => router.navigate(`/vehicles/${existingVehicle.id}`)}
-        />
-      )}
-      {!isDuplicate && (
-        <LookupResult
-          status={lookupStatus}
-          values={form.values}
-          onEdit={isEditingDetails ? undefined : () => setIsEditingDetails(true)}
-        />
-      )}
-      {isEditingDetails && <DescriptionFields form={form} />}
-      <StockFields form={form} />
-    </StackScreen>
-  );
-}
-
 export function CheckInScreen() {
+  const siteId = getDefaultSiteId(useSettings(), useSiteFilter().siteIds);
+  const prepPlanId = useWorkspace().defaultPrepPlanId;
+  const [results, setResults] = useState<CheckInResult[]>([]);
+  const previousResult = results.at(-1);
+
+  function handleCheckedIn(result: CheckInResult): void {
+    if (result.shouldAddAnother) setResults([...results, result]);
+    else router.replace(`/vehicles/${result.vehicleId}`);
+  }
+
+  const notice = previousResult && (
+    <Banner
+      tone="success"
+      message={checkInStrings.formatCheckedIn(formatRegistration(previousResult.registration))}
+      detail={checkInStrings.formatBatchCount(results.length)}
+      onPress={() => router.navigate(`/vehicles/${previousResult.vehicleId}`)}
+    />
+  );
+
   return (
     <RoleGate minimumRole="manager">
-      <CheckInForm />
+      {/* The key remounts the form, so that a vehicle inherits only `defaults` from the previous one. */}
+      <CheckInForm
+        key={results.length}
+        defaults={previousResult ?? { siteId, prepPlanId }}
+        notice={notice}
+        onCheckedIn={handleCheckedIn}
+      />
     </RoleGate>
   );
 }

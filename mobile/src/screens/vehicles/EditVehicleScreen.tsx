@@ -39,7 +39,7 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
         autoCorrect={false}
         {...form.getTextProps('registration')}
       />
-      <StockFields form={form} />
+      <StockFields form={form} lastTestMileage={vehicle.lastTestMileage} />
       <DescriptionFields form={form} />
     </StackScreen>
   );

@@ -1,90 +1,89 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { LotMap } from '@/components/parking/LotMap';
+import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { TrialBanner } from '@/components/shell/TrialBanner';
-import { Button, CardList, EmptyState } from '@/components/ui';
+import { Button, Column } from '@/components/ui';
 import { StatusTiles } from '@/components/vehicles/StatusTiles';
-import { VehicleCard } from '@/components/vehicles/VehicleCard';
-import { VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
+import { NoMatchingVehicles, NoVehicles, SearchArchiveButton } from '@/components/vehicles/VehicleEmptyStates';
+import { SortChip, VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
+import { VehicleList } from '@/components/vehicles/VehicleList';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsReadOnly, useToday } from '@/hooks/useNow';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { useIndexedVehicles, useSiteVehicles } from '@/hooks/useVehicleIndex';
 import { useIsManager, useWorkspace } from '@/hooks/useWorkspaceState';
 import { checkInStrings, vehicleStrings } from '@/i18n/vehicles';
-import type { IndexedVehicle } from '@/lib/createVehicleIndex';
 import { joinDetails } from '@/lib/text';
-import { filterVehicles, NO_FILTERS } from '@/lib/vehicleFilters';
-
-const renderVehicle = ({ item }: { item: IndexedVehicle }) => <VehicleCard vehicle={item.vehicle} />;
-const getVehicleKey = ({ vehicle }: IndexedVehicle) => vehicle.id;
-
-function NoVehicles() {
-  if (useIsManager())
-    return <EmptyState icon="vehicle" title={vehicleStrings.emptyTitle} message={vehicleStrings.emptyMessage} />;
-  return (
-    <EmptyState
-      icon="vehicle"
-      title={vehicleStrings.processUserEmptyTitle}
-      message={vehicleStrings.processUserEmptyMessage}
-    />
-  );
-}
+import { filterVehicles, hasFilters, NO_FILTERS, sortVehicles, type SortOrder } from '@/lib/vehicleFilters';
 
 export function VehiclesScreen() {
   const workspace = useWorkspace();
   const today = useToday();
-  const isManager = useIsManager();
   const isReadOnly = useIsReadOnly();
+  const canCheckIn = useIsManager() && !isReadOnly;
   const siteFilter = useSiteFilter();
   const allEntries = useIndexedVehicles();
   const siteEntries = useSiteVehicles();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const hasVehicles = allEntries.length > 0;
+  const [sortOrder, setSortOrder] = useState<SortOrder>('urgency');
+  const [isMapVisible, setIsMapVisible] = useState(false);
   // A search covers every site, so that a car is found wherever it is.
   const searchedEntries = filters.searchText === '' ? siteEntries : allEntries;
-  const entries = useMemo(() => filterVehicles(searchedEntries, filters, today), [searchedEntries, filters, today]);
+  const sortedEntries = useMemo(() => sortVehicles(searchedEntries, sortOrder), [searchedEntries, sortOrder]);
+  const vehicles = useMemo(
+    () => filterVehicles(sortedEntries, filters, today).map(({ vehicle }) => vehicle),
+    [sortedEntries, filters, today],
+  );
 
-  const header = (
+  const filterBar = (
+    <VehicleFilterBar
+      filters={filters}
+      onChange={setFilters}
+      isMapVisible={isMapVisible}
+      onToggleMap={() => setIsMapVisible(!isMapVisible)}
+    >
+      {!isMapVisible && <SortChip value={sortOrder} onChange={setSortOrder} />}
+    </VehicleFilterBar>
+  );
+  const map = (
+    <Column isFlexible>
+      <Column style={styles.mapFilters}>{filterBar}</Column>
+      <Column isFlexible>
+        <LotMap vehicles={vehicles} />
+      </Column>
+    </Column>
+  );
+  const list = (
     <>
-      <TrialBanner />
-      {hasVehicles && <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />}
-      <VehicleFilterBar filters={filters} onChange={setFilters} />
-    </>
-  );
-  const noResults = (
-    <EmptyState
-      icon="search"
-      tone="neutral"
-      title={vehicleStrings.noResultsTitle}
-      message={vehicleStrings.noResultsMessage}
-    >
-      <Button
-        label={vehicleStrings.clearFilters}
-        variant="secondary"
-        size="standard"
-        onPress={() => setFilters(NO_FILTERS)}
+      <VehicleList
+        vehicles={vehicles}
+        header={
+          <>
+            <TrialBanner />
+            {allEntries.length > 0 && (
+              <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />
+            )}
+            {filterBar}
+          </>
+        }
+        emptyState={
+          hasFilters(filters) ? (
+            <NoMatchingVehicles searchText={filters.searchText} onClear={() => setFilters(NO_FILTERS)} />
+          ) : (
+            <NoVehicles />
+          )
+        }
+        footer={
+          <Column>
+            {!hasFilters(filters) && <SetupChecklist />}
+            {vehicles.length > 0 && <SearchArchiveButton searchText={filters.searchText} />}
+          </Column>
+        }
       />
-    </EmptyState>
-  );
-  const isFiltered = filters.searchText !== '' || filters.status !== null || filters.processId !== null;
-
-  return (
-    <TabScreen
-      isScrollable={false}
-      title={vehicleStrings.title}
-      overline={joinDetails(workspace.name, siteFilter.label)}
-      onOverlinePress={siteFilter.openPicker}
-    >
-      <CardList
-        data={entries}
-        renderItem={renderVehicle}
-        keyExtractor={getVehicleKey}
-        header={header}
-        ListEmptyComponent={isFiltered ? noResults : <NoVehicles />}
-      />
-      {isManager && !isReadOnly && (
+      {canCheckIn && (
         <Button
           label={checkInStrings.title}
           icon="add"
@@ -92,11 +91,24 @@ export function VehiclesScreen() {
           onPress={() => router.navigate('/check-in')}
         />
       )}
+    </>
+  );
+
+  return (
+    <TabScreen
+      isWide
+      isScrollable={false}
+      title={vehicleStrings.title}
+      overline={joinDetails(workspace.name, siteFilter.label)}
+      onOverlinePress={siteFilter.openPicker}
+    >
+      {isMapVisible ? map : list}
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  mapFilters: { paddingHorizontal: SPACING.lg },
   floatingButton: {
     position: 'absolute',
     right: SPACING.lg,

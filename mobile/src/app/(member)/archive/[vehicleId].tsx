@@ -1,0 +1,1 @@
+export { ArchivedVehicleScreen as default } from '@/screens/vehicles/ArchivedVehicleScreen';

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StackScreen } from '@/components/shell/StackScreen';
+import { Banner, Button, Row } from '@/components/ui';
+import { useCheckInForm, type CheckInDefaults, type CheckInResult } from '@/hooks/useCheckInForm';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { checkInStrings } from '@/i18n/vehicles';
+import { formatRegistration } from '@/lib/vehicleText';
+import { AdvisoryField } from './Advisories';
+import { LookupResult } from './LookupResult';
+import { PlateInput } from './PlateInput';
+import { PrepPlanField } from './PrepPlanField';
+import { DescriptionFields, StockFields } from './VehicleFormFields';
+
+interface CheckInFormProps {
+  defaults: CheckInDefaults;
+  /** Replaces the look-up prompt while the registration is empty. */
+  notice: ReactNode;
+  onCheckedIn: (result: CheckInResult) => void;
+}
+
+export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps) {
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  const { form, lookup, existingVehicle, isDuplicate, ...checkIn } = useCheckInForm(defaults, onCheckedIn);
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
+  const formatMatch = isDuplicate ? checkInStrings.formatDuplicate : checkInStrings.formatSimilar;
+  const visibleNotice = form.values.registration === '' && notice;
+
+  const footer = (
+    <Row align="stretch">
+      <Button
+        isFlexible
+        variant="secondary"
+        label={checkInStrings.submitAndRepeat}
+        isDisabled={isDuplicate}
+        onPress={() => checkIn.submitCheckIn({ shouldAddAnother: true })}
+      />
+      <Button
+        isFlexible
+        label={checkInStrings.submit}
+        isDisabled={isDuplicate}
+        onPress={() => checkIn.submitCheckIn({ shouldAddAnother: false })}
+      />
+    </Row>
+  );
+
+  return (
+    <StackScreen title={checkInStrings.title} footer={footer}>
+      <PlateInput {...form.getTextProps('registration')} onChangeText={checkIn.changeRegistration} />
+      {visibleNotice}
+      {existingVehicle && (
+        <Banner
+          tone={isDuplicate ? 'danger' : 'warning'}
+          message={formatMatch(formatRegistration(existingVehicle.registration))}
+          detail={checkInStrings.openExisting}
+          onPress={() => router.navigate(`/vehicles/${existingVehicle.id}`)}
+        />
+      )}
+      {!isDuplicate && !visibleNotice && (
+        <LookupResult
+          status={checkIn.lookupStatus}
+          lookup={lookup}
+          values={form.values}
+          onEdit={isEditingDetails ? undefined : () => setIsEditingDetails(true)}
+        />
+      )}
+      {isEditingDetails && <DescriptionFields form={form} />}
+      <StockFields form={form} lastTestMileage={lookup?.lastTestMileage ?? null} />
+      <PrepPlanField value={checkIn.prepPlanId} onChange={checkIn.setPrepPlanId} />
+      {lookup && (
+        <AdvisoryField
+          advisories={lookup.advisories}
+          value={checkIn.selectedAdvisories}
+          onChange={checkIn.setSelectedAdvisories}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,76 @@
+import { isJobCosted, type Vehicle } from '@prepline/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { VehicleActivityTab } from '@/components/activity/VehicleActivityTab';
+import { VehicleDamageTab } from '@/components/damage/VehicleDamageTab';
+import { StackScreen } from '@/components/shell/StackScreen';
+import { AppText, Button, Card, IconButton, SegmentedControl } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { commonStrings } from '@/i18n/common';
+import { processStrings, vehicleDetailStrings as strings } from '@/i18n/vehicles';
+import { openSheet } from '@/stores/sheetStore';
+import { AssignProcessesSheet } from './AssignProcessesSheet';
+import { NumberPlate } from './NumberPlate';
+import { ProcessTrack } from './ProcessTrack';
+import { RecallCheckButton } from './RecallCheckButton';
+import { VehicleAlerts } from './VehicleAlerts';
+import { VehicleDetailsTab } from './VehicleDetailsTab';
+import { VehicleJobsTab } from './VehicleJobsTab';
+import { VehicleMenuSheet } from './VehicleMenuSheet';
+import { VehicleHeading, VehicleStats } from './VehicleSummary';
+
+function listTabs({ jobs, damageItems }: Vehicle) {
+  const damageCount = damageItems.filter((item) => item.discardedAt === null).length;
+  return [
+    { value: 'jobs', label: strings.formatJobsTab(jobs.filter(isJobCosted).length) },
+    { value: 'damage', label: strings.formatDamageTab(damageCount) },
+    { value: 'activity', label: strings.activityTab },
+    { value: 'details', label: strings.detailsTab },
+  ] as const;
+}
+
+/** The page of an active or archived vehicle. The route's `tab` parameter selects the tab. */
+export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: ReactNode }) {
+  const refresh = usePullToRefresh();
+  const { canManage } = useVehiclePermissions(vehicle);
+  const params = useLocalSearchParams<{ tab?: string }>();
+  const tabs = listTabs(vehicle);
+  const selectedTab = tabs.find(({ value }) => value === params.tab)?.value ?? 'jobs';
+
+  return (
+    <StackScreen
+      refresh={refresh}
+      title={<NumberPlate registration={vehicle.registration} size="large" />}
+      trailing={
+        <IconButton
+          icon="more"
+          label={commonStrings.moreActions}
+          onPress={() => openSheet(<VehicleMenuSheet vehicle={vehicle} />)}
+        />
+      }
+      footer={footer}
+    >
+      <VehicleHeading vehicle={vehicle} />
+      <VehicleAlerts vehicle={vehicle} />
+      {vehicle.processes.length > 0 && <ProcessTrack vehicle={vehicle} isEditable={canManage} />}
+      {vehicle.status === 'checked_in' && canManage && (
+        <Card>
+          <AppText tone="secondary">{processStrings.emptyMessage}</AppText>
+          <Button
+            label={processStrings.assign}
+            icon="process"
+            onPress={() => openSheet(<AssignProcessesSheet vehicle={vehicle} />)}
+          />
+        </Card>
+      )}
+      <VehicleStats vehicle={vehicle} />
+      <SegmentedControl segments={tabs} value={selectedTab} onChange={(tab) => router.setParams({ tab })} />
+      {selectedTab === 'jobs' && <VehicleJobsTab vehicle={vehicle} />}
+      {selectedTab === 'damage' && <VehicleDamageTab vehicle={vehicle} />}
+      {selectedTab === 'activity' && <VehicleActivityTab vehicle={vehicle} />}
+      {selectedTab === 'details' && <VehicleDetailsTab vehicle={vehicle} />}
+      {selectedTab === 'details' && canManage && <RecallCheckButton vehicle={vehicle} />}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { VehicleFields } from '@prepline/domain';
+import type { ReactNode } from 'react';
+import { AppText, Column, Row } from '@/components/ui';
+import { joinDetails } from '@/lib/text';
+import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicleText';
+import { NumberPlate } from './NumberPlate';
+import { VehicleThumbnail } from './VehicleThumbnail';
+
+interface VehicleIdentityProps {
+  vehicle: Pick<VehicleFields, 'registration' | 'year' | 'make' | 'model' | 'colour'> & { lookupPending?: boolean };
+  badge?: ReactNode;
+}
+
+/** The top of a list card: thumbnail, number plate and description. */
+export function VehicleIdentity({ vehicle, badge }: VehicleIdentityProps) {
+  const description = joinDetails(formatVehicleName(vehicle), formatRecordText(vehicle.colour));
+  return (
+    <Row gap="md">
+      <VehicleThumbnail colour={vehicle.colour} />
+      <Column gap="xs" isFlexible>
+        <Row gap="xs" justify="space-between" isWrapping>
+          <NumberPlate registration={vehicle.registration} />
+          {badge}
+        </Row>
+        <AppText variant="bodyStrong" tone={description ? 'primary' : 'secondary'} numberOfLines={2}>
+          {description || getNamePlaceholder(vehicle.lookupPending)}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Vehicle } from '@prepline/domain';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardList } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { VehicleCard } from './VehicleCard';
+
+const MIN_COLUMN_WIDTH = 360;
+const MAX_COLUMN_COUNT = 3;
+
+const getVehicleKey = (vehicle: Vehicle) => vehicle.id;
+
+function countColumns(listWidth: number): number {
+  return Math.min(MAX_COLUMN_COUNT, Math.max(1, Math.floor(listWidth / MIN_COLUMN_WIDTH)));
+}
+
+/** Divides the gaps between a row's cells, so that every card has the same width. */
+function getCellPadding(columnIndex: number, columnCount: number) {
+  return {
+    paddingLeft: (SPACING.md * columnIndex) / columnCount,
+    paddingRight: (SPACING.md * (columnCount - 1 - columnIndex)) / columnCount,
+  };
+}
+
+interface VehicleListProps {
+  vehicles: readonly Vehicle[];
+  header: ReactNode;
+  emptyState: ReactElement;
+  footer: ReactElement;
+}
+
+/** One column on a phone, and two or three on a tablet. */
+export function VehicleList({ vehicles, header, emptyState, footer }: VehicleListProps) {
+  const [columnCount, setColumnCount] = useState(1);
+  const renderVehicle = useCallback(
+    ({ item, index }: { item: Vehicle; index: number }) => (
+      <View style={[styles.cell, getCellPadding(index % columnCount, columnCount)]}>
+        <VehicleCard vehicle={item} />
+      </View>
+    ),
+    [columnCount],
+  );
+
+  return (
+    <View style={styles.container} onLayout={(event) => setColumnCount(countColumns(event.nativeEvent.layout.width))}>
+      <CardList
+        data={vehicles}
+        numColumns={columnCount}
+        renderItem={renderVehicle}
+        keyExtractor={getVehicleKey}
+        header={header}
+        ListEmptyComponent={emptyState}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, cell: { flexGrow: 1 }, footer: { paddingTop: SPACING.md } });

@@ -1,0 +1,42 @@
+import {
+  actions,
+  deriveId,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  routeRepair,
+  type Action,
+  type DefaultRepairType,
+  type Job,
+  type Vehicle,
+} from '@prepline/domain';
+import { advisoryStrings } from '@/i18n/vehicles';
+
+/** A trailing reference to the MOT inspection manual, such as "(1.1.14 (a) (ii))". */
+const MANUAL_REFERENCE = / \(\d+\.[\w.]+( ?\(\w+\))*\)$/;
+
+// Advisories are mostly worn parts, so they follow that repair type's routing rule.
+const ADVISORY_REPAIR_TYPE: DefaultRepairType = 'part replacement';
+
+/** The derived id stops two phones from adding the same advisory twice. */
+function getAdvisoryJobId(vehicleId: string, advisory: string): string {
+  return deriveId(vehicleId, `advisories/${advisory}`);
+}
+
+export function formatAdvisory(advisory: string): string {
+  return advisory.replace(MANUAL_REFERENCE, '');
+}
+
+export function findAdvisoryJob(vehicle: Vehicle, advisory: string): Job | undefined {
+  const jobId = getAdvisoryJobId(vehicle.id, advisory);
+  return vehicle.jobs.find((job) => job.id === jobId);
+}
+
+/** Adds a planned, unpriced job. */
+export function addAdvisoryJob(vehicleId: string, advisory: string): Action {
+  return (context) =>
+    actions.addJob(vehicleId, getAdvisoryJobId(vehicleId, advisory), {
+      processId: routeRepair(context.state.settings, ADVISORY_REPAIR_TYPE).process.id,
+      title: formatAdvisory(advisory).slice(0, MAX_NAME_LENGTH),
+      note: advisoryStrings.formatJobNote(advisory).slice(0, MAX_NOTE_LENGTH),
+    })(context);
+}
