@@ -4,5 +4,6 @@ export * from './damage';
 export * from './fields';
 export * from './job';
 export * from './settings';
+export * from './stockImport';
 export * from './time';
 export * from './vehicle';

@@ -3,12 +3,15 @@ import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
+import { enqueueSerialTasks } from '../queries/serialTasks';
 import { enqueueTasks } from '../queries/tasks';
 import { findVehicle, saveVehicles } from '../queries/vehicles';
 import { notifyChange } from '../queries/workspaces';
 import { getCaller, requireManager, writeAsSystem } from './transactions';
 
 export const LOOKUP_TASK = 'look_up_vehicle';
+export const IMPORT_LOOKUP_TASK = 'look_up_imported_vehicle';
+const IMPORT_LOOKUP_PRIORITY = 100;
 
 export interface LookupTaskPayload {
   workspaceId: string;
@@ -44,6 +47,12 @@ export function enqueueLookups(transaction: Transaction, vehicles: readonly Vehi
     LOOKUP_TASK,
     vehicles.map(({ id }) => ({ payload: { workspaceId, vehicleId: id }, key: `${LOOKUP_TASK}/${workspaceId}/${id}` })),
   );
+}
+
+/** Runs after every other task and in one worker slot, so that an import never delays a check-in. */
+export function enqueueImportLookups(transaction: Transaction, vehicles: readonly Vehicle[]): Promise<void> {
+  const payloads = vehicles.map(({ id }) => ({ workspaceId: transaction.workspaceId, vehicleId: id }));
+  return enqueueSerialTasks<LookupTaskPayload>(transaction, IMPORT_LOOKUP_TASK, payloads, IMPORT_LOOKUP_PRIORITY);
 }
 
 /** Throws during a provider outage, so that the queue retries. */

@@ -1,7 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
 import { idSchema } from '@prepline/domain';
 import { z } from 'zod';
-import { completePendingLookup, LOOKUP_TASK } from '../services/vehicleLookup';
+import { completePendingLookup, IMPORT_LOOKUP_TASK, LOOKUP_TASK } from '../services/vehicleLookup';
 import type { TaskDefinition } from './types';
+
+// DVSA allows 15 requests a second. Imports run serially and take at most 5, which leaves 10 for check-ins.
+const IMPORT_LOOKUP_INTERVAL_MS = 200;
 
 const payloadSchema = z.object({ workspaceId: idSchema, vehicleId: idSchema });
 
@@ -9,5 +13,12 @@ export const lookupTasks: TaskDefinition[] = [
   {
     name: LOOKUP_TASK,
     run: (dependencies, payload) => completePendingLookup(dependencies, payloadSchema.parse(payload)),
+  },
+  {
+    name: IMPORT_LOOKUP_TASK,
+    async run(dependencies, payload) {
+      await setTimeout(IMPORT_LOOKUP_INTERVAL_MS);
+      await completePendingLookup(dependencies, payloadSchema.parse(payload));
+    },
   },
 ];
