@@ -1,3 +1,7 @@
 export function createDocumentAdapters() {
-  return {};
+  return {
+    pickDocument: jest.fn(async () => ({ name: 'stock.csv', sizeBytes: 1024, formPart: 'file content' })),
+    printHtml: jest.fn(async () => undefined),
+    sharePdf: jest.fn(async () => undefined),
+  };
 }
