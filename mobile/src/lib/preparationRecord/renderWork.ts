@@ -1,0 +1,87 @@
+import {
+  getJobCostPence,
+  isJobOpen,
+  sumCommittedPence,
+  type Job,
+  type Settings,
+  type Vehicle,
+  type Workspace,
+} from '@prepline/domain';
+import { jobStrings } from '@/i18n/jobs';
+import { recordStrings } from '@/i18n/records';
+import { listJobTimeEntries } from '../jobText';
+import { formatPence } from '../money';
+import { getMemberName, getProcessName } from '../settingNames';
+import { joinDetails } from '../text';
+import { formatTime, formatTimestampDate } from '../time';
+import { markup, type Markup } from './markup';
+import { listCompletedJobs } from './recordContents';
+
+export interface WorkSource {
+  vehicle: Vehicle;
+  workspace: Workspace;
+  settings: Settings;
+  hasCosts: boolean;
+}
+
+function isUnpriced(job: Job): boolean {
+  return job.isPriceMissing && job.actualPence === null;
+}
+
+function formatCost(job: Job): string {
+  if (isUnpriced(job)) return jobStrings.noPrice;
+  const amount = formatPence(getJobCostPence(job));
+  return job.actualPence === null ? recordStrings.formatEstimate(amount) : amount;
+}
+
+function formatTotalCost(jobs: Job[]): string {
+  const total = formatPence(sumCommittedPence({ jobs }));
+  const unpricedCount = jobs.filter(isUnpriced).length;
+  return unpricedCount > 0 ? `${total} ${jobStrings.formatUnpriced(unpricedCount)}` : total;
+}
+
+/** Everyone who timed the job. A job without a timer, such as a supplier's, names who signed it off. */
+function formatWorkerNames({ vehicle, settings }: WorkSource, job: Job): string {
+  const uids = [...new Set(listJobTimeEntries(vehicle, job).map((entry) => entry.uid))];
+  if (uids.length === 0) return recordStrings.formatSignedOff(getMemberName(settings, job.completedBy));
+  return uids.map((uid) => getMemberName(settings, uid)).join(', ');
+}
+
+function renderJobRow(source: WorkSource, job: Job): Markup {
+  const { timeZone } = source.workspace;
+  const completedAt = job.completedAt ?? job.updatedAt;
+  return markup`
+    <tr>
+      <td><b>${joinDetails(job.title, job.testResult && recordStrings.testResults[job.testResult])}</b></td>
+      <td>${getProcessName(source.settings, job.processId)}</td>
+      <td>${formatWorkerNames(source, job)}</td>
+      <td class="date">${formatTimestampDate(completedAt, timeZone)}, ${formatTime(completedAt, timeZone)}</td>
+      ${source.hasCosts && markup`<td class="cost">${formatCost(job)}</td>`}
+    </tr>`;
+}
+
+export function renderCompletedWork(source: WorkSource): Markup {
+  const jobs = listCompletedJobs(source.vehicle);
+  if (jobs.length === 0) return markup`<p class="secondary">${recordStrings.noWork}</p>`;
+  const headings = [recordStrings.job, recordStrings.process, recordStrings.doneBy, recordStrings.completedAt];
+  const totalRow = markup`<tr><td colspan="4">${recordStrings.total}</td><td class="cost">${formatTotalCost(jobs)}</td></tr>`;
+  return markup`
+    <table>
+      <thead><tr>
+        ${headings.map((heading) => markup`<th>${heading}</th>`)}
+        ${source.hasCosts && markup`<th class="cost">${recordStrings.cost}</th>`}
+      </tr></thead>
+      <tbody>${jobs.map((job) => renderJobRow(source, job))}</tbody>
+      ${source.hasCosts && markup`<tfoot>${totalRow}</tfoot>`}
+    </table>`;
+}
+
+export function renderOutstandingWork({ vehicle, settings }: WorkSource): Markup | null {
+  const lines = vehicle.jobs
+    .filter(isJobOpen)
+    .map(
+      (job) =>
+        markup`<p><b>${job.title}</b> <span class="secondary">${getProcessName(settings, job.processId)}</span></p>`,
+    );
+  return lines.length === 0 ? null : markup`<h2>${recordStrings.outstandingWork}</h2>${lines}`;
+}
