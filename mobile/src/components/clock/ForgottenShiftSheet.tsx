@@ -1,5 +1,4 @@
 import { actions, addCalendarDays, addMs, getCalendarDate, getZonedTimestamp, type ClockEntry } from '@prepline/domain';
-import { millisecondsInHour } from 'date-fns/constants';
 import { formatInTimeZone } from 'date-fns-tz';
 import { useState } from 'react';
 import { AppText, Button, DateTimeField, Sheet } from '@/components/ui';
@@ -8,9 +7,8 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { formatDateTime } from '@/lib/time';
+import { USUAL_SHIFT_MS } from '@/lib/timeCorrections';
 import { closeSheet } from '@/stores/sheetStore';
-
-const USUAL_SHIFT_MS = 8 * millisecondsInHour;
 
 export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; onClosed?: () => void }) {
   const { timeZone } = useWorkspace();

@@ -1,43 +1,28 @@
-import {
-  actions,
-  clipIntervals,
-  createDaysInterval,
-  isClockEntryFlagged,
-  listClockedIntervals,
-  listWorkedIntervals,
-  sumIntervalsMs,
-  type ClockEntry,
-  type Interval,
-} from '@prepline/domain';
-import { useMemo } from 'react';
+import { actions, createDaysInterval, isClockEntryFlagged } from '@prepline/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Button, Card, Column } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useOpenClockEntry, useShiftLabel } from '@/hooks/useClock';
-import { useNow, useToday } from '@/hooks/useNow';
+import { useIsReadOnly, useNow, useToday } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useMember, useVehicles, useWorkspace } from '@/hooks/useWorkspaceState';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
+import { sumRecordTimes, type TimeRecord } from '@/lib/timeRecords';
 import { openSheet } from '@/stores/sheetStore';
 import { ForgottenShiftSheet } from './ForgottenShiftSheet';
 
-export function ShiftCard({ entries, siteId }: { entries: ClockEntry[]; siteId: string }) {
+export function ShiftCard({ records, siteId }: { records: TimeRecord[]; siteId: string }) {
   const now = useNow();
-  const { uid } = useMember();
-  const vehicles = useVehicles();
   const openEntry = useOpenClockEntry();
+  const isReadOnly = useIsReadOnly();
   const shiftLabel = useShiftLabel();
   const submitAction = useSubmitAction();
   const isInert = useRepeatGuard(openEntry?.id);
   const today = createDaysInterval(useToday(), 1, useWorkspace().timeZone);
-  const timeEntries = useMemo(
-    () => [...vehicles.values()].flatMap((vehicle) => vehicle.timeEntries.filter((entry) => entry.uid === uid)),
-    [vehicles, uid],
-  );
-  const formatTodayTotal = (intervals: Interval[]) => formatDuration(sumIntervalsMs(clipIntervals(intervals, today)));
+  const { clockedMs, jobMs } = sumRecordTimes(records, today, now);
 
   function describeShift() {
     if (!openEntry)
@@ -67,15 +52,12 @@ export function ShiftCard({ entries, siteId }: { entries: ClockEntry[]; siteId: 
     <Card style={styles.card}>
       <Column gap="xs" style={styles.totals}>
         <Badge label={shiftLabel} tone={tone} icon="clockSelected" />
-        <AppText variant="display">{formatTodayTotal(listClockedIntervals(entries, now))}</AppText>
+        <AppText variant="display">{formatDuration(clockedMs)}</AppText>
         <AppText tone="secondary" isCentred>
-          {joinDetails(
-            clockStrings.today,
-            clockStrings.formatJobTime(formatTodayTotal(listWorkedIntervals(timeEntries, now))),
-          )}
+          {joinDetails(clockStrings.today, clockStrings.formatJobTime(formatDuration(jobMs)))}
         </AppText>
       </Column>
-      <Button {...buttonProps} isInert={isInert} style={styles.button} />
+      {(openEntry || !isReadOnly) && <Button {...buttonProps} size="large" isInert={isInert} />}
     </Card>
   );
 }
@@ -83,5 +65,4 @@ export function ShiftCard({ entries, siteId }: { entries: ClockEntry[]; siteId: 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg, padding: 20 },
   totals: { alignItems: 'center' },
-  button: { minHeight: 76, borderRadius: RADIUS.card },
 });

@@ -1,46 +1,85 @@
-import {
-  clipIntervals,
-  compareStrings,
-  createDaysInterval,
-  getElapsedMs,
-  isClockEntryFlagged,
-  listClockedIntervals,
-  sumIntervalsMs,
-  type ClockEntry,
-} from '@prepline/domain';
-import { AppText, Badge, Banner, ListGroup, ListRow } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Banner, Column, ListGroup, Touchable } from '@/components/ui';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
+import { useWeekDays } from '@/hooks/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
-import { clockStrings } from '@/i18n/clock';
-import { formatDuration, formatTime, formatTimestampDate } from '@/lib/time';
+import { clockStrings, correctionStrings } from '@/i18n/clock';
+import { formatDate, formatDuration } from '@/lib/time';
+import { isRecordFlagged, type TimeRecord } from '@/lib/timeRecords';
+import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/timesheets';
+import { openSheet } from '@/stores/sheetStore';
+import { CorrectionHistorySheet } from './CorrectionHistory';
+import { FlaggedBadge } from './FlaggedBadge';
 
-export function WeekList({ entries, weekStartDate }: { entries: ClockEntry[]; weekStartDate: string }) {
-  const now = useNow();
+function DayRow({ day, now }: { day: DaySummary; now: string }) {
   const { timeZone } = useWorkspace();
-  const week = createDaysInterval(weekStartDate, 7, timeZone);
-  const weekEntries = entries
-    .filter((entry) => Date.parse(entry.outAt ?? now) >= week.startMs && Date.parse(entry.inAt) < week.endMs)
-    .sort((first, second) => compareStrings(second.inAt, first.inAt));
-  const totalMs = sumIntervalsMs(clipIntervals(listClockedIntervals(entries, now), week));
+  const corrections = day.records.flatMap((record) => record.entry.corrections);
+  const flaggedCount = day.records.filter((record) => isRecordFlagged(record, now)).length;
 
-  if (weekEntries.length === 0) return <Banner icon="calendar" message={clockStrings.emptyWeek} />;
+  const content = (
+    <>
+      <AppText variant="bodyStrong" style={styles.date}>
+        {formatDate(day.date, 'EEE d')}
+      </AppText>
+      <Column gap="none" isFlexible>
+        {day.records.map((record) => (
+          <AppText key={record.entry.id} tone="secondary">
+            {formatRecordTimes(record, day, timeZone, now)}
+          </AppText>
+        ))}
+        {corrections.length > 0 && (
+          <AppText variant="captionStrong" tone="action">
+            {correctionStrings.corrected}
+          </AppText>
+        )}
+      </Column>
+      <Column gap="xs" style={styles.total}>
+        {flaggedCount < day.records.length && <AppText variant="bodyStrong">{formatDuration(day.clockedMs)}</AppText>}
+        {flaggedCount > 0 && <FlaggedBadge />}
+      </Column>
+    </>
+  );
+  if (corrections.length === 0)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable style={styles.row} onPress={() => openSheet(<CorrectionHistorySheet corrections={corrections} />)}>
+      {content}
+    </Touchable>
+  );
+}
+
+export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; weekStartDate: string }) {
+  const now = useNow();
+  const shifts = records.filter((record) => record.kind === 'clock');
+  const week = summariseWeek(shifts, useWeekDays(weekStartDate), now);
+  const workedDays = week.days.filter((day) => day.records.length > 0).reverse();
+
+  if (workedDays.length === 0) return <Banner icon="calendar" message={clockStrings.emptyWeek} />;
   return (
     <ListGroup
       title={clockStrings.thisWeek}
-      trailing={<AppText variant="subheading">{formatDuration(totalMs)}</AppText>}
+      trailing={<AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}
     >
-      {weekEntries.map((entry) => {
-        const isFlagged = isClockEntryFlagged(entry, now);
-        return (
-          <ListRow
-            key={entry.id}
-            title={formatTimestampDate(entry.inAt, timeZone, 'EEE d')}
-            subtitle={`${formatTime(entry.inAt, timeZone)} – ${entry.outAt ? formatTime(entry.outAt, timeZone) : clockStrings.now}`}
-            value={isFlagged ? undefined : formatDuration(getElapsedMs(entry.inAt, entry.outAt ?? now))}
-            trailing={isFlagged && <Badge tone="warning" icon="flag" label={clockStrings.flagged} />}
-          />
-        );
-      })}
+      {workedDays.map((day) => (
+        <DayRow key={day.date} day={day} now={now} />
+      ))}
     </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TARGET_SIZE.standard,
+    paddingVertical: SPACING.sm,
+  },
+  date: { minWidth: '21%' },
+  total: { alignItems: 'flex-end' },
+});

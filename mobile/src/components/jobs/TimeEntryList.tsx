@@ -1,12 +1,14 @@
 import { compareStrings, sumWorkedMs } from '@prepline/domain';
-import { AppText, ListGroup, ListRow } from '@/components/ui';
+import { TimeRecordRow } from '@/components/clock/TimeRecordRow';
+import { AppText, ListGroup } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
 import { listJobTimeEntries } from '@/lib/jobText';
 import { getMemberName } from '@/lib/settingNames';
-import { formatDateTime, formatDuration, formatTime } from '@/lib/time';
+import { formatDuration } from '@/lib/time';
+import { createJobRecord, formatPeriod } from '@/lib/timeRecords';
 
 export function TimeEntryList({ vehicle, job }: VehicleJob) {
   const now = useNow();
@@ -20,11 +22,12 @@ export function TimeEntryList({ vehicle, job }: VehicleJob) {
       trailing={<AppText variant="subheading">{formatDuration(sumWorkedMs(entries, now))}</AppText>}
     >
       {entries.map((entry) => (
-        <ListRow
+        <TimeRecordRow
           key={entry.id}
+          record={createJobRecord(vehicle, entry)}
           title={getMemberName(settings, entry.uid)}
-          subtitle={`${formatDateTime(entry.start, timeZone)} – ${entry.end ? formatTime(entry.end, timeZone) : jobStrings.now}`}
-          value={formatDuration(sumWorkedMs([entry], now))}
+          subtitle={formatPeriod(entry, timeZone)}
+          durationMs={sumWorkedMs([entry], now)}
         />
       ))}
     </ListGroup>

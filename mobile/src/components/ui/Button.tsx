@@ -8,13 +8,15 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'text' | 'danger' | 'dangerText' | 'onFill' | 'onFillSecondary';
 
+const MIN_HEIGHTS = { ...TARGET_SIZE, large: 76 };
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
   /** Replaces `label` for screen readers, where several buttons share a label. */
   accessibilityLabel?: string;
   variant?: ButtonVariant;
-  size?: keyof typeof TARGET_SIZE;
+  size?: keyof typeof MIN_HEIGHTS;
   icon?: IconName;
   isDisabled?: boolean;
   /** Ignores presses without looking disabled. */
@@ -52,6 +54,7 @@ export function Button({
 }: ButtonProps) {
   const colours = getColours(useTheme())[variant];
   const isTextOnly = variant === 'text' || variant === 'dangerText';
+  const isLarge = size === 'large';
   return (
     <Touchable
       onPress={onPress}
@@ -61,10 +64,11 @@ export function Button({
       style={[
         styles.base,
         {
-          minHeight: TARGET_SIZE[size ?? (isTextOnly ? 'standard' : 'primary')],
+          minHeight: MIN_HEIGHTS[size ?? (isTextOnly ? 'standard' : 'primary')],
           backgroundColor: colours.fill,
           borderColor: colours.border ?? 'transparent',
         },
+        isLarge && styles.large,
         isTextOnly && styles.textOnly,
         isFlexible && styles.flexible,
         isDisabled && styles.disabled,
@@ -74,9 +78,9 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colours.label} aria-hidden />
       ) : (
-        icon && <Icon name={icon} colour={colours.label} />
+        icon && <Icon name={icon} size={isLarge ? 26 : undefined} colour={colours.label} />
       )}
-      <AppText variant="bodyStrong" isCentred style={{ color: colours.label }}>
+      <AppText variant={isLarge ? 'heading' : 'bodyStrong'} isCentred style={{ color: colours.label }}>
         {label}
       </AppText>
     </Touchable>
@@ -95,6 +99,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },
+  large: { borderRadius: RADIUS.card },
   textOnly: { paddingHorizontal: SPACING.xs },
   flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
   disabled: { opacity: 0.45 },

@@ -1,13 +1,15 @@
-import { getWeekStartDate, listMemberClockEntries } from '@prepline/domain';
-import { useMemo, useState } from 'react';
+import { getWeekStartDate, isManager } from '@prepline/domain';
+import { useState } from 'react';
 import { ShiftCard } from '@/components/clock/ShiftCard';
+import { TimesheetsLink } from '@/components/clock/TimesheetsLink';
 import { WeekList } from '@/components/clock/WeekList';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { OptionSheet } from '@/components/ui';
 import { useOpenClockEntry } from '@/hooks/useClock';
 import { useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useMember, useSettings, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { useMemberTimeRecords } from '@/hooks/useTimeRecords';
+import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { getDefaultSiteId, getSiteName, listSiteOptions } from '@/lib/settingNames';
@@ -21,8 +23,7 @@ export function ClockScreen() {
   const settings = useSettings();
   const refresh = usePullToRefresh();
   const openEntry = useOpenClockEntry();
-  const clockEntries = useWorkspaceState((state) => state.clockEntries);
-  const entries = useMemo(() => listMemberClockEntries(clockEntries.values(), member.uid), [clockEntries, member.uid]);
+  const records = useMemberTimeRecords(member.uid);
   const [chosenSiteId, setChosenSiteId] = useState<string>();
   const siteId = openEntry?.siteId ?? chosenSiteId ?? getDefaultSiteId(settings, member.siteIds);
   const chooseSite = () =>
@@ -42,8 +43,9 @@ export function ClockScreen() {
       onOverlinePress={!openEntry && settings.sites.length > 1 ? chooseSite : undefined}
       refresh={refresh}
     >
-      <ShiftCard entries={entries} siteId={siteId} />
-      <WeekList entries={entries} weekStartDate={getWeekStartDate(today)} />
+      <ShiftCard records={records} siteId={siteId} />
+      {isManager(member) && <TimesheetsLink />}
+      <WeekList records={records} weekStartDate={getWeekStartDate(today)} />
     </TabScreen>
   );
 }

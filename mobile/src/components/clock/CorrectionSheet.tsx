@@ -1,0 +1,73 @@
+import { exceedsShiftLimit, getElapsedMs } from '@prepline/domain';
+import { useState } from 'react';
+import { Banner, ReasonSheet } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
+import { correctionStrings } from '@/i18n/clock';
+import { getMemberName } from '@/lib/settingNames';
+import { joinDetails } from '@/lib/text';
+import { formatDuration } from '@/lib/time';
+import { createCorrectionAction, findPeriodProblem, suggestCorrectedPeriod } from '@/lib/timeCorrections';
+import { formatPeriod, isRecordFlagged, type Period, type TimeRecord } from '@/lib/timeRecords';
+import { showToast } from '@/stores/showToast';
+import { CorrectionHistory } from './CorrectionHistory';
+import { TimestampFields } from './TimestampFields';
+
+function PeriodTotal({ period: { start, end } }: { period: Period }) {
+  if (end === null) return <Banner icon="clock" message={correctionStrings.staysOpen} />;
+  const message = correctionStrings.formatTotal(formatDuration(getElapsedMs(start, end)));
+  return <Banner icon="clock" tone={exceedsShiftLimit(start, end) ? 'warning' : 'action'} message={message} />;
+}
+
+export function CorrectionSheet({ record }: { record: TimeRecord }) {
+  const now = useNow();
+  const settings = useSettings();
+  const { timeZone } = useWorkspace();
+  const submitAction = useSubmitAction();
+  const [period, setPeriod] = useState(() => suggestCorrectedPeriod(record, now));
+  const problem = findPeriodProblem(record.kind, period, now);
+  const canStayOpen = record.kind === 'clock' && record.end === null && !isRecordFlagged(record, now);
+
+  async function saveCorrection(reason: string): Promise<boolean> {
+    if (problem) {
+      showToast({ tone: 'danger', message: correctionStrings.problems[problem] });
+      return false;
+    }
+    const isSaved = await submitAction(createCorrectionAction(record, period, reason));
+    if (isSaved) showToast({ message: correctionStrings.saved });
+    return isSaved;
+  }
+
+  return (
+    <ReasonSheet
+      title={correctionStrings.titles[record.kind]}
+      subtitle={joinDetails(getMemberName(settings, record.entry.uid), formatPeriod(record, timeZone))}
+      confirmLabel={correctionStrings.submit}
+      suggestions={correctionStrings.reasons[record.kind]}
+      onSubmit={saveCorrection}
+    >
+      <CorrectionHistory corrections={record.entry.corrections} />
+      <TimestampFields
+        dateLabel={correctionStrings.startDate}
+        timeLabel={correctionStrings.startTime}
+        value={period.start}
+        defaultValue={now}
+        onChange={(start) => setPeriod({ ...period, start })}
+      />
+      <TimestampFields
+        dateLabel={correctionStrings.endDate}
+        timeLabel={correctionStrings.endTime}
+        value={period.end}
+        defaultValue={now}
+        onChange={(end) => setPeriod({ ...period, end })}
+        onClear={canStayOpen ? () => setPeriod({ ...period, end: null }) : undefined}
+      />
+      {problem ? (
+        <Banner tone="danger" message={correctionStrings.problems[problem]} />
+      ) : (
+        <PeriodTotal period={period} />
+      )}
+    </ReasonSheet>
+  );
+}

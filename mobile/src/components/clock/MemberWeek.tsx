@@ -1,0 +1,51 @@
+import { clipIntervals, createInterval, sumIntervalsMs } from '@prepline/domain';
+import { AppText, EmptyState, ListGroup, Row, StatTile } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
+import { useMemberTimeRecords, useWeekDays } from '@/hooks/useTimeRecords';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
+import { timesheetStrings } from '@/i18n/clock';
+import { formatDate, formatDuration } from '@/lib/time';
+import { describeRecord } from '@/lib/timeRecords';
+import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/timesheets';
+import { TimeRecordRow } from './TimeRecordRow';
+
+function DayRecords({ day, now }: { day: DaySummary; now: string }) {
+  const { timeZone } = useWorkspace();
+  return (
+    <ListGroup
+      title={formatDate(day.date, 'EEEE d MMM')}
+      trailing={<AppText variant="subheading">{formatDuration(day.clockedMs)}</AppText>}
+    >
+      {day.records.map((record) => (
+        <TimeRecordRow
+          key={record.entry.id}
+          record={record}
+          icon={record.kind === 'clock' ? 'clockSelected' : 'jobs'}
+          title={describeRecord(record)}
+          subtitle={formatRecordTimes(record, day, timeZone, now)}
+          durationMs={sumIntervalsMs(clipIntervals([createInterval(record.start, record.end ?? now)], day))}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function MemberWeek({ uid, weekStartDate }: { uid: string; weekStartDate: string }) {
+  const now = useNow();
+  const week = summariseWeek(useMemberTimeRecords(uid), useWeekDays(weekStartDate), now);
+
+  if (week.days.every((day) => day.records.length === 0))
+    return <EmptyState icon="calendar" title={timesheetStrings.noHours} message={timesheetStrings.noHoursMessage} />;
+  return (
+    <>
+      <Row align="stretch" isWrapping>
+        <StatTile label={timesheetStrings.clocked} value={formatDuration(week.clockedMs)} />
+        <StatTile label={timesheetStrings.onJobs} value={formatDuration(week.jobMs)} />
+      </Row>
+      {week.days.map((day) => <DayRecords key={day.date} day={day} now={now} />).reverse()}
+      <AppText variant="caption" tone="secondary">
+        {timesheetStrings.archivedHint}
+      </AppText>
+    </>
+  );
+}

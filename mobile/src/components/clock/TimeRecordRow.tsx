@@ -1,0 +1,41 @@
+import { ListRow } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import { useIsReadOnly, useNow } from '@/hooks/useNow';
+import { useIsManager } from '@/hooks/useWorkspaceState';
+import { correctionStrings } from '@/i18n/clock';
+import { joinDetails } from '@/lib/text';
+import { formatDuration } from '@/lib/time';
+import { isRecordFlagged, type TimeRecord } from '@/lib/timeRecords';
+import { openSheet } from '@/stores/sheetStore';
+import { CorrectionHistorySheet } from './CorrectionHistory';
+import { CorrectionSheet } from './CorrectionSheet';
+import { FlaggedBadge } from './FlaggedBadge';
+
+interface TimeRecordRowProps {
+  record: TimeRecord;
+  title: string;
+  subtitle: string;
+  icon?: IconName;
+  /** Not shown for a flagged record. */
+  durationMs?: number;
+}
+
+/** Opens the correction form for a manager, and the record's corrections for anyone else. */
+export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }: TimeRecordRowProps) {
+  const isManager = useIsManager();
+  const isReadOnly = useIsReadOnly();
+  const isFlagged = isRecordFlagged(record, useNow(null));
+  const { corrections } = record.entry;
+  const canCorrect = isManager && !isReadOnly;
+  const openRecord = () =>
+    openSheet(canCorrect ? <CorrectionSheet record={record} /> : <CorrectionHistorySheet corrections={corrections} />);
+
+  return (
+    <ListRow
+      {...rowProps}
+      {...(isFlagged ? { trailing: <FlaggedBadge /> } : { value: formatDuration(durationMs) })}
+      subtitle={joinDetails(subtitle, corrections.length > 0 && correctionStrings.corrected)}
+      onPress={canCorrect || corrections.length > 0 ? openRecord : undefined}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { getWeekStartDate } from '@prepline/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { MemberWeek } from '@/components/clock/MemberWeek';
+import { WeekStepper } from '@/components/clock/WeekStepper';
+import { RoleGate } from '@/components/shell/RoleGate';
+import { StackScreen } from '@/components/shell/StackScreen';
+import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { useToday } from '@/hooks/useNow';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { timesheetStrings } from '@/i18n/clock';
+import { listWeekStartDates } from '@/lib/timesheets';
+
+function MemberTimesheet() {
+  const { uid, week } = useLocalSearchParams<{ uid: string; week?: string }>();
+  const today = useToday();
+  const refresh = usePullToRefresh();
+  const member = useSettings().members.find((candidate) => candidate.uid === uid);
+  const weekStartDate = listWeekStartDates(today).find((date) => date === week) ?? getWeekStartDate(today);
+
+  if (!member)
+    return (
+      <UnavailableScreen
+        icon="person"
+        title={timesheetStrings.missingTitle}
+        message={timesheetStrings.missingMessage}
+      />
+    );
+  return (
+    <StackScreen title={member.displayName} header={<SyncBanner />} refresh={refresh}>
+      <WeekStepper weekStartDate={weekStartDate} onChange={(date) => router.setParams({ week: date })} />
+      <MemberWeek uid={uid} weekStartDate={weekStartDate} />
+    </StackScreen>
+  );
+}
+
+export function MemberTimesheetScreen() {
+  return (
+    <RoleGate minimumRole="manager">
+      <MemberTimesheet />
+    </RoleGate>
+  );
+}
