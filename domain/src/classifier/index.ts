@@ -1,1 +1,3 @@
-export {};
+export { applyTranscription, createSuggestions, type Transcription } from './applyTranscription';
+export { classifyTranscript } from './classifyTranscript';
+export { DAMAGE_VOCABULARY } from './vocabulary';
