@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express from 'express';
 import { parseConfig, SetupError } from '../../server/src/core/config';
@@ -16,6 +17,7 @@ import { createDevProviders } from './createDevProviders';
 const DEV_DEFAULTS = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/prepline_dev',
   ACCESS_TOKEN_SECRET: 'development-only-secret-0123456789abcdef',
+  MEDIA_DIRECTORY: fileURLToPath(new URL('../../.data/media', import.meta.url)),
   LOG_LEVEL: 'warn',
 };
 

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import FakeTimers from '@sinonjs/fake-timers';
 import express from 'express';
+import { fixedTranscriber } from '../../dev/stand-ins/fixedTranscriber';
 import { sampleVehicleRecords } from '../../dev/stand-ins/sampleVehicleRecords';
 import { createDealership, type Dealership } from '../../server/tests/support/createDealership';
 import { startTestServer, type TestServer } from '../../server/tests/support/startTestServer';
@@ -41,7 +42,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
     async ({}, provide) => {
       const server = await startTestServer({
         hasWorker: true,
-        providers: { vehicleRecords: sampleVehicleRecords, mailer: recordingMailer },
+        providers: { vehicleRecords: sampleVehicleRecords, mailer: recordingMailer, transcriber: fixedTranscriber },
         wrapApp: servePreview,
       });
       await provide(server);

@@ -1,4 +1,7 @@
+import { mkdtemp, rm } from 'node:fs/promises';
 import type { RequestListener } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Express } from 'express';
 import { parseConfig } from '../../src/core/config';
 import { createLogger } from '../../src/core/logger';
@@ -23,12 +26,14 @@ export interface TestServerOptions {
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** The real API on a loopback port, with a database of its own. */
+/** The real API on a loopback port, with a database and a media directory of its own. */
 export async function startTestServer({ environment, providers, hasWorker, wrapApp }: TestServerOptions = {}) {
   const database = await createTestDatabase();
+  const mediaDirectory = await mkdtemp(join(tmpdir(), 'prepline-media-'));
   const config = parseConfig({
     DATABASE_URL: database.url,
     ACCESS_TOKEN_SECRET: 'test-only-secret-0123456789abcdefghij',
+    MEDIA_DIRECTORY: mediaDirectory,
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...environment,
   });
@@ -52,6 +57,7 @@ export async function startTestServer({ environment, providers, hasWorker, wrapA
       await worker?.stop();
       await closeDependencies(dependencies);
       await database.drop();
+      await rm(mediaDirectory, { recursive: true, force: true });
     },
   };
 }
