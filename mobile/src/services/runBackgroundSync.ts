@@ -1,9 +1,14 @@
 import type { Services } from './createServices';
+import { notifyNewItems } from './inbox/notifyNewItems';
 
 /** The body of the background task. A headless start mounts no views, so it restores the session itself. */
 export async function runBackgroundSync(services: Services): Promise<boolean> {
   await services.restoreSession();
   const session = services.sessionStore.getState();
   if (session.status !== 'signed_in') return session.status === 'signed_out';
-  return session.memberServices.syncOnce();
+  const hasSynced = await session.memberServices.syncOnce();
+  // Also after a failed sync, because due dates pass offline; but not when the sync ended the session.
+  if (services.sessionStore.getState() === session)
+    await notifyNewItems(session.memberServices, services.adapters.notifications);
+  return hasSynced;
 }

@@ -1,3 +1,21 @@
+/** Besides the adapter's own methods, `notifications` has the controls with which a test plays the phone. */
 export function createNotificationAdapters() {
-  return {};
+  const tapListeners = new Set();
+  const notifications = {
+    isGranted: false,
+    promptResult: true,
+    launchTarget: null,
+    shownNotifications: [],
+    hasPermission: async () => notifications.isGranted,
+    requestPermission: async () => (notifications.isGranted = notifications.promptResult),
+    showNotification: async (notification) => void notifications.shownNotifications.push(notification),
+    subscribeToTaps(listener) {
+      if (notifications.launchTarget) listener(notifications.launchTarget);
+      notifications.launchTarget = null;
+      tapListeners.add(listener);
+      return () => void tapListeners.delete(listener);
+    },
+    tapNotification: ({ target }) => tapListeners.forEach((listener) => listener(target)),
+  };
+  return { notifications };
 }

@@ -1,3 +1,16 @@
-export function InboxButton(_props: object) {
-  return null;
+import { router } from 'expo-router';
+import { IconButton } from '@/components/ui';
+import { useInbox } from '@/hooks/useInbox';
+import { inboxStrings } from '@/i18n/inbox';
+
+export function InboxButton() {
+  const unreadCount = useInbox().unreadIds.size;
+  return (
+    <IconButton
+      icon="inbox"
+      label={inboxStrings.formatButton(unreadCount)}
+      badgeCount={unreadCount}
+      onPress={() => router.navigate('/inbox')}
+    />
+  );
 }

@@ -1,7 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/shell/TabBar';
+import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
 
 export function TabsLayout() {
+  useNotificationNavigation();
   return (
     <Tabs screenOptions={{ headerShown: false, freezeOnBlur: true }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" />

@@ -1,0 +1,47 @@
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+import { Banner, ListGroup, SwitchRow } from '@/components/ui';
+import { useActiveEffect } from '@/hooks/useActiveEffect';
+import { useInboxActions } from '@/hooks/useInboxActions';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
+import { inboxStrings } from '@/i18n/inbox';
+import type { InboxItem } from '@/lib/inbox/types';
+import { getInbox } from '@/services/inbox/getInbox';
+
+export function NotificationSwitch({ items }: { items: readonly InboxItem[] }) {
+  const { notifications, openSystemSettings } = useAdapters();
+  const { wantsNotifications } = useStore(getInbox(useMemberServices()).store);
+  const { setWantsNotifications } = useInboxActions();
+  const [hasPermission, setHasPermission] = useState(true);
+  useActiveEffect(useCallback(() => void notifications.hasPermission().then(setHasPermission), [notifications]));
+
+  async function switchNotifications(isOn: boolean): Promise<void> {
+    if (isOn) setHasPermission(await notifications.requestPermission());
+    setWantsNotifications(
+      isOn,
+      items.map((item) => item.id),
+    );
+  }
+
+  return (
+    <>
+      <ListGroup>
+        <SwitchRow
+          title={inboxStrings.notify}
+          subtitle={inboxStrings.notifyDescription}
+          isOn={wantsNotifications}
+          onChange={switchNotifications}
+        />
+      </ListGroup>
+      {wantsNotifications && !hasPermission && (
+        <Banner
+          tone="warning"
+          icon="inboxOff"
+          message={inboxStrings.notifyDenied}
+          detail={inboxStrings.notifyDeniedDetail}
+          onPress={openSystemSettings}
+        />
+      )}
+    </>
+  );
+}
