@@ -1,5 +1,6 @@
 import { createAuthRouter } from './auth';
 import { createEventsRouter } from './events';
+import { createHealthRouter } from './health';
 import { createLookupRouter } from './lookup';
 import { createAccountRouter } from './account';
 import { createActivityRouter } from './activity';
@@ -17,6 +18,7 @@ export const ROUTER_FACTORIES = [
   createEventsRouter,
   createAuthRouter,
   createLookupRouter,
+  createHealthRouter,
   createAccountRouter,
   createActivityRouter,
   createArchiveRouter,

@@ -1,4 +1,5 @@
 import { authRoutes } from './auth';
+import { healthRoutes } from './health';
 import { lookupRoutes } from './lookup';
 import { accountRoutes } from './account';
 import { activityRoutes } from './activity';
@@ -15,6 +16,7 @@ export const ROUTE_DESCRIPTIONS = [
   ...authRoutes,
   ...syncRoutes,
   ...lookupRoutes,
+  ...healthRoutes,
   ...accountRoutes,
   ...activityRoutes,
   ...archiveRoutes,
