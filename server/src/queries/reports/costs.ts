@@ -28,20 +28,25 @@ const COST_COLUMNS = Object.entries(COST_AGGREGATES)
   .map(([field, aggregateSql]) => `coalesce(${aggregateSql}, 0) AS "${field}"`)
   .join(', ');
 
+const COST_FIELDS = Object.keys(COST_AGGREGATES)
+  .map((field) => `"${field}"`)
+  .join(', ');
+
 const SUMMED_COST_COLUMNS = Object.keys(COST_AGGREGATES)
   .map((field) => `coalesce(sum("${field}"), 0) AS "${field}"`)
   .join(', ');
 
 const COSTS_SQL = `
-  WITH vehicle_costs AS (
-    SELECT vehicle_id AS "vehicleId", ${COST_COLUMNS} FROM jobs WHERE ${IS_JOB_IN_SCOPE} GROUP BY vehicle_id
+  WITH subtotals AS (
+    SELECT vehicle_id, process_id, ${COST_COLUMNS}
+      FROM jobs WHERE ${IS_JOB_IN_SCOPE} GROUP BY GROUPING SETS (vehicle_id, process_id)
+  ), vehicle_costs AS NOT MATERIALIZED (
+    SELECT vehicle_id AS "vehicleId", ${COST_FIELDS} FROM subtotals WHERE vehicle_id IS NOT NULL
   )
   SELECT ${createJsonRowSql(`SELECT count(*) AS "vehicleCount", ${SUMMED_COST_COLUMNS} FROM vehicle_costs`)} AS total,
          ${createJsonRowsSql(`
-           SELECT name, colour, costs.*
-             FROM (SELECT process_id AS "processId", ${COST_COLUMNS}
-                     FROM jobs WHERE ${IS_JOB_IN_SCOPE} GROUP BY process_id) costs
-             JOIN processes ON workspace_id = $1 AND id = "processId"
+           SELECT process_id AS "processId", name, colour, ${COST_FIELDS}
+             FROM subtotals JOIN processes ON workspace_id = $1 AND id = process_id
             ORDER BY "spendPence" DESC, name`)} AS processes,
          ${createJsonRowsSql(`
            SELECT name, costs.*

@@ -24,42 +24,52 @@ const TIME_ENTRIES = `
     FROM time_entries
    WHERE workspace_id = $1 AND start >= $2::timestamptz - ${MAX_SHIFT} AND start < $3 AND ${IS_VEHICLE_AT_SITES}`;
 
-/**
- * Merges each member's overlapping entries with `range_agg`, then splits the result at the boundaries in $6.
- * A flagged entry is counted in the bucket of its start.
- */
-function createBucketTotalsSql(entriesSql: string): string {
-  return `
+/** The duration of `spans` within the whole period, as bucket 1. */
+const PERIOD_DURATIONS = `
+  SELECT uid, 1 AS bucket,
+         (SELECT sum(upper(span) - lower(span)) FROM unnest(spans * tstzmultirange(tstzrange($2, $3))) span) AS duration
+    FROM merged`;
+
+/** The duration of `spans` within each bucket. $6 holds the bucket boundaries. */
+const BUCKET_DURATIONS = `
+  SELECT uid, bucket, sum(least(upper(span), $6[bucket + 1]) - greatest(lower(span), $6[bucket])) AS duration
+    FROM merged, unnest(spans) span,
+         generate_series(width_bucket(lower(span), $6::timestamptz[]), width_bucket(upper(span), $6)) bucket
+   GROUP BY uid, bucket`;
+
+function createMemberTimesSql(durationsSql: string): string {
+  // `range_agg` merges a member's overlapping entries. A flagged entry is counted in the bucket of its start.
+  const createTotalsSql = (entriesSql: string) => `
     WITH merged AS (
       SELECT uid, range_agg(tstzrange(start, "end")) FILTER (WHERE NOT is_flagged) AS spans,
              array_agg(start) FILTER (WHERE is_flagged) AS flagged_starts
         FROM (${entriesSql}) entries GROUP BY uid
-    ), parts AS (
-      SELECT uid, span,
-             generate_series(width_bucket(lower(span), $6::timestamptz[]), width_bucket(upper(span), $6)) AS bucket
-        FROM (SELECT uid, unnest(spans) AS span FROM merged) spans
     )
-    SELECT uid, bucket, sum(least(upper(span), $6[bucket + 1]) - greatest(lower(span), $6[bucket])) AS duration,
-           0 AS flagged_count
-      FROM parts GROUP BY uid, bucket
+    SELECT *, 0 AS flagged_count FROM (${durationsSql}) durations
     UNION ALL
-    SELECT uid, width_bucket(unnest(flagged_starts), $6), '0', 1 FROM merged`;
+    SELECT uid, width_bucket(unnest(flagged_starts), $6::timestamptz[]), NULL, 1 FROM merged`;
+
+  return `
+    SELECT uid, display_name AS name, email, bucket - 1 AS "bucketIndex",
+           coalesce(${createMillisecondsSql('sum(duration) FILTER (WHERE is_clocked)')}, 0) AS "clockedMs",
+           coalesce(${createMillisecondsSql('sum(duration) FILTER (WHERE NOT is_clocked)')}, 0) AS "workedMs",
+           sum(flagged_count) AS "flaggedEntryCount"
+      FROM (SELECT true AS is_clocked, * FROM (${createTotalsSql(CLOCK_ENTRIES)}) clocked
+            UNION ALL
+            SELECT false, * FROM (${createTotalsSql(TIME_ENTRIES)}) worked) totals
+      JOIN members USING (uid)
+     WHERE workspace_id = $1 AND bucket BETWEEN 1 AND cardinality($6) - 1
+     GROUP BY uid, display_name, email, bucket
+    HAVING sum(duration) > '0' OR sum(flagged_count) > 0
+     ORDER BY display_name, uid, bucket`;
 }
 
-const MEMBER_TIMES_SQL = `
-  SELECT uid, display_name AS name, email, bucket - 1 AS "bucketIndex",
-         coalesce(${createMillisecondsSql('sum(duration) FILTER (WHERE is_clocked)')}, 0) AS "clockedMs",
-         coalesce(${createMillisecondsSql('sum(duration) FILTER (WHERE NOT is_clocked)')}, 0) AS "workedMs",
-         sum(flagged_count) AS "flaggedEntryCount"
-    FROM (SELECT true AS is_clocked, * FROM (${createBucketTotalsSql(CLOCK_ENTRIES)}) clocked
-          UNION ALL
-          SELECT false, * FROM (${createBucketTotalsSql(TIME_ENTRIES)}) worked) totals
-    JOIN members USING (uid)
-   WHERE workspace_id = $1 AND bucket BETWEEN 1 AND cardinality($6) - 1 AND (duration > '0' OR flagged_count > 0)
-   GROUP BY uid, display_name, email, bucket
-   ORDER BY display_name, uid, bucket`;
+/** One row per member who has time or a flagged entry in the period. */
+export function listMemberTimes(scope: ReportScope): Promise<MemberTime[]> {
+  return queryScope(scope, createMemberTimesSql(PERIOD_DURATIONS), [scope.now, [scope.start, scope.end]]);
+}
 
-/** One row per member and bucket with any time. `bucketStarts` holds the ascending start timestamp of each bucket. */
-export function listMemberTimes(scope: ReportScope, bucketStarts: string[]): Promise<MemberTime[]> {
-  return queryScope(scope, MEMBER_TIMES_SQL, [scope.now, [...bucketStarts, scope.end]]);
+/** One row per member and bucket. `bucketStarts` holds the ascending start timestamp of each bucket. */
+export function listMemberTimesByBucket(scope: ReportScope, bucketStarts: string[]): Promise<MemberTime[]> {
+  return queryScope(scope, createMemberTimesSql(BUCKET_DURATIONS), [scope.now, [...bucketStarts, scope.end]]);
 }

@@ -1,7 +1,7 @@
-import { getCalendarDate, getDayStart, getElapsedMs, listBucketStartDates, type VehicleStatus } from '@prepline/domain';
+import { getDayStart, getElapsedMs, listBucketStartDates, type VehicleStatus } from '@prepline/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import { listVehicleCosts, type VehicleCosts } from '../../queries/reports/costs';
-import { listMemberTimes } from '../../queries/reports/memberTimes';
+import { listMemberTimesByBucket } from '../../queries/reports/memberTimes';
 import type { ReportContext } from '../reports/readReport';
 import { formatCsv, formatDecimal, formatPounds } from './formatCsv';
 import { MEMBER_TIME_COLUMNS } from './reportCsv';
@@ -16,7 +16,7 @@ const STATUS_LABELS: Record<VehicleStatus, string> = {
 export async function buildTimesheetsCsv(context: ReportContext): Promise<string> {
   const dates = listBucketStartDates(context.period, 'day');
   const dayStarts = dates.map((date) => getDayStart(date, context.workspace.timeZone));
-  return formatCsv(await listMemberTimes(context, dayStarts), {
+  return formatCsv(await listMemberTimesByBucket(context, dayStarts), {
     Person: (row) => row.name,
     Email: (row) => row.email,
     Date: (row) => dates[row.bucketIndex],
@@ -29,7 +29,8 @@ function getCompletionMs({ checkedInAt, completedAt, isImportedReady }: VehicleC
 }
 
 export async function buildVehiclesCsv(context: ReportContext): Promise<string> {
-  const { timeZone } = context.workspace;
+  // The sv-SE date format is YYYY-MM-DD. One shared formatter is much faster than `getCalendarDate` on every row.
+  const dateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: context.workspace.timeZone });
   return formatCsv(await listVehicleCosts(context), {
     Registration: (row) => row.registration,
     'Stock number': (row) => row.stockNo,
@@ -40,8 +41,8 @@ export async function buildVehiclesCsv(context: ReportContext): Promise<string> 
     Site: (row) => row.siteName,
     Status: (row) => STATUS_LABELS[row.status],
     Sold: (row) => (row.isSold ? 'Yes' : 'No'),
-    'Checked in': (row) => getCalendarDate(row.checkedInAt, timeZone),
-    Ready: (row) => row.completedAt && getCalendarDate(row.completedAt, timeZone),
+    'Checked in': (row) => dateFormat.format(new Date(row.checkedInAt)),
+    Ready: (row) => row.completedAt && dateFormat.format(new Date(row.completedAt)),
     'Days to completion': (row) => formatDecimal(getCompletionMs(row), millisecondsInDay),
     Jobs: (row) => row.jobCount,
     'Unpriced jobs': (row) => row.unpricedCount,

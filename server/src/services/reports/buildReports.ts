@@ -35,7 +35,7 @@ export async function buildSpeedReport(context: ReportContext): Promise<SpeedRep
 }
 
 export async function buildPeopleReport(context: ReportContext): Promise<PeopleReport> {
-  const members = (await listMemberTimes(context, [context.start]))
+  const members = (await listMemberTimes(context))
     .map(({ email, bucketIndex, ...member }) => member)
     .sort((first, second) => second.clockedMs - first.clockedMs);
   const sumField = (field: keyof PeopleReport['total']) => members.reduce((total, member) => total + member[field], 0);
