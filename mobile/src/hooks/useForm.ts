@@ -1,4 +1,5 @@
 import { useFormik, type FormikErrors, type FormikHelpers } from 'formik';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { describeErrorCode } from '@/i18n/errors';
 import { describeInputIssue } from '@/i18n/validation';
@@ -13,7 +14,7 @@ interface FormOptions<Values, Output> {
   initialValues: Values;
   /** Replaces the generic message for any problem with a field. */
   messages?: Partial<Record<keyof Values, string>>;
-  /** A thrown `ApiError` is shown through `submitError`. */
+  /** Resolves to false when nothing was saved. A thrown `ApiError` is shown through `submitError`. */
   onSubmit(output: Output, helpers: FormikHelpers<Values> & { values: Values }): Promise<unknown> | void;
 }
 
@@ -26,6 +27,7 @@ export function useForm<Values extends object, Output>({
   messages,
   onSubmit,
 }: FormOptions<Values, Output>) {
+  const [savedValues, setSavedValues] = useState<Values>();
   const formik = useFormik<Values>({
     initialValues,
     validate(values) {
@@ -39,7 +41,8 @@ export function useForm<Values extends object, Output>({
     async onSubmit(values, helpers) {
       helpers.setStatus(undefined);
       try {
-        await onSubmit(schema.parse(values), { ...helpers, values });
+        const result = await onSubmit(schema.parse(values), { ...helpers, values });
+        if (result !== false) setSavedValues(values);
       } catch (error) {
         helpers.setStatus(describeErrorCode(getErrorCode(error)));
       }
@@ -57,7 +60,7 @@ export function useForm<Values extends object, Output>({
 
   return {
     values: formik.values,
-    isDirty: formik.dirty,
+    isDirty: formik.dirty && formik.values !== savedValues,
     isSubmitting: formik.isSubmitting,
     submitError: formik.status as string | undefined,
     setValue,
