@@ -12,9 +12,9 @@ export const teamStrings = {
   name: 'Name',
   role: 'Role',
   roleDescriptions: {
-    process_user: 'Does the jobs in their processes',
-    manager: 'Checks cars in, approves jobs, sees reports',
-    admin: 'A manager who also runs the team and settings',
+    process_user: 'Does the jobs in their processes.',
+    manager: 'Checks cars in, approves jobs and sees reports.',
+    admin: 'A manager who also runs the team and settings.',
   },
   processes: 'Processes',
   noProcesses: 'No processes',

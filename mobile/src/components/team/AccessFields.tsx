@@ -1,5 +1,5 @@
 import { isManager, listAvailableProcesses, type MemberAccess, type Role } from '@prepline/domain';
-import { Chip, ChoiceRow, Field, ListGroup, Row } from '@/components/ui';
+import { Chip, ChipField, Field, Row } from '@/components/ui';
 import type { Form } from '@/hooks/useForm';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
@@ -8,6 +8,7 @@ import { sortByName } from '@/lib/settingNames';
 import { toggleItem } from '@/lib/toggleItem';
 
 const ROLES: Role[] = ['process_user', 'manager', 'admin'];
+const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: commonStrings.roles[role] }));
 
 interface CheckboxChipsProps {
   records: { id: string; name: string }[];
@@ -37,20 +38,13 @@ export function AccessFields({ form }: { form: Pick<Form<MemberAccess>, 'values'
 
   return (
     <>
-      <Field label={teamStrings.role}>
-        <ListGroup>
-          {ROLES.map((role) => (
-            <ChoiceRow
-              key={role}
-              kind="radio"
-              title={commonStrings.roles[role]}
-              subtitle={teamStrings.roleDescriptions[role]}
-              isSelected={role === values.role}
-              onPress={() => form.setValue('role', role)}
-            />
-          ))}
-        </ListGroup>
-      </Field>
+      <ChipField
+        label={teamStrings.role}
+        hint={teamStrings.roleDescriptions[values.role]}
+        options={ROLE_OPTIONS}
+        value={values.role}
+        onChange={(role) => form.setValue('role', role)}
+      />
       {!isManager(values) && (
         <Field label={teamStrings.processes} error={form.getError('processIds')}>
           <Row isWrapping>

@@ -1,12 +1,11 @@
 import { passwordChangeSchema } from '@prepline/domain';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { SubmitButton } from '@/components/auth/SubmitButton';
-import { BackHeader, navigateBack } from '@/components/shell/BackHeader';
+import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, PasswordField, Screen } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFocusOrder } from '@/hooks/useFocusOrder';
-import { useForm } from '@/hooks/useForm';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { accountStrings } from '@/i18n/account';
 import { authStrings } from '@/i18n/auth';
 import { commonStrings } from '@/i18n/common';
@@ -14,17 +13,15 @@ import { showToast } from '@/stores/showToast';
 
 export function ChangePasswordScreen() {
   const { changePassword } = useAccount();
-  const form = useForm({
+  const form = useSettingsForm({
     schema: passwordChangeSchema,
     initialValues: { currentPassword: '', newPassword: '' },
-    async onSubmit(input) {
+    async onSave(input) {
       await changePassword(input);
       showToast({ tone: 'success', message: accountStrings.passwordChanged });
-      navigateBack();
     },
   });
   const getFocusProps = useFocusOrder(2, form.submit);
-  useDiscardGuard(form.isDirty && !form.isSubmitting);
 
   return (
     <Screen

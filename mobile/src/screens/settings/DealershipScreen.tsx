@@ -1,27 +1,22 @@
 import { actions } from '@prepline/domain';
 import { useState } from 'react';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
-import { navigateBack } from '@/components/shell/BackHeader';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { SelectField, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { dealershipStrings } from '@/i18n/dealership';
 import { createDealershipFormValues, dealershipFormSchema, listTimeZoneOptions } from '@/lib/dealershipForm';
-import { pickChangedFields } from '@/lib/pickChangedFields';
 
 function DealershipForm() {
   const workspace = useWorkspace();
   const submitAction = useSubmitAction();
-  const [initialValues] = useState(() => createDealershipFormValues(workspace));
   const [deviceTimeZone] = useState(() => new Intl.DateTimeFormat().resolvedOptions().timeZone);
-  const form = useForm({
+  const form = useSettingsForm({
     schema: dealershipFormSchema,
-    initialValues,
-    async onSubmit(fields, { values }) {
-      if (await submitAction(actions.updateWorkspace(pickChangedFields(fields, values, initialValues)))) navigateBack();
-    },
+    initialValues: createDealershipFormValues(workspace),
+    onSave: (_fields, changedFields) => submitAction(actions.updateWorkspace(changedFields)),
   });
 
   return (
@@ -35,7 +30,7 @@ function DealershipForm() {
       <SelectField
         label={dealershipStrings.timeZone}
         hint={dealershipStrings.timeZoneHint}
-        options={listTimeZoneOptions(initialValues.timeZone, deviceTimeZone)}
+        options={listTimeZoneOptions(workspace.timeZone, deviceTimeZone)}
         value={form.values.timeZone}
         onChange={(timeZone) => form.setValue('timeZone', timeZone)}
       />

@@ -1,11 +1,10 @@
 import type { NewInviteInput } from '@prepline/domain';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
-import { navigateBack } from '@/components/shell/BackHeader';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { AccessFields } from '@/components/team/AccessFields';
 import { EmailField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
 import { useInviteActions } from '@/hooks/useInvites';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { authStrings } from '@/i18n/auth';
 import { teamStrings } from '@/i18n/team';
 import { inviteFormSchema } from '@/lib/memberForm';
@@ -14,13 +13,10 @@ const INITIAL_VALUES: NewInviteInput = { email: '', role: 'process_user', siteId
 
 function InviteForm() {
   const { sendInvite } = useInviteActions();
-  const form = useForm({
+  const form = useSettingsForm({
     schema: inviteFormSchema,
     initialValues: INITIAL_VALUES,
-    async onSubmit(input) {
-      await sendInvite(input);
-      navigateBack();
-    },
+    onSave: (input) => sendInvite(input),
   });
 
   return (

@@ -1,6 +1,5 @@
 import { actions, isAdmin, type Member } from '@prepline/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { RoleGate } from '@/components/shell/RoleGate';
@@ -11,29 +10,23 @@ import { AccessFields } from '@/components/team/AccessFields';
 import { DeactivateRow } from '@/components/team/DeactivateRow';
 import { MemberCard } from '@/components/team/MemberCard';
 import { Banner, Button, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
 import { useIsReadOnly } from '@/hooks/useNow';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { teamStrings } from '@/i18n/team';
 import { memberFormSchema } from '@/lib/memberForm';
-import { pickChangedFields } from '@/lib/pickChangedFields';
 import { listAccountHolders } from '@/lib/team';
 
 function MemberForm({ member }: { member: Member }) {
   const isCurrentMember = useMember().uid === member.uid;
   const submitAction = useSubmitAction();
-  const [initialValues] = useState(member);
-  const form = useForm({
+  const form = useSettingsForm({
     schema: memberFormSchema,
-    initialValues,
-    async onSubmit(fields, { values }) {
-      const action = actions.updateMember(member.uid, pickChangedFields(fields, values, initialValues));
-      if (!(await submitAction(action))) return;
-      // An admin who demotes themselves can no longer open the team screen behind this one.
-      if (isCurrentMember && !isAdmin(fields)) router.dismissTo('/settings');
-      else navigateBack();
-    },
+    initialValues: member,
+    onSave: (_fields, changedFields) => submitAction(actions.updateMember(member.uid, changedFields)),
+    // An admin who demotes themselves can no longer open the team screen behind this one.
+    closeScreen: (fields) => (isCurrentMember && !isAdmin(fields) ? router.dismissTo('/settings') : navigateBack()),
   });
 
   return (

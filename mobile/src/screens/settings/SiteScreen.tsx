@@ -1,34 +1,30 @@
 import { actions, siteSchema, type Site } from '@prepline/domain';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { SitePositionField } from '@/components/parking/SitePositionField';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
-import { navigateBack } from '@/components/shell/BackHeader';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
 import { useAdapters } from '@/hooks/useServices';
+import { useSettingsForm } from '@/hooks/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { siteStrings } from '@/i18n/dealership';
-import { pickChangedFields } from '@/lib/pickChangedFields';
 
 const siteFormSchema = siteSchema.pick({ name: true, lat: true, lng: true });
 
 function SiteForm({ site }: { site: Site | undefined }) {
   const { createId } = useAdapters();
   const submitAction = useSubmitAction();
-  const [initialValues] = useState({ name: site?.name ?? '', lat: site?.lat ?? null, lng: site?.lng ?? null });
-  const form = useForm({
+  const form = useSettingsForm({
     schema: siteFormSchema,
-    initialValues,
-    async onSubmit(fields, { values }) {
-      const action = site
-        ? actions.updateSetting('sites', site.id, pickChangedFields(fields, values, initialValues))
-        : actions.createSetting('sites', createId(), fields);
-      if (await submitAction(action)) navigateBack();
-    },
+    initialValues: { name: site?.name ?? '', lat: site?.lat ?? null, lng: site?.lng ?? null },
+    onSave: (fields, changedFields) =>
+      submitAction(
+        site
+          ? actions.updateSetting('sites', site.id, changedFields)
+          : actions.createSetting('sites', createId(), fields),
+      ),
   });
   const { lat, lng } = form.values;
 
