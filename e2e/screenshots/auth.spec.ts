@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support/screenshots';
-import { getButton, pressButton } from '../support/steps';
+import { fillField, getButton, getText, pressButton } from '../support/steps';
 
 test('signed-out screens', async ({ page }) => {
   await page.goto('/');
@@ -8,4 +8,29 @@ test('signed-out screens', async ({ page }) => {
   await pressButton(page, 'Create a workspace');
   await pressButton(page, 'Create workspace');
   await captureScreen(page, 'auth-create-workspace-errors');
+});
+
+test('invite code screens', async ({ page }) => {
+  await page.goto('/');
+  await pressButton(page, 'I have an invite code');
+  await captureScreen(page, 'auth-invite');
+  await fillField(page, 'Invite code', 'K7QM-2XPD');
+  await fillField(page, 'Email', 'sam@northmotors.example');
+  await fillField(page, 'Your name', 'Sam Cole');
+  await fillField(page, 'Choose a password', 'correct-horse-battery');
+  await pressButton(page, 'Join');
+  await getText(page, /^That code/).waitFor();
+  await captureScreen(page, 'auth-invite-refused');
+});
+
+test('password reset screens', async ({ page }) => {
+  await page.goto('/');
+  await fillField(page, 'Email', 'sam@northmotors.example');
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'auth-forgot-password');
+  await pressButton(page, 'Send code');
+  await getButton(page, 'Save and sign in').waitFor();
+  await captureScreen(page, 'auth-reset-password');
+  await pressButton(page, 'Save and sign in');
+  await captureScreen(page, 'auth-reset-password-errors');
 });

@@ -49,3 +49,71 @@ it('returns to sign-in after signing out', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+function createSessionRoute({ server, admin }) {
+  return jest.fn(() =>
+    server.handleRequest({ route: 'POST /auth/login', body: { email: admin.email, password: TEST_PASSWORD } }),
+  );
+}
+
+async function submitInviteCode(code) {
+  await press('button', 'I have an invite code');
+  await fillField('Invite code', code);
+  await fillField('Email', 'Sam@Example.com');
+  await fillField('Your name', 'Sam Cole');
+  await fillField('Choose a password', TEST_PASSWORD);
+  await press('button', 'Join');
+}
+
+it('signs in with a normalised invite code', async () => {
+  const dealership = createTestDealership();
+  const acceptInvite = createSessionRoute(dealership);
+  await renderApp(dealership, { member: null, routes: { 'POST /auth/accept-invite': acceptInvite } });
+
+  await submitInviteCode('abcd-2345');
+
+  expect(acceptInvite.mock.lastCall[0].body).toMatchObject({ code: 'ABCD2345', email: 'sam@example.com' });
+  expect(screen.getByRole('tab', { name: 'Vehicles' })).toBeOnTheScreen();
+});
+
+it('shows the code length beside a short invite code', async () => {
+  await renderApp(createTestDealership(), { member: null });
+
+  await submitInviteCode('ABCD');
+
+  expect(screen.getByText('Enter the 8 letters and numbers from the email')).toBeOnTheScreen();
+});
+
+it('gives the next step for a refused invite code', async () => {
+  const routes = { 'POST /auth/accept-invite': () => ({ status: 403, body: { code: 'invalid_invite_code' } }) };
+  await renderApp(createTestDealership(), { member: null, routes });
+
+  await submitInviteCode('ABCD-2345');
+
+  expect(screen.getByText(/ask your admin to resend it/)).toBeOnTheScreen();
+});
+
+async function requestResetCode(response) {
+  await renderApp(createTestDealership(), { member: null, routes: { 'POST /auth/forgot-password': () => response } });
+  await fillField('Email', 'olivia+lot@example.com');
+  await press('button', 'Forgot password?');
+  await press('button', 'Send code');
+}
+
+it('requests a reset code for the email typed on sign-in', async () => {
+  await requestResetCode({ status: 204 });
+
+  expect(screen.getByText(/^If olivia\+lot@example.com has an account/)).toBeOnTheScreen();
+});
+
+it('explains that the server cannot send mail', async () => {
+  await requestResetCode({ status: 503, body: { code: 'mail_not_configured' } });
+
+  expect(screen.getByText(/not set up to send email/)).toBeOnTheScreen();
+});
+
+it('asks for the email when the reset screen opens without one', async () => {
+  await renderApp(createTestDealership(), { member: null, url: '/reset-password' });
+
+  expect(screen).toHavePathname('/forgot-password');
+});

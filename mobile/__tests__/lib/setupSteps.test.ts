@@ -1,0 +1,14 @@
+import { listSetupSteps } from '@/lib/setupSteps';
+
+const NEW_SETTINGS = { members: [{}], priceEntries: [{ isExample: true }], sites: [{ lat: null }] };
+
+it.each([
+  [{}, []],
+  [{ members: [{}, {}] }, ['team']],
+  [{ priceEntries: [{ isExample: true }, { isExample: false }] }, ['prices']],
+  [{ sites: [{ lat: 0 }] }, ['sitePosition']],
+])('derives from the settings %j the completed steps %j', (settings, expectedIds) => {
+  const steps = listSetupSteps({ ...NEW_SETTINGS, ...settings }, false);
+
+  expect(steps.filter((step) => step.isDone).map((step) => step.id)).toEqual(expectedIds);
+});

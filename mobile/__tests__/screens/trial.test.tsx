@@ -1,0 +1,73 @@
+import { screen } from 'expo-router/testing-library';
+import { createTestDealership } from '../support/createTestDealership';
+import { advanceTime, fillField, press, renderApp } from '../support/renderApp';
+
+const DAY_MS = 86_400_000;
+const READ_ONLY_TEXT = 'Your trial has ended. Prepline is read-only.';
+
+let dealership;
+beforeEach(() => {
+  // Rendering installs new fake timers, which start from the real time.
+  jest.useRealTimers();
+  dealership = createTestDealership();
+});
+
+function setTrial(remainingMs, status = 'trial') {
+  const state = dealership.getState();
+  const trialEndsAt = new Date(Date.now() + remainingMs).toISOString();
+  dealership.workspace.commitState({ ...state, workspace: { ...state.workspace, status, trialEndsAt } });
+}
+
+it('shows the days left on the status screen', async () => {
+  await renderApp(dealership, { url: '/settings/trial' });
+
+  expect(screen.getByText('14 days left')).toBeOnTheScreen();
+});
+
+it('links an admin to the next step in the last three days', async () => {
+  setTrial(2.5 * DAY_MS);
+  await renderApp(dealership);
+
+  await press('button', /Free trial: 3 days left/);
+
+  expect(screen.getByText('How to continue')).toBeOnTheScreen();
+});
+
+it('refers a manager to their admin after the trial ends', async () => {
+  setTrial(-DAY_MS);
+
+  await renderApp(dealership, { member: dealership.addMember('manager') });
+
+  expect(screen.getByText('Ask your admin how to continue.')).toBeOnTheScreen();
+});
+
+it('shows no trial banner in an activated workspace', async () => {
+  setTrial(-DAY_MS, 'active');
+
+  await renderApp(dealership);
+
+  expect(screen.queryByText(/trial/)).toBeNull();
+});
+
+it('blocks an edit when the trial ends while the phone is offline', async () => {
+  const vehicle = dealership.checkIn();
+  setTrial(DAY_MS);
+  const { connection } = await renderApp(dealership, { url: `/vehicles/${vehicle.id}/edit` });
+  connection.isOnline = false;
+
+  jest.setSystemTime(Date.now() + DAY_MS);
+  await advanceTime(30_000);
+  await fillField('Registration', 'ZZ99ZZZ');
+  await press('button', 'Save');
+
+  expect(screen.getByText(READ_ONLY_TEXT)).toBeOnTheScreen();
+  expect(screen.getByText('Your trial has ended, so changes cannot be saved.')).toBeOnTheScreen();
+});
+
+it('disables sending an invite after the trial ends', async () => {
+  setTrial(-DAY_MS);
+
+  await renderApp(dealership, { url: '/settings/team/invite' });
+
+  expect(screen.getByRole('button', { name: 'Send invite' })).toBeDisabled();
+});
