@@ -17,9 +17,13 @@ function sumJobCostsPence(jobs: readonly Job[]): number {
   return jobs.reduce((total, job) => total + getJobCostPence(job), 0);
 }
 
+export function isJobCommitted(job: Job): boolean {
+  return isJobApproved(job) && job.cancelledAt === null;
+}
+
 /** Approved, uncancelled jobs at their actual cost, or at their estimate until one is recorded. */
 export function sumCommittedPence(vehicle: Pick<Vehicle, 'jobs'>): number {
-  return sumJobCostsPence(vehicle.jobs.filter((job) => isJobApproved(job) && job.cancelledAt === null));
+  return sumJobCostsPence(vehicle.jobs.filter(isJobCommitted));
 }
 
 export function forecastBudget(

@@ -13,10 +13,14 @@ export function useApprovalActions(jobs: readonly Job[]) {
       showToast({ message: approvalStrings.formatApproved(jobs.length) });
   }
 
+  async function rejectJobs(reason: string): Promise<boolean> {
+    const isSaved = await submitAction(combineActions(...jobs.map((job) => actions.rejectJob(job, reason))));
+    if (isSaved) showToast({ message: approvalStrings.formatRejected(jobs.length) });
+    return isSaved;
+  }
+
   function askRejectReason(): void {
     const label = approvalStrings.formatReject(jobs.length);
-    const rejectJobs = (reason: string) =>
-      submitAction(combineActions(...jobs.map((job) => actions.rejectJob(job, reason))));
     openSheet(
       <ReasonSheet
         isDestructive

@@ -1,81 +1,53 @@
-import { actions, canUndoCompletion, findStartBlocker, isManager } from '@prepline/domain';
-import { AppText, Button, Row } from '@/components/ui';
-import { useApprovalActions } from '@/hooks/useApprovalActions';
-import { useJobTimerActions } from '@/hooks/useJobTimerActions';
-import { useNow } from '@/hooks/useNow';
-import { useRepeatGuard } from '@/hooks/useRepeatGuard';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useMember, useSettings } from '@/hooks/useWorkspaceState';
-import { approvalStrings, jobStrings } from '@/i18n/jobs';
+import { actions, findStartBlocker } from '@prepline/domain';
+import { SendBackSheet } from '@/components/jobs/SendBackSheet';
+import { AppText, Button, Row, type ButtonProps } from '@/components/ui';
+import { approvalStrings, jobStrings, reworkStrings } from '@/i18n/jobs';
+import { listJobCommands, type JobCommand } from '@/lib/jobCommands';
 import type { VehicleJob } from '@/lib/jobLists';
-import { describeStartBlocker, getDisplayState, listJobTimeEntries } from '@/lib/jobText';
+import { describeStartBlocker } from '@/lib/jobText';
+import { openSheet } from '@/stores/sheetStore';
+import { useApprovalActions } from './useApprovalActions';
+import { useJobTimerActions } from './useJobTimerActions';
+import { useIsReadOnly, useNow } from './useNow';
+import { useRepeatGuard } from './useRepeatGuard';
+import { useSubmitAction } from './useSubmitAction';
+import { useMember, useSettings } from './useWorkspaceState';
 
 /** The next step for this job and member, as the content of a footer; null when there is none. */
 export function useJobControls({ vehicle, job }: VehicleJob) {
   const member = useMember();
   const settings = useSettings();
-  const now = useNow();
   const submitAction = useSubmitAction();
   const { startJob, pauseJob, completeJob } = useJobTimerActions(vehicle, job);
   const { approveJobs, askRejectReason } = useApprovalActions([job]);
-  const isTiming = listJobTimeEntries(vehicle, job).some((entry) => entry.end === null && entry.uid === member.uid);
-  const isInert = useRepeatGuard(`${job.state}/${isTiming}`);
-  const blocker = findStartBlocker(member, settings, vehicle, job);
+  const commands = listJobCommands({ vehicle, job }, { member, settings, now: useNow(), isReadOnly: useIsReadOnly() });
+  const isInert = useRepeatGuard(commands.join());
+  if (commands.length === 0) return null;
 
-  if (job.cancelledAt !== null || blocker === 'forbidden') return null;
-  if (job.state === 'completed') {
-    if (!canUndoCompletion(member, job, now)) return null;
-    return (
-      <Button
-        variant="secondary"
-        icon="undo"
-        label={jobStrings.undoCompletion}
-        isInert={isInert}
-        onPress={() => submitAction(actions.undoCompletion(job))}
-      />
-    );
-  }
-  if (job.state === 'rejected')
-    return <Button label={jobStrings.reopen} isInert={isInert} onPress={() => submitAction(actions.reopenJob(job))} />;
-  if (job.state === 'planned' && blocker === 'approval_required') {
-    return (
-      <Button
-        label={jobStrings.requestApproval}
-        isInert={isInert}
-        onPress={() => submitAction(actions.requestJob(job))}
-      />
-    );
-  }
-  if (job.state === 'requested' && isManager(member)) {
-    return (
-      <Row isWrapping>
-        <Button
-          isFlexible
-          variant="secondary"
-          label={approvalStrings.reject}
-          isInert={isInert}
-          onPress={askRejectReason}
-        />
-        <Button isFlexible icon="check" label={approvalStrings.approve} isInert={isInert} onPress={approveJobs} />
-      </Row>
-    );
-  }
-  if (job.state === 'in_progress') {
-    const startLabel = getDisplayState(vehicle, job) === 'paused' ? jobStrings.resume : jobStrings.start;
-    return (
-      <Row isWrapping>
-        <Button
-          isFlexible
-          variant="secondary"
-          icon={isTiming ? 'pause' : 'play'}
-          label={isTiming ? jobStrings.pause : startLabel}
-          isInert={isInert}
-          onPress={isTiming ? pauseJob : startJob}
-        />
-        <Button isFlexible icon="check" label={jobStrings.complete} isInert={isInert} onPress={completeJob} />
-      </Row>
-    );
-  }
+  const hasStart = commands.includes('start') || commands.includes('resume');
+  const blocker = hasStart ? findStartBlocker(member, settings, vehicle, job) : null;
+  const startProps = { icon: 'play', isDisabled: blocker !== null, onPress: startJob } as const;
+  const buttons: Record<JobCommand, ButtonProps> = {
+    request: { label: jobStrings.requestApproval, onPress: () => submitAction(actions.requestJob(job)) },
+    approve: { label: approvalStrings.approve, icon: 'check', onPress: approveJobs },
+    reject: { label: approvalStrings.reject, onPress: askRejectReason },
+    reopen: { label: jobStrings.reopen, onPress: () => submitAction(actions.reopenJob(job)) },
+    start: { label: jobStrings.start, ...startProps },
+    resume: { label: jobStrings.resume, ...startProps },
+    pause: { label: jobStrings.pause, icon: 'pause', onPress: pauseJob },
+    complete: { label: jobStrings.complete, icon: 'check', onPress: completeJob },
+    undo: {
+      label: jobStrings.undoCompletion,
+      variant: 'secondary',
+      onPress: () => submitAction(actions.undoCompletion(job)),
+    },
+    sendBack: {
+      label: reworkStrings.sendBack,
+      variant: 'secondary',
+      onPress: () => openSheet(<SendBackSheet job={job} />),
+    },
+  };
+
   return (
     <>
       {blocker && (
@@ -83,7 +55,17 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
           {describeStartBlocker(blocker, vehicle, job, settings)}
         </AppText>
       )}
-      <Button icon="play" label={jobStrings.start} isDisabled={blocker !== null} isInert={isInert} onPress={startJob} />
+      <Row isWrapping>
+        {commands.map((command) => (
+          <Button
+            key={command}
+            isFlexible
+            isInert={isInert}
+            variant={command === commands.at(-1) ? 'primary' : 'secondary'}
+            {...buttons[command]}
+          />
+        ))}
+      </Row>
     </>
   );
 }

@@ -6,10 +6,12 @@ import {
   type Job,
   type Vehicle,
 } from '@prepline/domain';
+import { router } from 'expo-router';
 import { ForgottenShiftSheet } from '@/components/clock/ForgottenShiftSheet';
+import { TestResultSheet, type TestResult } from '@/components/jobs/TestResultSheet';
 import { ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
-import { jobStrings } from '@/i18n/jobs';
+import { jobStrings, testResultStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
 import { formatRegistration } from '@/lib/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
@@ -43,15 +45,28 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
     else void submitAction(actions.startJob(job));
   }
 
-  async function completeJob(): Promise<void> {
-    if (!(await submitAction(actions.completeJob(job)))) return;
-    const isReady = getView()?.vehicles.get(vehicle.id)?.status === 'ready';
+  function describeCompletion(testResult?: TestResult): string {
+    if (testResult === 'fail') return testResultStrings.formatFailed(job.title);
+    return getView()?.vehicles.get(vehicle.id)?.status === 'ready'
+      ? vehicleDetailStrings.formatReady(formatRegistration(vehicle.registration))
+      : jobStrings.formatCompleted(job.title);
+  }
+
+  async function submitCompletion(testResult?: TestResult): Promise<void> {
+    if (!(await submitAction(actions.completeJob(job, testResult)))) return;
     showToast({
-      message: isReady
-        ? vehicleDetailStrings.formatReady(formatRegistration(vehicle.registration))
-        : jobStrings.formatCompleted(job.title),
-      actions: [{ label: commonStrings.undo, onPress: () => void submitAction(actions.undoCompletion(job)) }],
+      message: describeCompletion(testResult),
+      tone: testResult === 'fail' ? 'danger' : 'success',
+      actions: [
+        { label: commonStrings.undo, onPress: () => void submitAction(actions.undoCompletion(job)) },
+        { label: jobStrings.recordParking, onPress: () => router.navigate(`/vehicles/${vehicle.id}/park`) },
+      ],
     });
+  }
+
+  function completeJob(): void {
+    if (job.asksTestResult) openSheet(<TestResultSheet vehicle={vehicle} job={job} onSelect={submitCompletion} />);
+    else void submitCompletion();
   }
 
   return { startJob, completeJob, pauseJob: () => submitAction(actions.pauseTimer(job.id)) };

@@ -25,6 +25,8 @@ export const jobStrings = {
     in_progress: 'In progress',
     paused: 'Paused',
     completed: 'Completed',
+    passed: 'Passed',
+    failed: 'Failed',
     cancelled: 'Cancelled',
   },
   start: 'Start',
@@ -60,8 +62,69 @@ export const jobStrings = {
   completedBy: 'Completed by',
   timeEntries: 'Time',
   now: 'now',
+  recordParking: 'Record parking',
+  reportDamage: 'Report damage',
   missingTitle: 'Job not available',
   missingMessage: 'It is no longer on this vehicle.',
+};
+
+export const actualCostStrings = {
+  title: 'Actual cost',
+  record: 'Record actual cost',
+  hint: 'Leave it blank to count the estimate.',
+  formatActual: (cost: string) => `${cost} actual`,
+  formatSameAsEstimate: (estimate: string) => `Same as estimate, ${estimate}`,
+  formatOver: (difference: string) => `${difference} over the estimate`,
+  formatUnder: (difference: string) => `${difference} under the estimate`,
+};
+
+export const reworkStrings = {
+  sendBack: 'Send back',
+  explanation: 'This adds a rework job at no cost. The car is not ready until it is done.',
+  reasons: ['Not finished', 'Still visible', 'Poor finish', 'Fault is back'],
+  formatSentBack: (processName: string) => `Sent back to ${processName}`,
+  formatSentBackBy: (name: string) => `Sent back by ${name}`,
+  sourceJob: 'Original job',
+  repeatJobs: 'Followed by',
+};
+
+export const testResultStrings = {
+  title: 'Did it pass?',
+  explanation: 'A fail adds a retest, so the car stays in this process.',
+  pass: 'Pass',
+  fail: 'Fail',
+  formatFailed: (title: string) => `${title} failed. Retest added.`,
+};
+
+export const routingReviewStrings = {
+  badge: 'Check process',
+  title: 'Is this the right process?',
+  formatExplanation: (processName: string) => `No rule matched its repair type, so it went to ${processName}.`,
+  confirm: 'Keep it here',
+  move: 'Move it',
+};
+
+export const boardStrings = {
+  title: 'Board',
+  formatCarCount: (count: number) => (count === 0 ? 'No cars' : formatCount(count, 'car')),
+  formatQueued: (count: number) => `${count} queued`,
+  formatToApprove: (count: number) => `${count} to approve`,
+  formatToReview: (count: number) => `${count} to check`,
+  formatHeld: (count: number) => `${count} on hold`,
+  formatMore: (count: number) => `+${count} more`,
+  formatOldest: (plate: string) => `Oldest: ${plate}`,
+  formatTimeInProcess: (age: string) => `Here ${age}`,
+  nobodyWorking: 'Nobody is working here now',
+  formatAllHolds: (count: number) => `All ${count} cars on hold`,
+  noHoldsTitle: 'No cars on hold',
+  noHoldsMessage: 'Put a car on hold from its menu when it waits for parts, a supplier or a decision.',
+  queues: { active: 'Here now', pending: 'Queued' },
+  emptyQueueTitles: { active: 'No cars here now', pending: 'No cars queued' },
+  emptyQueueMessages: {
+    active: 'A car appears here when this process starts for it.',
+    pending: 'Cars that come here after another process appear in this list.',
+  },
+  noOpenJobs: 'No open jobs. Open the car to add one or mark this process done.',
 };
 
 export const jobListStrings = {
@@ -71,7 +134,7 @@ export const jobListStrings = {
   emptyTitles: { toDo: 'Nothing to do right now', waiting: 'Nothing is waiting', done: 'Nothing finished today' },
   emptyMessages: {
     toDo: 'Jobs appear here, most urgent first, as soon as they can be started.',
-    waiting: 'Jobs that need approval, or whose car is still in an earlier process, appear here.',
+    waiting: 'Jobs that need approval, or whose car is on hold or in an earlier process, appear here.',
     done: 'Jobs completed today appear here.',
   },
 };
@@ -82,11 +145,17 @@ export const approvalStrings = {
     count === 0 ? 'Nothing waiting' : `${formatCount(count, 'job')} · ${total}`,
   formatWaiting: (age: string) => `waiting ${age}`,
   formatAlreadyApproved: (total: string) => `${total} already approved on this car`,
+  budget: 'Budget used',
+  formatBudgetUse: (total: string, budget: string) => `${total} approved of a ${budget} budget`,
+  formatProjection: (total: string) => `Approving makes it ${total}`,
+  formatOverBudget: (amount: string) => `${amount} over budget`,
+  formatBudgetLeft: (amount: string) => `${amount} left`,
   approve: 'Approve',
   formatApproveSelection: (count: number, total: string) => `Approve ${count} · ${total}`,
   formatApproved: (count: number) => `${formatCount(count, 'job')} approved`,
   reject: 'Reject',
   formatReject: (count: number) => (count === 1 ? 'Reject job' : `Reject ${count} jobs`),
+  formatRejected: (count: number) => `${formatCount(count, 'job')} rejected`,
   rejectReasons: ['Too expensive', 'Not needed', 'Get another quote', 'Going to trade'],
   emptyTitle: 'No approvals waiting',
   emptyMessage: 'Jobs that need your decision appear here, grouped by car.',

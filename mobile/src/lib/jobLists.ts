@@ -1,6 +1,7 @@
 import {
   canChangeJobsIn,
   compareStrings,
+  findOpenHold,
   findProcess,
   findStartBlocker,
   isJobOpen,
@@ -9,6 +10,7 @@ import {
   type Settings,
   type Vehicle,
 } from '@prepline/domain';
+import { listWorkingUids } from './jobText';
 
 export const JOB_STAGES = ['toDo', 'waiting', 'done'] as const;
 export type JobStage = (typeof JOB_STAGES)[number];
@@ -41,7 +43,16 @@ export function sortVehicleJobs(jobs: readonly Job[], settings: Settings): Job[]
   );
 }
 
-/** The member's jobs by stage, keeping the order of `vehicles`. `done` holds jobs completed since `doneSince`. */
+/** A hold moves a job to Waiting without blocking its Start, because some work can go on while parts are due. */
+export function getJobStage({ vehicle, job }: VehicleJob, member: Member, settings: Settings): JobStage {
+  if (job.state === 'completed') return 'done';
+  return findOpenHold(vehicle) || findStartBlocker(member, settings, vehicle, job) ? 'waiting' : 'toDo';
+}
+
+/**
+ * The member's jobs by stage, in the order of `vehicles`, without the one that they are timing. `done` holds jobs
+ * completed since `doneSince`, latest first.
+ */
 export function groupJobsByStage(
   vehicles: readonly Vehicle[],
   member: Member,
@@ -49,12 +60,14 @@ export function groupJobsByStage(
   doneSince: string,
 ): Record<JobStage, VehicleJob[]> {
   const stages: Record<JobStage, VehicleJob[]> = { toDo: [], waiting: [], done: [] };
-  const isListed = (job: Job) =>
-    (isJobOpen(job) || (job.completedAt ?? '') >= doneSince) && canChangeJobsIn(member, job.processId);
+  const isListed = (vehicle: Vehicle, job: Job) =>
+    (isJobOpen(job) || (job.completedAt ?? '') >= doneSince) &&
+    canChangeJobsIn(member, job.processId) &&
+    !listWorkingUids(vehicle, job).includes(member.uid);
   for (const vehicle of vehicles) {
-    for (const job of sortVehicleJobs(vehicle.jobs.filter(isListed), settings)) {
-      if (job.state === 'completed') stages.done.push({ vehicle, job });
-      else stages[findStartBlocker(member, settings, vehicle, job) ? 'waiting' : 'toDo'].push({ vehicle, job });
+    const listedJobs = vehicle.jobs.filter((job) => isListed(vehicle, job));
+    for (const job of sortVehicleJobs(listedJobs, settings)) {
+      stages[getJobStage({ vehicle, job }, member, settings)].push({ vehicle, job });
     }
   }
   stages.done.sort((first, second) => compareStrings(second.job.completedAt ?? '', first.job.completedAt ?? ''));

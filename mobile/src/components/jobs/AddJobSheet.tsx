@@ -1,4 +1,4 @@
-import { actions, canChangeJobsIn, isApprovalRequired, listAvailableProcesses } from '@prepline/domain';
+import { actions, canChangeJobsIn, isApprovalRequired } from '@prepline/domain';
 import { useState } from 'react';
 import { Button, ChipField, Sheet, SwitchRow } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';
@@ -7,6 +7,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { createJobFormValues, jobFormSchema } from '@/lib/jobForm';
+import { listProcessOptions } from '@/lib/processOptions';
 import { closeSheet } from '@/stores/sheetStore';
 import { JobFormFields } from './JobFormFields';
 
@@ -16,9 +17,7 @@ export function AddJobSheet({ vehicleId, processId }: { vehicleId: string; proce
   const submitAction = useSubmitAction();
   const [jobId] = useState(useAdapters().createId);
   const [isRequested, setIsRequested] = useState(true);
-  const options = listAvailableProcesses(settings)
-    .filter(({ id }) => canChangeJobsIn(member, id))
-    .map(({ id, name }) => ({ value: id, label: name }));
+  const options = listProcessOptions(settings).filter(({ value }) => canChangeJobsIn(member, value));
   const initialOption = options.find((option) => option.value === processId) ?? options[0];
 
   const form = useForm({

@@ -1,52 +1,32 @@
+import type { Vehicle } from '@prepline/domain';
 import { useRecyclingState } from '@shopify/flash-list';
-import { isJobApproved, sumEstimates, type Job, type Vehicle } from '@prepline/domain';
-import { router } from 'expo-router';
 import { Fragment, memo } from 'react';
-import { AppText, Button, Card, ChoiceRow, Column, Divider, ListRow, Row } from '@/components/ui';
+import { Button, Card, Column, Divider, Row } from '@/components/ui';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
 import { useApprovalActions } from '@/hooks/useApprovalActions';
-import { useNow } from '@/hooks/useNow';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { approvalStrings } from '@/i18n/jobs';
 import { isAwaitingApproval, sortVehicleJobs } from '@/lib/jobLists';
-import { formatEstimateTotal, formatJobEstimate, getJobPath } from '@/lib/jobText';
-import { getProcessName } from '@/lib/settingNames';
-import { joinDetails } from '@/lib/text';
-import { formatAge } from '@/lib/time';
+import { formatEstimateTotal } from '@/lib/jobText';
 import { toggleItem } from '@/lib/toggleItem';
+import { ApprovalJobRow } from './ApprovalJobRow';
+import { BudgetForecast } from './BudgetForecast';
 
 /** `isInert` is set while cards shift after a decision, so that a double tap cannot approve the next car. */
 export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { vehicle: Vehicle; isInert: boolean }) {
-  const now = useNow();
-  const settings = useSettings();
+  const isReadOnly = useIsReadOnly();
   const [excludedIds, setExcludedIds] = useRecyclingState<string[]>([], [vehicle.id]);
-  const jobs = sortVehicleJobs(vehicle.jobs.filter(isAwaitingApproval), settings);
-  const hasChoice = jobs.length > 1;
+  const jobs = sortVehicleJobs(vehicle.jobs.filter(isAwaitingApproval), useSettings());
+  const hasChoice = jobs.length > 1 && !isReadOnly;
   const selectedJobs = hasChoice ? jobs.filter((job) => !excludedIds.includes(job.id)) : jobs;
-  const approvedJobs = vehicle.jobs.filter(isJobApproved);
   const { approveJobs, askRejectReason } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
+  const buttonProps = { isFlexible: true, size: 'standard', isDisabled, isInert } as const;
   const approveLabel =
     hasChoice && !isDisabled
       ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
       : approvalStrings.approve;
-
-  function renderJob(job: Job) {
-    const subtitle = joinDetails(
-      getProcessName(settings, job.processId),
-      job.requestedAt && approvalStrings.formatWaiting(formatAge(job.requestedAt, now)),
-    );
-    const content = { title: job.title, subtitle, value: formatJobEstimate(job) };
-    if (!hasChoice) return <ListRow {...content} onPress={() => router.navigate(getJobPath(job))} />;
-    return (
-      <ChoiceRow
-        {...content}
-        kind="checkbox"
-        isSelected={selectedJobs.includes(job)}
-        onPress={() => setExcludedIds(toggleItem(excludedIds, job.id))}
-      />
-    );
-  }
 
   return (
     <Card>
@@ -55,34 +35,22 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { v
         {jobs.map((job, index) => (
           <Fragment key={job.id}>
             {index > 0 && <Divider />}
-            {renderJob(job)}
+            <ApprovalJobRow
+              vehicle={vehicle}
+              job={job}
+              isSelected={selectedJobs.includes(job)}
+              onToggle={hasChoice ? () => setExcludedIds(toggleItem(excludedIds, job.id)) : undefined}
+            />
           </Fragment>
         ))}
-        {sumEstimates(approvedJobs).totalPence > 0 && (
-          <AppText variant="caption" tone="secondary">
-            {approvalStrings.formatAlreadyApproved(formatEstimateTotal(approvedJobs))}
-          </AppText>
-        )}
+        <BudgetForecast vehicle={vehicle} selectedJobs={selectedJobs} />
       </Column>
-      <Row isWrapping>
-        <Button
-          isFlexible
-          size="standard"
-          variant="secondary"
-          label={approvalStrings.reject}
-          isDisabled={isDisabled}
-          onPress={askRejectReason}
-        />
-        <Button
-          isFlexible
-          size="standard"
-          icon="check"
-          label={approveLabel}
-          isDisabled={isDisabled}
-          isInert={isInert}
-          onPress={approveJobs}
-        />
-      </Row>
+      {!isReadOnly && (
+        <Row isWrapping>
+          <Button {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={askRejectReason} />
+          <Button {...buttonProps} icon="check" label={approveLabel} onPress={approveJobs} />
+        </Row>
+      )}
     </Card>
   );
 });

@@ -1,77 +1,79 @@
-import { actions, findStartBlocker, isJobOpen } from '@prepline/domain';
+import { findStartBlocker, isJobOpen } from '@prepline/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Button, Card, Row, Touchable } from '@/components/ui';
+import { ParkingLink } from '@/components/parking/ParkingLink';
+import { AppText, Badge, Card, Column, Row, Touchable } from '@/components/ui';
+import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { SPACING } from '@/constants/theme';
-import { useJobTimerActions } from '@/hooks/useJobTimerActions';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useMember, useSettings } from '@/hooks/useWorkspaceState';
+import { useToday } from '@/hooks/useNow';
+import { useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
-import { describeStartBlocker, getDisplayState, getJobPath } from '@/lib/jobText';
-import { getProcessName } from '@/lib/settingNames';
+import { describeStartBlocker, getJobPath } from '@/lib/jobText';
+import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatMinutes } from '@/lib/time';
+import { describePriority } from '@/lib/vehicleBadges';
 import { formatMakeAndModel } from '@/lib/vehicleText';
+import { JobCardButton } from './JobCardButton';
 import { JobStateBadge } from './JobStateBadge';
+import { RoutingReviewBadge } from './RoutingReview';
 
-export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
+/** `isInert` is set while cards shift around the running job, so that a double tap cannot start the next one. */
+export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
   const member = useMember();
   const settings = useSettings();
-  const submitAction = useSubmitAction();
-  const { startJob } = useJobTimerActions(vehicle, job);
-  const blocker = isJobOpen(job) ? findStartBlocker(member, settings, vehicle, job) : null;
-  const startLabel = getDisplayState(vehicle, job) === 'paused' ? jobStrings.resume : jobStrings.start;
+  const priority = describePriority(vehicle, useWorkspace(), useToday());
+  const isOpen = isJobOpen(job);
+  const blocker = isOpen && findStartBlocker(member, settings, vehicle, job);
   const details = joinDetails(
     formatMakeAndModel(vehicle),
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
-    job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
+    isOpen && job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
+    job.assigneeUid && getMemberName(settings, job.assigneeUid),
   );
 
   return (
     <Card>
-      <Row gap="md" isWrapping>
+      <Row isWrapping justify="flex-end">
         <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
-          <Row isWrapping>
+          <Row>
             <NumberPlate registration={vehicle.registration} size="small" />
-            <JobStateBadge vehicle={vehicle} job={job} />
           </Row>
-          <AppText variant="bodyStrong" numberOfLines={3}>
-            {job.title}
-          </AppText>
-          {details ? (
-            <AppText variant="caption" tone="secondary">
-              {details}
+          <Column gap="none">
+            <AppText variant="bodyStrong" numberOfLines={3}>
+              {job.title}
             </AppText>
-          ) : null}
+            {details ? (
+              <AppText variant="caption" tone="secondary">
+                {details}
+              </AppText>
+            ) : null}
+          </Column>
+          <Row gap="xs" isWrapping>
+            <JobStateBadge vehicle={vehicle} job={job} />
+            {isOpen && priority.tone !== 'neutral' && <Badge {...priority} />}
+            {isOpen && <HoldBadge vehicle={vehicle} />}
+            <RoutingReviewBadge job={job} />
+          </Row>
           {blocker && (
             <AppText variant="captionStrong" tone="warning">
               {describeStartBlocker(blocker, vehicle, job, settings)}
             </AppText>
           )}
         </Touchable>
-        {isJobOpen(job) && !blocker && (
-          <Button
-            variant="secondary"
-            icon="play"
-            label={startLabel}
-            accessibilityLabel={`${startLabel}: ${job.title}`}
-            onPress={startJob}
-          />
-        )}
-        {blocker === 'approval_required' && job.state === 'planned' && (
-          <Button
-            variant="secondary"
-            label={jobStrings.request}
-            accessibilityLabel={`${jobStrings.request}: ${job.title}`}
-            onPress={() => submitAction(actions.requestJob(job))}
-          />
-        )}
+        <Column gap="xs" style={styles.controls}>
+          <ParkingLink vehicle={vehicle} />
+          <JobCardButton vehicle={vehicle} job={job} isInert={isInert} />
+        </Column>
       </Row>
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 130, gap: SPACING.xs } });
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: SPACING.xs + 2 },
+  controls: { alignItems: 'flex-end' },
+});

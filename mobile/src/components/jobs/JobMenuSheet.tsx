@@ -1,4 +1,4 @@
-import { actions, canChangeJobsIn, isJobOpen, listAvailableProcesses } from '@prepline/domain';
+import { actions, canChangeJobsIn, isJobOpen } from '@prepline/domain';
 import { ConfirmSheet, MenuSheet, OptionSheet } from '@/components/ui';
 import { useJobTimerActions } from '@/hooks/useJobTimerActions';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
@@ -7,28 +7,13 @@ import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
 import { openSheet } from '@/stores/sheetStore';
 import { EditJobSheet } from './EditJobSheet';
+import { MoveJobSheet } from './MoveJobSheet';
 
 export function JobMenuSheet({ vehicle, job }: VehicleJob) {
   const settings = useSettings();
   const submitAction = useSubmitAction();
   const { completeJob } = useJobTimerActions(vehicle, job);
   const canManage = useIsManager() && isJobOpen(job);
-
-  function chooseProcess(): void {
-    const options = listAvailableProcesses(settings).map(({ id, name, colour }) => ({
-      value: id,
-      label: name,
-      colour,
-    }));
-    openSheet(
-      <OptionSheet
-        title={jobStrings.move}
-        options={options}
-        value={job.processId}
-        onSelect={(processId) => submitAction(actions.editJob(job, { processId }))}
-      />,
-    );
-  }
 
   function chooseAssignee(): void {
     const members = settings.members.filter((member) => member.active && canChangeJobsIn(member, job.processId));
@@ -64,7 +49,7 @@ export function JobMenuSheet({ vehicle, job }: VehicleJob) {
       items={[
         { label: jobStrings.edit, icon: 'edit', onPress: () => openSheet(<EditJobSheet job={job} />) },
         canManage && { label: jobStrings.assign, icon: 'account', onPress: chooseAssignee },
-        canManage && { label: jobStrings.move, icon: 'move', onPress: chooseProcess },
+        canManage && { label: jobStrings.move, icon: 'move', onPress: () => openSheet(<MoveJobSheet job={job} />) },
         canManage &&
           job.state === 'approved' && {
             label: jobStrings.completeWithoutTimer,

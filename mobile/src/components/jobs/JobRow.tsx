@@ -1,14 +1,22 @@
 import { router } from 'expo-router';
 import { ListRow } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
+import { routingReviewStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
-import { formatJobEstimate, getJobPath } from '@/lib/jobText';
+import { formatJobCost, getJobPath } from '@/lib/jobText';
 import { getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { JobStateBadge } from './JobStateBadge';
+import { useNeedsRoutingReview } from './RoutingReview';
 
-export function JobRow({ vehicle, job }: VehicleJob) {
-  const subtitle = joinDetails(getProcessName(useSettings(), job.processId), formatJobEstimate(job));
+/** `detail` replaces the process name, in a list that shows one process. */
+export function JobRow({ vehicle, job, detail }: VehicleJob & { detail?: string }) {
+  const processName = getProcessName(useSettings(), job.processId);
+  const subtitle = joinDetails(
+    detail ?? processName,
+    formatJobCost(job),
+    useNeedsRoutingReview(job) && routingReviewStrings.badge,
+  );
   const openJob = vehicle.status === 'archived' ? undefined : () => router.navigate(getJobPath(job));
   return (
     <ListRow

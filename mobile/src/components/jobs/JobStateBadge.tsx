@@ -14,6 +14,8 @@ const STATE_STYLES = {
   in_progress: { tone: 'action', icon: 'play' },
   paused: { tone: 'warning', icon: 'pause' },
   completed: { tone: 'success', icon: 'success' },
+  passed: { tone: 'success', icon: 'test' },
+  failed: { tone: 'danger', icon: 'error' },
   cancelled: { tone: 'neutral', icon: 'cancelled' },
 } as const;
 

@@ -1,10 +1,13 @@
 import { sumWorkedMs } from '@prepline/domain';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { ParkingLink } from '@/components/parking/ParkingLink';
 import { AppText, Button, Card, Column, ProgressBar, Row, Touchable } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { SPACING } from '@/constants/theme';
 import { useJobTimerActions } from '@/hooks/useJobTimerActions';
-import { useNow } from '@/hooks/useNow';
+import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
@@ -40,23 +43,27 @@ function LiveTimer({ vehicle, job }: VehicleJob) {
 
 export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
   const theme = useTheme();
+  const isReadOnly = useIsReadOnly();
   const { pauseJob, completeJob } = useJobTimerActions(vehicle, job);
   return (
     <Card style={{ backgroundColor: theme.actionFill, borderColor: theme.actionFill }}>
-      <Touchable onPress={() => router.navigate(getJobPath(job))}>
-        <Column gap="sm">
-          <Row>
-            <NumberPlate registration={vehicle.registration} />
-            <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
-              {formatMakeAndModel(vehicle)}
+      <Column gap="xs">
+        <Row align="flex-start" isWrapping gap="xs">
+          <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
+            <Row>
+              <NumberPlate registration={vehicle.registration} />
+              <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
+                {formatMakeAndModel(vehicle)}
+              </AppText>
+            </Row>
+            <AppText variant="subheading" tone="onFill" numberOfLines={3}>
+              {job.title}
             </AppText>
-          </Row>
-          <AppText variant="subheading" tone="onFill" numberOfLines={3}>
-            {job.title}
-          </AppText>
-        </Column>
-      </Touchable>
-      <LiveTimer vehicle={vehicle} job={job} />
+          </Touchable>
+          <ParkingLink vehicle={vehicle} isOnFill />
+        </Row>
+        <LiveTimer vehicle={vehicle} job={job} />
+      </Column>
       <Row isWrapping>
         <Button
           isFlexible
@@ -66,15 +73,19 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
           isInert={isInert}
           onPress={pauseJob}
         />
-        <Button
-          isFlexible
-          variant="onFill"
-          icon="check"
-          label={jobStrings.complete}
-          isInert={isInert}
-          onPress={completeJob}
-        />
+        {!isReadOnly && (
+          <Button
+            isFlexible
+            variant="onFill"
+            icon="check"
+            label={jobStrings.complete}
+            isInert={isInert}
+            onPress={completeJob}
+          />
+        )}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: SPACING.sm } });

@@ -4,6 +4,7 @@ import { AppText, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
+import { getSeverityLabel } from '@/i18n/damage';
 import { priceStrings } from '@/i18n/workflow';
 import { formatPence } from '@/lib/money';
 import { capitaliseFirst, joinDetails } from '@/lib/text';
@@ -18,7 +19,7 @@ function describeLabour({ labourMinutes }: PriceEntry): string {
 export function PriceCell({ repairType, severity }: { repairType: string; severity: Severity }) {
   const theme = useTheme();
   const entry = findPriceEntry(useSettings(), repairType, severity);
-  const name = priceStrings.formatCellName(capitaliseFirst(repairType), priceStrings.severities[severity]);
+  const name = priceStrings.formatCellName(capitaliseFirst(repairType), getSeverityLabel(severity));
   const price = entry ? formatPence(entry.amountPence) : priceStrings.setPrice;
 
   return (
@@ -37,7 +38,7 @@ export function PriceCell({ repairType, severity }: { repairType: string; severi
       ]}
     >
       <AppText variant="micro" tone="secondary">
-        {priceStrings.severities[severity]}
+        {getSeverityLabel(severity)}
       </AppText>
       <AppText variant="bodyStrong" tone={entry ? 'primary' : 'warning'}>
         {price}

@@ -1,30 +1,35 @@
-import { canChangeJobsIn, findProcess, isJobApproved } from '@prepline/domain';
-import { useLocalSearchParams } from 'expo-router';
+import { canChangeJobsIn, findProcess } from '@prepline/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { JobDamageSection } from '@/components/damage/JobDamageSection';
+import { JobFacts } from '@/components/jobs/JobFacts';
 import { JobMenuSheet } from '@/components/jobs/JobMenuSheet';
+import { JobNotes } from '@/components/jobs/JobNotes';
 import { JobStateBadge } from '@/components/jobs/JobStateBadge';
+import { LinkedJobs } from '@/components/jobs/LinkedJobs';
+import { RoutingReviewCard } from '@/components/jobs/RoutingReview';
 import { TimeEntryList } from '@/components/jobs/TimeEntryList';
+import { ParkingLink } from '@/components/parking/ParkingLink';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
-import { AppText, Banner, ColourBadge, DetailRow, IconButton, ListGroup, Row } from '@/components/ui';
+import { AppText, Button, ColourBadge, IconButton, ListGroup, Row } from '@/components/ui';
+import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
 import { useJobControls } from '@/hooks/useJobControls';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobLists';
-import { formatJobEstimate } from '@/lib/jobText';
-import { getMemberName } from '@/lib/settingNames';
-import { formatMinutes } from '@/lib/time';
 import { openSheet } from '@/stores/sheetStore';
 
 function JobDetail({ vehicle, job }: VehicleJob) {
-  const settings = useSettings();
+  const isReadOnly = useIsReadOnly();
   const refresh = usePullToRefresh();
   const controls = useJobControls({ vehicle, job });
-  const process = findProcess(settings, job.processId);
-  const isEditable = canChangeJobsIn(useMember(), job.processId);
+  const process = findProcess(useSettings(), job.processId);
+  const isEditable = canChangeJobsIn(useMember(), job.processId) && !isReadOnly;
   const menuButton = (
     <IconButton
       icon="more"
@@ -44,33 +49,24 @@ function JobDetail({ vehicle, job }: VehicleJob) {
       <Row isWrapping>
         <JobStateBadge vehicle={vehicle} job={job} />
         {process && <ColourBadge label={process.name} colour={process.colour} />}
+        <HoldBadge vehicle={vehicle} />
+        <ParkingLink vehicle={vehicle} />
       </Row>
-      {job.rejectReason && (
-        <Banner
-          tone="danger"
-          message={jobStrings.formatRejection(getMemberName(settings, job.decidedBy))}
-          detail={job.rejectReason}
+      <RoutingReviewCard job={job} />
+      <JobNotes vehicle={vehicle} job={job} />
+      <JobDamageSection vehicle={vehicle} job={job} />
+      <LinkedJobs vehicle={vehicle} job={job} />
+      <JobFacts job={job} />
+      <TimeEntryList vehicle={vehicle} job={job} />
+      {!isReadOnly && (
+        <Button
+          variant="secondary"
+          size="standard"
+          icon="camera"
+          label={jobStrings.reportDamage}
+          onPress={() => router.navigate(`/vehicles/${vehicle.id}/damage/new`)}
         />
       )}
-      {job.note && <AppText selectable>{job.note}</AppText>}
-      <ListGroup>
-        <DetailRow label={jobStrings.estimate} value={formatJobEstimate(job)} />
-        {job.labourMinutes > 0 && <DetailRow label={jobStrings.labourTime} value={formatMinutes(job.labourMinutes)} />}
-        <DetailRow
-          label={jobStrings.assignee}
-          value={job.assigneeUid ? getMemberName(settings, job.assigneeUid) : jobStrings.nobody}
-        />
-        {job.requestedBy && (
-          <DetailRow label={jobStrings.requestedBy} value={getMemberName(settings, job.requestedBy)} />
-        )}
-        {job.decidedBy && isJobApproved(job) && (
-          <DetailRow label={jobStrings.approvedBy} value={getMemberName(settings, job.decidedBy)} />
-        )}
-        {job.completedBy && (
-          <DetailRow label={jobStrings.completedBy} value={getMemberName(settings, job.completedBy)} />
-        )}
-      </ListGroup>
-      <TimeEntryList vehicle={vehicle} job={job} />
     </StackScreen>
   );
 }

@@ -1,20 +1,20 @@
 import { getDayStart } from '@prepline/domain';
 import { useMemo, useState } from 'react';
+import { Board } from '@/components/jobs/Board';
 import { JobCard } from '@/components/jobs/JobCard';
 import { RunningJobCard } from '@/components/jobs/RunningJobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
 import { useRunningJob, useShiftLabel } from '@/hooks/useClock';
+import { useJobVehicles } from '@/hooks/useJobVehicles';
 import { useToday } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
-import { useSiteVehicles } from '@/hooks/useVehicleIndex';
 import { useIsManager, useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
-import { jobListStrings } from '@/i18n/jobs';
-import { groupJobsByStage, JOB_STAGES, type JobStage, type VehicleJob } from '@/lib/jobLists';
+import { boardStrings, jobListStrings } from '@/i18n/jobs';
+import { groupJobsByStage, JOB_STAGES, type JobStage } from '@/lib/jobLists';
 
-const renderJob = ({ item }: { item: VehicleJob }) => <JobCard {...item} />;
-const getJobKey = ({ job }: VehicleJob) => job.id;
+const BOARD_SEGMENT = { value: 'board', label: boardStrings.title } as const;
 
 export function JobsScreen() {
   const member = useMember();
@@ -22,33 +22,30 @@ export function JobsScreen() {
   const settings = useSettings();
   const siteFilter = useSiteFilter();
   const shiftLabel = useShiftLabel();
-  const entries = useSiteVehicles();
+  const vehicles = useJobVehicles();
   const runningJob = useRunningJob();
   const isInert = useRepeatGuard(runningJob?.job.id);
   const todayStart = getDayStart(useToday(), useWorkspace().timeZone);
-  const [stage, setStage] = useState<JobStage>('toDo');
+  const [selectedView, setSelectedView] = useState<JobStage | 'board'>('board');
+  const view = selectedView === 'board' && !isManager ? 'toDo' : selectedView;
+  const stages = useMemo(
+    () => groupJobsByStage(vehicles, member, settings, todayStart),
+    [vehicles, member, settings, todayStart],
+  );
 
-  const stages = useMemo(() => {
-    const grouped = groupJobsByStage(
-      entries.map((entry) => entry.vehicle),
-      member,
-      settings,
-      todayStart,
-    );
-    return { ...grouped, toDo: grouped.toDo.filter(({ job }) => job !== runningJob?.job) };
-  }, [entries, member, settings, todayStart, runningJob]);
-
+  const stageSegments = JOB_STAGES.map((value) => ({
+    value,
+    label: `${jobListStrings.stages[value]} ${stages[value].length}`,
+  }));
   const header = (
     <>
       {runningJob && <RunningJobCard {...runningJob} isInert={isInert} />}
       <SegmentedControl
-        segments={JOB_STAGES.map((value) => ({
-          value,
-          label: `${jobListStrings.stages[value]} ${stages[value].length}`,
-        }))}
-        value={stage}
-        onChange={setStage}
+        segments={isManager ? [BOARD_SEGMENT, ...stageSegments] : stageSegments}
+        value={view}
+        onChange={setSelectedView}
       />
+      {view === 'board' && <Board vehicles={vehicles} />}
     </>
   );
   const heading = isManager
@@ -56,18 +53,20 @@ export function JobsScreen() {
     : { title: jobListStrings.title, overline: shiftLabel };
 
   return (
-    <TabScreen isScrollable={false} {...heading}>
+    <TabScreen isScrollable={false} isWide={isManager} {...heading}>
       <CardList
-        data={stages[stage]}
-        renderItem={renderJob}
-        keyExtractor={getJobKey}
+        data={view === 'board' ? [] : stages[view]}
+        renderItem={({ item }) => <JobCard {...item} isInert={isInert} />}
+        keyExtractor={({ job }) => job.id}
         header={header}
         ListEmptyComponent={
-          <EmptyState
-            icon="jobs"
-            title={jobListStrings.emptyTitles[stage]}
-            message={jobListStrings.emptyMessages[stage]}
-          />
+          view === 'board' ? null : (
+            <EmptyState
+              icon="jobs"
+              title={jobListStrings.emptyTitles[view]}
+              message={jobListStrings.emptyMessages[view]}
+            />
+          )
         }
       />
     </TabScreen>

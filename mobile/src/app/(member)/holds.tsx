@@ -1,0 +1,1 @@
+export { HeldVehiclesScreen as default } from '@/screens/jobs/HeldVehiclesScreen';

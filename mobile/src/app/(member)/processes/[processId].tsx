@@ -1,0 +1,1 @@
+export { ProcessQueueScreen as default } from '@/screens/jobs/ProcessQueueScreen';

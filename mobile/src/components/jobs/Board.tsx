@@ -1,0 +1,44 @@
+import { listAvailableProcesses, type Vehicle } from '@prepline/domain';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '@/constants/theme';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { listHeldVehicles, summariseProcess } from '@/lib/jobBoard';
+import { BoardHoldsCard } from './BoardHoldsCard';
+import { BoardProcessCard } from './BoardProcessCard';
+
+const MIN_COLUMN_WIDTH = 300;
+const CELL_PADDING = SPACING.md / 2;
+
+/** Held vehicles, then every process: one column on a phone, several on a tablet. */
+export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehicle[] }) {
+  const [columnCount, setColumnCount] = useState(1);
+  const heldVehicles = listHeldVehicles(vehicles);
+  // Rounded down, because three exact thirds can add up to more than the row and wrap.
+  const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` as const }];
+
+  return (
+    <View
+      style={styles.grid}
+      onLayout={({ nativeEvent }) =>
+        setColumnCount(Math.max(1, Math.floor(nativeEvent.layout.width / MIN_COLUMN_WIDTH)))
+      }
+    >
+      {heldVehicles.length > 0 && (
+        <View style={cellStyle}>
+          <BoardHoldsCard heldVehicles={heldVehicles} />
+        </View>
+      )}
+      {listAvailableProcesses(useSettings()).map((process) => (
+        <View key={process.id} style={cellStyle}>
+          <BoardProcessCard summary={summariseProcess(process, vehicles)} />
+        </View>
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { padding: CELL_PADDING },
+});

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { AppText, Badge, Card, ColourDot, Column, Divider, Icon, Row, type TextTone } from '@/components/ui';
+import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import type { IconName } from '@/constants/icons';
+import { useNow } from '@/hooks/useNow';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { boardStrings } from '@/i18n/jobs';
+import type { ProcessSummary } from '@/lib/jobBoard';
+import { getMemberName } from '@/lib/settingNames';
+import { joinDetails } from '@/lib/text';
+import { formatAge } from '@/lib/time';
+import { formatRegistration } from '@/lib/vehicleText';
+
+const MAX_PLATE_COUNT = 5;
+const MAX_TIMER_COUNT = 4;
+
+function OverflowCount({ count }: { count: number }) {
+  if (count <= 0) return null;
+  return (
+    <AppText variant="captionStrong" tone="secondary">
+      {boardStrings.formatMore(count)}
+    </AppText>
+  );
+}
+
+function FactRow({ icon, tone, title, detail }: { icon: IconName; tone: TextTone; title?: string; detail: string }) {
+  return (
+    <Row align="flex-start">
+      <Icon name={icon} size={16} tone={tone} />
+      <AppText variant="caption" tone="secondary" isFlexible numberOfLines={2}>
+        {title ? <AppText variant="captionStrong">{`${title} · `}</AppText> : null}
+        {detail}
+      </AppText>
+    </Row>
+  );
+}
+
+export function BoardProcessCard({ summary }: { summary: ProcessSummary }) {
+  const now = useNow();
+  const settings = useSettings();
+  const { process, queues, oldest, timers, heldCount, requestedCount, routingReviewCount } = summary;
+
+  return (
+    <Card style={styles.card} onPress={() => router.navigate(`/processes/${process.id}`)}>
+      <Row>
+        <ColourDot colour={process.colour} size={14} />
+        <AppText variant="subheading" isFlexible numberOfLines={2}>
+          {process.name}
+        </AppText>
+        <AppText variant="bodyStrong" tone={oldest ? 'primary' : 'secondary'}>
+          {boardStrings.formatCarCount(queues.active.length)}
+        </AppText>
+        <Icon name="forward" size={18} tone="secondary" />
+      </Row>
+      {queues.active.length > 0 && (
+        <Row isWrapping>
+          {queues.active.slice(0, MAX_PLATE_COUNT).map(({ id, registration }) => (
+            <NumberPlate key={id} registration={registration} size="small" />
+          ))}
+          <OverflowCount count={queues.active.length - MAX_PLATE_COUNT} />
+        </Row>
+      )}
+      {queues.pending.length + heldCount + requestedCount + routingReviewCount > 0 && (
+        <Row gap="xs" isWrapping>
+          {queues.pending.length > 0 && (
+            <Badge icon="waiting" label={boardStrings.formatQueued(queues.pending.length)} />
+          )}
+          {requestedCount > 0 && (
+            <Badge tone="action" icon="approvals" label={boardStrings.formatToApprove(requestedCount)} />
+          )}
+          {heldCount > 0 && <Badge tone="warning" icon="hold" label={boardStrings.formatHeld(heldCount)} />}
+          {routingReviewCount > 0 && (
+            <Badge tone="warning" icon="routing" label={boardStrings.formatToReview(routingReviewCount)} />
+          )}
+        </Row>
+      )}
+      {oldest && (
+        <Column gap="sm">
+          <Divider />
+          <FactRow
+            icon="clock"
+            tone="secondary"
+            title={boardStrings.formatOldest(formatRegistration(oldest.vehicle.registration))}
+            detail={formatAge(oldest.startedAt, now)}
+          />
+          {timers.length === 0 && <FactRow icon="person" tone="secondary" detail={boardStrings.nobodyWorking} />}
+          {timers.slice(0, MAX_TIMER_COUNT).map(({ uid, vehicle, job }) => (
+            <FactRow
+              key={uid}
+              icon="play"
+              tone="action"
+              title={getMemberName(settings, uid)}
+              detail={joinDetails(formatRegistration(vehicle.registration), job.title)}
+            />
+          ))}
+          <OverflowCount count={timers.length - MAX_TIMER_COUNT} />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

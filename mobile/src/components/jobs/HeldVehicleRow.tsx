@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+import { AppText, Badge, Row, Touchable } from '@/components/ui';
+import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { useToday } from '@/hooks/useNow';
+import { holdStrings } from '@/i18n/holds';
+import type { HeldVehicle } from '@/lib/jobBoard';
+import { formatDate } from '@/lib/time';
+
+function describeChaseDate(chaseDate: string, today: string): string {
+  if (chaseDate === today) return holdStrings.chaseToday;
+  const date = formatDate(chaseDate, 'd MMM');
+  return chaseDate < today ? holdStrings.formatChaseOverdue(date) : holdStrings.formatChaseDate(date);
+}
+
+export function HeldVehicleRow({ vehicle, hold: { reason, note, chaseDate } }: HeldVehicle) {
+  const today = useToday();
+  return (
+    <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.row}>
+      <Row justify="space-between" isWrapping>
+        <NumberPlate registration={vehicle.registration} size="small" />
+        {chaseDate && (
+          <Badge
+            icon="calendar"
+            tone={chaseDate <= today ? 'warning' : 'neutral'}
+            label={describeChaseDate(chaseDate, today)}
+          />
+        )}
+      </Row>
+      <AppText variant="caption" tone="secondary" numberOfLines={2}>
+        <AppText variant="captionStrong">{holdStrings.reasons[reason]}</AppText>
+        {note && ` · ${note}`}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { gap: SPACING.xs, minHeight: TARGET_SIZE.standard } });

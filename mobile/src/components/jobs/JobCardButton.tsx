@@ -1,0 +1,30 @@
+import { actions } from '@prepline/domain';
+import { Button, type ButtonProps } from '@/components/ui';
+import { useJobTimerActions } from '@/hooks/useJobTimerActions';
+import { useIsReadOnly, useNow } from '@/hooks/useNow';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useMember, useSettings } from '@/hooks/useWorkspaceState';
+import { jobStrings } from '@/i18n/jobs';
+import { listJobCommands } from '@/lib/jobCommands';
+import { getJobStage, type VehicleJob } from '@/lib/jobLists';
+
+/** Start, Resume or Request, when one of them is the job's next step. */
+export function JobCardButton({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
+  const member = useMember();
+  const settings = useSettings();
+  const submitAction = useSubmitAction();
+  const { startJob } = useJobTimerActions(vehicle, job);
+  const [command] = listJobCommands(
+    { vehicle, job },
+    { member, settings, now: useNow(null), isReadOnly: useIsReadOnly() },
+  );
+  const renderButton = (props: ButtonProps) => (
+    <Button variant="secondary" accessibilityLabel={`${props.label}: ${job.title}`} isInert={isInert} {...props} />
+  );
+
+  if (command === 'request')
+    return renderButton({ label: jobStrings.request, onPress: () => submitAction(actions.requestJob(job)) });
+  const canStart =
+    (command === 'start' || command === 'resume') && getJobStage({ vehicle, job }, member, settings) === 'toDo';
+  return canStart ? renderButton({ label: jobStrings[command], icon: 'play', onPress: startJob }) : null;
+}

@@ -1,0 +1,53 @@
+import {
+  canUndoCompletion,
+  findStartBlocker,
+  isJobOpen,
+  isManager,
+  type Member,
+  type Settings,
+} from '@prepline/domain';
+import type { VehicleJob } from './jobLists';
+import { listWorkingUids } from './jobText';
+
+export type JobCommand =
+  'request' | 'approve' | 'reject' | 'reopen' | 'start' | 'resume' | 'pause' | 'complete' | 'undo' | 'sendBack';
+
+interface CommandContext {
+  member: Member;
+  settings: Settings;
+  now: string;
+  isReadOnly: boolean;
+}
+
+/** A failed test already has its retest, and one open rework job is enough. */
+function canSendBack({ vehicle, job }: VehicleJob, member: Member): boolean {
+  const hasOpenRepeat = vehicle.jobs.some((other) => other.sourceJobId === job.id && isJobOpen(other));
+  return isManager(member) && job.testResult !== 'fail' && !hasOpenRepeat;
+}
+
+/** The member's next steps for a job, the main one last. `start` is listed even when `findStartBlocker` disables it. */
+export function listJobCommands(
+  { vehicle, job }: VehicleJob,
+  { member, settings, now, isReadOnly }: CommandContext,
+): JobCommand[] {
+  const workingUids = listWorkingUids(vehicle, job);
+  if (workingUids.includes(member.uid)) return isReadOnly ? ['pause'] : ['pause', 'complete'];
+  const blocker = findStartBlocker(member, settings, vehicle, job);
+  if (isReadOnly || job.cancelledAt !== null || blocker === 'forbidden') return [];
+
+  switch (job.state) {
+    case 'planned':
+      return blocker === 'approval_required' ? ['request'] : ['start'];
+    case 'requested':
+      return isManager(member) ? ['reject', 'approve'] : ['start'];
+    case 'rejected':
+      return ['reopen'];
+    case 'approved':
+      return ['start'];
+    case 'in_progress':
+      return [workingUids.length === 0 ? 'resume' : 'start', 'complete'];
+    case 'completed':
+      if (canSendBack({ vehicle, job }, member)) return ['undo', 'sendBack'];
+      return canUndoCompletion(member, job, now) ? ['undo'] : [];
+  }
+}

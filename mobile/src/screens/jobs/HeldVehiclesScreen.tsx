@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+import { HeldVehicleRow } from '@/components/jobs/HeldVehicleRow';
+import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
+import { RoleGate } from '@/components/shell/RoleGate';
+import { StackScreen } from '@/components/shell/StackScreen';
+import { Card, CardList, EmptyState } from '@/components/ui';
+import { useJobVehicles } from '@/hooks/useJobVehicles';
+import { holdStrings } from '@/i18n/holds';
+import { boardStrings } from '@/i18n/jobs';
+import { listHeldVehicles } from '@/lib/jobBoard';
+
+export function HeldVehiclesScreen() {
+  const vehicles = useJobVehicles();
+  const heldVehicles = useMemo(() => listHeldVehicles(vehicles), [vehicles]);
+  return (
+    <RoleGate minimumRole="manager">
+      <StackScreen isScrollable={false} title={holdStrings.onHold}>
+        <CardList
+          data={heldVehicles}
+          renderItem={({ item }) => (
+            <Card>
+              <HeldVehicleRow {...item} />
+            </Card>
+          )}
+          keyExtractor={({ vehicle }) => vehicle.id}
+          header={<SiteFilterChip />}
+          ListEmptyComponent={
+            <EmptyState icon="hold" title={boardStrings.noHoldsTitle} message={boardStrings.noHoldsMessage} />
+          }
+        />
+      </StackScreen>
+    </RoleGate>
+  );
+}
