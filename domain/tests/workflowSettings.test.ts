@@ -1,0 +1,158 @@
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { actions, countMissingPrices, findArchiveBlockers, findPriceEntry, findRoutingRule, routeRepair } from '../src';
+import { createScenario } from './support/createScenario';
+
+let scenario;
+beforeEach(() => {
+  scenario = createScenario();
+});
+
+const getSettings = () => scenario.getState().settings;
+const getId = (collection, name) => getSettings()[collection].find((record) => record.name === name).id;
+const attempt = (action) => scenario.attempt(scenario.admin, action);
+const perform = (action) => scenario.perform(scenario.admin, action);
+const updateProcess = (name, fields) => actions.updateSetting('processes', scenario.getProcessId(name), fields);
+
+function copyFirstRecord(collection, overrides = {}) {
+  const { id, workspaceId, fieldUpdatedAt, ...fields } = getSettings()[collection][0];
+  return actions.createSetting(collection, randomUUID(), { ...fields, ...overrides });
+}
+
+const DELETABLE_COLLECTIONS = ['jobTemplates', 'repairTypes', 'routingRules', 'priceEntries', 'prepPlans'];
+const COLLECTIONS = ['sites', 'processes', ...DELETABLE_COLLECTIONS];
+
+describe('a manager', () => {
+  const getCode = (action) => scenario.attempt(scenario.manager, action).code;
+
+  it.each(COLLECTIONS)('cannot create %s', (collection) => {
+    expect(getCode(copyFirstRecord(collection))).toBe('forbidden');
+  });
+
+  it.each(COLLECTIONS)('cannot update %s', (collection) => {
+    expect(getCode(actions.updateSetting(collection, getSettings()[collection][0].id, {}))).toBe('forbidden');
+  });
+
+  it.each(DELETABLE_COLLECTIONS)('cannot delete %s', (collection) => {
+    expect(getCode(actions.deleteSetting(collection, getSettings()[collection][0].id))).toBe('forbidden');
+  });
+
+  it('cannot choose the default prep plan', () => {
+    expect(getCode(actions.updateWorkspace({ defaultPrepPlanId: getId('prepPlans', 'Trade') }))).toBe('forbidden');
+  });
+
+  it('cannot change a member', () => {
+    expect(getCode(actions.updateMember(scenario.valeter.uid, { role: 'manager' }))).toBe('forbidden');
+  });
+});
+
+it.each(COLLECTIONS)('refuses a duplicate in %s', (collection) => {
+  expect(attempt(copyFirstRecord(collection)).code).toBe('duplicate_setting');
+});
+
+describe('archiving a process', () => {
+  const archiveProcess = (name) => updateProcess(name, { archived: true });
+
+  it('is refused while it has routing rules', () => {
+    expect(attempt(archiveProcess('Valet')).code).toBe('process_in_use');
+  });
+
+  it('is refused while it has an open job', () => {
+    scenario.checkIn({ processes: ['MOT'] });
+
+    expect(attempt(archiveProcess('MOT')).code).toBe('process_in_use');
+  });
+
+  it('is refused for the last process', () => {
+    for (const rule of getSettings().routingRules) perform(actions.deleteSetting('routingRules', rule.id));
+    for (const name of ['Workshop', 'MOT', 'Bodyshop', 'Smart repair']) perform(archiveProcess(name));
+
+    expect(attempt(archiveProcess('Valet')).code).toBe('last_process');
+  });
+
+  it('lists its blockers', () => {
+    const vehicle = scenario.checkIn({ processes: ['MOT', 'Valet'] });
+
+    expect(findArchiveBlockers(getSettings(), [vehicle], scenario.getProcessId('Valet'))).toEqual({
+      isLastProcess: false,
+      openJobCount: 1,
+      routedRepairTypes: ['deep clean'],
+    });
+  });
+
+  it('advances the vehicles that were in it', () => {
+    const vehicle = scenario.checkIn({ processes: ['MOT', 'Valet'], mode: 'pending' });
+    perform(actions.cancelJob(vehicle.jobs[0]));
+
+    perform(archiveProcess('MOT'));
+
+    expect(scenario.getProcessStates(vehicle)).toEqual({ Valet: 'active' });
+  });
+
+  it('cannot be reversed while another process has its name', () => {
+    perform(archiveProcess('MOT'));
+    perform(copyFirstRecord('processes', { name: 'mot' }));
+
+    expect(attempt(updateProcess('MOT', { archived: false })).code).toBe('duplicate_setting');
+  });
+
+  it('stops new routing rules to it', () => {
+    perform(archiveProcess('MOT'));
+
+    expect(
+      attempt(copyFirstRecord('routingRules', { repairType: 'brakes', processId: scenario.getProcessId('MOT') })).code,
+    ).toBe('not_found');
+  });
+});
+
+describe('prices', () => {
+  const findScratchPrice = () => findPriceEntry(getSettings(), 'scratch', 'minor');
+
+  it('clears isExample on an update', () => {
+    perform(actions.updateSetting('priceEntries', findScratchPrice().id, { amountPence: 5000 }));
+
+    expect(findScratchPrice()).toMatchObject({ amountPence: 5000, isExample: false });
+  });
+
+  it.each([{ amountPence: -1 }, { amountPence: 45.5 }, { panelCount: 7 }])('refuses %o', (fields) => {
+    expect(attempt(actions.updateSetting('priceEntries', findScratchPrice().id, fields)).code).toBe(
+      'invalid_operation',
+    );
+  });
+
+  it('counts three missing prices for a new repair type', () => {
+    perform(copyFirstRecord('repairTypes', { name: 'wrap removal' }));
+
+    expect(countMissingPrices(getSettings())).toBe(3);
+  });
+
+  it('keeps the prices and routing of a renamed repair type', () => {
+    perform(actions.updateSetting('repairTypes', getId('repairTypes', 'scratch'), { name: 'Polish' }));
+
+    expect(findPriceEntry(getSettings(), 'polish', 'minor').amountPence).toBe(4500);
+    expect(routeRepair(getSettings(), 'polish').process.name).toBe('Smart repair');
+  });
+
+  it('deletes the prices and routing of a deleted repair type', () => {
+    perform(actions.deleteSetting('repairTypes', getId('repairTypes', 'scratch')));
+
+    expect(findScratchPrice()).toBeUndefined();
+    expect(findRoutingRule(getSettings(), 'scratch')).toBeUndefined();
+  });
+});
+
+describe('prep plans', () => {
+  it('clears the default when that plan is deleted', () => {
+    perform(actions.updateWorkspace({ defaultPrepPlanId: getId('prepPlans', 'Trade') }));
+
+    perform(actions.deleteSetting('prepPlans', getId('prepPlans', 'Trade')));
+
+    expect(scenario.getState().workspace.defaultPrepPlanId).toBeNull();
+  });
+
+  it('refuses an unknown process', () => {
+    expect(attempt(copyFirstRecord('prepPlans', { name: 'Auction', processIds: [randomUUID()] })).code).toBe(
+      'not_found',
+    );
+  });
+});
