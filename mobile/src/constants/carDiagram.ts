@@ -94,3 +94,34 @@ export const CAR_DIAGRAM_SHAPES: DiagramShape[] = AREA_GEOMETRIES.flatMap(({ are
 export const CAR_DIAGRAM_MARKERS = Object.fromEntries(
   AREA_GEOMETRIES.map(({ area, marker: [x, y] }) => [area, { x, y }]),
 ) as Record<DamageArea, DiagramPoint>;
+
+type Bounds = [x: number, y: number, width: number, height: number];
+
+const CENTRE_TAP_BOUNDS: [DamageArea, Bounds][] = [
+  ['front_bumper', [0, 28, 44, 114]],
+  ['bonnet', [44, 52, 60, 66]],
+  ['windscreen', [104, 52, 36, 66]],
+  ['roof', [140, 56, 100, 58]],
+  ['rear_screen', [240, 52, 34, 66]],
+  ['tailgate', [274, 52, 28, 66]],
+  ['rear_bumper', [302, 28, 38, 114]],
+];
+
+const SIDE_TAP_BOUNDS: [(typeof SIDE_PARTS)[number], Bounds][] = [
+  ['front_wheel', [44, 0, 72, 28]],
+  ['front_wing', [44, 28, 72, 24]],
+  ['front_door', [116, 0, 70, 56]],
+  ['mirror', [116, 0, 22, 28]],
+  ['rear_door', [186, 0, 50, 56]],
+  ['rear_wheel', [236, 0, 66, 28]],
+  ['rear_quarter', [236, 28, 66, 24]],
+];
+
+/** Rectangles around the parts that are large enough to tap. A later one lies over an earlier one. */
+export const CAR_DIAGRAM_TAP_TARGETS = [
+  ...CENTRE_TAP_BOUNDS.map(([area, [x, y, width, height]]) => ({ area, x, y, width, height })),
+  ...SIDE_TAP_BOUNDS.flatMap(([part, [x, y, width, height]]) => [
+    { area: `offside_${part}` as const, x, y, width, height },
+    { area: `nearside_${part}` as const, x, y: CAR_DIAGRAM_SIZE.height - y - height, width, height },
+  ]),
+];

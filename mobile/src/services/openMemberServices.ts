@@ -1,5 +1,8 @@
 import type { Adapters } from '@/device/types';
 import type { Identity } from '@/types/api';
+import { createMediaUploader } from './media/createMediaUploader';
+import { openMediaQueue } from './media/openMediaQueue';
+import { startForegroundUploads } from './media/startForegroundUploads';
 import type { AuthorisedClient } from './session/createAuthorisedClient';
 import type { MemberStorage } from './storage/layout';
 import { createSyncEngine } from './sync/createSyncEngine';
@@ -19,6 +22,9 @@ export async function openMemberServices(
   const clock = await openServerClock(storage.durable, adapters.getDeviceTimeMs);
   const replica = await openReplica({ storage, clock, uid: identity.uid, createId: adapters.createId });
   const syncEngine = createSyncEngine(api, replica, clock);
+  const mediaQueue = await openMediaQueue(adapters, storage.durable, clock);
+  const uploadDependencies = { adapters, api, replica, syncEngine, mediaQueue };
+  const mediaUploader = createMediaUploader(uploadDependencies);
 
   return {
     identity,
@@ -27,12 +33,22 @@ export async function openMemberServices(
     clock,
     replica,
     syncEngine,
+    mediaQueue,
+    mediaUploader,
     /** Starts the work that runs while the app has views, and returns the function that stops it. */
-    startForegroundWork: () => startForegroundSync(adapters, api, replica, syncEngine),
+    startForegroundWork() {
+      const stopSync = startForegroundSync(adapters, api, replica, syncEngine);
+      const stopUploads = startForegroundUploads(uploadDependencies, mediaUploader);
+      return () => {
+        stopUploads();
+        stopSync();
+      };
+    },
     /** Sends and fetches everything once. Resolves to whether it succeeded. */
-    syncOnce: () => syncEngine.sync(),
+    syncOnce: async () => (await syncEngine.sync()) && mediaUploader.uploadAll(),
     async close() {
       api.close();
+      mediaUploader.close();
       await replica.close();
     },
   };

@@ -1,0 +1,53 @@
+import { useEventListener } from 'expo';
+import { RecordingPresets, setAudioModeAsync, useAudioRecorder, type RecordingOptions } from 'expo-audio';
+import { File } from 'expo-file-system';
+import { useEffect, useMemo, useRef } from 'react';
+import { MAX_VOICE_SECONDS } from '@/constants/capture';
+import { deleteIfPresent } from './mediaFiles';
+import type { CapturedFile, VoiceRecorder } from './types';
+
+const SILENCE_DB = -160;
+const RECORDING_OPTIONS: RecordingOptions = {
+  ...RecordingPresets.HIGH_QUALITY,
+  directory: 'document',
+  isMeteringEnabled: true,
+};
+
+export function useVoiceRecorder(onFinish: (file: CapturedFile | null) => void): VoiceRecorder {
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const unfinishedUri = useRef<string | null>(null);
+
+  useEventListener(recorder, 'recordingStatusUpdate', ({ isFinished, url }) => {
+    if (!isFinished || unfinishedUri.current === null) return;
+    if (!url) deleteIfPresent(new File(unfinishedUri.current));
+    unfinishedUri.current = null;
+    onFinish(url ? { kind: 'audio', uri: url, contentType: 'audio/mp4', extension: '.m4a' } : null);
+  });
+
+  // Nothing purges the documents directory, so an abandoned recording is deleted here.
+  useEffect(
+    () => () => {
+      if (unfinishedUri.current !== null) deleteIfPresent(new File(unfinishedUri.current));
+    },
+    [],
+  );
+
+  return useMemo(
+    () => ({
+      async start() {
+        // iOS refuses allowsRecording without playsInSilentMode.
+        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        // Passing the options makes iOS record to a new file.
+        await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
+        unfinishedUri.current = recorder.uri;
+        recorder.record({ forDuration: MAX_VOICE_SECONDS });
+      },
+      stop: () => recorder.stop(),
+      getStatus() {
+        const { durationMillis, metering = SILENCE_DB } = recorder.getStatus();
+        return { durationMs: durationMillis, levelDb: metering };
+      },
+    }),
+    [recorder],
+  );
+}

@@ -1,0 +1,14 @@
+import type { DamageItem, Vehicle, WorkspaceState } from '@prepline/domain';
+import type { QueuedMedia } from '@/types/media';
+import type { ReplicaState } from '../sync/openReplica';
+
+/** Searches every vehicle if needed, because "Add to existing vehicle" moves a draft to another one. */
+export function findOwningItem(view: WorkspaceState, { vehicleId, itemId }: QueuedMedia): DamageItem | undefined {
+  const findItem = (vehicle: Vehicle | undefined) => vehicle?.damageItems.find(({ id }) => id === itemId);
+  return findItem(view.vehicles.get(vehicleId)) ?? findItem([...view.vehicles.values()].find(findItem));
+}
+
+/** True while the operation that creates the file's draft is unsent, or refused and awaiting the user's decision. */
+export function isAwaitingDraft({ outbox }: ReplicaState, { itemId }: QueuedMedia): boolean {
+  return outbox.some(({ operation }) => operation.op === 'set' && operation.path.endsWith(`/damage-items/${itemId}`));
+}
