@@ -1,5 +1,18 @@
 import type { Job, Vehicle } from '@prepline/domain';
+import { SectionHeader } from '@/components/ui';
+import { damageStrings } from '@/i18n/damage';
+import { findJobDamage } from '@/lib/damageItems';
+import { DamageEvidence } from './DamageEvidence';
+import { DamageLocationCard } from './DamageLocationCard';
 
-export function JobDamageSection(_props: { vehicle: Vehicle; job: Job }) {
-  return null;
+export function JobDamageSection({ vehicle, job }: { vehicle: Vehicle; job: Job }) {
+  const item = findJobDamage(vehicle, job);
+  if (!item) return null;
+  return (
+    <>
+      <SectionHeader title={damageStrings.title} />
+      <DamageEvidence vehicle={vehicle} item={item} />
+      <DamageLocationCard item={item} />
+    </>
+  );
 }

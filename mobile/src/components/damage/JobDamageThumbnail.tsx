@@ -1,5 +1,8 @@
 import type { Job, Vehicle } from '@prepline/domain';
+import { findJobDamage } from '@/lib/damageItems';
+import { DamageThumbnail } from './DamageThumbnail';
 
-export function JobDamageThumbnail(_props: { vehicle: Vehicle; job: Job }) {
-  return null;
+export function JobDamageThumbnail({ vehicle, job }: { vehicle: Vehicle; job: Job }) {
+  const item = findJobDamage(vehicle, job);
+  return item ? <DamageThumbnail vehicle={vehicle} item={item} /> : null;
 }

@@ -1,5 +1,45 @@
-import type { Vehicle } from '@prepline/domain';
+import type { DamageItem, Vehicle } from '@prepline/domain';
+import { EmptyState, Sheet } from '@/components/ui';
+import { damageStrings } from '@/i18n/damage';
+import { listConfirmedDamage, listDamageDrafts } from '@/lib/damageItems';
+import { openSheet } from '@/stores/sheetStore';
+import { ConfirmedDamageList } from './ConfirmedDamageList';
+import { DamageDraftList, openDamageItem } from './DamageDraftList';
+import { DamageEvidence } from './DamageEvidence';
+import { DamageLocationCard } from './DamageLocationCard';
+import { DamageReporter } from './DamageReporter';
 
-export function VehicleDamageTab(_props: { vehicle: Vehicle }) {
-  return null;
+export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
+  const isArchived = vehicle.status === 'archived';
+  const confirmedItems = listConfirmedDamage(vehicle);
+
+  // An archived vehicle is not on the phone, so the item's own screen would not find it.
+  function openItemSheet(item: DamageItem): void {
+    openSheet(
+      <Sheet title={damageStrings.title}>
+        <DamageEvidence vehicle={vehicle} item={item} />
+        <DamageLocationCard item={item} />
+        <DamageReporter item={item} />
+      </Sheet>,
+    );
+  }
+
+  if (confirmedItems.length === 0 && listDamageDrafts(vehicle).length === 0)
+    return (
+      <EmptyState
+        icon="damage"
+        title={damageStrings.emptyTitle}
+        message={isArchived ? undefined : damageStrings.emptyMessage}
+      />
+    );
+  return (
+    <>
+      <DamageDraftList vehicle={vehicle} />
+      <ConfirmedDamageList
+        vehicle={vehicle}
+        items={confirmedItems}
+        onPressItem={isArchived ? openItemSheet : openDamageItem}
+      />
+    </>
+  );
 }

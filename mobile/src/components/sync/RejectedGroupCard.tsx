@@ -1,24 +1,19 @@
 import { router } from 'expo-router';
-import { AppText, Banner, Button, Card, Column, ConfirmSheet, Row } from '@/components/ui';
+import { AppText, Banner, Button, Card, Column, Row } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { useMemberServices } from '@/hooks/useServices';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
-import { describeErrorCode } from '@/i18n/errors';
 import { syncStrings } from '@/i18n/sync';
 import { describeOperation } from '@/lib/describeOperation';
 import { formatDateTime } from '@/lib/time';
 import { redirectDependants, type RejectedGroup } from '@/services/sync/rejectedGroups';
-import { openSheet } from '@/stores/sheetStore';
-import { showToast } from '@/stores/showToast';
+import { showStorageFailure } from '@/stores/showStorageFailure';
+import { RetryOrDiscardButtons } from './RetryOrDiscardButtons';
 
 const REDIRECT_LABELS: Record<string, string> = {
   duplicate_registration: syncStrings.addToExistingVehicle,
   already_clocked_in: syncStrings.applyToExistingShift,
 };
-
-function showStorageFailure(): void {
-  showToast({ tone: 'danger', message: describeErrorCode('storage_failed') });
-}
 
 export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
   const { replica } = useMemberServices();
@@ -31,18 +26,6 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
   async function applyToExistingRecord(recordId: string): Promise<void> {
     await replica.resend(redirectDependants(group, recordId));
     await replica.discard([cause]);
-  }
-
-  function confirmDiscard(): void {
-    openSheet(
-      <ConfirmSheet
-        isDestructive
-        title={syncStrings.discardTitle}
-        message={syncStrings.formatDiscardMessage(entries.length)}
-        confirmLabel={syncStrings.discard}
-        onConfirm={() => replica.discard(entries).catch(showStorageFailure)}
-      />,
-    );
   }
 
   return (
@@ -81,17 +64,12 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
           onPress={() => router.navigate(`/vehicles/${existingId}`)}
         />
       )}
-      <Row>
-        <Button isFlexible label={syncStrings.discard} variant="secondary" size="standard" onPress={confirmDiscard} />
-        <Button
-          isFlexible
-          label={syncStrings.retry}
-          variant="secondary"
-          size="standard"
-          icon="retry"
-          onPress={() => replica.resend(entries).catch(showStorageFailure)}
-        />
-      </Row>
+      <RetryOrDiscardButtons
+        discardTitle={syncStrings.discardTitle}
+        discardMessage={syncStrings.formatDiscardMessage(entries.length)}
+        onRetry={() => replica.resend(entries)}
+        onDiscard={() => replica.discard(entries)}
+      />
     </Card>
   );
 }

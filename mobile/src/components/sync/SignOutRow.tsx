@@ -1,4 +1,5 @@
 import { ConfirmSheet, ListRow } from '@/components/ui';
+import { useQueuedMedia } from '@/hooks/useMediaQueue';
 import { useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
@@ -7,7 +8,7 @@ import { openSheet } from '@/stores/sheetStore';
 
 export function SignOutRow() {
   const { signOut } = useServices();
-  const unsentCount = useReplicaState((state) => state.outbox.length);
+  const unsentCount = useReplicaState((state) => state.outbox.length) + useQueuedMedia().length;
   const isOffline = useSyncStatus((status) => status.failure === 'offline');
 
   function confirmSignOut(title: string, message: string): void {

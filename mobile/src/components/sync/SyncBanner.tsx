@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Banner } from '@/components/ui';
-import { useOutbox, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { syncStrings } from '@/i18n/sync';
 
 const openSyncScreen = () => router.navigate('/settings/sync');
@@ -8,16 +9,13 @@ const openSyncScreen = () => router.navigate('/settings/sync');
 /** Absent while sync works, so that an ordinary save moves nothing on screen. */
 export function SyncBanner() {
   const failure = useSyncStatus((status) => status.failure);
-  const { waitingEntries, rejectedGroups } = useOutbox();
+  const { waitingCount, rejectedCount } = useUnsentWork();
 
-  if (rejectedGroups.length > 0)
-    return (
-      <Banner tone="danger" message={syncStrings.formatRejectedCount(rejectedGroups.length)} onPress={openSyncScreen} />
-    );
+  if (rejectedCount > 0)
+    return <Banner tone="danger" message={syncStrings.formatRejectedCount(rejectedCount)} onPress={openSyncScreen} />;
   if (failure === null) return null;
   if (failure === 'storage')
     return <Banner tone="danger" message={syncStrings.failures.storage} onPress={openSyncScreen} />;
-  const detail =
-    waitingEntries.length > 0 ? syncStrings.formatSavedChanges(waitingEntries.length) : syncStrings.nothingWaiting;
+  const detail = waitingCount > 0 ? syncStrings.formatSavedChanges(waitingCount) : syncStrings.nothingWaiting;
   return <Banner icon="offline" message={`${syncStrings.failures[failure]}. ${detail}`} onPress={openSyncScreen} />;
 }

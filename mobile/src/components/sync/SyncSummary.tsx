@@ -1,13 +1,14 @@
 import { AppText, Card, EmptyState } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { useOutbox, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
 import { formatTimeAgo } from '@/lib/time';
 
 export function useSyncSummary() {
   const failure = useSyncStatus((status) => status.failure);
-  const { waitingEntries, rejectedGroups } = useOutbox();
+  const { waitingCount, rejectedCount } = useUnsentWork();
   if (failure)
     return {
       icon: 'offline',
@@ -15,8 +16,8 @@ export function useSyncSummary() {
       title: syncStrings.failures[failure],
       message: syncStrings.failureDetails[failure],
     } as const;
-  if (waitingEntries.length > 0) return { icon: 'sync', tone: 'action', title: syncStrings.sending } as const;
-  if (rejectedGroups.length > 0) return { icon: 'error', tone: 'danger', title: syncStrings.needsAttention } as const;
+  if (waitingCount > 0) return { icon: 'sync', tone: 'action', title: syncStrings.sending } as const;
+  if (rejectedCount > 0) return { icon: 'error', tone: 'danger', title: syncStrings.needsAttention } as const;
   return { icon: 'synced', tone: 'success', title: syncStrings.upToDate } as const;
 }
 

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { SheetHost } from '@/components/ui';
+import { useMediaLifecycle } from '@/hooks/useMediaLifecycle';
 import { CalendarContext, useCalendarValue } from '@/hooks/useNow';
 import { useRejectionToasts } from '@/hooks/useRejectionToasts';
 import { useMemberServices, useSession } from '@/hooks/useServices';
@@ -33,6 +34,7 @@ function MemberStack() {
   const screenOptions = useStackOptions();
   useEffect(() => startForegroundWork(), [startForegroundWork]);
   useRejectionToasts();
+  useMediaLifecycle(hasWorkspace);
 
   if (!hasWorkspace) return <FirstSyncScreen />;
   return (

@@ -1,10 +1,14 @@
 import { StackScreen } from '@/components/shell/StackScreen';
+import { QueuedMediaRow } from '@/components/sync/QueuedMediaRow';
+import { RefusedMediaCard } from '@/components/sync/RefusedMediaCard';
 import { RejectedGroupCard } from '@/components/sync/RejectedGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { useOutbox } from '@/hooks/useSyncStatus';
+import { useMemberServices } from '@/hooks/useServices';
+import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { mediaStrings } from '@/i18n/media';
 import { syncStrings } from '@/i18n/sync';
 import { describeOperation } from '@/lib/describeOperation';
 import { joinDetails } from '@/lib/text';
@@ -13,24 +17,41 @@ import { formatRegistration } from '@/lib/vehicleText';
 
 const MAX_LISTED_ENTRIES = 50;
 
+function renderUnlistedRow(entryCount: number) {
+  const unlistedCount = entryCount - MAX_LISTED_ENTRIES;
+  return unlistedCount > 0 && <ListRow tone="secondary" title={syncStrings.formatMoreWaiting(unlistedCount)} />;
+}
+
 export function SyncScreen() {
+  const { mediaUploader } = useMemberServices();
   const refresh = usePullToRefresh();
   const state = useWorkspaceState((view) => view);
-  const { waitingEntries, rejectedGroups } = useOutbox();
-  const unlistedCount = waitingEntries.length - MAX_LISTED_ENTRIES;
+  const { waitingEntries, rejectedGroups, waitingMedia, refusedMedia, rejectedCount } = useUnsentWork();
+
+  function syncNow(): void {
+    refresh.onRefresh();
+    void mediaUploader.uploadAll();
+  }
 
   return (
     <StackScreen
       title={syncStrings.title}
-      footer={
-        <Button label={syncStrings.syncNow} icon="sync" isLoading={refresh.refreshing} onPress={refresh.onRefresh} />
-      }
+      footer={<Button label={syncStrings.syncNow} icon="sync" isLoading={refresh.refreshing} onPress={syncNow} />}
     >
       <SyncSummary />
-      {rejectedGroups.length > 0 && <SectionHeader title={syncStrings.notSent} />}
+      {rejectedCount > 0 && <SectionHeader title={syncStrings.notSent} />}
       {rejectedGroups.slice(0, MAX_LISTED_ENTRIES).map((group) => (
         <RejectedGroupCard key={group.cause.sequence} group={group} />
       ))}
+      {refusedMedia.slice(0, MAX_LISTED_ENTRIES).map((entry) => (
+        <RefusedMediaCard key={entry.id} entry={entry} />
+      ))}
+      <ListGroup title={mediaStrings.queueTitle}>
+        {waitingMedia.slice(0, MAX_LISTED_ENTRIES).map((entry) => (
+          <QueuedMediaRow key={entry.id} entry={entry} />
+        ))}
+        {renderUnlistedRow(waitingMedia.length)}
+      </ListGroup>
       <ListGroup title={syncStrings.waiting}>
         {waitingEntries.slice(0, MAX_LISTED_ENTRIES).map(({ sequence, operation, registration }) => (
           <ListRow
@@ -42,7 +63,7 @@ export function SyncScreen() {
             )}
           />
         ))}
-        {unlistedCount > 0 && <ListRow tone="secondary" title={syncStrings.formatMoreWaiting(unlistedCount)} />}
+        {renderUnlistedRow(waitingEntries.length)}
       </ListGroup>
     </StackScreen>
   );

@@ -1,0 +1,1 @@
+export { DamageItemScreen as default } from '@/screens/damage/DamageItemScreen';

@@ -1,0 +1,1 @@
+export { AddDamageScreen as default } from '@/screens/damage/AddDamageScreen';

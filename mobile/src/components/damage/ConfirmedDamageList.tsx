@@ -1,0 +1,37 @@
+import type { DamageItem, Vehicle } from '@prepline/domain';
+import { getDamageFields } from '@/lib/damageFields';
+import { findDamageJob } from '@/lib/damageItems';
+import { CarDiagram } from './CarDiagram';
+import { DamageItemCard } from './DamageItemCard';
+import { DamageThumbnail } from './DamageThumbnail';
+
+interface ConfirmedDamageListProps {
+  vehicle: Vehicle;
+  items: readonly DamageItem[];
+  onPressItem: (item: DamageItem) => void;
+}
+
+/** The diagram and its numbered items, each with the current price and process of its job. */
+export function ConfirmedDamageList({ vehicle, items, onPressItem }: ConfirmedDamageListProps) {
+  const rows = items.flatMap((item) => {
+    const fields = getDamageFields(item);
+    const job = findDamageJob(vehicle, item);
+    return fields && job ? [{ item, fields, job }] : [];
+  });
+  if (rows.length === 0) return null;
+  return (
+    <>
+      <CarDiagram markers={rows.map(({ fields }) => fields)} />
+      {rows.map(({ item, fields, job }, index) => (
+        <DamageItemCard
+          key={item.id}
+          index={index}
+          fields={fields}
+          quote={job}
+          trailing={<DamageThumbnail vehicle={vehicle} item={item} />}
+          onPress={() => onPressItem(item)}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { findProcess } from '@prepline/domain';
+import type { ReactNode } from 'react';
+import { AppText, Badge, Card, ColourBadge, Column, Divider, Icon, Row } from '@/components/ui';
+import type { IconName } from '@/constants/icons';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { getAreaLabel, getSeverityLabel, reviewStrings } from '@/i18n/damage';
+import { describeDamage, type DamageFields, type RepairQuote } from '@/lib/damageFields';
+import { formatJobEstimate } from '@/lib/jobText';
+import { DamageNumber, SEVERITY_TONES } from './DamageNumber';
+
+/** The routed process and the price. `children` are badges that come first. */
+export function RepairQuoteRow({ quote, children }: { quote: RepairQuote; children?: ReactNode }) {
+  const process = findProcess(useSettings(), quote.processId);
+  return (
+    <Row>
+      <Row isFlexible isWrapping>
+        {children}
+        {process && <ColourBadge label={process.name} colour={process.colour} />}
+        {quote.needsRoutingReview && <Badge tone="warning" icon="routing" label={reviewStrings.checkRouting} />}
+      </Row>
+      <AppText
+        variant={quote.isPriceMissing ? 'label' : 'subheading'}
+        tone={quote.isPriceMissing ? 'warning' : 'primary'}
+      >
+        {formatJobEstimate(quote)}
+      </AppText>
+    </Row>
+  );
+}
+
+interface DamageItemCardProps {
+  index: number;
+  fields: DamageFields;
+  quote: RepairQuote;
+  isSeverityAssumed?: boolean;
+  /** A thumbnail. */
+  trailing?: ReactNode;
+  /** Shown with `onPress`, to say what it does. */
+  icon?: IconName;
+  onPress?: () => void;
+}
+
+export function DamageItemCard({
+  index,
+  fields,
+  quote,
+  isSeverityAssumed,
+  trailing,
+  icon = 'forward',
+  onPress,
+}: DamageItemCardProps) {
+  const severityLabel = getSeverityLabel(fields.severity);
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md">
+        <DamageNumber index={index} severity={fields.severity} />
+        <Column gap="none" isFlexible>
+          <AppText variant="subheading">{getAreaLabel(fields.area)}</AppText>
+          <AppText variant="caption" tone="secondary">
+            {describeDamage(fields)}
+          </AppText>
+        </Column>
+        {trailing}
+        {onPress && <Icon name={icon} size={22} tone="action" />}
+      </Row>
+      <Divider />
+      <RepairQuoteRow quote={quote}>
+        {isSeverityAssumed ? (
+          <Badge tone="action" icon="error" label={reviewStrings.formatAssumedSeverity(severityLabel)} />
+        ) : (
+          <Badge tone={SEVERITY_TONES[fields.severity]} label={severityLabel} />
+        )}
+      </RepairQuoteRow>
+    </Card>
+  );
+}

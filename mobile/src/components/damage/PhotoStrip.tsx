@@ -1,0 +1,68 @@
+import type { DamageItem, Vehicle } from '@prepline/domain';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Badge, ProgressBar, Touchable } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { useDamageMedia, useRemoveMedia, useUploadProgress } from '@/hooks/useMediaQueue';
+import { mediaStrings } from '@/i18n/media';
+import { openSheet } from '@/stores/sheetStore';
+import type { QueuedMedia } from '@/types/media';
+import { MediaThumbnail } from './MediaThumbnail';
+import { PhotoViewer } from './PhotoViewer';
+
+function UploadOverlay({ entry }: { entry: QueuedMedia }) {
+  const fraction = useUploadProgress(entry.id);
+  const badge = entry.refusalCode
+    ? ({ tone: 'danger', label: mediaStrings.notSent } as const)
+    : { label: mediaStrings.waiting };
+  return (
+    <View style={[styles.overlay, fraction === undefined && styles.badge]}>
+      {fraction === undefined ? (
+        <Badge {...badge} />
+      ) : (
+        <ProgressBar label={mediaStrings.uploading} fraction={fraction} />
+      )}
+    </View>
+  );
+}
+
+/** An item's photos, each opening full screen. Renders nothing without any. */
+export function PhotoStrip({
+  vehicle,
+  item,
+  isEditable,
+}: {
+  vehicle: Vehicle;
+  item: DamageItem;
+  isEditable?: boolean;
+}) {
+  const { photos } = useDamageMedia(vehicle, item);
+  const removeMedia = useRemoveMedia(vehicle);
+  const removePhoto = isEditable ? (mediaId: string) => removeMedia(mediaId, [item]) : undefined;
+  if (photos.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {photos.map((photo, index) => (
+        <Touchable
+          key={photo.id}
+          aria-label={mediaStrings.formatPhotoPosition(index, photos.length)}
+          onPress={() => openSheet(<PhotoViewer photos={photos} initialIndex={index} onRemove={removePhoto} />)}
+        >
+          <MediaThumbnail media={photo} size={100} />
+          {photo.queuedEntry && <UploadOverlay entry={photo.queuedEntry} />}
+        </Touchable>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
+  badge: { alignItems: 'center' },
+});

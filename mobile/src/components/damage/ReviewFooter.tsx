@@ -1,0 +1,43 @@
+import { AppText, Button, Column, Row } from '@/components/ui';
+import { useIsReadOnly } from '@/hooks/useNow';
+import { useRepeatGuard } from '@/hooks/useRepeatGuard';
+import { useSettings } from '@/hooks/useWorkspaceState';
+import { reviewStrings } from '@/i18n/damage';
+import { jobStrings } from '@/i18n/jobs';
+import { quoteRepair } from '@/lib/damageFields';
+import type { ReviewItem } from '@/lib/damageReview';
+import { formatPence } from '@/lib/money';
+
+export function ReviewFooter({ items, onConfirm }: { items: readonly ReviewItem[]; onConfirm: () => void }) {
+  const settings = useSettings();
+  const isReadOnly = useIsReadOnly();
+  // A sheet's Save button lies over this one, so a double tap on it must not also confirm.
+  const isInert = useRepeatGuard(JSON.stringify(items));
+  const quotes = items.map(({ fields }) => quoteRepair(settings, fields));
+  const unpricedCount = quotes.filter((quote) => quote.isPriceMissing).length;
+
+  return (
+    <Row gap="lg" isWrapping>
+      <Column accessible gap="none">
+        <AppText variant="caption" tone="secondary">
+          {reviewStrings.estimate}
+        </AppText>
+        <AppText variant="heading">
+          {formatPence(quotes.reduce((total, quote) => total + quote.estimatePence, 0))}
+        </AppText>
+        {unpricedCount > 0 && (
+          <AppText variant="captionStrong" tone="warning">
+            {jobStrings.formatUnpriced(unpricedCount)}
+          </AppText>
+        )}
+      </Column>
+      <Button
+        isFlexible
+        label={reviewStrings.formatCreateJobs(items.length)}
+        isDisabled={items.length === 0 || isReadOnly}
+        isInert={isInert}
+        onPress={onConfirm}
+      />
+    </Row>
+  );
+}

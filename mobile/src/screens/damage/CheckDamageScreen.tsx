@@ -1,0 +1,97 @@
+import { actions, type DamageItem, type Vehicle } from '@prepline/domain';
+import { AddPhotoButton } from '@/components/damage/AddPhotoButton';
+import { DamageNoteSheet } from '@/components/damage/DamageNoteSheet';
+import { DamageReporter } from '@/components/damage/DamageReporter';
+import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
+import { DraftNoteCard } from '@/components/damage/DraftNoteCard';
+import { PhotoStrip } from '@/components/damage/PhotoStrip';
+import { ReviewFooter } from '@/components/damage/ReviewFooter';
+import { ReviewItemList } from '@/components/damage/ReviewItemList';
+import { navigateBack } from '@/components/shell/BackHeader';
+import { Banner, Button, ConfirmSheet, Row } from '@/components/ui';
+import { useDamageReview } from '@/hooks/useDamageReview';
+import { useDamageMedia } from '@/hooks/useMediaQueue';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useIsManager } from '@/hooks/useWorkspaceState';
+import { commonStrings } from '@/i18n/common';
+import { reviewStrings } from '@/i18n/damage';
+import { openSheet } from '@/stores/sheetStore';
+
+interface CheckDamageScreenProps {
+  vehicle: Vehicle;
+  draft: DamageItem;
+  isEditable: boolean;
+  onConfirmed: (jobIds: string[]) => void;
+}
+
+export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: CheckDamageScreenProps) {
+  const isManager = useIsManager();
+  const submitAction = useSubmitAction();
+  const review = useDamageReview(draft);
+  const { recording } = useDamageMedia(vehicle, draft);
+
+  function editNote(): void {
+    const saveNote = (transcript: string) => submitAction(actions.updateDamage(vehicle.id, draft.id, { transcript }));
+    openSheet(<DamageNoteSheet transcript={draft.transcript} onSave={saveNote} />);
+  }
+
+  function confirmDiscard(): void {
+    openSheet(
+      <ConfirmSheet
+        isDestructive
+        title={reviewStrings.discardTitle}
+        message={reviewStrings.discardMessage}
+        confirmLabel={commonStrings.discard}
+        onConfirm={() => {
+          navigateBack();
+          void review.discardDraft();
+        }}
+      />,
+    );
+  }
+
+  return (
+    <DamageScreenFrame
+      vehicle={vehicle}
+      title={isManager ? reviewStrings.title : reviewStrings.reportTitle}
+      footer={
+        isManager ? (
+          <ReviewFooter items={review.items} onConfirm={() => onConfirmed(review.confirmItems())} />
+        ) : (
+          <Button label={commonStrings.done} onPress={navigateBack} />
+        )
+      }
+    >
+      {!isManager && (
+        <Banner tone="success" message={reviewStrings.reportSaved} detail={reviewStrings.managerWillCheck} />
+      )}
+      <DraftNoteCard draft={draft} recording={recording} onEdit={isEditable ? editNote : undefined} />
+      {draft.transcript !== null && !review.hasSuggestions && review.items.length === 0 && (
+        <Banner
+          tone="warning"
+          message={reviewStrings.nothingRecognised}
+          detail={reviewStrings.nothingRecognisedDetail}
+        />
+      )}
+      <PhotoStrip vehicle={vehicle} item={draft} isEditable={isEditable} />
+      <ReviewItemList review={review} isEditable={isEditable} />
+      {isEditable && (
+        <Row isWrapping>
+          <AddPhotoButton vehicle={vehicle} item={draft} />
+          {!recording && draft.transcript === null && (
+            <Button
+              isFlexible
+              variant="secondary"
+              size="standard"
+              icon="edit"
+              label={reviewStrings.addNote}
+              onPress={editNote}
+            />
+          )}
+        </Row>
+      )}
+      <DamageReporter item={draft} />
+      {isEditable && <Button variant="dangerText" label={reviewStrings.discard} onPress={confirmDiscard} />}
+    </DamageScreenFrame>
+  );
+}

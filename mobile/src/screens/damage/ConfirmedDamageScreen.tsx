@@ -1,0 +1,43 @@
+import type { DamageItem, Vehicle } from '@prepline/domain';
+import { AddPhotoButton } from '@/components/damage/AddPhotoButton';
+import { DamageEvidence } from '@/components/damage/DamageEvidence';
+import { DamageLocationCard } from '@/components/damage/DamageLocationCard';
+import { DamageReporter } from '@/components/damage/DamageReporter';
+import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
+import { JobRow } from '@/components/jobs/JobRow';
+import { ListGroup, Row } from '@/components/ui';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { damageStrings } from '@/i18n/damage';
+import { findDamageJob } from '@/lib/damageItems';
+
+export function ConfirmedDamageScreen({
+  vehicle,
+  item,
+  isEditable,
+}: {
+  vehicle: Vehicle;
+  item: DamageItem;
+  isEditable: boolean;
+}) {
+  const refresh = usePullToRefresh();
+  const job = findDamageJob(vehicle, item);
+  return (
+    <DamageScreenFrame
+      vehicle={vehicle}
+      title={damageStrings.title}
+      refresh={refresh}
+      footer={
+        isEditable && (
+          <Row>
+            <AddPhotoButton vehicle={vehicle} item={item} />
+          </Row>
+        )
+      }
+    >
+      <DamageEvidence vehicle={vehicle} item={item} isEditable={isEditable} />
+      <DamageLocationCard item={item} />
+      <ListGroup title={damageStrings.repairJob}>{job && <JobRow vehicle={vehicle} job={job} />}</ListGroup>
+      <DamageReporter item={item} />
+    </DamageScreenFrame>
+  );
+}
