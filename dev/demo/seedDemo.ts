@@ -7,6 +7,7 @@ import { signUp } from '../../server/src/services/signUp';
 import { writeAsSystem } from '../../server/src/services/transactions';
 import { saveState } from '../../server/src/services/workspaceState';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './accounts';
+import { addDamagePhotos } from './addDamagePhotos';
 import { createDemoState } from './createDemoState';
 
 /** Creates North Motors, unless an earlier run has. */
@@ -32,6 +33,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<void> {
       settings.members.push(await addMember(transaction, { ...account, siteIds: [], processIds }, passwordHash));
     }
     const initialState = { workspace, settings, vehicles: new Map(), clockEntries: new Map() };
-    await saveState(transaction, initialState, createDemoState(initialState, new Date().toISOString()));
+    const demoState = createDemoState(initialState, new Date().toISOString());
+    await saveState(transaction, initialState, await addDamagePhotos(dependencies, demoState));
   });
 }
