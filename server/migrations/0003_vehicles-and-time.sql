@@ -39,7 +39,8 @@ CREATE TABLE vehicles (
   -- Deferred, because one batch may archive a vehicle and check its registration in again.
   EXCLUDE (workspace_id WITH =, registration WITH =) WHERE (status <> 'archived') DEFERRABLE INITIALLY DEFERRED
 );
-CREATE INDEX ON vehicles (workspace_id, version, id);
+CREATE INDEX ON vehicles (workspace_id, version, id) WHERE status <> 'archived';
+CREATE INDEX ON vehicles (workspace_id, version, id) WHERE status = 'archived';
 CALL isolate_by_workspace('vehicles');
 
 CREATE TABLE vehicle_processes (

@@ -3,7 +3,6 @@ import {
   PULLED_PARKING_FIX_COUNT,
   type ChangedVehicle,
   type PullPosition,
-  type StateRequirements,
   type Vehicle,
   type VehicleChildren,
   type VehicleFields,
@@ -15,7 +14,10 @@ import { VEHICLE_CHILD_TABLES, VEHICLES_TABLE } from './vehicleTables';
 const OF_VEHICLE = 'WHERE workspace_id = $1 AND vehicle_id = vehicles.id';
 const { activityEvents, parkingFixes, ...unboundedTables } = VEHICLE_CHILD_TABLES;
 
-/** One row per id in $2, holding the vehicle and its children in the wire format. */
+/**
+ * One row per id in $2, holding the vehicle and its children in the wire format. The subquery around $2 hides its
+ * length from the planner, which then reuses one plan instead of planning nine tables at every call.
+ */
 const DOCUMENTS_SQL = `
   SELECT row_to_json(document)::text AS json
     FROM (SELECT ${VEHICLES_TABLE.selectList},
@@ -25,7 +27,7 @@ const DOCUMENTS_SQL = `
                  ${createJsonArraySql(parkingFixes, `${OF_VEHICLE} ORDER BY recorded_at DESC LIMIT ${PULLED_PARKING_FIX_COUNT}`)} AS "parkingFixes",
                  ${createJsonArraySql(activityEvents, `${OF_VEHICLE} ORDER BY sequence DESC LIMIT ${PULLED_ACTIVITY_EVENT_COUNT}`, 'ORDER BY sequence')} AS "activityEvents"
             FROM vehicles
-           WHERE workspace_id = $1 AND id = ANY($2)) document`;
+           WHERE workspace_id = $1 AND id = ANY(ARRAY(SELECT unnest($2::uuid[])))) document`;
 
 /** Returns a JSON array as text, so that a pull passes it through without parsing it. */
 export async function getVehiclesJson(transaction: Transaction, vehicleIds: readonly string[]): Promise<string> {
@@ -43,39 +45,63 @@ export async function findVehicle(transaction: Transaction, vehicleId: string): 
   return vehicle;
 }
 
-/** The vehicles that a push can affect without addressing them. */
-export async function listRelatedVehicleIds(
+export async function listVehicleIdsByRegistration(
   transaction: Transaction,
-  { vehicleIds, registrations, processIds, uids }: StateRequirements,
+  registrations: readonly string[],
 ): Promise<string[]> {
+  if (registrations.length === 0) return [];
   const { rows } = await transaction.query<{ id: string }>(
-    `SELECT id FROM vehicles
-      WHERE workspace_id = $1 AND status <> 'archived'
-        AND registration = ANY($3::text[] || ARRAY(SELECT registration FROM vehicles
-                                                    WHERE workspace_id = $1 AND id = ANY($2) AND status = 'archived'))
-     UNION
-     SELECT vehicle_id FROM vehicle_processes
-      WHERE cardinality($4::uuid[]) > 0 AND workspace_id = $1 AND process_id = ANY($4) AND state <> 'done'
-     UNION
-     SELECT vehicle_id FROM time_entries WHERE workspace_id = $1 AND uid = ANY($5) AND "end" IS NULL`,
-    [transaction.workspaceId, vehicleIds, registrations, processIds, uids],
+    `SELECT id FROM vehicles WHERE workspace_id = $1 AND status <> 'archived' AND registration = ANY($2)`,
+    [transaction.workspaceId, registrations],
   );
   return rows.map((row) => row.id);
 }
 
+export async function listVehicleIdsInProcesses(
+  transaction: Transaction,
+  processIds: readonly string[],
+): Promise<string[]> {
+  if (processIds.length === 0) return [];
+  const { rows } = await transaction.query<{ id: string }>(
+    `SELECT vehicle_id AS id FROM vehicle_processes WHERE workspace_id = $1 AND process_id = ANY($2) AND state <> 'done'`,
+    [transaction.workspaceId, processIds],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listVehicleIdsWithOpenTimers(
+  transaction: Transaction,
+  uids: readonly string[],
+): Promise<string[]> {
+  if (uids.length === 0) return [];
+  const { rows } = await transaction.query<{ id: string }>(
+    'SELECT vehicle_id AS id FROM time_entries WHERE workspace_id = $1 AND uid = ANY($2) AND "end" IS NULL',
+    [transaction.workspaceId, uids],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Reads active and archived vehicles through separate indexes, so that a first pull never scans the archive. */
 export async function listChangedVehicles(
   transaction: Transaction,
   position: PullPosition,
   limit: number,
+  needsJobs: boolean,
 ): Promise<ChangedVehicle[]> {
   const { rows } = await transaction.query<ChangedVehicle>(
     `SELECT id, version, status, site_id AS "siteId",
-            array_to_json(ARRAY(SELECT json_build_object('processId', process_id) FROM jobs ${OF_VEHICLE})) AS jobs
-       FROM vehicles
-      WHERE workspace_id = $1 AND (version, id) > ($2, $3) AND (status <> 'archived' OR version > $4)
+            array_to_json(ARRAY(SELECT json_build_object('processId', process_id) FROM jobs ${OF_VEHICLE} AND $6)) AS jobs
+       FROM ((SELECT id, version, status, site_id FROM vehicles
+               WHERE workspace_id = $1 AND status <> 'archived' AND (version, id) > ($2, $3)
+               ORDER BY version, id LIMIT $5)
+             UNION ALL
+             (SELECT id, version, status, site_id FROM vehicles
+               WHERE workspace_id = $1 AND status = 'archived' AND version >= greatest($2, $4::bigint + 1)
+                 AND (version > $2 OR id > $3)
+               ORDER BY version, id LIMIT $5)) vehicles
       ORDER BY version, id
       LIMIT $5`,
-    [transaction.workspaceId, position.vehicleVersion, position.vehicleId, position.baseVersion, limit],
+    [transaction.workspaceId, position.vehicleVersion, position.vehicleId, position.baseVersion, limit, needsJobs],
   );
   return rows;
 }

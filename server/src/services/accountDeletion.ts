@@ -21,7 +21,7 @@ import { deleteWorkspaceRows } from '../queries/workspaceLifecycle';
 import { notifyAccessRevoked } from '../queries/workspaces';
 import { confirmPassword, revokeAccess } from './passwords';
 import { requireAdmin, writeAsMember } from './transactions';
-import { loadState, saveState } from './workspaceState';
+import { loadRecords, saveState } from './workspaceState';
 
 /** Uses the member's own closing operations, which a read-only workspace still accepts. */
 function closeOpenEntries(state: WorkspaceState, context: OperationContext): WorkspaceState {
@@ -41,7 +41,8 @@ export async function deleteAccount(dependencies: Dependencies, identity: Identi
 
   await writeAsMember(dependencies, identity, async (transaction, { workspace }) => {
     const context = { uid, now: new Date().toISOString() };
-    const state = await loadState(transaction, workspace, { ...listStateRequirements([], context), uids: [uid] });
+    const records = await loadRecords(transaction, { ...listStateRequirements([], context), uids: [uid] });
+    const state = { workspace, settings: await getSettings(transaction), ...records };
     const members = state.settings.members.map((member) => (member.uid === uid ? anonymiseMember(member) : member));
     if (!hasActiveAdmin(members)) throw new HttpError(409, 'last_admin', `uid ${uid} is the only active admin`);
 

@@ -5,7 +5,7 @@ import { insertOperationResults, listOperationResults } from '../queries/operati
 import type { PushResponse } from '../schemas/sync';
 import { enqueueLookups, listVehiclesNeedingLookup } from './vehicleLookup';
 import { writeAsMember } from './transactions';
-import { loadState, saveState } from './workspaceState';
+import { getCachedSettings, loadRecords, saveState } from './workspaceState';
 
 export function pushOperations(
   dependencies: Dependencies,
@@ -15,13 +15,17 @@ export function pushOperations(
   const items = parsePushItems(inputs);
   const operations = listOperations(items);
 
-  return writeAsMember(dependencies, identity, async (transaction, { workspace }) => {
+  return writeAsMember(dependencies, identity, async (transaction, head) => {
     const context = { uid: identity.uid, now: new Date().toISOString() };
     const storedResults = await listOperationResults(
       transaction,
       operations.map((operation) => operation.id),
     );
-    const initialState = await loadState(transaction, workspace, listStateRequirements(operations, context));
+    const initialState = {
+      workspace: head.workspace,
+      settings: await getCachedSettings(dependencies, transaction, head),
+      ...(await loadRecords(transaction, listStateRequirements(operations, context))),
+    };
 
     const { state, results, newResults } = decidePush(initialState, items, storedResults, context);
 

@@ -1,10 +1,17 @@
-import type { StateRequirements, Workspace, WorkspaceState } from '@prepline/domain';
+import type { Settings, StateRequirements, WorkspaceState } from '@prepline/domain';
 import type { Transaction } from '../core/database';
+import type { Dependencies } from '../dependencies';
 import { CLOCK_ENTRIES_TABLE, listRequiredClockEntries } from '../queries/clockEntries';
 import { upsertRecords, type VersionedTransaction } from '../queries/recordTable';
 import { getSettings, saveSettings } from '../queries/settings';
-import { listRelatedVehicleIds, listVehicles, saveVehicles } from '../queries/vehicles';
-import { notifyAccessRevoked, notifyChange, updateWorkspace } from '../queries/workspaces';
+import {
+  listVehicleIdsByRegistration,
+  listVehicleIdsInProcesses,
+  listVehicleIdsWithOpenTimers,
+  listVehicles,
+  saveVehicles,
+} from '../queries/vehicles';
+import { notifyAccessRevoked, notifyChange, updateWorkspace, type WorkspaceHead } from '../queries/workspaces';
 
 function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
   return new Map(records.map((record) => [record.id, record]));
@@ -17,18 +24,38 @@ export function listChangedRecords<T extends { id: string }>(
   return [...current.values()].filter((record) => record !== previous.get(record.id));
 }
 
-export async function loadState(
+/** Every push reads the settings and few change them, so they are cached by their version. */
+export async function getCachedSettings(
+  { settingsCache }: Dependencies,
   transaction: Transaction,
-  workspace: Workspace,
+  { epoch, settingsVersion }: WorkspaceHead,
+): Promise<Settings> {
+  const key = `${transaction.workspaceId}/${epoch}/${settingsVersion}`;
+  const settings = settingsCache.get(key) ?? (await getSettings(transaction));
+  settingsCache.set(key, settings);
+  return settings;
+}
+
+/** Loads the vehicles and clock entries that `requirements` describes. */
+export async function loadRecords(
+  transaction: Transaction,
   requirements: StateRequirements,
-): Promise<WorkspaceState> {
-  const settings = await getSettings(transaction);
+): Promise<Pick<WorkspaceState, 'vehicles' | 'clockEntries'>> {
+  const addressedVehicles = await listVehicles(transaction, requirements.vehicleIds);
   const clockEntries = await listRequiredClockEntries(transaction, requirements);
-  // Correcting a colleague's open clock entry also closes that colleague's timer.
-  const uids = [...new Set([...requirements.uids, ...clockEntries.map((entry) => entry.uid)])];
-  const relatedVehicleIds = await listRelatedVehicleIds(transaction, { ...requirements, uids });
-  const vehicles = await listVehicles(transaction, [...requirements.vehicleIds, ...relatedVehicleIds]);
-  return { workspace, settings, vehicles: indexById(vehicles), clockEntries: indexById(clockEntries) };
+  const archivedRegistrations = addressedVehicles
+    .filter((vehicle) => vehicle.status === 'archived')
+    .map((vehicle) => vehicle.registration);
+  const relatedVehicles = await listVehicles(transaction, [
+    ...(await listVehicleIdsByRegistration(transaction, [...requirements.registrations, ...archivedRegistrations])),
+    ...(await listVehicleIdsInProcesses(transaction, requirements.processIds)),
+    // Correcting a colleague's open clock entry also closes that colleague's timer.
+    ...(await listVehicleIdsWithOpenTimers(transaction, [
+      ...requirements.uids,
+      ...clockEntries.map((entry) => entry.uid),
+    ])),
+  ]);
+  return { vehicles: indexById([...addressedVehicles, ...relatedVehicles]), clockEntries: indexById(clockEntries) };
 }
 
 /** Writes what differs between two states with bulk upserts, and notifies the workspace's phones. */
