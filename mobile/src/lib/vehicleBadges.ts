@@ -65,11 +65,10 @@ export function listTestBadges(
   const date = formatDate(testExpiry);
   if (testExpiry < today)
     return [...badges, { label: vehicleFieldStrings.formatTestExpired(date), tone: 'danger', icon: 'error' }];
-  const label =
-    testStatus === 'NOT_DUE' ? vehicleFieldStrings.formatFirstTestDue(date) : vehicleFieldStrings.formatTestValid(date);
-  if (isTestExpiringSoon(testExpiry, today))
-    return [...badges, { label: joinDetails(label, vehicleFieldStrings.shortTest), tone: 'warning', icon: 'warning' }];
-  return [...badges, { label, tone: 'success', icon: 'test' }];
+  const isShort = isTestExpiringSoon(testExpiry, today);
+  const expiryLabel = isShort ? vehicleFieldStrings.formatShortTest(date) : vehicleFieldStrings.formatTestValid(date);
+  const label = testStatus === 'NOT_DUE' ? vehicleFieldStrings.formatFirstTestDue(date) : expiryLabel;
+  return [...badges, { label, tone: isShort ? 'warning' : 'success', icon: isShort ? 'warning' : 'test' }];
 }
 
 const RECALL_STYLES = {

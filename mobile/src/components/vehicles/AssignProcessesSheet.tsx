@@ -4,7 +4,6 @@ import {
   getDefaultAssignMode,
   listAvailableProcesses,
   type AssignMode,
-  type PrepPlan,
   type Process,
   type Vehicle,
 } from '@prepline/domain';
@@ -24,10 +23,9 @@ import {
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { checkInStrings, processStrings } from '@/i18n/vehicles';
-import { sortByName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { toggleItem } from '@/lib/toggleItem';
-import { listPlanProcesses } from '@/lib/vehiclePlans';
+import { listRemainingPlans } from '@/lib/vehiclePlans';
 import { closeSheet } from '@/stores/sheetStore';
 
 const MODE_SEGMENTS = (['active', 'pending'] as const).map((value) => ({ value, label: processStrings.modes[value] }));
@@ -38,6 +36,7 @@ export function AssignProcessesSheet({ vehicle }: { vehicle: Vehicle }) {
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [chosenMode, setChosenMode] = useState<AssignMode>();
   const mode = chosenMode ?? getDefaultAssignMode(vehicle, selectedIds.length);
+  const plans = listRemainingPlans(settings, vehicle);
 
   function describeProcess(process: Process): string {
     const state = findVehicleProcess(vehicle, process.id)?.state;
@@ -48,9 +47,8 @@ export function AssignProcessesSheet({ vehicle }: { vehicle: Vehicle }) {
     return joinDetails(titles.join(', '), process.requiresApproval && processStrings.needsApproval);
   }
 
-  function selectPlan(plan: PrepPlan): void {
-    const processIds = listPlanProcesses(settings, plan.id).map(({ id }) => id);
-    setSelectedIds(processIds.filter((id) => !findVehicleProcess(vehicle, id)));
+  function selectPlan(processIds: string[]): void {
+    setSelectedIds(processIds);
     setChosenMode('pending');
   }
 
@@ -75,11 +73,11 @@ export function AssignProcessesSheet({ vehicle }: { vehicle: Vehicle }) {
 
   return (
     <Sheet title={processStrings.assign} footer={footer}>
-      {settings.prepPlans.length > 0 && (
+      {plans.length > 0 && (
         <Field label={checkInStrings.prepPlan}>
           <Row isWrapping>
-            {sortByName(settings.prepPlans).map((plan) => (
-              <Chip key={plan.id} kind="button" label={plan.name} onPress={() => selectPlan(plan)} />
+            {plans.map((plan) => (
+              <Chip key={plan.id} kind="button" label={plan.name} onPress={() => selectPlan(plan.processIds)} />
             ))}
           </Row>
         </Field>

@@ -49,7 +49,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Veh
             </Row>
           )}
         </Touchable>
-        <Row>
+        <Row align="flex-end">
           <Row gap="xs" isFlexible isWrapping style={styles.badges}>
             {activeSteps.map(({ process }) => (
               <ColourBadge key={process.id} label={process.name} colour={process.colour} />
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, paddingBottom: 0 },
   summary: { gap: SPACING.md },
   step: { flex: 1, height: 6, borderRadius: RADIUS.pill },
-  badges: { paddingVertical: SPACING.md - 2 },
+  badges: { paddingVertical: SPACING.md },
   parking: { maxWidth: '45%' },
 });

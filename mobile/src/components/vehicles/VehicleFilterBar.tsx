@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Chip, Column, IconButton, OptionSheet, Row, SearchField, type Option } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIndexedVehicles } from '@/hooks/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicleFilters';
@@ -71,16 +72,21 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
     label: name,
     colour,
   }));
+  const hasVehicles = useIndexedVehicles().length > 0;
+  const searchField = (
+    <SearchField
+      label={vehicleStrings.search}
+      value={filters.searchText}
+      onChangeText={(searchText) => onChange({ ...filters, searchText })}
+    />
+  );
+  // Search stays available without vehicles, because it also leads to the archive.
+  if (!hasVehicles && !isMapVisible) return searchField;
+
   return (
     <>
       <Row>
-        <Column isFlexible>
-          <SearchField
-            label={vehicleStrings.search}
-            value={filters.searchText}
-            onChangeText={(searchText) => onChange({ ...filters, searchText })}
-          />
-        </Column>
+        <Column isFlexible>{searchField}</Column>
         <IconButton
           icon={isMapVisible ? 'list' : 'map'}
           label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
@@ -115,6 +121,6 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
 }
 
 const styles = StyleSheet.create({
-  scroll: { marginHorizontal: -SPACING.lg, flexGrow: 0 },
+  scroll: { marginHorizontal: -SPACING.lg, flexGrow: 0, flexShrink: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -12,7 +12,12 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { vehicleDetailStrings, vehicleFieldStrings } from '@/i18n/vehicles';
 import { pickChangedFields } from '@/lib/pickChangedFields';
-import { createVehicleFormValues, VEHICLE_FORM_MESSAGES, vehicleFormSchema } from '@/lib/vehicleForm';
+import {
+  createVehicleFormValues,
+  resetStaleRecallCheck,
+  VEHICLE_FORM_MESSAGES,
+  vehicleFormSchema,
+} from '@/lib/vehicleForm';
 
 function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
   const submitAction = useSubmitAction();
@@ -22,8 +27,8 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
     initialValues,
     messages: VEHICLE_FORM_MESSAGES,
     async onSubmit(fields, { values }) {
-      if (await submitAction(actions.updateVehicle(vehicle.id, pickChangedFields(fields, values, initialValues))))
-        navigateBack();
+      const update = resetStaleRecallCheck(vehicle, pickChangedFields(fields, values, initialValues));
+      if (await submitAction(actions.updateVehicle(vehicle.id, update))) navigateBack();
     },
   });
   useDiscardGuard(form.isDirty && !form.isSubmitting);

@@ -5,7 +5,7 @@ import { LotMap } from '@/components/parking/LotMap';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { TrialBanner } from '@/components/shell/TrialBanner';
-import { Button, Column } from '@/components/ui';
+import { Button, Column, Row } from '@/components/ui';
 import { StatusTiles } from '@/components/vehicles/StatusTiles';
 import { NoMatchingVehicles, NoVehicles, SearchArchiveButton } from '@/components/vehicles/VehicleEmptyStates';
 import { SortChip, VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
@@ -49,11 +49,9 @@ export function VehiclesScreen() {
     </VehicleFilterBar>
   );
   const map = (
-    <Column isFlexible>
-      <Column style={styles.mapFilters}>{filterBar}</Column>
-      <Column isFlexible>
-        <LotMap vehicles={vehicles} />
-      </Column>
+    <Column isFlexible style={styles.map}>
+      {filterBar}
+      <LotMap vehicles={vehicles} />
     </Column>
   );
   const list = (
@@ -79,7 +77,11 @@ export function VehiclesScreen() {
         footer={
           <Column>
             {!hasFilters(filters) && <SetupChecklist />}
-            {vehicles.length > 0 && <SearchArchiveButton searchText={filters.searchText} />}
+            {vehicles.length > 0 && (
+              <Row>
+                <SearchArchiveButton searchText={filters.searchText} />
+              </Row>
+            )}
           </Column>
         }
       />
@@ -108,7 +110,7 @@ export function VehiclesScreen() {
 }
 
 const styles = StyleSheet.create({
-  mapFilters: { paddingHorizontal: SPACING.lg },
+  map: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   floatingButton: {
     position: 'absolute',
     right: SPACING.lg,
