@@ -1,27 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import { actions, getCalendarDate } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
 import { createTestDealership } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 
-it('links a duplicate registration to the existing vehicle', async () => {
-  const dealership = createTestDealership();
-  const vehicle = dealership.checkIn();
-  await renderApp(dealership, { url: '/check-in' });
-
-  await fillField('Registration', 'ab12 cde');
-  await press('button', /AB12 CDE is already checked in/);
-
-  expect(screen).toHavePathname(`/vehicles/${vehicle.id}`);
+let dealership;
+beforeEach(() => {
+  dealership = createTestDealership();
 });
 
-it('assigns a process from the vehicle', async () => {
-  const dealership = createTestDealership();
-  dealership.checkIn();
-  await renderApp(dealership);
-  await press('button', /AB12 CDE/);
+const listPlates = () => screen.queryAllByText(/^[A-Z]{2}\d{2} [A-Z]{3}$/).map((plate) => plate.props.children);
 
-  await press('button', 'Assign processes');
-  await press('checkbox', /^Valet/);
-  await press('button', 'Assign 1 process');
+describe('without vehicles', () => {
+  it('offers a manager the stock import', async () => {
+    await renderApp(dealership);
 
-  expect(screen.getByLabelText('Valet: Active')).toBeOnTheScreen();
+    expect(screen.getByText('No vehicles yet — check one in')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Import a stock list' })).toBeOnTheScreen();
+  });
+
+  it('offers a process user no check-in', async () => {
+    await renderApp(dealership, { member: dealership.addMember('process_user') });
+
+    expect(screen.getByText('No vehicles for you yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Check in' })).toBeNull();
+  });
+});
+
+describe('with vehicles', () => {
+  let vehicle;
+  beforeEach(() => {
+    dealership.checkIn({ registration: 'YK71RTO', processes: ['Workshop'] });
+    vehicle = dealership.checkIn({ processes: ['Valet'] });
+  });
+
+  it('searches by registration with O and 0 equal', async () => {
+    await renderApp(dealership);
+
+    await fillField('Registration or stock number', 'rt0');
+
+    expect(listPlates()).toEqual(['YK71 RTO']);
+  });
+
+  it('clears a search without results', async () => {
+    await renderApp(dealership);
+    await fillField('Registration or stock number', 'ZZ99');
+
+    await press('button', 'Clear search and filters');
+
+    expect(listPlates()).toHaveLength(2);
+  });
+
+  it('filters by process', async () => {
+    await renderApp(dealership);
+
+    await press('button', 'Process: All processes');
+    await press('radio', 'Valet');
+
+    expect(listPlates()).toEqual(['AB12 CDE']);
+  });
+
+  it('filters with the Ready tile', async () => {
+    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+    await renderApp(dealership);
+
+    await press('checkbox', 'Ready: 1');
+
+    expect(listPlates()).toEqual(['AB12 CDE']);
+  });
+
+  it('shows what must leave today in two taps', async () => {
+    const dueDate = getCalendarDate(new Date().toISOString(), 'Europe/London');
+    dealership.perform(actions.updateVehicle(vehicle.id, { isSold: true, dueDate }));
+    await renderApp(dealership);
+
+    await press('button', 'Status: All');
+    await press('radio', 'Leaving today');
+
+    expect(listPlates()).toEqual(['AB12 CDE']);
+  });
+
+  it('shows the reason and note of a hold on the card', async () => {
+    dealership.perform(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror on order' }));
+
+    await renderApp(dealership);
+
+    expect(screen.getByRole('button', { name: /AB12 CDE/ })).toHaveTextContent(/On hold · Parts.*Mirror on order/);
+  });
+
+  it('shows an outstanding recall on the card of a ready vehicle', async () => {
+    dealership.perform(actions.updateVehicle(vehicle.id, { recallStatus: 'outstanding' }));
+    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+
+    await renderApp(dealership);
+
+    expect(screen.getByText('Recall outstanding')).toBeOnTheScreen();
+  });
+
+  it('shows the key holder on the card', async () => {
+    dealership.perform(actions.takeKeys(vehicle.id), { member: dealership.addMember('manager') });
+
+    await renderApp(dealership);
+
+    expect(screen.getByText('Vicky Shaw has the keys')).toBeOnTheScreen();
+  });
+
+  it('keeps the search when switching to the map', async () => {
+    await renderApp(dealership);
+    await fillField('Registration or stock number', 'AB12');
+
+    await press('button', 'Show map');
+
+    expect(screen.getByLabelText('Registration or stock number')).toHaveDisplayValue('AB12');
+  });
+
+  it('explains an empty site when other sites have vehicles', async () => {
+    const siteId = randomUUID();
+    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+
+    await renderApp(dealership, { member: dealership.addMember('manager', { siteIds: [siteId] }) });
+
+    expect(screen.getByText('No vehicles at this site')).toBeOnTheScreen();
+  });
 });

@@ -1,0 +1,61 @@
+import {
+  describePriority,
+  describeRecall,
+  getMileageWarning,
+  listTestBadges,
+  listWarningBadges,
+} from '@/lib/vehicleBadges';
+
+const POLICY = { timeZone: 'Europe/London', targetDays: 5 };
+const TODAY = '2027-01-09';
+const VEHICLE = {
+  status: 'in_prep',
+  isSold: false,
+  dueDate: null,
+  checkedInAt: '2027-01-08T08:00:00.000Z',
+  testExpiry: '2027-12-01',
+  testStatus: 'PASS',
+  mileage: 41_260,
+  lastTestMileage: 38_412,
+  recallStatus: 'none_found',
+};
+
+it.each([
+  ['Day 2 of 5', 'neutral', {}],
+  ['Day 6 of 5', 'warning', { checkedInAt: '2027-01-04T08:00:00.000Z' }],
+  ['Sold · due today', 'danger', { isSold: true, dueDate: TODAY }],
+  ['Sold · 2 days late', 'danger', { isSold: true, dueDate: '2027-01-07' }],
+  ['Sold · due Tue', 'action', { isSold: true, dueDate: '2027-01-12' }],
+  ['Due tomorrow', 'neutral', { dueDate: '2027-01-10' }],
+  ['Due 16 Jan', 'neutral', { dueDate: '2027-01-16' }],
+  ['Sold · Ready', 'success', { isSold: true, status: 'ready' }],
+])('describes a priority as "%s" in the %s tone', (label, tone, fields) => {
+  expect(describePriority({ ...VEHICLE, ...fields }, POLICY, TODAY)).toMatchObject({ label, tone });
+});
+
+it.each([
+  ['MOT until 1 Dec 2027', 'success', '2027-12-01', 'PASS'],
+  ['Short MOT until 14 Mar 2027', 'warning', '2027-03-14', 'PASS'],
+  ['MOT expired 8 Jan 2027', 'danger', '2027-01-08', 'PASS'],
+  ['First MOT due 1 Mar 2029', 'success', '2029-03-01', 'NOT_DUE'],
+  ['Last MOT failed', 'danger', null, 'FAIL'],
+])('describes an MOT as "%s" in the %s tone', (label, tone, testExpiry, testStatus) => {
+  expect(listTestBadges({ testExpiry, testStatus }, TODAY)).toMatchObject([{ label, tone }]);
+});
+
+it.each([
+  ['unavailable', 'Recall check unavailable'],
+  [null, 'Recalls not checked'],
+])('shows recall status %s as a warning', (recallStatus, label) => {
+  expect(describeRecall(recallStatus)).toMatchObject({ label, tone: 'warning' });
+});
+
+it('names the last test mileage in the mileage warning', () => {
+  expect(getMileageWarning({ mileage: 30_000, lastTestMileage: 38_412 })).toBe(
+    'Mileage is below the last MOT’s 38,412 miles',
+  );
+});
+
+it('lists no warnings for a vehicle without problems', () => {
+  expect(listWarningBadges(VEHICLE, TODAY)).toEqual([]);
+});

@@ -1,0 +1,281 @@
+import { randomUUID } from 'node:crypto';
+import { actions } from '@prepline/domain';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createTestDealership } from '../support/createTestDealership';
+import { fillField, press, renderApp } from '../support/renderApp';
+
+let dealership, vehicle;
+beforeEach(() => {
+  dealership = createTestDealership();
+  vehicle = dealership.checkIn({ processes: ['Valet'] });
+});
+
+const getSavedVehicle = () => dealership.getVehicle(vehicle.id);
+const updateVehicle = (fields) => dealership.perform(actions.updateVehicle(vehicle.id, fields));
+const addValeter = () => dealership.addMember('process_user', { processes: ['Valet'] });
+
+function renderVehicle({ tab = 'jobs', ...options } = {}) {
+  return renderApp(dealership, { url: `/vehicles/${vehicle.id}?tab=${tab}`, ...options });
+}
+
+async function selectMenuItem(name) {
+  await press('button', 'More actions');
+  await press('button', name);
+}
+
+describe('jobs', () => {
+  it('assigns a process', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Assign processes');
+    await press('checkbox', /^Workshop/);
+    await press('button', 'Assign 1 process');
+
+    expect(screen.getByLabelText('Workshop: Next')).toBeOnTheScreen();
+  });
+
+  it('selects only the unassigned processes of a prep plan', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Assign processes');
+    await press('button', 'Used retail');
+
+    expect(screen.getByRole('button', { name: 'Assign 2 processes' })).toBeEnabled();
+  });
+
+  it('requests every planned job at once', async () => {
+    dealership.addJob(vehicle.id, 'Bodyshop');
+    dealership.addJob(vehicle.id, 'Smart repair');
+    await renderVehicle();
+
+    await press('button', 'Request all');
+
+    expect(getSavedVehicle().jobs.map(({ state }) => state)).toEqual(['approved', 'requested', 'requested']);
+  });
+
+  it('collapses completed jobs until their summary is pressed', async () => {
+    dealership.addJob(vehicle.id, 'Bodyshop');
+    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+    await renderVehicle();
+    expect(screen.queryByText('Full valet')).toBeNull();
+
+    await press('button', '1 completed');
+
+    expect(screen.getByText('Full valet')).toBeOnTheScreen();
+  });
+
+  it('shows the Jobs tab for an unknown tab parameter', async () => {
+    await renderVehicle({ tab: 'unknown' });
+
+    expect(screen.getByRole('tab', { name: 'Jobs 1' })).toBeSelected();
+  });
+
+  it('turns an advisory into a Workshop job in one tap', async () => {
+    updateVehicle({ advisories: ['Front Brake disc worn (1.1.14 (a) (ii))'] });
+    await renderVehicle();
+
+    await press('button', 'Add job: Front Brake disc worn');
+
+    expect(screen.getByText('Job added')).toBeOnTheScreen();
+    expect(getSavedVehicle().jobs[1].processId).toBe(dealership.getProcessId('Workshop'));
+  });
+});
+
+describe('menu', () => {
+  it('marks a vehicle sold with a quick due date', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Mark sold or set due date');
+    fireEvent(screen.getByLabelText('Sold'), 'valueChange', true);
+    await press('radio', 'Tomorrow');
+    await press('button', 'Save');
+
+    expect(screen.getByText('Sold · due tomorrow')).toBeOnTheScreen();
+  });
+
+  it('moves a vehicle to another site', async () => {
+    const siteId = randomUUID();
+    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    await renderVehicle();
+
+    await selectMenuItem('Move to site');
+    await press('radio', 'York');
+
+    expect(getSavedVehicle().siteId).toBe(siteId);
+  });
+
+  it.each([
+    ['100', '£40.00 left'],
+    ['£45.5', '£14.50 over'],
+  ])('shows the spend against a budget of %s', async (budget, expected) => {
+    await renderVehicle();
+
+    await selectMenuItem('Set budget');
+    await fillField('Budget', budget);
+    await press('button', 'Save');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('saves only the edited fields', async () => {
+    await renderVehicle();
+    await selectMenuItem('Edit vehicle');
+    updateVehicle({ keyTag: '117' });
+
+    await fillField('Stock number', 'U10482');
+    await press('button', 'Save');
+
+    expect(getSavedVehicle()).toMatchObject({ stockNo: 'U10482', keyTag: '117' });
+  });
+
+  it('marks a vehicle with open jobs complete after a reason', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Mark complete');
+    await press('radio', 'Sold as seen');
+    await press('button', 'Mark complete');
+
+    expect(getSavedVehicle().status).toBe('ready');
+  });
+
+  it('archives a vehicle after confirmation', async () => {
+    await renderVehicle();
+
+    await selectMenuItem(/^Archive/);
+    await press('button', 'Archive');
+
+    expect(getSavedVehicle().status).toBe('archived');
+  });
+
+  it('offers a process user no manager actions', async () => {
+    await renderVehicle({ member: addValeter() });
+
+    await press('button', 'More actions');
+
+    expect(screen.queryByRole('button', { name: /Mark sold|Put on hold|Edit vehicle|Archive/ })).toBeNull();
+  });
+});
+
+describe('holds', () => {
+  const startHold = () => dealership.perform(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror' }));
+
+  it('starts a hold', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Put on hold');
+    await press('radio', 'Outside supplier');
+    await fillField('Note', 'Wheels away');
+    await press('button', 'Put on hold');
+
+    expect(getSavedVehicle().holds).toMatchObject([{ reason: 'supplier', note: 'Wheels away', chaseDate: null }]);
+  });
+
+  it('edits the chase date with the date picker', async () => {
+    startHold();
+    await renderVehicle();
+
+    await press('button', 'Edit hold');
+    await press('button', 'Chase date: Not set');
+    await fillField('Chase date', '2030-03-14');
+    await press('button', 'Save');
+
+    expect(getSavedVehicle().holds).toMatchObject([{ note: 'Mirror', chaseDate: '2030-03-14' }]);
+  });
+
+  it('releases a hold', async () => {
+    startHold();
+    await renderVehicle();
+
+    await press('button', 'Release hold');
+
+    expect(screen.queryByText('On hold · Parts')).toBeNull();
+  });
+});
+
+describe('keys', () => {
+  it('lets a process user take the keys', async () => {
+    const valeter = addValeter();
+    await renderVehicle({ member: valeter });
+
+    await press('button', 'I have the keys');
+
+    expect(getSavedVehicle().keyHolderUid).toBe(valeter.uid);
+  });
+
+  it('lets a process user record the return of a colleague’s keys', async () => {
+    dealership.perform(actions.takeKeys(vehicle.id));
+    await renderVehicle({ member: addValeter() });
+
+    await press('button', 'Keys returned');
+
+    expect(getSavedVehicle().keyHolderUid).toBeNull();
+  });
+});
+
+describe('recalls', () => {
+  it('lets a manager record a recall as dealt with', async () => {
+    updateVehicle({ recallStatus: 'outstanding' });
+    await renderVehicle({ tab: 'details' });
+
+    await press('button', /^Recall outstanding/);
+    await press('button', 'Record as dealt with');
+
+    expect(screen.getByText('Recall dealt with')).toBeOnTheScreen();
+  });
+
+  it('repeats an unavailable recall check', async () => {
+    updateVehicle({ recallStatus: 'unavailable' });
+    await renderVehicle({ tab: 'details' });
+
+    await press('button', 'Check for recalls');
+
+    expect(screen.getByText('No recall found')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['none_found', null],
+    ['outstanding', 'outstanding'],
+  ])('changes recall status %s to %s when the registration is corrected', async (recallStatus, expected) => {
+    updateVehicle({ recallStatus });
+    await renderVehicle();
+
+    await selectMenuItem('Edit vehicle');
+    await fillField('Registration', 'AB12 CDF');
+    await press('button', 'Save');
+
+    expect(getSavedVehicle()).toMatchObject({ registration: 'AB12CDF', recallStatus: expected });
+  });
+
+  it('stays unchecked when the recall check fails', async () => {
+    const { connection } = await renderVehicle({ tab: 'details' });
+    connection.isOnline = false;
+
+    await press('button', 'Check for recalls');
+
+    expect(screen.getByText('Recalls not checked')).toBeOnTheScreen();
+  });
+});
+
+describe('in a read-only workspace', () => {
+  beforeEach(() => {
+    const state = dealership.getState();
+    dealership.workspace.commitState({ ...state, workspace: { ...state.workspace, status: 'expired' } });
+  });
+
+  it('hides the creation controls', async () => {
+    await renderVehicle();
+
+    expect(screen.getByText('Full valet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Add job|Add damage|Record parking|I have the keys/ })).toBeNull();
+  });
+
+  it('explains why an edit is refused', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Edit vehicle');
+    await fillField('Stock number', 'U10482');
+    await press('button', 'Save');
+
+    expect(screen.getByText('Your trial has ended, so changes cannot be saved.')).toBeOnTheScreen();
+  });
+});
