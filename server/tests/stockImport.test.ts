@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { endTrial } from './support/accountRequests';
 import { createDealership } from './support/createDealership';
 import { startTestServer } from './support/startTestServer';
 import { buildCsv, buildStockRows, buildUploadForm } from './support/stockFiles';
@@ -124,11 +125,7 @@ describe('POST /imports/vehicles', () => {
   });
 
   it('refuses a workspace whose trial has ended', async () => {
-    await server.dependencies.database.write(dealership.workspaceId, (transaction) =>
-      transaction.query(`UPDATE workspaces SET trial_ends_at = now() - interval '1 day' WHERE id = $1`, [
-        dealership.workspaceId,
-      ]),
-    );
+    await endTrial(server, dealership);
     expect(await importFile(STOCK_FILE)).toMatchObject({ status: 403, body: { code: 'read_only' } });
   });
 });
@@ -138,6 +135,7 @@ describe('look-ups of imported cars', () => {
     const workerServer = await startTestServer({ hasWorker: true, providers: { vehicleRecords: { findVehicle } } });
     onTestFinished(() => workerServer.stop());
     dealership = await createDealership(workerServer);
+    return workerServer;
   }
 
   it('are not requested without a provider', async () => {
@@ -149,6 +147,20 @@ describe('look-ups of imported cars', () => {
     await startWorkerServer(async () => ({ make: 'FORD', colour: 'BLUE' }));
     await importFile('Reg,Colour\nAB12CDE,Deep Impact');
     await expect.poll(listVehicles).toMatchObject([{ make: 'FORD', colour: 'Deep Impact', lookupPending: false }]);
+  });
+
+  it('do not wait behind the larger import of another workspace', async () => {
+    const workerServer = await startWorkerServer(async () => null);
+    const largeDealership = dealership;
+    await importFile(buildCsv(buildStockRows(100)));
+    dealership = await createDealership(workerServer);
+
+    await importFile('Reg\nAB12CDE');
+
+    await expect.poll(listVehicles).toMatchObject([{ lookupPending: false }]);
+    expect((await largeDealership.admin.pull()).vehicles).toContainEqual(
+      expect.objectContaining({ lookupPending: true }),
+    );
   });
 
   it('run one at a time and let an offline check-in pass', async () => {

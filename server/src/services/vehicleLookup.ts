@@ -4,6 +4,7 @@ import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { enqueueSerialTasks } from '../queries/serialTasks';
+import { countPendingLookups } from '../queries/stockImport';
 import { enqueueTasks } from '../queries/tasks';
 import { findVehicle, saveVehicles } from '../queries/vehicles';
 import { notifyChange } from '../queries/workspaces';
@@ -49,10 +50,15 @@ export function enqueueLookups(transaction: Transaction, vehicles: readonly Vehi
   );
 }
 
-/** Runs after every other task and in one worker slot, so that an import never delays a check-in. */
-export function enqueueImportLookups(transaction: Transaction, vehicles: readonly Vehicle[]): Promise<void> {
+/**
+ * Runs after every other task and in one worker slot, so that an import never delays a check-in. Priority follows a
+ * vehicle's position in its own workspace's backlog, so that a small import does not wait behind a large one.
+ * `vehicles` must be saved already.
+ */
+export async function enqueueImportLookups(transaction: Transaction, vehicles: readonly Vehicle[]): Promise<void> {
   const payloads = vehicles.map(({ id }) => ({ workspaceId: transaction.workspaceId, vehicleId: id }));
-  return enqueueSerialTasks<LookupTaskPayload>(transaction, IMPORT_LOOKUP_TASK, payloads, IMPORT_LOOKUP_PRIORITY);
+  const firstPriority = IMPORT_LOOKUP_PRIORITY + (await countPendingLookups(transaction)) - vehicles.length;
+  await enqueueSerialTasks<LookupTaskPayload>(transaction, IMPORT_LOOKUP_TASK, payloads, firstPriority);
 }
 
 /** Throws during a provider outage, so that the queue retries. */
