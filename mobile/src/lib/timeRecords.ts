@@ -58,11 +58,18 @@ export function sumRecordTimes(records: readonly TimeRecord[], period: Interval,
   };
 }
 
+export function getRecordTitle(record: TimeRecord): string {
+  if (record.kind === 'clock') return timesheetStrings.shift;
+  return record.vehicle.jobs.find(({ id }) => id === record.entry.jobId)?.title ?? '';
+}
+
+export function formatRecordRegistration(record: TimeRecord): string | undefined {
+  return record.kind === 'job' ? formatRegistration(record.vehicle.registration) : undefined;
+}
+
 /** "Shift", or "Full valet · AB12 CDE" */
 export function describeRecord(record: TimeRecord): string {
-  if (record.kind === 'clock') return timesheetStrings.shift;
-  const job = record.vehicle.jobs.find(({ id }) => id === record.entry.jobId);
-  return joinDetails(job?.title, formatRegistration(record.vehicle.registration));
+  return joinDetails(getRecordTitle(record), formatRecordRegistration(record));
 }
 
 /** "14 Mar, 8:00 – 16:04". The end has its own date when that differs. */

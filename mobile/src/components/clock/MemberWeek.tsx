@@ -4,8 +4,9 @@ import { useNow } from '@/hooks/useNow';
 import { useMemberTimeRecords, useWeekDays } from '@/hooks/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
+import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
-import { describeRecord } from '@/lib/timeRecords';
+import { formatRecordRegistration, getRecordTitle } from '@/lib/timeRecords';
 import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/timesheets';
 import { TimeRecordRow } from './TimeRecordRow';
 
@@ -21,8 +22,8 @@ function DayRecords({ day, now }: { day: DaySummary; now: string }) {
           key={record.entry.id}
           record={record}
           icon={record.kind === 'clock' ? 'clockSelected' : 'jobs'}
-          title={describeRecord(record)}
-          subtitle={formatRecordTimes(record, day, timeZone, now)}
+          title={getRecordTitle(record)}
+          subtitle={joinDetails(formatRecordTimes(record, day, timeZone, now), formatRecordRegistration(record))}
           durationMs={sumIntervalsMs(clipIntervals([createInterval(record.start, record.end ?? now)], day))}
         />
       ))}

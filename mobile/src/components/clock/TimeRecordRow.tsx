@@ -1,4 +1,4 @@
-import { ListRow } from '@/components/ui';
+import { Icon, ListRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useWorkspaceState';
@@ -27,15 +27,22 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
   const isFlagged = isRecordFlagged(record, useNow(null));
   const { corrections } = record.entry;
   const canCorrect = isManager && !isReadOnly;
+  const isPressable = canCorrect || corrections.length > 0;
+  const flag = (
+    <>
+      <FlaggedBadge />
+      {isPressable && <Icon name="forward" size={18} tone="secondary" />}
+    </>
+  );
   const openRecord = () =>
     openSheet(canCorrect ? <CorrectionSheet record={record} /> : <CorrectionHistorySheet corrections={corrections} />);
 
   return (
     <ListRow
       {...rowProps}
-      {...(isFlagged ? { trailing: <FlaggedBadge /> } : { value: formatDuration(durationMs) })}
+      {...(isFlagged ? { trailing: flag } : { value: formatDuration(durationMs) })}
       subtitle={joinDetails(subtitle, corrections.length > 0 && correctionStrings.corrected)}
-      onPress={canCorrect || corrections.length > 0 ? openRecord : undefined}
+      onPress={isPressable ? openRecord : undefined}
     />
   );
 }

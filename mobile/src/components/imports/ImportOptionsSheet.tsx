@@ -1,4 +1,4 @@
-import { listAvailableProcesses, type Settings } from '@prepline/domain';
+import type { Settings } from '@prepline/domain';
 import { useState } from 'react';
 import { Banner, Button, ChoiceRow, Field, ListGroup, SelectField, Sheet } from '@/components/ui';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
@@ -7,12 +7,12 @@ import { importStrings } from '@/i18n/imports';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { getDefaultSiteId, listSiteOptions, sortByName } from '@/lib/settingNames';
 import type { ImportOptions } from '@/lib/stockImport';
+import { listPlanProcesses } from '@/lib/vehiclePlans';
 import { closeSheet } from '@/stores/sheetStore';
 
 type Preparation = Omit<ImportOptions, 'siteId'> & { id: string; title: string; subtitle: string };
 
 function listPreparations(settings: Settings): Preparation[] {
-  const processes = listAvailableProcesses(settings);
   return [
     {
       id: 'ready',
@@ -21,10 +21,12 @@ function listPreparations(settings: Settings): Preparation[] {
       prepPlanId: null,
       isReady: true,
     },
-    ...sortByName(settings.prepPlans).map(({ id, name, processIds }) => ({
+    ...sortByName(settings.prepPlans).map(({ id, name }) => ({
       id,
       title: name,
-      subtitle: processes.flatMap((process) => (processIds.includes(process.id) ? process.name : [])).join(', '),
+      subtitle: listPlanProcesses(settings, id)
+        .map((process) => process.name)
+        .join(', '),
       prepPlanId: id,
       isReady: false,
     })),
