@@ -92,6 +92,6 @@ export function listBucketLabels({ buckets, bucketUnit }: Pick<Reports['speed'],
   return buckets.map(({ startDate }, index) => {
     if (bucketUnit === 'month') return formatDate(startDate, 'MMM');
     const isSameMonth = buckets[index - 1]?.startDate.slice(0, 7) === startDate.slice(0, 7);
-    return formatDate(startDate, isSameMonth ? 'd' : 'd\nMMM');
+    return formatDate(startDate, isSameMonth ? 'd' : 'd MMM').replace(' ', '\n');
   });
 }

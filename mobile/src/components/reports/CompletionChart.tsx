@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart, type barDataItem } from 'react-native-gifted-charts';
 import Svg, { Line } from 'react-native-svg';
 import { AppText, Column, Row } from '@/components/ui';
-import { TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { reportStrings } from '@/i18n/reports';
 import { formatDayCount, listBucketLabels } from '@/lib/reportText';
@@ -49,19 +48,27 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
   const maxValue = Math.max(targetDays, ...buckets.map((bucket) => bucket.averageDays ?? 0));
   const fittedBarWidth = width / buckets.length - BAR_SPACING;
   const labels = listBucketLabels(report);
+  const latestIndex = buckets.length - 1;
 
-  const bars = buckets.map(({ averageDays }, index): barDataItem => {
-    const value = averageDays ?? 0;
-    const isLatest = index === buckets.length - 1;
-    const hasInnerLabel = (value / maxValue) * CHART_HEIGHT >= MIN_HEIGHT_FOR_INNER_LABEL;
-    const renderLabel = () => <ValueLabel dayCount={averageDays} isOnFill={isLatest && hasInnerLabel} />;
-    return {
-      value,
-      label: labels[index],
-      frontColor: isLatest ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA,
-      ...(hasInnerLabel ? { barInnerComponent: renderLabel } : { topLabelComponent: renderLabel }),
-    };
-  });
+  function hasInnerLabel(index: number): boolean {
+    return ((buckets[index]?.averageDays ?? 0) / maxValue) * CHART_HEIGHT >= MIN_HEIGHT_FOR_INNER_LABEL;
+  }
+
+  function renderValueLabel(index: number) {
+    const isOnFill = index === latestIndex && hasInnerLabel(index);
+    return <ValueLabel dayCount={buckets[index]?.averageDays ?? null} isOnFill={isOnFill} />;
+  }
+
+  const bars = buckets.map(({ averageDays }, index): barDataItem => ({
+    value: averageDays ?? 0,
+    labelComponent: () => (
+      <AppText variant="micro" tone="secondary" maxFontSizeMultiplier={1} isCentred style={styles.axisLabel}>
+        {labels[index]}
+      </AppText>
+    ),
+    frontColor: index === latestIndex ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA,
+    topLabelComponent: hasInnerLabel(index) ? undefined : () => renderValueLabel(index),
+  }));
 
   return (
     <Column gap="none">
@@ -85,14 +92,17 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
       >
         {width > 0 && (
           <BarChart
+            // Remounting scrolls to the latest bar again.
+            key={`${width}/${buckets.length}`}
             data={bars}
+            barInnerComponent={(_bar, index = 0) => hasInnerLabel(index) && renderValueLabel(index)}
             width={width}
             height={CHART_HEIGHT}
             maxValue={maxValue}
             barWidth={Math.max(MIN_BAR_WIDTH, fittedBarWidth)}
             barBorderRadius={6}
             spacing={BAR_SPACING}
-            initialSpacing={BAR_SPACING / 2}
+            initialSpacing={0}
             endSpacing={0}
             disablePress
             disableScroll={fittedBarWidth >= MIN_BAR_WIDTH}
@@ -104,7 +114,6 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
             yAxisThickness={0}
             xAxisThickness={0}
             xAxisTextNumberOfLines={2}
-            xAxisLabelTextStyle={[styles.axisLabel, { color: theme.textSecondary }]}
             showReferenceLine1
             referenceLine1Position={targetDays}
             referenceLine1Config={{ width, color: theme.text, dashWidth: DASH_LENGTH, dashGap: DASH_LENGTH }}
@@ -116,7 +125,7 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { height: CHART_HEIGHT + 50, overflow: 'hidden' },
-  axisLabel: { ...TYPOGRAPHY.micro, fontWeight: '400' },
+  chart: { height: CHART_HEIGHT + 46, overflow: 'hidden' },
+  axisLabel: { fontWeight: '400' },
   valueLabel: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4 },
 });
