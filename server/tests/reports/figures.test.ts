@@ -42,6 +42,16 @@ describe('speed', () => {
     expect(speed.holds).toEqual([{ reason: 'parts', vehicleCount: 1, averageDays: 3 }]);
   });
 
+  it('restricts processes, holds and approvals to the selected site', async () => {
+    const report = await dealership.getReport('speed', { ...OCTOBER, siteIds: dealership.siteId });
+
+    expect(report).toMatchObject({
+      processes: [{ name: 'Valet', averageDays: 2 }],
+      holds: [],
+      approvals: { jobCount: 0 },
+    });
+  });
+
   it('lists sites fastest first', () => {
     expect(speed.sites).toMatchObject([
       { name: 'Leeds', averageDays: 2 },
