@@ -132,12 +132,30 @@ describe("a process user's draft", () => {
   });
 
   it('accepts only media changes once confirmed', () => {
-    const mediaIds = [randomUUID()];
+    const addedMediaId = randomUUID();
     scenario.perform(scenario.manager, confirmDraft());
 
-    scenario.perform(scenario.manager, updateItem({ area: 'roof', mediaIds }));
+    scenario.perform(scenario.manager, updateItem({ area: 'roof', addedMediaId }));
 
-    expect(getItem()).toMatchObject({ area: 'rear_bumper', mediaIds });
+    expect(getItem()).toMatchObject({ area: 'rear_bumper', mediaIds: [addedMediaId] });
+  });
+
+  it('keeps a photo that was added offline before a later one', () => {
+    const [laterId, earlierId] = [randomUUID(), randomUUID()];
+    scenario.advanceMinutes(5);
+    scenario.perform(scenario.manager, updateItem({ addedMediaId: laterId }));
+
+    scenario.perform(scenario.valeter, updateItem({ addedMediaId: earlierId }), START_TIME);
+
+    expect(getItem().mediaIds).toEqual([laterId, earlierId]);
+  });
+
+  it('rejects a twelfth media id', () => {
+    const outcomes = Array.from({ length: 12 }, () =>
+      scenario.attempt(scenario.valeter, updateItem({ addedMediaId: randomUUID() })),
+    );
+
+    expect(outcomes.slice(-2)).toMatchObject([{ ok: true }, { code: 'invalid_operation' }]);
   });
 
   it('can be discarded by its author', () => {

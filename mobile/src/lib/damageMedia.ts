@@ -44,7 +44,7 @@ export function attachMedia({ vehicleId, itemId }: CaptureTarget, mediaId: strin
   return (context) => {
     const item = context.state.vehicles.get(vehicleId)?.damageItems.find(({ id }) => id === itemId);
     const action = item
-      ? actions.updateDamage(vehicleId, itemId, { mediaIds: [...item.mediaIds, mediaId] })
+      ? actions.updateDamage(vehicleId, itemId, { addedMediaId: mediaId })
       : actions.reportDamage(vehicleId, itemId, { source: DAMAGE_SOURCES[kind], mediaIds: [mediaId] });
     return action(context);
   };
@@ -55,8 +55,6 @@ export function detachMedia(items: readonly DamageItem[], mediaId: string): Acti
   return combineActions(
     ...items
       .filter((item) => item.mediaIds.includes(mediaId))
-      .map((item) =>
-        actions.updateDamage(item.vehicleId, item.id, { mediaIds: item.mediaIds.filter((id) => id !== mediaId) }),
-      ),
+      .map((item) => actions.updateDamage(item.vehicleId, item.id, { removedMediaId: mediaId })),
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { damageItemSchema, type DamageItem, type Vehicle } from '../../model';
+import { damageItemSchema, idSchema, type DamageItem, type Vehicle } from '../../model';
 import { calculateRepairEstimate, findPriceEntry, routeRepair } from '../../rules';
 import { appendActivity } from '../effects/activity';
 import { addJob, createJob } from '../effects/jobFlow';
@@ -9,7 +9,7 @@ import { hasRecord, mergeFields, upsertRecord } from '../records';
 import { RejectionError } from '../rejections';
 import type { HandlerContext, StateChanges } from '../types';
 
-const damageUpdateSchema = damageItemSchema
+const draftFieldsSchema = damageItemSchema
   .pick({
     area: true,
     damageType: true,
@@ -17,13 +17,23 @@ const damageUpdateSchema = damageItemSchema
     repairType: true,
     panelCount: true,
     transcript: true,
-    mediaIds: true,
   })
   .extend({ isConfirmed: z.boolean() })
   .partial()
   .strict();
 
-const newDamageSchema = damageUpdateSchema.extend({ source: damageItemSchema.shape.source });
+const newDamageSchema = draftFieldsSchema.extend({
+  source: damageItemSchema.shape.source,
+  mediaIds: damageItemSchema.shape.mediaIds.default([]),
+});
+
+// Media changes name one id, not the whole list, so that photos added on two phones at once are all kept.
+const damageUpdateSchema = draftFieldsSchema.extend({
+  addedMediaId: idSchema.optional(),
+  removedMediaId: idSchema.optional(),
+});
+
+const mediaIdsSchema = damageItemSchema.pick({ mediaIds: true });
 
 export type DamageUpdate = z.input<typeof damageUpdateSchema>;
 export type NewDamageInput = z.input<typeof newDamageSchema>;
@@ -73,7 +83,6 @@ export function reportDamage(context: HandlerContext, payload: unknown): StateCh
     repairType: null,
     panelCount: 1,
     transcript: null,
-    mediaIds: [],
     ...fields,
     aiStatus: needsAnalysis ? 'queued' : 'done',
     suggestions: [],
@@ -96,12 +105,14 @@ function requireEditableItem(context: HandlerContext): { vehicle: Vehicle; item:
 
 export function updateDamage(context: HandlerContext, payload: unknown): StateChanges {
   const { vehicle, item } = requireEditableItem(context);
-  const { isConfirmed, ...fields } = parseInput(damageUpdateSchema, payload);
-  if (item.confirmedAt !== null) {
-    // The job was priced and routed from the confirmed fields, so only the photos can still change.
-    return { vehicles: [saveItem(vehicle, mergeFields(item, { mediaIds: fields.mediaIds }, context.timestamp))] };
-  }
-  const editedItem = mergeFields(item, fields, context.timestamp);
+  const { isConfirmed, addedMediaId, removedMediaId, ...fields } = parseInput(damageUpdateSchema, payload);
+  const { mediaIds } = parseInput(mediaIdsSchema, {
+    mediaIds: item.mediaIds.concat(addedMediaId ?? []).filter((id) => id !== removedMediaId),
+  });
+  // The job was priced and routed from the confirmed fields, so only the media can still change.
+  if (item.confirmedAt !== null) return { vehicles: [saveItem(vehicle, { ...item, mediaIds })] };
+
+  const editedItem = mergeFields({ ...item, mediaIds }, fields, context.timestamp);
   // A confirmation wins over a concurrent discard, so that reviewed damage is not lost.
   return {
     vehicles: [

@@ -6,7 +6,7 @@ import type { AuthorisedClient } from '../session/createAuthorisedClient';
 import { ApiError } from './ApiError';
 import type { HttpClient } from './createHttpClient';
 
-type UploadResponse = Partial<{ id: string } & ApiSchemas['ErrorBody']>;
+type UploadResponse = Partial<ApiSchemas['UploadedMedia'] & ApiSchemas['ErrorBody']>;
 
 /** Rejects with an `ApiError`, or with a `SyntaxError` when something other than the API answers. */
 export function uploadMedia(

@@ -8,7 +8,10 @@ export function findOwningItem(view: WorkspaceState, { vehicleId, itemId }: Queu
   return findItem(view.vehicles.get(vehicleId)) ?? findItem([...view.vehicles.values()].find(findItem));
 }
 
-/** True while the operation that creates the file's draft is unsent, or refused and awaiting the user's decision. */
-export function isAwaitingDraft({ outbox }: ReplicaState, { itemId }: QueuedMedia): boolean {
-  return outbox.some(({ operation }) => operation.op === 'set' && operation.path.endsWith(`/damage-items/${itemId}`));
+/** True while the operation that attaches the file, or creates its draft, is unsent or in the "Not sent" list. */
+export function isAwaitingDraft({ outbox }: ReplicaState, { id, itemId }: QueuedMedia): boolean {
+  return outbox.some(
+    ({ operation: { op, path, payload } }) =>
+      payload.addedMediaId === id || (op === 'set' && path.endsWith(`/damage-items/${itemId}`)),
+  );
 }
