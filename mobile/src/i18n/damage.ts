@@ -3,6 +3,8 @@ import { MAX_VIDEO_SECONDS } from '@/constants/capture';
 import { capitaliseFirst } from '@/lib/text';
 import { formatCount } from './common';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Areas, damage types and severities are named in the trade's own words, so a label is the value with spaces. */
 function formatEnumLabel(value: string): string {
   return capitaliseFirst(value.replaceAll('_', ' '));
@@ -26,7 +28,7 @@ export const damageStrings = {
   missingTitle: 'This report is no longer here',
   missingMessage: 'It has been discarded, or has not reached this phone yet.',
   sources: { photo: 'Photos', voice: 'Voice note', video: 'Video', manual: 'Note' },
-  formatPanelCount: (count: number) => formatCount(count, 'panel'),
+  formatPanelCount: (count: number) => formatCount(count, 'panel').replace(' ', NO_BREAK_SPACE),
   formatQuotation: (text: string) => `“${capitaliseFirst(text)}”`,
   formatReporter: (name: string, time: string) => `Reported by ${name}, ${time}`,
   formatDraftsToCheck: (count: number) => `${formatCount(count, 'damage report')} to check`,
@@ -113,6 +115,7 @@ export const reviewStrings = {
   note: 'What you see',
   notePlaceholder: 'Deep scratch rear bumper, NSF alloy kerbed',
   noteHint: 'Type, or use the microphone on your keyboard. This works without signal.',
+  noteReplacesTranscript: 'Your note is used instead of the transcript.',
   formatFoundCount: (count: number) => `${formatCount(count, 'item')} found`,
   addItem: 'Choose from a list',
   addAnother: 'Add another',
@@ -134,6 +137,9 @@ export const reviewStrings = {
   checkRouting: 'Check process',
   estimate: 'Estimate',
   formatCreateJobs: (count: number) => (count === 0 ? 'Create jobs' : `Create ${formatCount(count, 'job')}`),
+  untranscribedTitle: 'Go ahead without the transcript?',
+  untranscribedMessage: 'The recording is kept, but only the damage listed here becomes jobs.',
+  keepWaiting: 'Keep waiting',
   discard: 'Discard report',
   discardTitle: 'Discard this report?',
   discardMessage: 'Its note, photos and recording are removed, and no jobs are created.',

@@ -25,7 +25,7 @@ export const mediaStrings = {
   discardTitle: 'Discard this file?',
   discardMessage: 'It will be deleted from this phone and cannot be brought back.',
   addPhoto: 'Add photo',
-  photoLimit: `${MAX_PHOTOS_PER_ITEM} photos is the limit`,
+  photoLimit: `${MAX_PHOTOS_PER_ITEM} photos is the limit. Remove one to add another.`,
   formatPhotoPosition: (index: number, count: number) => `Photo ${index + 1} of ${count}`,
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',

@@ -1,17 +1,25 @@
-import { MAX_PHOTOS_PER_ITEM, type DamageItem, type Vehicle } from '@prepline/domain';
-import { Button, ConfirmSheet } from '@/components/ui';
+import type { DamageItem, Vehicle } from '@prepline/domain';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { AppText, Button, ConfirmSheet, Icon, Touchable } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useCameraCapture } from '@/hooks/useCameraCapture';
-import { useDamageMedia } from '@/hooks/useMediaQueue';
 import { useAdapters } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
 import { captureStrings } from '@/i18n/damage';
 import { mediaStrings } from '@/i18n/media';
 import { createCaptureTarget } from '@/lib/damageMedia';
 import { openSheet } from '@/stores/sheetStore';
 
-export function AddPhotoButton({ vehicle, item }: { vehicle: Vehicle; item: DamageItem }) {
+export const PHOTO_TILE_SIZE = 104;
+
+interface AddPhotoProps {
+  vehicle: Vehicle;
+  item: DamageItem;
+}
+
+function useAddPhoto({ vehicle, item }: AddPhotoProps) {
   const { openSystemSettings } = useAdapters();
-  const isFull = useDamageMedia(vehicle, item).photos.length >= MAX_PHOTOS_PER_ITEM;
-  const { isCapturing, startCapture } = useCameraCapture('photo', createCaptureTarget(vehicle, item.id), {
+  return useCameraCapture('photo', createCaptureTarget(vehicle, item.id), {
     onDenied: (permission) =>
       openSheet(
         <ConfirmSheet
@@ -21,16 +29,55 @@ export function AddPhotoButton({ vehicle, item }: { vehicle: Vehicle; item: Dama
         />,
       ),
   });
+}
+
+/** For an item's first photo. */
+export function AddPhotoButton(props: AddPhotoProps) {
+  const { isCapturing, startCapture } = useAddPhoto(props);
   return (
     <Button
       isFlexible
       variant="secondary"
       size="standard"
       icon="camera"
-      label={isFull ? mediaStrings.photoLimit : mediaStrings.addPhoto}
-      isDisabled={isFull}
+      label={mediaStrings.addPhoto}
       isLoading={isCapturing}
       onPress={startCapture}
     />
   );
 }
+
+/** For further photos, beside their thumbnails. */
+export function AddPhotoTile(props: AddPhotoProps) {
+  const colours = useTheme().tones.action;
+  const { isCapturing, startCapture } = useAddPhoto(props);
+  return (
+    <Touchable
+      aria-label={mediaStrings.addPhoto}
+      aria-busy={isCapturing}
+      disabled={isCapturing}
+      onPress={startCapture}
+      style={[styles.tile, { backgroundColor: colours.background }]}
+    >
+      {isCapturing ? (
+        <ActivityIndicator aria-hidden color={colours.text} />
+      ) : (
+        <Icon name="camera" size={28} tone="action" />
+      )}
+      <AppText variant="label" tone="action" isCentred maxFontSizeMultiplier={1.5}>
+        {mediaStrings.addPhoto}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: PHOTO_TILE_SIZE,
+    height: PHOTO_TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADIUS.control,
+  },
+});

@@ -1,4 +1,5 @@
-import type { DamageItem, Vehicle } from '@prepline/domain';
+import { isJobOpen, type DamageItem, type Vehicle } from '@prepline/domain';
+import { JobStateBadge } from '@/components/jobs/JobStateBadge';
 import { getDamageFields } from '@/lib/damageFields';
 import { findDamageJob } from '@/lib/damageItems';
 import { CarDiagram } from './CarDiagram';
@@ -28,6 +29,7 @@ export function ConfirmedDamageList({ vehicle, items, onPressItem }: ConfirmedDa
           index={index}
           fields={fields}
           quote={job}
+          stateBadge={!isJobOpen(job) && <JobStateBadge vehicle={vehicle} job={job} />}
           trailing={<DamageThumbnail vehicle={vehicle} item={item} />}
           onPress={() => onPressItem(item)}
         />

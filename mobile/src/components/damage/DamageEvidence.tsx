@@ -1,18 +1,9 @@
-import type { DamageItem, Vehicle } from '@prepline/domain';
 import { useDamageMedia } from '@/hooks/useMediaQueue';
-import { PhotoStrip } from './PhotoStrip';
+import { PhotoStrip, type DamageMediaProps } from './PhotoStrip';
 import { TranscriptCard } from './TranscriptCard';
 
 /** The photos, recording and note of a confirmed item. */
-export function DamageEvidence({
-  vehicle,
-  item,
-  isEditable,
-}: {
-  vehicle: Vehicle;
-  item: DamageItem;
-  isEditable?: boolean;
-}) {
+export function DamageEvidence({ vehicle, item, isEditable }: DamageMediaProps) {
   const { recording } = useDamageMedia(vehicle, item);
   return (
     <>

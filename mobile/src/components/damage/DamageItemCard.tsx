@@ -8,6 +8,17 @@ import { describeDamage, type DamageFields, type RepairQuote } from '@/lib/damag
 import { formatJobEstimate } from '@/lib/jobText';
 import { DamageNumber, SEVERITY_TONES } from './DamageNumber';
 
+export function DamageHeading({ fields }: { fields: DamageFields }) {
+  return (
+    <Column gap="none" isFlexible>
+      <AppText variant="subheading">{getAreaLabel(fields.area)}</AppText>
+      <AppText variant="caption" tone="secondary">
+        {describeDamage(fields)}
+      </AppText>
+    </Column>
+  );
+}
+
 /** The routed process and the price. `children` are badges that come first. */
 export function RepairQuoteRow({ quote, children }: { quote: RepairQuote; children?: ReactNode }) {
   const process = findProcess(useSettings(), quote.processId);
@@ -33,6 +44,8 @@ interface DamageItemCardProps {
   fields: DamageFields;
   quote: RepairQuote;
   isSeverityAssumed?: boolean;
+  /** The state of a confirmed item's job. */
+  stateBadge?: ReactNode;
   /** A thumbnail. */
   trailing?: ReactNode;
   /** Shown with `onPress`, to say what it does. */
@@ -45,6 +58,7 @@ export function DamageItemCard({
   fields,
   quote,
   isSeverityAssumed,
+  stateBadge,
   trailing,
   icon = 'forward',
   onPress,
@@ -54,12 +68,7 @@ export function DamageItemCard({
     <Card onPress={onPress}>
       <Row gap="md">
         <DamageNumber index={index} severity={fields.severity} />
-        <Column gap="none" isFlexible>
-          <AppText variant="subheading">{getAreaLabel(fields.area)}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {describeDamage(fields)}
-          </AppText>
-        </Column>
+        <DamageHeading fields={fields} />
         {trailing}
         {onPress && <Icon name={icon} size={22} tone="action" />}
       </Row>
@@ -70,6 +79,7 @@ export function DamageItemCard({
         ) : (
           <Badge tone={SEVERITY_TONES[fields.severity]} label={severityLabel} />
         )}
+        {stateBadge}
       </RepairQuoteRow>
     </Card>
   );

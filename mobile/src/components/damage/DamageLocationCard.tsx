@@ -1,8 +1,9 @@
 import type { DamageItem } from '@prepline/domain';
-import { AppText, Badge, Card, Column, Row } from '@/components/ui';
-import { getAreaLabel, getSeverityLabel } from '@/i18n/damage';
-import { describeDamage, getDamageFields } from '@/lib/damageFields';
+import { Badge, Card, Row } from '@/components/ui';
+import { getSeverityLabel } from '@/i18n/damage';
+import { getDamageFields } from '@/lib/damageFields';
 import { CarDiagram } from './CarDiagram';
+import { DamageHeading } from './DamageItemCard';
 import { SEVERITY_TONES } from './DamageNumber';
 
 /** What one confirmed item is and where it is on the car. */
@@ -12,12 +13,7 @@ export function DamageLocationCard({ item }: { item: DamageItem }) {
   return (
     <Card>
       <Row>
-        <Column gap="none" isFlexible>
-          <AppText variant="subheading">{getAreaLabel(fields.area)}</AppText>
-          <AppText variant="caption" tone="secondary">
-            {describeDamage(fields)}
-          </AppText>
-        </Column>
+        <DamageHeading fields={fields} />
         <Badge tone={SEVERITY_TONES[fields.severity]} label={getSeverityLabel(fields.severity)} />
       </Row>
       <CarDiagram markers={[fields]} />

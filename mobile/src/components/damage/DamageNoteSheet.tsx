@@ -12,12 +12,13 @@ const noteFormSchema = z.object({ transcript: noteSchema });
 
 interface DamageNoteSheetProps {
   transcript: string | null;
+  subtitle?: string;
   /** The sheet closes when this resolves to true. */
   onSave: (transcript: string) => Promise<boolean>;
 }
 
 /** Writes a note or corrects a transcript, listing the damage that it describes as the user types. */
-export function DamageNoteSheet({ transcript, onSave }: DamageNoteSheetProps) {
+export function DamageNoteSheet({ transcript, subtitle, onSave }: DamageNoteSheetProps) {
   const form = useForm({
     schema: noteFormSchema,
     initialValues: { transcript: transcript ?? '' },
@@ -30,6 +31,7 @@ export function DamageNoteSheet({ transcript, onSave }: DamageNoteSheetProps) {
   return (
     <Sheet
       title={transcript ? reviewStrings.editNote : reviewStrings.addNote}
+      subtitle={subtitle}
       hasUnsavedInput={form.isDirty}
       footer={<Button label={commonStrings.save} onPress={form.submit} />}
     >

@@ -9,7 +9,7 @@ import { damageStrings, reviewStrings } from '@/i18n/damage';
 import { describeErrorCode } from '@/i18n/errors';
 import { mediaStrings } from '@/i18n/media';
 import { getDraftStatus, type DamageMedia } from '@/lib/damageMedia';
-import { hasStatus } from '@/services/api/ApiError';
+import { getErrorCode } from '@/services/api/ApiError';
 import { analyseDamage } from '@/services/api/damage';
 import { showToast } from '@/stores/showToast';
 import { TranscriptCard } from './TranscriptCard';
@@ -40,8 +40,13 @@ function TranscriptionRetry({ mediaId }: { mediaId: string }) {
     mutationFn: () => analyseDamage(api, [mediaId]),
     onSettled: () => syncEngine.sync(),
     onError(error) {
-      const message = hasStatus(error, 0) ? describeErrorCode('offline') : reviewStrings.retryFailed;
-      showToast({ tone: 'danger', message });
+      const code = getErrorCode(error);
+      // The analysis continues after a timeout, and its result arrives by sync.
+      if (code === 'analysis_timeout') return;
+      showToast({
+        tone: 'danger',
+        message: code === 'analysis_failed' ? reviewStrings.retryFailed : describeErrorCode(code),
+      });
     },
   });
   return (

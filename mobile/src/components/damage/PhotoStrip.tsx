@@ -1,11 +1,12 @@
-import type { DamageItem, Vehicle } from '@prepline/domain';
+import { MAX_PHOTOS_PER_ITEM, type DamageItem, type Vehicle } from '@prepline/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Badge, ProgressBar, Touchable } from '@/components/ui';
+import { AppText, Badge, ProgressBar, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useDamageMedia, useRemoveMedia, useUploadProgress } from '@/hooks/useMediaQueue';
 import { mediaStrings } from '@/i18n/media';
 import { openSheet } from '@/stores/sheetStore';
 import type { QueuedMedia } from '@/types/media';
+import { AddPhotoTile, PHOTO_TILE_SIZE } from './AddPhotoButton';
 import { MediaThumbnail } from './MediaThumbnail';
 import { PhotoViewer } from './PhotoViewer';
 
@@ -25,38 +26,46 @@ function UploadOverlay({ entry }: { entry: QueuedMedia }) {
   );
 }
 
-/** An item's photos, each opening full screen. Renders nothing without any. */
-export function PhotoStrip({
-  vehicle,
-  item,
-  isEditable,
-}: {
+export interface DamageMediaProps {
   vehicle: Vehicle;
   item: DamageItem;
+  /** Allows adding and removing photos. */
   isEditable?: boolean;
-}) {
+}
+
+/** An item's photos, each opening full screen. Renders nothing without any. */
+export function PhotoStrip({ vehicle, item, isEditable }: DamageMediaProps) {
   const { photos } = useDamageMedia(vehicle, item);
   const removeMedia = useRemoveMedia(vehicle);
   const removePhoto = isEditable ? (mediaId: string) => removeMedia(mediaId, [item]) : undefined;
+  const isFull = photos.length >= MAX_PHOTOS_PER_ITEM;
   if (photos.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}
-    >
-      {photos.map((photo, index) => (
-        <Touchable
-          key={photo.id}
-          aria-label={mediaStrings.formatPhotoPosition(index, photos.length)}
-          onPress={() => openSheet(<PhotoViewer photos={photos} initialIndex={index} onRemove={removePhoto} />)}
-        >
-          <MediaThumbnail media={photo} size={100} />
-          {photo.queuedEntry && <UploadOverlay entry={photo.queuedEntry} />}
-        </Touchable>
-      ))}
-    </ScrollView>
+    <>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.content}
+      >
+        {isEditable && !isFull && <AddPhotoTile vehicle={vehicle} item={item} />}
+        {photos.map((photo, index) => (
+          <Touchable
+            key={photo.id}
+            aria-label={mediaStrings.formatPhotoPosition(index, photos.length)}
+            onPress={() => openSheet(<PhotoViewer photos={photos} initialIndex={index} onRemove={removePhoto} />)}
+          >
+            <MediaThumbnail media={photo} size={PHOTO_TILE_SIZE} />
+            {photo.queuedEntry && <UploadOverlay entry={photo.queuedEntry} />}
+          </Touchable>
+        ))}
+      </ScrollView>
+      {isEditable && isFull && (
+        <AppText variant="caption" tone="secondary">
+          {mediaStrings.photoLimit}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,4 @@
-import { AppText, Button, Column, Row } from '@/components/ui';
+import { AppText, Button, Column, ConfirmSheet, Row } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -7,14 +7,35 @@ import { jobStrings } from '@/i18n/jobs';
 import { quoteRepair } from '@/lib/damageFields';
 import type { ReviewItem } from '@/lib/damageReview';
 import { formatPence } from '@/lib/money';
+import { openSheet } from '@/stores/sheetStore';
 
-export function ReviewFooter({ items, onConfirm }: { items: readonly ReviewItem[]; onConfirm: () => void }) {
+interface ReviewFooterProps {
+  items: readonly ReviewItem[];
+  /** Asks first, because a transcript that arrives after confirmation adds no items. */
+  isAwaitingTranscription: boolean;
+  onConfirm: () => void;
+}
+
+export function ReviewFooter({ items, isAwaitingTranscription, onConfirm }: ReviewFooterProps) {
   const settings = useSettings();
   const isReadOnly = useIsReadOnly();
   // A sheet's Save button lies over this one, so a double tap on it must not also confirm.
   const isInert = useRepeatGuard(JSON.stringify(items));
   const quotes = items.map(({ fields }) => quoteRepair(settings, fields));
   const unpricedCount = quotes.filter((quote) => quote.isPriceMissing).length;
+  const label = reviewStrings.formatCreateJobs(items.length);
+
+  function confirmWithoutTranscript(): void {
+    openSheet(
+      <ConfirmSheet
+        title={reviewStrings.untranscribedTitle}
+        message={reviewStrings.untranscribedMessage}
+        confirmLabel={label}
+        cancelLabel={reviewStrings.keepWaiting}
+        onConfirm={onConfirm}
+      />,
+    );
+  }
 
   return (
     <Row gap="lg" isWrapping>
@@ -33,10 +54,10 @@ export function ReviewFooter({ items, onConfirm }: { items: readonly ReviewItem[
       </Column>
       <Button
         isFlexible
-        label={reviewStrings.formatCreateJobs(items.length)}
+        label={label}
         isDisabled={items.length === 0 || isReadOnly}
         isInert={isInert}
-        onPress={onConfirm}
+        onPress={isAwaitingTranscription ? confirmWithoutTranscript : onConfirm}
       />
     </Row>
   );

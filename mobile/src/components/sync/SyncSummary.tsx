@@ -1,6 +1,9 @@
-import { AppText, Card, EmptyState } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, Column, Icon, Row } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTheme } from '@/hooks/useTheme';
 import { useUnsentWork } from '@/hooks/useUnsentWork';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
@@ -24,15 +27,28 @@ export function useSyncSummary() {
 export function SyncSummary() {
   const now = useNow();
   const syncedAt = useReplicaState((state) => state.confirmed?.checkpoint.syncedAt);
+  const { icon, tone, title, message } = useSyncSummary();
+  const backgroundColor = useTheme().tones[tone].background;
   return (
     <Card>
-      <EmptyState {...useSyncSummary()}>
-        {syncedAt && (
-          <AppText variant="caption" tone="secondary" isCentred>
-            {syncStrings.formatLastSync(formatTimeAgo(syncedAt, now))}
+      <Row gap="md">
+        <View style={[styles.iconTile, { backgroundColor }]}>
+          <Icon name={icon} size={28} tone={tone} />
+        </View>
+        <Column gap="none" isFlexible>
+          <AppText variant="subheading" role="heading">
+            {title}
           </AppText>
-        )}
-      </EmptyState>
+          {syncedAt && (
+            <AppText variant="caption" tone="secondary">
+              {syncStrings.formatLastSync(formatTimeAgo(syncedAt, now))}
+            </AppText>
+          )}
+        </Column>
+      </Row>
+      {message && <AppText tone="secondary">{message}</AppText>}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ iconTile: { padding: SPACING.md, borderRadius: RADIUS.card } });

@@ -15,6 +15,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { reviewStrings } from '@/i18n/damage';
+import { getDraftStatus } from '@/lib/damageMedia';
 import { openSheet } from '@/stores/sheetStore';
 
 interface CheckDamageScreenProps {
@@ -28,11 +29,14 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
   const isManager = useIsManager();
   const submitAction = useSubmitAction();
   const review = useDamageReview(draft);
-  const { recording } = useDamageMedia(vehicle, draft);
+  const { photos, recording } = useDamageMedia(vehicle, draft);
+  const isAwaitingTranscription = getDraftStatus(draft, recording) === 'awaiting_transcription';
+  const hasNoteCard = recording !== undefined || draft.transcript !== null;
 
   function editNote(): void {
     const saveNote = (transcript: string) => submitAction(actions.updateDamage(vehicle.id, draft.id, { transcript }));
-    openSheet(<DamageNoteSheet transcript={draft.transcript} onSave={saveNote} />);
+    const subtitle = isAwaitingTranscription ? reviewStrings.noteReplacesTranscript : undefined;
+    openSheet(<DamageNoteSheet transcript={draft.transcript} subtitle={subtitle} onSave={saveNote} />);
   }
 
   function confirmDiscard(): void {
@@ -56,7 +60,11 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
       title={isManager ? reviewStrings.title : reviewStrings.reportTitle}
       footer={
         isManager ? (
-          <ReviewFooter items={review.items} onConfirm={() => onConfirmed(review.confirmItems())} />
+          <ReviewFooter
+            items={review.items}
+            isAwaitingTranscription={isAwaitingTranscription}
+            onConfirm={() => onConfirmed(review.confirmItems())}
+          />
         ) : (
           <Button label={commonStrings.done} onPress={navigateBack} />
         )
@@ -75,10 +83,10 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
       )}
       <PhotoStrip vehicle={vehicle} item={draft} isEditable={isEditable} />
       <ReviewItemList review={review} isEditable={isEditable} />
-      {isEditable && (
+      {isEditable && (photos.length === 0 || !hasNoteCard) && (
         <Row isWrapping>
-          <AddPhotoButton vehicle={vehicle} item={draft} />
-          {!recording && draft.transcript === null && (
+          {photos.length === 0 && <AddPhotoButton vehicle={vehicle} item={draft} />}
+          {!hasNoteCard && (
             <Button
               isFlexible
               variant="secondary"

@@ -6,6 +6,7 @@ import { DamageReporter } from '@/components/damage/DamageReporter';
 import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
 import { JobRow } from '@/components/jobs/JobRow';
 import { ListGroup, Row } from '@/components/ui';
+import { useDamageMedia } from '@/hooks/useMediaQueue';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { damageStrings } from '@/i18n/damage';
 import { findDamageJob } from '@/lib/damageItems';
@@ -20,6 +21,7 @@ export function ConfirmedDamageScreen({
   isEditable: boolean;
 }) {
   const refresh = usePullToRefresh();
+  const { photos } = useDamageMedia(vehicle, item);
   const job = findDamageJob(vehicle, item);
   return (
     <DamageScreenFrame
@@ -27,7 +29,8 @@ export function ConfirmedDamageScreen({
       title={damageStrings.title}
       refresh={refresh}
       footer={
-        isEditable && (
+        isEditable &&
+        photos.length === 0 && (
           <Row>
             <AddPhotoButton vehicle={vehicle} item={item} />
           </Row>
