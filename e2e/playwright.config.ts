@@ -26,7 +26,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'flows' },
