@@ -1,4 +1,5 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
+import { CAPTURED_FILES, createUploadRefusal } from '../support/adapters/capture';
 import { createTestDealership, TEST_PASSWORD } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 
@@ -64,6 +65,20 @@ it("clears the member's storage after account deletion", async () => {
 
   expect(screen).toHavePathname('/sign-in');
   expect(await listMemberKeys()).toEqual([]);
+});
+
+it('deletes media files that could not be uploaded before account deletion', async () => {
+  const routes = { 'POST /account/delete': () => ({ status: 204 }) };
+  const { services } = await renderApp(dealership, { member: manager, url: '/settings/account', routes });
+  const { mediaFiles } = services.adapters;
+  const { mediaQueue } = services.sessionStore.getState().memberServices;
+  mediaFiles.upload.mockImplementation(createUploadRefusal(404, 'not_found'));
+  await act(() => mediaQueue.add(CAPTURED_FILES.photo, { vehicleId: 'vehicle', itemId: 'item' }, async () => true));
+  expect(mediaFiles.fileNames.size).toBe(1);
+
+  await submitAccountDeletion(TEST_PASSWORD);
+
+  expect(mediaFiles.fileNames.size).toBe(0);
 });
 
 it("retains the member's storage when the password is wrong", async () => {

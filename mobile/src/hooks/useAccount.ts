@@ -6,11 +6,12 @@ import { useMemberServices, useServices } from './useServices';
 
 export function useAccount() {
   const { signOut } = useServices();
-  const { api, storage, syncEngine } = useMemberServices();
+  const { api, storage, mediaQueue, syncOnce } = useMemberServices();
 
   /** Sign-out alone retains the durable storage, for a next sign-in that a deleted account cannot have. */
   async function eraseLocalData(): Promise<void> {
     await signOut();
+    await mediaQueue.remove(mediaQueue.store.getState().entries.map((entry) => entry.id));
     await storage.durable.remove(await storage.durable.listKeys());
   }
 
@@ -18,8 +19,8 @@ export function useAccount() {
     changePassword: (input: PasswordChangeInput) => changePassword(api, input),
 
     async deleteAccount(password: string): Promise<void> {
-      // The outbox belongs to the work history, which outlives the account.
-      await syncEngine.sync();
+      // Unsent operations and media belong to the work history, which outlives the account.
+      await syncOnce();
       await deleteAccount(api, { password });
       await eraseLocalData();
       showToast({ message: accountStrings.accountDeleted });
