@@ -72,7 +72,7 @@ it('requires a process for a process user', async () => {
 
   await press('button', 'Send invite');
 
-  expect(screen.getByText('Choose at least one, so that they have jobs to see')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one process')).toBeOnTheScreen();
 });
 
 it('keeps the invite form filled in when sending fails', async () => {

@@ -18,7 +18,7 @@ export const teamStrings = {
   },
   processes: 'Processes',
   noProcesses: 'No processes',
-  processRequired: 'Choose at least one, so that they have jobs to see',
+  processRequired: 'Choose at least one process',
   sites: 'Sites',
   allSites: 'All sites',
   processUserSitesHint: 'They see only the vehicles at these sites.',

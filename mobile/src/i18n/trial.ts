@@ -9,7 +9,7 @@ export const trialStrings = {
   activatedHeadline: 'Full access',
   formatFutureEnd: (date: string, time: string) => `Ends on ${date} at ${time}`,
   formatPastEnd: (date: string) => `Ended on ${date}`,
-  activatedDetail: 'Your workspace is active and has no end date.',
+  activatedDetail: 'Your workspace has no end date.',
   progressLabel: 'Trial time left',
   futureReadOnlySection: 'When the trial ends',
   readOnlySection: 'What read-only means',

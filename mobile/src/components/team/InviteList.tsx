@@ -67,7 +67,9 @@ function InviteCard({ invite }: { invite: Invite }) {
     <Card onPress={isReadOnly ? undefined : openMenu}>
       <Row>
         <Column gap="xs" isFlexible>
-          <AppText variant="bodyStrong">{email}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+            {email}
+          </AppText>
           <Row isWrapping>
             <Badge
               label={joinDetails(teamStrings.inviteStatuses[status], status === 'sent' && expiryText)}

@@ -1,6 +1,7 @@
 import { isAdmin, isManager } from '@prepline/domain';
 import { router } from 'expo-router';
 import { DealershipLinks, RecordLinks, WorkflowLinks } from '@/components/settings/SettingsLinks';
+import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { SignOutRow } from '@/components/sync/SignOutRow';
 import { useSyncSummary } from '@/components/sync/SyncSummary';
@@ -23,6 +24,7 @@ export function SettingsScreen() {
         <Badge tone="action" label={commonStrings.roles[member.role]} />
         <Badge label={workspace.name} />
       </MemberCard>
+      <SetupChecklist />
       {isAdmin(member) && <DealershipLinks />}
       {isAdmin(member) && <WorkflowLinks />}
       {isManager(member) && <RecordLinks />}
