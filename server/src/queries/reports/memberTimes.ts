@@ -27,7 +27,7 @@ const TIME_ENTRIES = `
 /** The duration of `spans` within the whole period, as bucket 1. */
 const PERIOD_DURATIONS = `
   SELECT uid, 1 AS bucket,
-         (SELECT sum(upper(span) - lower(span)) FROM unnest(spans * tstzmultirange(tstzrange($2, $3))) span) AS duration
+         (SELECT sum(upper(span) - lower(span)) FROM (SELECT unnest(spans) AS span) parts) AS duration
     FROM merged`;
 
 /** The duration of `spans` within each bucket. $6 holds the bucket boundaries. */
@@ -41,7 +41,9 @@ function createMemberTimesSql(durationsSql: string): string {
   // `range_agg` merges a member's overlapping entries. A flagged entry is counted in the bucket of its start.
   const createTotalsSql = (entriesSql: string) => `
     WITH merged AS (
-      SELECT uid, range_agg(tstzrange(start, "end")) FILTER (WHERE NOT is_flagged) AS spans,
+      SELECT uid,
+             range_agg(tstzrange(greatest(start, $2), least("end", $3)))
+               FILTER (WHERE NOT is_flagged AND "end" > $2) AS spans,
              array_agg(start) FILTER (WHERE is_flagged) AS flagged_starts
         FROM (${entriesSql}) entries GROUP BY uid
     )
