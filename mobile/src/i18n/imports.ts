@@ -6,7 +6,7 @@ export const importStrings = {
   introTitle: 'Bring in your stock list',
   introMessage: 'Export it from your dealer system or spreadsheet. You check everything before a car is added.',
   formatsTitle: 'CSV, TSV or XLSX',
-  formatsDetail: `Up to ${formatCount(MAX_STOCK_ROWS, 'car')} and ${MAX_STOCK_FILE_MEGABYTES} MB`,
+  formatsDetail: `One sheet, up to ${formatCount(MAX_STOCK_ROWS, 'car')} and ${MAX_STOCK_FILE_MEGABYTES} MB`,
   columnsTitle: 'Only the registration is needed',
   columnsDetail: 'Stock number, mileage, key tag and other details come too',
   privacyTitle: 'Other columns are left out',

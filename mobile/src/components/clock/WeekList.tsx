@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Column, ListGroup, Touchable } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
-import { useNow } from '@/hooks/useNow';
+import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useWeekDays } from '@/hooks/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings, correctionStrings } from '@/i18n/clock';
@@ -55,11 +55,19 @@ function DayRow({ day, now }: { day: DaySummary; now: string }) {
 
 export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; weekStartDate: string }) {
   const now = useNow();
+  const isReadOnly = useIsReadOnly();
   const shifts = records.filter((record) => record.kind === 'clock');
   const week = summariseWeek(shifts, useWeekDays(weekStartDate), now);
   const workedDays = week.days.filter((day) => day.records.length > 0).reverse();
 
-  if (workedDays.length === 0) return <Banner icon="calendar" message={clockStrings.emptyWeek} />;
+  if (workedDays.length === 0)
+    return (
+      <Banner
+        icon="calendar"
+        message={clockStrings.emptyWeek}
+        detail={isReadOnly ? undefined : clockStrings.emptyWeekHint}
+      />
+    );
   return (
     <ListGroup
       title={clockStrings.thisWeek}

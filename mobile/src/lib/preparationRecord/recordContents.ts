@@ -1,15 +1,10 @@
-import { compareStrings, type DamageItem, type Job, type Vehicle } from '@prepline/domain';
+import { compareStrings, type Job, type Vehicle } from '@prepline/domain';
+import { listConfirmedDamage } from '../damageItems';
 
 export function listCompletedJobs(vehicle: Vehicle): Job[] {
   return vehicle.jobs
     .filter((job) => job.state === 'completed')
     .sort((first, second) => compareStrings(first.completedAt ?? '', second.completedAt ?? ''));
-}
-
-export function listConfirmedDamage(vehicle: Vehicle): DamageItem[] {
-  return vehicle.damageItems
-    .filter((item) => item.confirmedAt !== null)
-    .sort((first, second) => compareStrings(first.createdAt + first.id, second.createdAt + second.id));
 }
 
 function listDamageMediaIds(vehicle: Vehicle): string[] {

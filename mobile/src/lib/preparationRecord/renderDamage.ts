@@ -7,9 +7,10 @@ import {
 } from '@/constants/carDiagram';
 import { getAreaLabel, getDamageTypeLabel, getSeverityLabel } from '@/i18n/damage';
 import { recordStrings } from '@/i18n/records';
+import { listConfirmedDamage } from '../damageItems';
 import { joinDetails } from '../text';
 import { markup, type Markup } from './markup';
-import { listConfirmedDamage, listUploadedPhotoIds } from './recordContents';
+import { listUploadedPhotoIds } from './recordContents';
 
 /** Maps a media id to its data URI. */
 export type PhotoUris = Partial<Record<string, string>>;
