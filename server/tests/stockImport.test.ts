@@ -149,6 +149,16 @@ describe('look-ups of imported cars', () => {
     await expect.poll(listVehicles).toMatchObject([{ make: 'FORD', colour: 'Deep Impact', lookupPending: false }]);
   });
 
+  it('continue past a registration that keeps failing', async () => {
+    await startWorkerServer((registration) =>
+      registration === 'AB12CDE' ? Promise.reject(new Error('status 500')) : null,
+    );
+    await importFile('Reg\nAB12CDE\nCD34EFG');
+
+    const listPendingVehicles = async () => (await listVehicles()).filter((vehicle) => vehicle.lookupPending);
+    await expect.poll(listPendingVehicles).toMatchObject([{ registration: 'AB12CDE' }]);
+  });
+
   it('do not wait behind the larger import of another workspace', async () => {
     const workerServer = await startWorkerServer(async () => null);
     const largeDealership = dealership;

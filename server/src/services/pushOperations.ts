@@ -1,11 +1,14 @@
 import { decidePush, listOperations, listStateRequirements, parsePushItems } from '@prepline/domain';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
+import { discardCachedPlans } from '../queries/discardCachedPlans';
 import { insertOperationResults, listOperationResults } from '../queries/operationResults';
 import type { PushResponse } from '../schemas/sync';
 import { enqueueLookups, listVehiclesNeedingLookup } from './vehicleLookup';
 import { writeAsMember } from './transactions';
 import { getCachedSettings, loadRecords, saveState } from './workspaceState';
+
+const BULK_OPERATION_COUNT = 50;
 
 export function pushOperations(
   dependencies: Dependencies,
@@ -29,6 +32,7 @@ export function pushOperations(
 
     const { state, results, newResults } = decidePush(initialState, items, storedResults, context);
 
+    if (newResults.length >= BULK_OPERATION_COUNT) await discardCachedPlans(transaction);
     await saveState(transaction, initialState, state);
     await insertOperationResults(transaction, newResults);
     await enqueueLookups(transaction, listVehiclesNeedingLookup(initialState, state));

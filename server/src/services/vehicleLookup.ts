@@ -13,10 +13,17 @@ import { getCaller, requireManager, writeAsSystem } from './transactions';
 export const LOOKUP_TASK = 'look_up_vehicle';
 export const IMPORT_LOOKUP_TASK = 'look_up_imported_vehicle';
 const IMPORT_LOOKUP_PRIORITY = 100;
+// A serial queue idles until the worker's next poll between tasks, so one task covers several vehicles.
+const IMPORT_LOOKUPS_PER_TASK = 20;
 
 export interface LookupTaskPayload {
   workspaceId: string;
   vehicleId: string;
+}
+
+interface ImportLookupTaskPayload {
+  workspaceId: string;
+  vehicleIds: string[];
 }
 
 export async function lookUpRegistration(
@@ -52,13 +59,18 @@ export function enqueueLookups(transaction: Transaction, vehicles: readonly Vehi
 
 /**
  * Runs after every other task and in one worker slot, so that an import never delays a check-in. Priority follows a
- * vehicle's position in its own workspace's backlog, so that a small import does not wait behind a large one.
+ * task's position in its own workspace's backlog, so that a small import does not wait behind a large one.
  * `vehicles` must be saved already.
  */
 export async function enqueueImportLookups(transaction: Transaction, vehicles: readonly Vehicle[]): Promise<void> {
-  const payloads = vehicles.map(({ id }) => ({ workspaceId: transaction.workspaceId, vehicleId: id }));
-  const firstPriority = IMPORT_LOOKUP_PRIORITY + (await countPendingLookups(transaction)) - vehicles.length;
-  await enqueueSerialTasks<LookupTaskPayload>(transaction, IMPORT_LOOKUP_TASK, payloads, firstPriority);
+  const payloads: ImportLookupTaskPayload[] = [];
+  for (let offset = 0; offset < vehicles.length; offset += IMPORT_LOOKUPS_PER_TASK) {
+    const vehicleIds = vehicles.slice(offset, offset + IMPORT_LOOKUPS_PER_TASK).map(({ id }) => id);
+    payloads.push({ workspaceId: transaction.workspaceId, vehicleIds });
+  }
+  const backlogCount = (await countPendingLookups(transaction)) - vehicles.length;
+  const firstPriority = IMPORT_LOOKUP_PRIORITY + Math.floor(backlogCount / IMPORT_LOOKUPS_PER_TASK);
+  await enqueueSerialTasks(transaction, IMPORT_LOOKUP_TASK, payloads, firstPriority);
 }
 
 /** Throws during a provider outage, so that the queue retries. */

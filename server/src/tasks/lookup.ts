@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { idSchema } from '@prepline/domain';
+import { idListSchema, idSchema } from '@prepline/domain';
 import { z } from 'zod';
 import { completePendingLookup, IMPORT_LOOKUP_TASK, LOOKUP_TASK } from '../services/vehicleLookup';
 import type { TaskDefinition } from './types';
@@ -8,6 +8,7 @@ import type { TaskDefinition } from './types';
 const IMPORT_LOOKUP_INTERVAL_MS = 200;
 
 const payloadSchema = z.object({ workspaceId: idSchema, vehicleId: idSchema });
+const importPayloadSchema = z.object({ workspaceId: idSchema, vehicleIds: idListSchema });
 
 export const lookupTasks: TaskDefinition[] = [
   {
@@ -16,9 +17,15 @@ export const lookupTasks: TaskDefinition[] = [
   },
   {
     name: IMPORT_LOOKUP_TASK,
-    async run(dependencies, payload) {
-      await setTimeout(IMPORT_LOOKUP_INTERVAL_MS);
-      await completePendingLookup(dependencies, payloadSchema.parse(payload));
+    async run(dependencies, payload, { abortSignal }) {
+      const { workspaceId, vehicleIds } = importPayloadSchema.parse(payload);
+      // One failing registration must not block the others. A retry skips those that succeeded.
+      const errors: unknown[] = [];
+      for (const vehicleId of vehicleIds) {
+        await setTimeout(IMPORT_LOOKUP_INTERVAL_MS, undefined, { signal: abortSignal });
+        await completePendingLookup(dependencies, { workspaceId, vehicleId }).catch((error) => errors.push(error));
+      }
+      if (errors.length > 0) throw errors[0];
     },
   },
 ];

@@ -50,11 +50,13 @@ function createHeaderKey(header: string): string {
     .replace(/num(ber)?$/, 'no');
 }
 
+const FIELD_HEADER_KEYS = STOCK_FIELDS.map((field) => ({ field, keys: FIELD_HEADERS[field].map(createHeaderKey) }));
+
 export function detectMapping(headers: readonly string[]): ColumnMapping {
   const headerKeys = headers.map(createHeaderKey);
   const mapping: ColumnMapping = {};
-  for (const field of STOCK_FIELDS) {
-    const key = FIELD_HEADERS[field].map(createHeaderKey).find((candidate) => headerKeys.includes(candidate));
+  for (const { field, keys } of FIELD_HEADER_KEYS) {
+    const key = keys.find((candidate) => headerKeys.includes(candidate));
     if (key) mapping[field] = headerKeys.indexOf(key);
   }
   return mapping;
