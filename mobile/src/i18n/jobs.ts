@@ -106,6 +106,8 @@ export const routingReviewStrings = {
 
 export const boardStrings = {
   title: 'Board',
+  emptyTitle: 'No cars in prep',
+  emptyMessage: 'Check a car in and assign its processes to see it here.',
   formatCarCount: (count: number) => (count === 0 ? 'No cars' : formatCount(count, 'car')),
   formatQueued: (count: number) => `${count} queued`,
   formatToApprove: (count: number) => `${count} to approve`,
@@ -146,7 +148,7 @@ export const approvalStrings = {
   formatWaiting: (age: string) => `waiting ${age}`,
   formatAlreadyApproved: (total: string) => `${total} already approved on this car`,
   budget: 'Budget used',
-  formatBudgetUse: (total: string, budget: string) => `${total} approved of a ${budget} budget`,
+  formatBudgetUse: (total: string, budget: string) => `${total} of the ${budget} budget approved`,
   formatProjection: (total: string) => `Approving makes it ${total}`,
   formatOverBudget: (amount: string) => `${amount} over budget`,
   formatBudgetLeft: (amount: string) => `${amount} left`,

@@ -1,8 +1,10 @@
 import type { Vehicle } from '@prepline/domain';
 import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment, memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Divider, Row } from '@/components/ui';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
+import { SPACING } from '@/constants/theme';
 import { useApprovalActions } from '@/hooks/useApprovalActions';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -29,7 +31,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { v
       : approvalStrings.approve;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Column gap="none">
         <VehicleLink vehicle={vehicle} />
         {jobs.map((job, index) => (
@@ -48,9 +50,11 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { v
       {!isReadOnly && (
         <Row isWrapping>
           <Button {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={askRejectReason} />
-          <Button {...buttonProps} icon="check" label={approveLabel} onPress={approveJobs} />
+          <Button {...buttonProps} icon={hasChoice ? undefined : 'check'} label={approveLabel} onPress={approveJobs} />
         </Row>
       )}
     </Card>
   );
 });
+
+const styles = StyleSheet.create({ card: { paddingTop: SPACING.sm } });

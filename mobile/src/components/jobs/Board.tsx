@@ -1,8 +1,10 @@
 import { listAvailableProcesses, type Vehicle } from '@prepline/domain';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useWorkspaceState';
+import { boardStrings } from '@/i18n/jobs';
 import { listHeldVehicles, summariseProcess } from '@/lib/jobBoard';
 import { BoardHoldsCard } from './BoardHoldsCard';
 import { BoardProcessCard } from './BoardProcessCard';
@@ -24,6 +26,11 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
         setColumnCount(Math.max(1, Math.floor(nativeEvent.layout.width / MIN_COLUMN_WIDTH)))
       }
     >
+      {vehicles.every(({ status }) => status !== 'in_prep') && (
+        <View style={[styles.cell, styles.fullWidth]}>
+          <Banner tone="action" message={boardStrings.emptyTitle} detail={boardStrings.emptyMessage} />
+        </View>
+      )}
       {heldVehicles.length > 0 && (
         <View style={cellStyle}>
           <BoardHoldsCard heldVehicles={heldVehicles} />
@@ -41,4 +48,5 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
+  fullWidth: { width: '100%' },
 });

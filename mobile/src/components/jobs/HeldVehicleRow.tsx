@@ -6,13 +6,7 @@ import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
 import { holdStrings } from '@/i18n/holds';
 import type { HeldVehicle } from '@/lib/jobBoard';
-import { formatDate } from '@/lib/time';
-
-function describeChaseDate(chaseDate: string, today: string): string {
-  if (chaseDate === today) return holdStrings.chaseToday;
-  const date = formatDate(chaseDate, 'd MMM');
-  return chaseDate < today ? holdStrings.formatChaseOverdue(date) : holdStrings.formatChaseDate(date);
-}
+import { describeChaseDate } from '@/lib/vehicleDates';
 
 export function HeldVehicleRow({ vehicle, hold: { reason, note, chaseDate } }: HeldVehicle) {
   const today = useToday();
@@ -20,13 +14,7 @@ export function HeldVehicleRow({ vehicle, hold: { reason, note, chaseDate } }: H
     <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.row}>
       <Row justify="space-between" isWrapping>
         <NumberPlate registration={vehicle.registration} size="small" />
-        {chaseDate && (
-          <Badge
-            icon="calendar"
-            tone={chaseDate <= today ? 'warning' : 'neutral'}
-            label={describeChaseDate(chaseDate, today)}
-          />
-        )}
+        {chaseDate && <Badge {...describeChaseDate(chaseDate, today)} />}
       </Row>
       <AppText variant="caption" tone="secondary" numberOfLines={2}>
         <AppText variant="captionStrong">{holdStrings.reasons[reason]}</AppText>

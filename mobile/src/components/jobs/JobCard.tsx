@@ -32,7 +32,7 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
     formatMakeAndModel(vehicle),
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
     isOpen && job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
-    job.assigneeUid && getMemberName(settings, job.assigneeUid),
+    job.assigneeUid !== null && job.assigneeUid !== member.uid && getMemberName(settings, job.assigneeUid),
   );
 
   return (
@@ -65,7 +65,9 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
           )}
         </Touchable>
         <Column gap="xs" style={styles.controls}>
-          <ParkingLink vehicle={vehicle} />
+          <Row style={styles.parking}>
+            <ParkingLink vehicle={vehicle} />
+          </Row>
           <JobCardButton vehicle={vehicle} job={job} isInert={isInert} />
         </Column>
       </Row>
@@ -75,5 +77,7 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: SPACING.xs + 2 },
-  controls: { alignItems: 'flex-end' },
+  controls: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'space-between' },
+  // Lines the link's text up with the plate; its touch target is taller than both.
+  parking: { marginTop: -SPACING.md, maxWidth: 130 },
 });

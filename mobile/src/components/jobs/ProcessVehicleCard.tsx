@@ -36,7 +36,7 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
 
   return (
     <ListGroup>
-      <Column gap="none" style={styles.heading}>
+      <Column gap="xs" style={styles.heading}>
         <VehicleLink vehicle={vehicle} />
         <Row gap="xs" isWrapping>
           {assignment?.state === 'active' && assignment.startedAt ? (
@@ -60,6 +60,6 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
 });
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   emptyMessage: { paddingVertical: SPACING.md },
 });

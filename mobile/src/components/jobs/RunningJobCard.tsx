@@ -3,9 +3,9 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { ParkingLink } from '@/components/parking/ParkingLink';
-import { AppText, Button, Card, Column, ProgressBar, Row, Touchable } from '@/components/ui';
+import { AppText, Button, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
-import { SPACING } from '@/constants/theme';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useJobTimerActions } from '@/hooks/useJobTimerActions';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
@@ -46,22 +46,27 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
   const isReadOnly = useIsReadOnly();
   const { pauseJob, completeJob } = useJobTimerActions(vehicle, job);
   return (
-    <Card style={{ backgroundColor: theme.actionFill, borderColor: theme.actionFill }}>
-      <Column gap="xs">
-        <Row align="flex-start" isWrapping gap="xs">
-          <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
-            <Row>
-              <NumberPlate registration={vehicle.registration} />
-              <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
-                {formatMakeAndModel(vehicle)}
-              </AppText>
-            </Row>
+    <Card style={[styles.card, { backgroundColor: theme.actionFill, borderColor: theme.actionFill }]}>
+      <Column gap="none">
+        <Row>
+          <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.vehicleLink}>
+            <NumberPlate registration={vehicle.registration} />
+            <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
+              {formatMakeAndModel(vehicle)}
+            </AppText>
+          </Touchable>
+          <Row style={styles.parking}>
+            <ParkingLink vehicle={vehicle} isOnFill />
+          </Row>
+        </Row>
+        <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.jobLink}>
+          <Row>
             <AppText variant="subheading" tone="onFill" numberOfLines={3}>
               {job.title}
             </AppText>
-          </Touchable>
-          <ParkingLink vehicle={vehicle} isOnFill />
-        </Row>
+            <Icon name="forward" size={16} tone="onFill" />
+          </Row>
+        </Touchable>
         <LiveTimer vehicle={vehicle} job={job} />
       </Column>
       <Row isWrapping>
@@ -88,4 +93,20 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
   );
 }
 
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 190, gap: SPACING.sm } });
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs },
+  vehicleLink: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TARGET_SIZE.standard,
+  },
+  parking: { maxWidth: '40%' },
+  jobLink: {
+    justifyContent: 'center',
+    minHeight: TARGET_SIZE.standard,
+    marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.sm,
+  },
+});

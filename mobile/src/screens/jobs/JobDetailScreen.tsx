@@ -1,5 +1,6 @@
 import { canChangeJobsIn, findProcess } from '@prepline/domain';
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { JobDamageSection } from '@/components/damage/JobDamageSection';
 import { JobFacts } from '@/components/jobs/JobFacts';
 import { JobMenuSheet } from '@/components/jobs/JobMenuSheet';
@@ -12,9 +13,10 @@ import { ParkingLink } from '@/components/parking/ParkingLink';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
-import { AppText, Button, ColourBadge, IconButton, ListGroup, Row } from '@/components/ui';
+import { AppText, Button, Card, ColourBadge, IconButton, Row } from '@/components/ui';
 import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
+import { SPACING } from '@/constants/theme';
 import { useJobControls } from '@/hooks/useJobControls';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -40,9 +42,9 @@ function JobDetail({ vehicle, job }: VehicleJob) {
 
   return (
     <StackScreen title={jobStrings.detailTitle} trailing={isEditable && menuButton} footer={controls} refresh={refresh}>
-      <ListGroup>
+      <Card style={styles.vehicleCard}>
         <VehicleLink vehicle={vehicle} />
-      </ListGroup>
+      </Card>
       <AppText variant="heading" role="heading">
         {job.title}
       </AppText>
@@ -83,3 +85,5 @@ export function JobDetailScreen() {
     </VehicleGate>
   );
 }
+
+const styles = StyleSheet.create({ vehicleCard: { paddingVertical: SPACING.sm } });
