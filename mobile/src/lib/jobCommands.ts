@@ -1,5 +1,6 @@
 import {
   canUndoCompletion,
+  findProcess,
   findStartBlocker,
   isJobOpen,
   isManager,
@@ -20,9 +21,10 @@ interface CommandContext {
 }
 
 /** A failed test already has its retest, and one open rework job is enough. */
-function canSendBack({ vehicle, job }: VehicleJob, member: Member): boolean {
+function canSendBack({ vehicle, job }: VehicleJob, member: Member, settings: Settings): boolean {
+  if (!isManager(member) || findProcess(settings, job.processId)?.archived) return false;
   const hasOpenRepeat = vehicle.jobs.some((other) => other.sourceJobId === job.id && isJobOpen(other));
-  return isManager(member) && job.testResult !== 'fail' && !hasOpenRepeat;
+  return job.testResult !== 'fail' && !hasOpenRepeat;
 }
 
 /** The member's next steps for a job, the main one last. `start` is listed even when `findStartBlocker` disables it. */
@@ -47,7 +49,7 @@ export function listJobCommands(
     case 'in_progress':
       return [workingUids.length === 0 ? 'resume' : 'start', 'complete'];
     case 'completed':
-      if (canSendBack({ vehicle, job }, member)) return ['undo', 'sendBack'];
+      if (canSendBack({ vehicle, job }, member, settings)) return ['undo', 'sendBack'];
       return canUndoCompletion(member, job, now) ? ['undo'] : [];
   }
 }

@@ -5,6 +5,7 @@ import Sortable, { type SortableGridProps } from 'react-native-sortables';
 import { Button, Column, IconButton, SectionHeader } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useIsReadOnly } from '@/hooks/useNow';
+import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
@@ -19,6 +20,8 @@ export function ProcessOrderList({ scrollableRef }: Pick<SortableGridProps<Proce
   const submitAction = useSubmitAction();
   const [hasMoveButtons, setHasMoveButtons] = useState(false);
   const processes = useMemo(() => listAvailableProcesses(settings), [settings]);
+  // After a move another row is under the finger, and a double tap would move that one back.
+  const isInert = useRepeatGuard(processes.map(({ id }) => id).join());
 
   async function submitMove(fromIndex: number, toIndex: number): Promise<void> {
     const process = processes[fromIndex];
@@ -38,7 +41,7 @@ export function ProcessOrderList({ scrollableRef }: Pick<SortableGridProps<Proce
           tone="action"
           label={processSettingStrings.formatMoveUp(name)}
           isDisabled={index === 0}
-          onPress={() => submitMove(index, index - 1)}
+          onPress={() => isInert || submitMove(index, index - 1)}
         />
         <IconButton
           isPlain
@@ -46,7 +49,7 @@ export function ProcessOrderList({ scrollableRef }: Pick<SortableGridProps<Proce
           tone="action"
           label={processSettingStrings.formatMoveDown(name)}
           isDisabled={index === processes.length - 1}
-          onPress={() => submitMove(index, index + 1)}
+          onPress={() => isInert || submitMove(index, index + 1)}
         />
       </>
     );
