@@ -1,10 +1,38 @@
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+import { actions } from '@prepline/domain';
+import { runOperatorCommand } from '../support/accountSteps';
 import { captureScreen, test } from '../support/screenshots';
-import { getButton, selectTab } from '../support/steps';
+import { fillField, getButton, pressButton, selectTab, signIn } from '../support/steps';
 
-test('approval screens', async ({ page, signInToDemo }) => {
+const TABLET_BOARD_PATH = fileURLToPath(new URL('../../screenshots/tablet/jobs-board.png', import.meta.url));
+const FOCUS = { make: 'FORD', model: 'FOCUS' };
+const LONG_TITLE =
+  'Remove the nearside rear quarter trim, repair the crease above the wheel arch, blend the paint into the door and polish.';
+
+async function openJob(page, account, job) {
+  await signIn(page, account);
+  await page.goto(`/vehicles/${job.vehicleId}/jobs/${job.id}`);
+  await getButton(page, 'More actions').waitFor();
+}
+
+test('board and approval screens', async ({ page, signInToDemo }) => {
   await signInToDemo('manager');
   await selectTab(page, 'Approvals');
   await captureScreen(page, 'jobs-approvals');
+  await selectTab(page, /^Jobs/);
+  await captureScreen(page, 'jobs-board');
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: TABLET_BOARD_PATH });
+  await pressButton(page, /^Workshop/);
+  await captureScreen(page, 'jobs-process');
+  await pressButton(page, 'Back');
+  await selectTab(page, /^Waiting/);
+  await captureScreen(page, 'jobs-waiting');
+  await page.goto('/holds');
+  await page.getByRole('heading', { name: 'On hold' }).waitFor();
+  await captureScreen(page, 'jobs-holds');
 });
 
 test('job screens', async ({ page, signInToDemo }) => {
@@ -13,4 +41,98 @@ test('job screens', async ({ page, signInToDemo }) => {
   await captureScreen(page, 'jobs-mine');
   await getButton(page, /about/).first().click();
   await captureScreen(page, 'jobs-detail');
+});
+
+test('empty screens', async ({ page, dealership }) => {
+  await signIn(page, dealership.admin);
+  await selectTab(page, /^Jobs/);
+  await captureScreen(page, 'jobs-board-empty');
+  await selectTab(page, /^To do/);
+  await captureScreen(page, 'jobs-list-empty');
+  await selectTab(page, 'Approvals');
+  await captureScreen(page, 'jobs-approvals-empty');
+});
+
+test('a running job with a long title, and a failed test', async ({ page, dealership }) => {
+  const vehicle = await dealership.checkIn({ ...FOCUS, processes: ['MOT'] });
+  await dealership.admin.perform(
+    actions.recordParking(vehicle.id, { lat: null, lng: null, accuracyM: null, bayNote: 'Row C, 14' }),
+  );
+  await dealership.addJob(vehicle.id, 'MOT', { title: LONG_TITLE, labourMinutes: 90, state: 'requested' });
+  await signIn(page, await dealership.addMember('process_user', { processes: ['MOT'] }));
+  await selectTab(page, 'My jobs');
+  await pressButton(page, /^Start: Remove/);
+  await captureScreen(page, 'jobs-clock-in-first');
+  await pressButton(page, 'Clock in and start');
+  await captureScreen(page, 'jobs-running-long-title');
+  await pressButton(page, 'Start: MOT test');
+  await captureScreen(page, 'jobs-running');
+  await pressButton(page, 'Complete');
+  await captureScreen(page, 'jobs-test-result');
+  await pressButton(page, 'Fail');
+  await captureScreen(page, 'jobs-test-failed');
+});
+
+test('approvals over budget', async ({ page, dealership }) => {
+  const vehicle = await dealership.checkIn({ ...FOCUS, processes: ['Workshop'] });
+  await dealership.admin.perform(actions.updateVehicle(vehicle.id, { budgetPence: 60_000 }));
+  for (const title of [LONG_TITLE, 'Bonnet stone chips', 'Tailgate dent'])
+    await dealership.addJob(vehicle.id, 'Bodyshop', { title, state: 'requested' });
+  await signIn(page, dealership.admin);
+  await selectTab(page, 'Approvals');
+  await captureScreen(page, 'jobs-approvals-over-budget');
+  await pressButton(page, /^Remove the nearside/);
+  await pressButton(page, 'Reject');
+  await page.getByRole('radio', { name: 'Get another quote' }).click();
+  await captureScreen(page, 'jobs-reject');
+  await pressButton(page, 'Reject job');
+  await captureScreen(page, 'jobs-detail-rejected');
+});
+
+test('actual cost and send back', async ({ page, dealership }) => {
+  const [job] = (await dealership.checkIn({ ...FOCUS, processes: ['Valet'] })).jobs;
+  await dealership.admin.perform(actions.completeJob(job));
+  await openJob(page, dealership.admin, job);
+  await pressButton(page, 'Record actual cost');
+  await fillField(page, 'Actual cost', '75');
+  await captureScreen(page, 'jobs-actual-cost');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'jobs-detail-completed');
+  await pressButton(page, 'Send back');
+  await fillField(page, 'Reason', 'Smears on the inside of the windscreen');
+  await captureScreen(page, 'jobs-send-back');
+  await pressButton(page, 'Send back');
+  await pressButton(page, /^Rework: Full valet/);
+  await captureScreen(page, 'jobs-detail-rework');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'jobs-menu');
+  await pressButton(page, 'Edit job');
+  await captureScreen(page, 'jobs-edit');
+});
+
+test('routing review', async ({ page, dealership }) => {
+  const job = { id: randomUUID(), vehicleId: (await dealership.checkIn(FOCUS)).id };
+  await dealership.admin.perform(
+    actions.reportDamage(job.vehicleId, job.id, {
+      source: 'manual',
+      area: 'roof',
+      damageType: 'tear',
+      severity: 'minor',
+      repairType: 'hood repair',
+      isConfirmed: true,
+    }),
+  );
+  await openJob(page, dealership.admin, job);
+  await captureScreen(page, 'jobs-routing-review');
+});
+
+test('a read-only workspace', async ({ page, server, dealership }) => {
+  const { jobs } = await dealership.checkIn({ ...FOCUS, processes: ['Workshop', 'Valet'] });
+  await dealership.admin.perform(actions.clockIn(dealership.siteId));
+  await dealership.admin.perform(actions.startJob(jobs[0]));
+  await runOperatorCommand(server, 'set-trial-end', dealership.admin.email, '2020-01-01');
+  await signIn(page, dealership.admin);
+  await selectTab(page, /^Jobs/);
+  await selectTab(page, /^To do/);
+  await captureScreen(page, 'jobs-read-only');
 });

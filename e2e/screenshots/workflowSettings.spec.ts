@@ -1,0 +1,61 @@
+import { actions, findPriceEntry } from '@prepline/domain';
+import { captureScreen, test } from '../support/screenshots';
+import { fillField, getButton, pressButton, signIn } from '../support/steps';
+
+async function openSettings(page, dealership, path) {
+  await signIn(page, dealership.admin);
+  await page.goto(`/settings/${path}`);
+  await getButton(page, /^Add /).waitFor();
+}
+
+test('process settings', async ({ page, dealership }) => {
+  await dealership.checkIn({ processes: ['Workshop'] });
+  await openSettings(page, dealership, 'processes');
+  await captureScreen(page, 'workflow-processes');
+  await pressButton(page, /^Workshop/);
+  await captureScreen(page, 'workflow-process');
+  await pressButton(page, /^Archive process/);
+  await captureScreen(page, 'workflow-archive-blocked');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^MOT/);
+  await pressButton(page, /^MOT test/);
+  await captureScreen(page, 'workflow-standard-job');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Archive process/);
+  await pressButton(page, 'Archive process');
+  await pressButton(page, 'Reorder');
+  await captureScreen(page, 'workflow-reorder');
+  await pressButton(page, 'Add process');
+  await captureScreen(page, 'workflow-add-process');
+});
+
+test('price and repair type settings', async ({ page, dealership }) => {
+  const { settings } = await dealership.admin.getState();
+  await dealership.admin.perform(
+    actions.deleteSetting('priceEntries', findPriceEntry(settings, 'deep clean', 'major').id),
+  );
+  await dealership.admin.perform(
+    actions.deleteSetting('routingRules', settings.routingRules.find((rule) => rule.repairType === 'dent removal').id),
+  );
+  await openSettings(page, dealership, 'prices');
+  await pressButton(page, /^Alloy refurb, major/);
+  await fillField(page, 'Price per panel', '1,200.00');
+  await captureScreen(page, 'workflow-price');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'workflow-prices');
+  await page.goto('/settings/repair-types');
+  await getButton(page, /^Scratch/).waitFor();
+  await captureScreen(page, 'workflow-repair-types');
+  await pressButton(page, /^Dent removal/);
+  await captureScreen(page, 'workflow-repair-type');
+});
+
+test('prep plan settings', async ({ page, dealership }) => {
+  await openSettings(page, dealership, 'prep-plans');
+  await pressButton(page, /^Default plan/);
+  await page.getByRole('radio', { name: 'Used retail' }).click();
+  await captureScreen(page, 'workflow-prep-plans');
+  await pressButton(page, /^Used retail/);
+  await captureScreen(page, 'workflow-prep-plan');
+});

@@ -1,0 +1,71 @@
+import { actions } from '@prepline/domain';
+import { countRequestedJobs, groupJobsByStage, sortVehicleJobs } from '@/lib/jobLists';
+import { createScenario, START_TIME } from '../../../domain/tests/support/createScenario';
+
+let scenario, vehicle;
+beforeEach(() => {
+  scenario = createScenario();
+  vehicle = scenario.checkIn({ processes: ['MOT', 'Valet'], mode: 'pending' });
+});
+
+function listTitles(stage, { member = scenario.manager, doneSince = START_TIME } = {}) {
+  const stages = groupJobsByStage([scenario.getVehicle(vehicle)], member, scenario.getState().settings, doneSince);
+  return stages[stage].map(({ job }) => job.title);
+}
+
+const perform = (action) => scenario.perform(scenario.manager, action);
+
+it('lists the job of an active process in To do', () => {
+  expect(listTitles('toDo')).toEqual(['MOT test']);
+});
+
+it('lists the job of a queued process in Waiting', () => {
+  expect(listTitles('waiting')).toEqual(['Full valet']);
+});
+
+it('moves the jobs of a held vehicle to Waiting', () => {
+  perform(actions.startHold(vehicle.id, { reason: 'parts', note: null, chaseDate: null }));
+
+  expect(listTitles('waiting')).toEqual(['MOT test', 'Full valet']);
+});
+
+it('omits jobs outside the member’s processes', () => {
+  expect(listTitles('toDo', { member: scenario.valeter })).toEqual([]);
+});
+
+it('omits the job that the member is timing', () => {
+  perform(actions.clockIn(scenario.siteId));
+  perform(actions.startJob(vehicle.jobs[0]));
+
+  expect(listTitles('toDo')).toEqual([]);
+});
+
+it('lists the latest completion first', () => {
+  perform(actions.completeJob(vehicle.jobs[0], 'pass'));
+  scenario.advanceMinutes(5);
+  perform(actions.completeJob(vehicle.jobs[1]));
+
+  expect(listTitles('done')).toEqual(['Full valet', 'MOT test']);
+});
+
+it('omits jobs completed before doneSince', () => {
+  perform(actions.completeJob(vehicle.jobs[0], 'pass'));
+
+  expect(listTitles('done', { doneSince: scenario.advanceMinutes(1) })).toEqual([]);
+});
+
+it('sorts a vehicle’s open jobs before its closed ones', () => {
+  perform(actions.cancelJob(vehicle.jobs[0]));
+
+  expect(sortVehicleJobs(scenario.getVehicle(vehicle).jobs, scenario.getState().settings)).toMatchObject([
+    { title: 'Full valet' },
+    { title: 'MOT test' },
+  ]);
+});
+
+it('does not count a cancelled request', () => {
+  scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' });
+  perform(actions.cancelJob(scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' })));
+
+  expect(countRequestedJobs([scenario.getVehicle(vehicle)])).toBe(1);
+});

@@ -1,0 +1,77 @@
+import { actions } from '@prepline/domain';
+import { screen } from 'expo-router/testing-library';
+import { getJobPath } from '@/lib/jobText';
+import { createTestDealership } from '../support/createTestDealership';
+import { press, renderApp } from '../support/renderApp';
+
+let dealership, vehicle, dentJob;
+beforeEach(() => {
+  dealership = createTestDealership();
+  vehicle = dealership.checkIn({ processes: ['Valet'] });
+  dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
+  dentJob = dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested', title: 'Door dent', estimatePence: 6500 });
+});
+
+const renderApprovals = () => renderApp(dealership, { url: '/approvals' });
+const listBodyshopJobs = () => dealership.getVehicle(vehicle.id).jobs.slice(1);
+const setBudget = (budgetPence) => dealership.perform(actions.updateVehicle(vehicle.id, { budgetPence }));
+
+it('approves only the selected jobs', async () => {
+  await renderApprovals();
+
+  await press('checkbox', 'Door dent');
+  await press('button', 'Approve 1 · £180.00');
+
+  expect(listBodyshopJobs()).toMatchObject([{ state: 'approved' }, { state: 'requested' }]);
+});
+
+it('opens one job of several', async () => {
+  await renderApprovals();
+
+  await press('button', /^Door dent/);
+
+  expect(screen).toHavePathname(getJobPath(dentJob));
+});
+
+it('rejects with a reason', async () => {
+  await renderApprovals();
+
+  await press('button', 'Reject');
+  await press('radio', 'Not needed');
+  await press('button', 'Reject 2 jobs');
+
+  expect(listBodyshopJobs()).toMatchObject([{ rejectReason: 'Not needed' }, { rejectReason: 'Not needed' }]);
+});
+
+it('refuses a rejection without a reason', async () => {
+  await renderApprovals();
+
+  await press('button', 'Reject');
+  await press('button', 'Reject 2 jobs');
+
+  expect(screen.getByText('Choose or type a reason')).toBeOnTheScreen();
+});
+
+it('shows the running total against the budget', async () => {
+  setBudget(25_000);
+  await renderApprovals();
+
+  expect(screen.getByText('£60.00 of the £250.00 budget approved')).toBeOnTheScreen();
+  expect(screen.getByText('Approving makes it £305.00 · £55.00 over budget')).toBeOnTheScreen();
+});
+
+it('updates the forecast with the selection', async () => {
+  setBudget(25_000);
+  await renderApprovals();
+
+  await press('checkbox', 'Door dent');
+
+  expect(screen.getByText('Approving makes it £240.00 · £10.00 left')).toBeOnTheScreen();
+});
+
+it('states unpriced jobs in the forecast', async () => {
+  dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested', estimatePence: undefined });
+  await renderApprovals();
+
+  expect(screen.getByText('Approving makes it £305.00 plus 1 unpriced')).toBeOnTheScreen();
+});

@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { actions } from '@prepline/domain';
+import { screen } from 'expo-router/testing-library';
+import { getJobPath } from '@/lib/jobText';
+import { createTestDealership } from '../support/createTestDealership';
+import { fillField, press, renderApp } from '../support/renderApp';
+
+let dealership, vehicle, testJob, valetJob;
+beforeEach(() => {
+  dealership = createTestDealership();
+  vehicle = dealership.checkIn({ processes: ['MOT', 'Valet'] });
+  [testJob, valetJob] = vehicle.jobs;
+});
+
+const getJob = ({ id }) => dealership.getVehicle(vehicle.id).jobs.find((job) => job.id === id);
+const renderJob = (job, member = dealership.admin) => renderApp(dealership, { member, url: getJobPath(job) });
+
+async function chooseMenuItem(name) {
+  await press('button', 'More actions');
+  await press('button', name);
+}
+
+it('compares a recorded actual cost with the estimate', async () => {
+  await renderJob(valetJob);
+
+  await press('button', 'Record actual cost');
+  await fillField('Actual cost', '75');
+  await press('button', 'Save');
+
+  expect(screen.getByText('£15.00 over the estimate')).toBeOnTheScreen();
+});
+
+it('clears an actual cost that is saved blank', async () => {
+  dealership.perform(actions.editJob(valetJob, { actualPence: 7500 }));
+  await renderJob(valetJob);
+
+  await press('button', /^Actual cost/);
+  await fillField('Actual cost', '');
+  await press('button', 'Save');
+
+  expect(getJob(valetJob).actualPence).toBeNull();
+});
+
+it('offers a process user neither actual cost nor send back', async () => {
+  dealership.perform(actions.completeJob(valetJob));
+  await renderJob(valetJob, dealership.addMember('process_user', { processes: ['Valet'] }));
+
+  expect(screen.getByText('Completed')).toBeOnTheScreen();
+  expect(screen.queryByText(/Record actual cost|Send back/)).toBeNull();
+});
+
+describe('after a send back', () => {
+  beforeEach(async () => {
+    dealership.perform(actions.completeJob(valetJob));
+    await renderJob(valetJob);
+    await press('button', 'Send back');
+    await press('radio', 'Poor finish');
+    await press('button', 'Send back');
+  });
+
+  it('shows the reason on the rework job', async () => {
+    await press('button', /^Rework: Full valet/);
+
+    expect(screen.getByText('Poor finish')).toBeOnTheScreen();
+  });
+
+  it('links the rework job to the original', async () => {
+    await press('button', /^Rework: Full valet/);
+    await press('button', /^Full valet/);
+
+    expect(screen).toHavePathname(getJobPath(valetJob));
+  });
+
+  it('does not offer a second send back', () => {
+    expect(screen.queryByLabelText('Send back')).toBeNull();
+  });
+});
+
+it('asks pass or fail when a test is completed without a timer', async () => {
+  await renderJob(testJob);
+
+  await chooseMenuItem(/^Complete without a timer/);
+  await press('button', 'Pass');
+
+  expect(getJob(testJob).testResult).toBe('pass');
+});
+
+it('undoes a completion', async () => {
+  dealership.perform(actions.completeJob(valetJob));
+  await renderJob(valetJob);
+
+  await press('button', 'Undo completion');
+
+  expect(getJob(valetJob).state).toBe('approved');
+});
+
+it('reopens a rejected job as planned', async () => {
+  const job = dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
+  dealership.perform(actions.rejectJob(job, 'Too expensive'));
+  await renderJob(job);
+
+  await press('button', 'Reopen');
+
+  expect(getJob(job).state).toBe('planned');
+});
+
+it('cancels a job after a confirmation', async () => {
+  await renderJob(valetJob);
+
+  await chooseMenuItem('Cancel job');
+  await press('button', 'Cancel job');
+
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+});
+
+it('says why Start is disabled', async () => {
+  const job = dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
+  await renderJob(job, dealership.addMember('process_user', { processes: ['Bodyshop'] }));
+
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+  expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+});
+
+it('opens Report damage for the job’s vehicle', async () => {
+  await renderJob(valetJob);
+
+  await press('button', 'Report damage');
+
+  expect(screen).toHavePathname(`/vehicles/${vehicle.id}/damage/new`);
+});
+
+describe('routing review', () => {
+  let job;
+  beforeEach(async () => {
+    job = { id: randomUUID(), vehicleId: vehicle.id };
+    const damage = { source: 'manual', area: 'roof', damageType: 'tear', severity: 'minor', repairType: 'hood repair' };
+    dealership.perform(actions.reportDamage(vehicle.id, job.id, { ...damage, isConfirmed: true }));
+    await renderJob(job);
+  });
+
+  it('is cleared by confirming the process', async () => {
+    await press('button', 'Keep it here');
+
+    expect(getJob(job)).toMatchObject({ needsRoutingReview: false, processId: dealership.getProcessId('Workshop') });
+  });
+
+  it('is cleared by moving the job', async () => {
+    await press('button', 'Move it');
+    await press('radio', 'Bodyshop');
+
+    expect(getJob(job)).toMatchObject({ needsRoutingReview: false, processId: dealership.getProcessId('Bodyshop') });
+  });
+});

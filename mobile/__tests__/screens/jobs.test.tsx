@@ -1,0 +1,160 @@
+import { actions, getCalendarDate } from '@prepline/domain';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { createTestDealership } from '../support/createTestDealership';
+import { advanceTime, press, renderApp } from '../support/renderApp';
+
+let dealership, vehicle, member;
+beforeEach(() => {
+  dealership = createTestDealership();
+  vehicle = dealership.checkIn({ processes: ['MOT', 'Valet'] });
+  member = dealership.addMember('process_user', { processes: ['MOT', 'Valet'] });
+  dealership.perform(actions.clockIn(dealership.siteId), { member });
+});
+
+const getToday = () => getCalendarDate(new Date().toISOString(), 'Europe/London');
+const findJob = (title) => dealership.getVehicle(vehicle.id).jobs.find((job) => job.title === title);
+const startJob = (title) => dealership.perform(actions.startJob(findJob(title)), { member });
+const holdVehicle = ({ id }) =>
+  dealership.perform(actions.startHold(id, { reason: 'parts', note: 'Wing mirror', chaseDate: getToday() }));
+
+describe('My jobs', () => {
+  const renderMyJobs = () => renderApp(dealership, { member, url: '/jobs' });
+
+  async function completeJob(title) {
+    startJob(title);
+    await renderMyJobs();
+    await press('button', 'Complete');
+  }
+
+  it('ignores a second Start while the rows shift', async () => {
+    await renderMyJobs();
+
+    fireEvent.press(screen.getByLabelText('Start: MOT test'));
+    await advanceTime(200);
+    await press('button', 'Start: Full valet');
+
+    expect(dealership.getVehicle(vehicle.id).timeEntries).toMatchObject([{ jobId: findJob('MOT test').id, end: null }]);
+  });
+
+  it('offers Resume after a pause', async () => {
+    startJob('Full valet');
+    await renderMyJobs();
+
+    await press('button', 'Pause');
+
+    expect(screen.getByLabelText('Resume: Full valet')).toBeEnabled();
+  });
+
+  it('undoes a completion from the toast', async () => {
+    await completeJob('Full valet');
+
+    await press('button', 'Undo');
+
+    expect(findJob('Full valet')).toMatchObject({ state: 'in_progress', revision: 1 });
+  });
+
+  it('opens Record parking from the toast', async () => {
+    await completeJob('Full valet');
+
+    await press('button', 'Record parking');
+
+    expect(screen).toHavePathname(`/vehicles/${vehicle.id}/park`);
+  });
+
+  it('offers the retest after a failed test', async () => {
+    await completeJob('MOT test');
+
+    await press('button', 'Fail');
+
+    expect(screen.getByLabelText('Start: Retest: MOT test')).toBeOnTheScreen();
+  });
+
+  it('does not take a double tap on Complete as a pass', async () => {
+    startJob('MOT test');
+    await renderMyJobs();
+
+    fireEvent.press(screen.getByLabelText('Complete'));
+    await advanceTime(200);
+    await press('button', 'Pass');
+
+    expect(findJob('MOT test').state).toBe('in_progress');
+  });
+
+  it('gives the reason for a held vehicle’s jobs in Waiting', async () => {
+    holdVehicle(vehicle);
+    await renderMyJobs();
+
+    await press('tab', 'Waiting 2');
+
+    expect(screen.getAllByText('On hold · Parts')).toHaveLength(2);
+  });
+
+  it('marks the jobs of a sold vehicle', async () => {
+    dealership.perform(actions.updateVehicle(vehicle.id, { isSold: true, dueDate: getToday() }));
+    await renderMyJobs();
+
+    expect(screen.getAllByText('Sold · due today')).toHaveLength(2);
+  });
+
+  it('offers only Pause in a read-only workspace', async () => {
+    startJob('Full valet');
+    const state = dealership.getState();
+    dealership.workspace.commitState({ ...state, workspace: { ...state.workspace, status: 'expired' } });
+    await renderMyJobs();
+
+    expect(screen.getAllByLabelText(/^(Pause|Complete|Start)/)).toEqual([screen.getByLabelText('Pause')]);
+  });
+});
+
+describe('board', () => {
+  const renderBoard = () => renderApp(dealership, { url: '/jobs' });
+
+  it('shows who is working on what', async () => {
+    startJob('Full valet');
+    await renderBoard();
+
+    expect(screen.getByText('Vicky Shaw · AB12 CDE · Full valet')).toBeOnTheScreen();
+  });
+
+  it('shows a held vehicle with its reason and chase date', async () => {
+    holdVehicle(vehicle);
+    await renderBoard();
+
+    expect(screen.getByText('Parts · Wing mirror')).toBeOnTheScreen();
+    expect(screen.getByText('Chase today')).toBeOnTheScreen();
+  });
+
+  it('opens every hold when there are more than it shows', async () => {
+    for (const registration of ['CAR1', 'CAR2', 'CAR3', 'CAR4']) holdVehicle(dealership.checkIn({ registration }));
+    await renderBoard();
+
+    await press('button', 'All 4 cars on hold');
+
+    expect(screen.getAllByText('Parts · Wing mirror')).toHaveLength(4);
+  });
+
+  it('opens a job through its process', async () => {
+    await renderBoard();
+
+    await press('button', /^Valet/);
+    await press('button', /^Full valet/);
+
+    expect(screen).toHavePathname(`/vehicles/${vehicle.id}/jobs/${findJob('Full valet').id}`);
+  });
+
+  it('lets a manager time a job from the staged list', async () => {
+    await renderBoard();
+
+    await press('tab', 'To do 2');
+    await press('button', 'Start: Full valet');
+    await press('button', 'Clock in and start');
+
+    expect(dealership.getVehicle(vehicle.id).timeEntries).toMatchObject([{ uid: dealership.admin.uid, end: null }]);
+  });
+
+  it.each(['/holds', '/processes/any'])('refuses a process user %s', async (url) => {
+    await renderApp(dealership, { member, url });
+
+    expect(screen.getByText('Not available for your role')).toBeOnTheScreen();
+  });
+});
