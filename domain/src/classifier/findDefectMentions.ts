@@ -12,7 +12,8 @@ export interface DefectMention {
 }
 
 /** A negation reaches across these, as in "no sign of deep scratches or dents". */
-const NEGATION_SCOPE: Token['kind'][] = ['unknown', 'severity', 'defect', 'verb'];
+const NEGATION_SCOPE_KINDS: Token['kind'][] = ['unknown', 'severity', 'defect'];
+const NEGATION_SCOPE_PHRASES = ['or', 'got'];
 /** These follow their defect ("about six inches"), whereas other severities precede it ("six inch scratch"). */
 const TRAILING_SEVERITY = /inches|metres|meters|feet|^not|^down to|^through|polish out/;
 
@@ -47,7 +48,8 @@ export function findDefectMentions(tokens: Token[]): DefectMention[] {
       if (modifiedIndex !== undefined && !severityByIndex.has(modifiedIndex))
         severityByIndex.set(modifiedIndex, token.severity);
     }
-    const continuesNegation = token.phrase === 'or' || NEGATION_SCOPE.includes(token.kind);
+    const continuesNegation =
+      NEGATION_SCOPE_KINDS.includes(token.kind) || NEGATION_SCOPE_PHRASES.includes(token.phrase);
     isNegated = token.kind === 'negation' || (isNegated && continuesNegation);
   });
   return mentions;

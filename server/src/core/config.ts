@@ -6,6 +6,9 @@ const SETTING_GROUPS = [
   ['SMTP_URL', 'MAIL_FROM'],
 ] as const;
 
+/** Where Debian's pocketsphinx-en-us package installs the model. */
+export const DEFAULT_SPEECH_MODEL_DIRECTORY = '/usr/share/pocketsphinx/model/en-us';
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const configSchema = z
@@ -19,7 +22,7 @@ const configSchema = z
     AUTH_REQUESTS_PER_ADDRESS: positiveIntegerSchema.default(1000),
     PULL_PAGE_SIZE: positiveIntegerSchema.default(500),
     MEDIA_DIRECTORY: z.string(),
-    SPEECH_MODEL_DIRECTORY: z.string().default('/usr/share/pocketsphinx/model/en-us'),
+    SPEECH_MODEL_DIRECTORY: z.string().default(DEFAULT_SPEECH_MODEL_DIRECTORY),
     TRANSCRIPTION_CONCURRENCY: positiveIntegerSchema.default(2),
     ANALYSIS_WAIT_SECONDS: positiveIntegerSchema.default(25),
     LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

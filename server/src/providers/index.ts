@@ -3,6 +3,7 @@ import { createSmtpMailer } from './mail/createSmtpMailer';
 import type { Mailer } from './mail/types';
 import { createDiskStorage } from './mediaStorage/createDiskStorage';
 import type { MediaStorage } from './mediaStorage/types';
+import { createPocketSphinxTranscriber } from './transcriber/createPocketSphinxTranscriber';
 import type { Transcriber } from './transcriber/types';
 import { createDvsaClient } from './vehicleRecords/createDvsaClient';
 import type { VehicleRecords } from './vehicleRecords/types';
@@ -23,6 +24,6 @@ export function createProviders(config: Config): Providers {
     vehicleRecords: createDvsaClient(config),
     mailer: createSmtpMailer(config),
     mediaStorage: createDiskStorage(config.MEDIA_DIRECTORY),
-    transcriber: null,
+    transcriber: createPocketSphinxTranscriber(config),
   };
 }

@@ -11,7 +11,7 @@ export function buildPhoto(format: 'jpeg' | 'png' = 'jpeg') {
     .toBuffer();
 }
 
-export function buildMp4Box(type: string, content: Buffer, contentLength = content.length) {
+function buildMp4Box(type: string, content: Buffer, contentLength = content.length) {
   const header = Buffer.alloc(8);
   header.writeUInt32BE(8 + contentLength);
   header.write(type, 4);

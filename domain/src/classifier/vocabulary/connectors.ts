@@ -3,8 +3,8 @@ import { splitPhrases } from './splitPhrases';
 /** The words that show which defect belongs to which area. */
 export const CONNECTOR_PHRASES = {
   preposition: splitPhrases('on, to, in, along, across, down, at, over, all over, round, around'),
-  verb: splitPhrases("is, has, has got, are, have, got, has been, was, looks, it's, with, shows"),
-  conjunction: splitPhrases('and, also, plus, or, as well as'),
+  verb: splitPhrases("is, has, has got, are, have, got, has been, had, was, looks, it's, with, shows"),
+  conjunction: splitPhrases('and, also, plus, or, as well as, into'),
   separator: splitPhrases("then, and then, but, next, there's, there is, there are, we've got, i've got"),
   negation: splitPhrases("no, not, without, isn't, aren't, hasn't, can't see, don't see, free of, free from"),
   /** The part that follows only locates the damage, as in "door scratched under the mirror". */
