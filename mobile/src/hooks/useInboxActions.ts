@@ -25,8 +25,8 @@ export function useInboxActions() {
         else router.navigate(path);
       },
       /** The items in `currentIds` are on the screen already, so they are never notified. */
-      setWantsNotifications(wantsNotifications: boolean, currentIds: readonly string[]): void {
-        Promise.all([inbox.setWantsNotifications(wantsNotifications), inbox.markNotified(currentIds)]).catch(
+      setNotificationsEnabled(areNotificationsEnabled: boolean, currentIds: readonly string[]): void {
+        Promise.all([inbox.setNotificationsEnabled(areNotificationsEnabled), inbox.markNotified(currentIds)]).catch(
           reportWriteFailure,
         );
       },

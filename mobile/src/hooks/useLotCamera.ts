@@ -3,7 +3,7 @@ import { shallow } from 'zustand/shallow';
 import type { Coordinate } from '@/lib/geodesy';
 import { fitRegion } from '@/lib/mapRegion';
 
-const FIT_OPTIONS = { paddingFactor: 1.35 };
+const FIT_OPTIONS = { paddingFactor: 1.5 };
 
 /** Fits the lot map to `pins` when their bounds change, as after a search. Other updates leave the user's view alone. */
 export function useLotCamera(pins: readonly Coordinate[]) {

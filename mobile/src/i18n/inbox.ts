@@ -9,7 +9,7 @@ export const inboxStrings = {
   managerEmptyMessage: 'Approvals, mentions, damage to check, overdue cars and things to chase appear here.',
   processUserEmptyMessage: 'New work, decisions on your requests and mentions appear here.',
   notify: 'Notify me',
-  notifyDescription: 'When the phone checks in the background. Alerts can be 15 minutes to several hours late.',
+  notifyDescription: 'Alerts can be 15 minutes to several hours late.',
   notifyDenied: 'Notifications are off for Prepline',
   notifyDeniedDetail: 'Open Settings to allow them.',
   formatSummaryTitle: (count: number) => `${formatCount(count, 'new item')} in your inbox`,

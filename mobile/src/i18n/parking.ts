@@ -76,6 +76,7 @@ export const findStrings = {
   bay: 'Bay',
   keyHolder: 'Has the keys',
   formatParkedBy: (timeAgo: string, name: string) => `Parked ${timeAgo} by ${name}`,
+  bayNoteOnlyTitle: 'Go by the bay note',
   bayNoteOnlyMessage: 'Saved without a GPS position, so it may be indoors.',
   unparkedTitle: 'No parking recorded',
   unparkedMessage: 'When you find it, record where it is for the next person.',

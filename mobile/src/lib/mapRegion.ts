@@ -12,8 +12,11 @@ export interface MapSize {
 }
 
 const MIN_SPAN_M = 40;
-const DEFAULT_PADDING_FACTOR = 1.8;
-const INNER_FRACTION = 0.7;
+const DEFAULT_PADDING_FACTOR = 2.2;
+// Pins are drawn above their coordinates, so more of the padding goes at the top.
+const NORTH_OFFSET_FRACTION = 0.17;
+// Must contain every coordinate of a newly fitted region, or it would be refitted endlessly.
+const INNER_FRACTION = 0.75;
 
 function getLngScale(lat: number): number {
   return Math.cos(lat * RADIANS_PER_DEGREE);
@@ -33,7 +36,7 @@ export function fitRegion(
   const lng = getRange(coordinates.map((coordinate) => coordinate.lng));
   const minLatDelta = Math.max(MIN_SPAN_M, minSpanM) / METRES_PER_DEGREE;
   return {
-    lat: lat.centre,
+    lat: lat.centre + lat.span * NORTH_OFFSET_FRACTION,
     lng: lng.centre,
     latDelta: Math.max(lat.span * paddingFactor, minLatDelta),
     lngDelta: Math.max(lng.span * paddingFactor, minLatDelta / getLngScale(lat.centre)),

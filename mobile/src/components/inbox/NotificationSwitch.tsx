@@ -10,14 +10,14 @@ import { getInbox } from '@/services/inbox/getInbox';
 
 export function NotificationSwitch({ items }: { items: readonly InboxItem[] }) {
   const { notifications, openSystemSettings } = useAdapters();
-  const { wantsNotifications } = useStore(getInbox(useMemberServices()).store);
-  const { setWantsNotifications } = useInboxActions();
+  const { areNotificationsEnabled } = useStore(getInbox(useMemberServices()).store);
+  const { setNotificationsEnabled } = useInboxActions();
   const [hasPermission, setHasPermission] = useState(true);
   useActiveEffect(useCallback(() => void notifications.hasPermission().then(setHasPermission), [notifications]));
 
   async function switchNotifications(isOn: boolean): Promise<void> {
     if (isOn) setHasPermission(await notifications.requestPermission());
-    setWantsNotifications(
+    setNotificationsEnabled(
       isOn,
       items.map((item) => item.id),
     );
@@ -29,11 +29,11 @@ export function NotificationSwitch({ items }: { items: readonly InboxItem[] }) {
         <SwitchRow
           title={inboxStrings.notify}
           subtitle={inboxStrings.notifyDescription}
-          isOn={wantsNotifications}
+          isOn={areNotificationsEnabled}
           onChange={switchNotifications}
         />
       </ListGroup>
-      {wantsNotifications && !hasPermission && (
+      {areNotificationsEnabled && !hasPermission && (
         <Banner
           tone="warning"
           icon="inboxOff"

@@ -24,7 +24,7 @@ export function ParkingDetails({ vehicle, fix }: { vehicle: Vehicle; fix: Parkin
         <Banner tone="warning" message={findStrings.formatRoughPosition(formatAccuracy(accuracyM))} />
       )}
       <Row align="stretch" isWrapping>
-        {fix?.bayNote && fix.lat !== null ? <StatTile value={fix.bayNote} label={findStrings.bay} /> : null}
+        {fix?.bayNote ? <StatTile value={fix.bayNote} label={findStrings.bay} /> : null}
         {vehicle.keyTag !== null && <StatTile value={vehicle.keyTag} label={vehicleFieldStrings.keyTag} />}
         {vehicle.keyHolderUid !== null && (
           <StatTile value={getMemberName(settings, vehicle.keyHolderUid)} label={findStrings.keyHolder} />

@@ -56,11 +56,7 @@ function FindVehicle({ vehicle }: { vehicle: Vehicle }) {
         />
       )}
       {fix && !destination && (
-        <EmptyState
-          icon="parking"
-          title={fix.bayNote ?? parkingStrings.parked}
-          message={findStrings.bayNoteOnlyMessage}
-        />
+        <EmptyState icon="parking" title={findStrings.bayNoteOnlyTitle} message={findStrings.bayNoteOnlyMessage} />
       )}
       {destination && <Guidance destination={destination} accuracyM={fix.accuracyM} />}
       <ParkingDetails vehicle={vehicle} fix={fix} />

@@ -10,10 +10,10 @@ const MAX_STORED_ID_COUNT = MAX_INBOX_ITEM_COUNT * 4;
 interface InboxState {
   readIds: readonly string[];
   notifiedIds: readonly string[];
-  wantsNotifications: boolean;
+  areNotificationsEnabled: boolean;
 }
 
-const DEFAULT_STATE: InboxState = { readIds: [], notifiedIds: [], wantsNotifications: false };
+const DEFAULT_STATE: InboxState = { readIds: [], notifiedIds: [], areNotificationsEnabled: false };
 
 function createInbox({ storage, identity }: MemberServices) {
   const inboxStorage = storage.durable.createScope('inbox');
@@ -41,7 +41,7 @@ function createInbox({ storage, identity }: MemberServices) {
     selectItems: createInboxSelector(identity.uid),
     markRead: (ids: readonly string[]) => addIds('readIds', ids),
     markNotified: (ids: readonly string[]) => addIds('notifiedIds', ids),
-    setWantsNotifications: (wantsNotifications: boolean) => updateState(() => ({ wantsNotifications })),
+    setNotificationsEnabled: (areNotificationsEnabled: boolean) => updateState(() => ({ areNotificationsEnabled })),
   };
 }
 

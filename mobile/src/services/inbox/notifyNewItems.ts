@@ -9,9 +9,9 @@ import { getInbox } from './getInbox';
 export async function notifyNewItems(memberServices: MemberServices, notifications: Notifications): Promise<void> {
   const inbox = getInbox(memberServices);
   await inbox.loading;
-  const { readIds, notifiedIds, wantsNotifications } = inbox.store.getState();
+  const { readIds, notifiedIds, areNotificationsEnabled } = inbox.store.getState();
   const { view } = memberServices.replica.store.getState();
-  if (!view || !wantsNotifications || !(await notifications.hasPermission())) return;
+  if (!view || !areNotificationsEnabled || !(await notifications.hasPermission())) return;
 
   const now = memberServices.clock.getNow();
   const { timeZone } = view.workspace;
