@@ -15,7 +15,7 @@ function TestMap({ markers, ...props }) {
   );
 }
 
-/** Besides the adapter's own methods, `location` has the controls with which a test plays the phone. */
+/** Besides the adapter's own methods, `location` has controls that simulate the device. */
 export function createLocationAdapters(access = 'granted') {
   const fixListeners = new Set();
   const headingListeners = new Set();

@@ -1,4 +1,4 @@
-/** Besides the adapter's own methods, `notifications` has the controls with which a test plays the phone. */
+/** Besides the adapter's own methods, `notifications` has controls that simulate the device. */
 export function createNotificationAdapters() {
   const tapListeners = new Set();
   const notifications = {

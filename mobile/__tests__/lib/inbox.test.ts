@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import { actions, getCalendarDate } from '@prepline/domain';
+import { createVehicleIndex } from '@/lib/createVehicleIndex';
+import { createInboxSelector } from '@/lib/inbox/createInboxSelector';
+import { createScenario } from '../../../domain/tests/support/createScenario';
+
+const MINUTES_PER_DAY = 1440;
+
+let scenario, vehicle, manager, bodyTechnician, valeter, listEntries;
+beforeEach(() => {
+  scenario = createScenario();
+  ({ manager, bodyTechnician, valeter } = scenario);
+  vehicle = scenario.checkIn();
+  listEntries = createVehicleIndex(scenario.getState().workspace);
+});
+
+function buildSource() {
+  const state = scenario.getState();
+  const now = scenario.getNow();
+  const { timeZone } = state.workspace;
+  return { ...state, entries: listEntries(state.vehicles), timeZone, now, today: getCalendarDate(now, timeZone) };
+}
+
+const listItems = (member, kind) => createInboxSelector(member.uid)(buildSource()).filter((item) => item.kind === kind);
+
+function requestJob(member = bodyTechnician) {
+  const job = scenario.addJob(vehicle, 'Bodyshop');
+  scenario.perform(member, actions.requestJob(job));
+  return scenario.getJob(job);
+}
+
+describe('approvals', () => {
+  it('asks a manager to decide a requested job', () => {
+    requestJob();
+
+    expect(listItems(manager, 'approval_needed')).toMatchObject([
+      { detail: '£180.00 · Rear bumper scratch · Olivia Hart', path: '/approvals', registration: 'AB12CDE' },
+    ]);
+  });
+
+  it('does not ask a process user', () => {
+    requestJob();
+
+    expect(listItems(bodyTechnician, 'approval_needed')).toEqual([]);
+  });
+
+  it('does not ask the manager of another site', () => {
+    requestJob();
+    manager.siteIds = [randomUUID()];
+
+    expect(listItems(manager, 'approval_needed')).toEqual([]);
+  });
+
+  it('drops the item once a colleague decides', () => {
+    scenario.perform(scenario.admin, actions.approveJob(requestJob()));
+
+    expect(listItems(manager, 'approval_needed')).toEqual([]);
+  });
+});
+
+describe('decisions', () => {
+  it('tells the requester of an approval', () => {
+    const job = requestJob();
+    scenario.perform(manager, actions.approveJob(job));
+
+    expect(listItems(bodyTechnician, 'request_approved')).toMatchObject([
+      { path: `/vehicles/${vehicle.id}/jobs/${job.id}` },
+    ]);
+  });
+
+  it('gives the reason for a rejection', () => {
+    scenario.perform(manager, actions.rejectJob(requestJob(), 'Going to auction'));
+
+    expect(listItems(bodyTechnician, 'request_rejected')).toMatchObject([
+      { detail: 'Rear bumper scratch · Going to auction' },
+    ]);
+  });
+
+  it("omits a manager's decision on their own request", () => {
+    scenario.perform(manager, actions.approveJob(requestJob(manager)));
+
+    expect(listItems(manager, 'request_approved')).toEqual([]);
+  });
+
+  it('expires a decision after 14 days', () => {
+    scenario.perform(manager, actions.approveJob(requestJob()));
+    scenario.advanceMinutes(15 * MINUTES_PER_DAY);
+
+    expect(listItems(bodyTechnician, 'request_approved')).toEqual([]);
+  });
+});
+
+it("lists work that has reached the member's process", () => {
+  const job = scenario.addJob(vehicle, 'Bodyshop');
+
+  expect(listItems(bodyTechnician, 'work_arrived')).toMatchObject([
+    { title: 'Ready for Bodyshop', path: `/vehicles/${vehicle.id}/jobs/${job.id}` },
+  ]);
+});
+
+it('omits work that is queued behind another process', () => {
+  scenario.addJob(vehicle, 'Bodyshop');
+  scenario.addJob(vehicle, 'Valet');
+
+  expect(listItems(valeter, 'work_arrived')).toEqual([]);
+});
+
+it('lists a mention for the mentioned member only', () => {
+  scenario.perform(scenario.admin, actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }));
+
+  expect(listItems(manager, 'mention')).toMatchObject([
+    { detail: 'Keys?', path: `/vehicles/${vehicle.id}?tab=activity` },
+  ]);
+  expect(listItems(scenario.admin, 'mention')).toEqual([]);
+});
+
+it('lists a damage draft that a manager can review', () => {
+  const itemId = randomUUID();
+  scenario.perform(scenario.admin, actions.reportDamage(vehicle.id, itemId, { source: 'photo' }));
+
+  expect(listItems(manager, 'damage_ready')).toMatchObject([{ path: `/vehicles/${vehicle.id}/damage/${itemId}` }]);
+});
+
+it('omits a damage draft that awaits transcription', () => {
+  scenario.perform(
+    manager,
+    actions.reportDamage(vehicle.id, randomUUID(), { source: 'voice', mediaIds: [randomUUID()] }),
+  );
+
+  expect(listItems(manager, 'damage_ready')).toEqual([]);
+});
+
+it.each([
+  [5, []],
+  [6, ['Was due 8 Jan']],
+])('on day %i of 5 lists the overdue items %j', (dayNumber, expected) => {
+  scenario.advanceMinutes((dayNumber - 1) * MINUTES_PER_DAY);
+
+  expect(listItems(manager, 'overdue').map((item) => item.detail)).toEqual(expected);
+});
+
+it.each([
+  ['2027-01-05', []],
+  ['2027-01-04', ['Waiting for parts · Mirror']],
+])('on 4 January lists a chase date of %s as %j', (chaseDate, expected) => {
+  scenario.perform(manager, actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror', chaseDate }));
+
+  expect(listItems(manager, 'chase_due').map((item) => item.detail)).toEqual(expected);
+});
+
+it.each([
+  ['manager', 15, ['/timesheets']],
+  ['valeter', 15, ['/clock']],
+  ['bodyTechnician', 15, []],
+  ['manager', 13, []],
+])("leads the %s from a valeter's %i-hour open shift to %j", (memberName, hourCount, expected) => {
+  scenario.perform(valeter, actions.clockIn(scenario.siteId));
+  scenario.advanceMinutes(hourCount * 60);
+
+  expect(listItems(scenario[memberName], 'clock_flagged').map((item) => item.path)).toEqual(expected);
+});
+
+it("reuses a vehicle's items when another vehicle changes", () => {
+  requestJob();
+  const selectItems = createInboxSelector(manager.uid);
+  const [item] = selectItems(buildSource());
+
+  scenario.checkIn({ registration: 'YK71RTO' });
+
+  expect(selectItems(buildSource())).toContain(item);
+});
+
+it('lists the newest item first', () => {
+  requestJob();
+  scenario.advanceMinutes(1);
+  scenario.perform(scenario.admin, actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }));
+  scenario.advanceMinutes(1);
+  requestJob();
+
+  const items = createInboxSelector(manager.uid)(buildSource());
+
+  expect(items.map((item) => item.kind)).toEqual(['approval_needed', 'mention', 'approval_needed']);
+});
