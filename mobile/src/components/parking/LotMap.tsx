@@ -39,7 +39,7 @@ export function LotMap({ vehicles }: { vehicles: readonly Vehicle[] }) {
   if (!lot) return <EmptyState icon="parking" title={lotMapStrings.emptyTitle} message={lotMapStrings.emptyMessage} />;
 
   return (
-    <Column gap="sm" isFlexible style={styles.container}>
+    <Column gap="sm" isFlexible>
       {lots.length > 1 && (
         <ScrollView
           horizontal
@@ -63,8 +63,4 @@ export function LotMap({ vehicles }: { vehicles: readonly Vehicle[] }) {
   );
 }
 
-const styles = StyleSheet.create({
-  container: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  sites: { flexGrow: 0, flexShrink: 0 },
-  siteChips: { gap: SPACING.sm },
-});
+const styles = StyleSheet.create({ sites: { flexGrow: 0, flexShrink: 0 }, siteChips: { gap: SPACING.sm } });
