@@ -91,7 +91,8 @@ test.describe('a lot map of 500 vehicles', () => {
   test('zooms through clusters to a list of vehicles', async ({ page }) => {
     await expect(async () => {
       const labels = await getButton(page, /vehicles here/).allTextContents();
-      expect(labels.reduce((total, label) => total + Number(label), 0)).toBe(500);
+      const singlePinCount = await getButton(page, /^LOT/).count();
+      expect(labels.reduce((total, label) => total + Number(label), singlePinCount)).toBe(500);
     }).toPass();
 
     await expect(async () => {
