@@ -4,15 +4,17 @@ import type { Page } from '@playwright/test';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { seedDemo } from '../../dev/demo/seedDemo';
 import { expect, test as base } from './fixtures';
+import { scaleText } from './scaleText';
 import { signIn } from './steps';
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
-const SETTLE_MS = 350;
+const SETTLE_MS = 250;
 
 // The first variant runs last, so that the test continues at the default size.
 const VARIANTS = [
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 } },
-  { name: 'dark-small', colorScheme: 'dark', viewport: { width: 320, height: 568 } },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
+  { name: 'dark-small', colorScheme: 'dark', viewport: { width: 320, height: 568 }, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 2 },
 ] as const;
 
 /** Adds `signInToDemo`. The tests of one worker share the demo dealership, so they should not change it much. */
@@ -37,9 +39,10 @@ async function checkAccessibility(page: Page, screenName: string) {
 
 /** Saves the screen in each variant and checks its accessibility. */
 export async function captureScreen(page: Page, screenName: string) {
-  for (const { name, colorScheme, viewport } of [...VARIANTS].reverse()) {
+  for (const { name, colorScheme, viewport, fontScale } of [...VARIANTS].reverse()) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
+    await scaleText(page, fontScale);
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${screenName}.png` });
   }
