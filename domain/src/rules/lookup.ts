@@ -28,5 +28,6 @@ export function applyLookupResult(vehicle: Vehicle, lookup: VehicleLookup | null
 
   const { testExpiry, testStatus, advisories } = lookup;
   const recallStatus = lookup.recallStatus === 'unavailable' ? filledVehicle.recallStatus : lookup.recallStatus;
-  return { ...filledVehicle, testExpiry, testStatus, advisories, recallStatus };
+  const isRecallResolved = vehicle.isRecallResolved && recallStatus === vehicle.recallStatus;
+  return { ...filledVehicle, testExpiry, testStatus, advisories, recallStatus, isRecallResolved };
 }
