@@ -8,7 +8,7 @@ const DEV_IMPORT = { regex: '(^|/)dev(/|$)', message: 'Production code must not 
 
 const NATIVE_IMPORT = {
   regex:
-    '^(expo-(audio|background-task|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|linking|location|network|notifications|print|secure-store|sharing|task-manager|video)|react-native-maps|@react-native-async-storage/.*|@react-native-community/.*)(/|$)',
+    '^(expo-(audio|background-task|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|keep-awake|linking|location|network|notifications|print|secure-store|sharing|task-manager|video)|react-native-maps|@react-native-async-storage/.*|@react-native-community/.*)(/|$)',
   message: 'Import native modules in src/device/ and reach them through an adapter.',
 };
 

@@ -1,6 +1,7 @@
 import { useEventListener } from 'expo';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder, type RecordingOptions } from 'expo-audio';
 import { File } from 'expo-file-system';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo, useRef } from 'react';
 import { MAX_VOICE_SECONDS } from '@/constants/capture';
 import { deleteIfPresent } from './mediaFiles';
@@ -14,6 +15,8 @@ const RECORDING_OPTIONS: RecordingOptions = {
 };
 
 export function useVoiceRecorder(onFinish: (file: CapturedFile | null) => void): VoiceRecorder {
+  // Auto-lock would end the recording during a walk round the car.
+  useKeepAwake();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const unfinishedUri = useRef<string | null>(null);
 
