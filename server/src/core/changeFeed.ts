@@ -55,6 +55,8 @@ export async function openChangeFeed(databaseUrl: string, logger: Logger): Promi
 
   return {
     subscribe(subscriber) {
+      // A request that was in flight at shutdown can subscribe after `close`.
+      if (isClosed) setImmediate(subscriber.onClose);
       const subscribers = subscribersByWorkspace.get(subscriber.workspaceId) ?? new Set();
       subscribersByWorkspace.set(subscriber.workspaceId, subscribers.add(subscriber));
       return () => {

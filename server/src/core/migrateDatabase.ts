@@ -14,6 +14,7 @@ export async function migrateDatabase(databaseUrl: string, migrationsDirectory: 
       direction: 'up',
       migrationsTable: 'schema_migrations',
       singleTransaction: true,
+      advisoryLockMode: 'wait',
       log: (message) => logger.debug(message),
     });
   } finally {

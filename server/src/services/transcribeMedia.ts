@@ -2,7 +2,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { applyTranscription, MAX_NOTE_LENGTH, type Media, type Transcription } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 import type { Dependencies } from '../dependencies';
-import { TRANSCRIPTION_TIMEOUT_MS } from '../providers/transcriber/types';
 import { findMedia } from '../queries/media';
 import type { VersionedTransaction } from '../queries/recordTable';
 import { enqueueTasks } from '../queries/tasks';
@@ -50,7 +49,7 @@ async function updateDamageItems(transaction: VersionedTransaction, media: Media
 export async function requestTranscription(transaction: VersionedTransaction, media: Media): Promise<void> {
   await upsertQueuedTranscription(transaction, media.id);
   const [transcription] = await listTranscriptions(transaction, [media.id]);
-  // A repeat replaces the task, in case a dead worker holds its lock, and keeps its position in the queue.
+  // A repeat replaces the task and keeps its position in the queue.
   if (transcription?.status === 'queued') await enqueueTranscription(transaction, media.id, transcription.requestedAt);
   await updateDamageItems(transaction, media);
 }
@@ -59,9 +58,6 @@ async function startAttempt(transaction: VersionedTransaction, mediaId: string) 
   const transcription = await claimTranscription(transaction, mediaId);
   const media = await findMedia(transaction, mediaId);
   if (!transcription || !media) return undefined;
-  // The queue keeps a dead worker's lock for four hours, so each attempt schedules its own successor,
-  // which does nothing if this attempt finishes.
-  await enqueueTranscription(transaction, mediaId, new Date(Date.now() + TRANSCRIPTION_TIMEOUT_MS).toISOString());
   await updateDamageItems(transaction, media);
   return { media, attemptCount: transcription.attemptCount };
 }
