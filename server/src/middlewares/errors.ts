@@ -11,6 +11,19 @@ const clientErrorSchema = z.object({
   limit: z.number().optional(),
 });
 
+/** SQLSTATE: connection failure, insufficient resources, shutdown, and a missing, closed or read-only database. */
+const DATABASE_OUTAGE_CODE_PATTERN = /^(08...|53...|57P..|3D000|55000|25006)$/;
+/** A failed socket or file system call, such as ECONNREFUSED or ENOSPC. */
+const SYSTEM_ERROR_CODE_PATTERN = /^E(AI_)?[A-Z]+$/;
+/** pg gives its own connection errors no code. */
+const CONNECTION_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded when trying to connect)|is not queryable$/;
+
+const outageErrorSchema = z.union([
+  z.object({ code: z.string().regex(DATABASE_OUTAGE_CODE_PATTERN) }),
+  z.object({ code: z.string().regex(SYSTEM_ERROR_CODE_PATTERN) }),
+  z.object({ message: z.string().regex(CONNECTION_MESSAGE_PATTERN) }),
+]);
+
 function convertToHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (error instanceof z.ZodError) {
@@ -26,6 +39,8 @@ function convertToHttpError(error: unknown): HttpError {
       'malformed_request',
       `request is malformed: ${clientError.type ?? clientError.status}`,
     );
+  if (outageErrorSchema.safeParse(error).success)
+    return new HttpError(503, 'service_unavailable', 'the database or media storage is unavailable');
   return new HttpError(500, 'internal_error', 'the request failed unexpectedly');
 }
 
