@@ -14,6 +14,12 @@ export async function deleteExpiredRefreshTokens(transaction: Transaction): Prom
   ]);
 }
 
+export async function deleteExpiredCodes(transaction: Transaction): Promise<void> {
+  await transaction.query('DELETE FROM one_time_codes WHERE workspace_id = $1 AND expires_at < now()', [
+    transaction.workspaceId,
+  ]);
+}
+
 export async function deleteOldOperationResults(transaction: Transaction, retentionDays: number): Promise<void> {
   await transaction.query(
     'DELETE FROM operation_results WHERE workspace_id = $1 AND created_at < now() - make_interval(days => $2)',
