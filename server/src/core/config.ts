@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { secretSchema } from './secretSchema';
 
 /** Each group is optional, but must be complete. */
 const SETTING_GROUPS = [
@@ -16,7 +17,7 @@ const configSchema = z
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
     DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
     PORT: z.coerce.number().int().min(0).max(65535).default(4000),
-    ACCESS_TOKEN_SECRET: z.string().min(32),
+    ACCESS_TOKEN_SECRET: secretSchema,
     ACCESS_TOKEN_SECONDS: positiveIntegerSchema.default(900),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     AUTH_REQUESTS_PER_ADDRESS: positiveIntegerSchema.default(1000),
@@ -51,7 +52,9 @@ export class SetupError extends Error {}
 
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const presentEntries = Object.entries(environment).filter(([, value]) => value);
-  const result = configSchema.safeParse(Object.fromEntries(presentEntries));
+  const result = configSchema.safeParse(Object.fromEntries(presentEntries), {
+    error: (issue) => (issue.input === undefined ? 'required' : undefined),
+  });
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
   throw new SetupError(['Invalid environment variables:', ...problems].join('\n'));
