@@ -22,11 +22,9 @@ function parseHypothesis(line: string): string {
   return words.trim();
 }
 
-/** For example "near side" gives "nearside" and "n s f" gives "N/S/F". */
+/** For example "near side" gives "nearside" and "nsf" gives "NSF". */
 function applyTradeSpelling(words: string): string {
-  return words
-    .replace(/\b(near|off) side\b/g, '$1side')
-    .replace(/\b[no] s( [fr])?\b/g, (letters) => letters.toUpperCase().replaceAll(' ', '/'));
+  return words.replace(/\b(near|off) side\b/g, '$1side').replace(/\b[no]s[fr]?\b/g, (letters) => letters.toUpperCase());
 }
 
 async function decodeUtterance(directory: string, acousticModelDirectory: string, model: LanguageModel) {

@@ -25,7 +25,12 @@ discoloured D IH S K AH L ER D
 misted M IH S T IH D
 bonnet B AO N IH T
 glass G L AA S
-o AO
+ns EH N EH S
+nsf EH N EH S EH F
+nsr EH N EH S AA R
+os OW EH S
+osf OW EH S EH F
+osr OW EH S AA R
 erm ER M`;
 
 export function readPronunciations(dictionaryPath: string, words: Set<string>): Map<string, string[]> {

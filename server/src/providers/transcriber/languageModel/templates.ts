@@ -65,7 +65,7 @@ export const TEMPLATES: Record<string, Rule> = {
 
   SIDE: Object.values(sides),
   END: Object.values(ends),
-  ABBREVIATION: abbreviations.map(({ letters }) => [letters]),
+  ABBREVIATION: abbreviations.map(({ letters }) => [letters.replaceAll(' ', '')]),
   SIDED_PART: sidedParts.map((part) => part.phrases),
   CORNER_PART: cornerParts.map((part) => part.phrases),
   CENTRE_PART: centreParts.map((part) => part.phrases),
