@@ -62,13 +62,18 @@ it.each(ROUTES.filter((route) => route.inputNames.length > 0))('$name handles ea
 });
 
 it.each(ROUTES.filter((route) => route.mediaType))('$name handles a malformed body', async (route) => {
-  for (const [text, type] of MALFORMED_BODIES) await expectHandled(sharedScenario, route, sharedScenario.getInputs(route), new Blob([text], { type }));
+  for (const [text, type] of MALFORMED_BODIES)
+    await expectHandled(sharedScenario, route, sharedScenario.getInputs(route), new Blob([text], { type }));
 });
 
 it.each(ROUTES.filter((route) => route.queryNames.includes('endDate')))(
   '$name handles extreme periods',
   async (route) => {
     for (const date of ['0000-01-01', '0001-01-01', '9999-12-31'])
-      await expectHandled(sharedScenario, route, { ...sharedScenario.getInputs(route), startDate: date, endDate: date });
+      await expectHandled(sharedScenario, route, {
+        ...sharedScenario.getInputs(route),
+        startDate: date,
+        endDate: date,
+      });
   },
 );
