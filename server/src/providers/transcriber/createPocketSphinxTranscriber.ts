@@ -8,7 +8,6 @@ import { buildLanguageModel, type LanguageModel } from './languageModel/buildLan
 import type { Transcriber } from './types';
 
 const REQUIRED_PROGRAMS = ['ffmpeg', 'ffprobe', 'pocketsphinx_batch'];
-/** With the timeouts of ffprobe and ffmpeg, this stays under TRANSCRIPTION_TIMEOUT_MS. */
 const DECODER_TIMEOUT_MS = 120_000;
 const UTTERANCE_NAME = 'note';
 

@@ -1,6 +1,3 @@
-/** A transcriber must resolve or reject within this time; after it, the worker is presumed dead. */
-export const TRANSCRIPTION_TIMEOUT_MS = 180_000;
-
 export interface Transcriber {
   /**
    * Returns the words spoken in an audio or video file, or an empty string when it holds no speech.
