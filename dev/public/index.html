@@ -20,6 +20,10 @@
         height: 100%;
         overflow: clip;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       /* A desktop window shows the app at phone size. */
       @media (min-width: 600px) and (pointer: fine) {
         body {

@@ -1,5 +1,6 @@
 import { actions } from '@prepline/domain';
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 import { createMemoryKeyValueStorage } from '../../../dev/stand-ins/createMemoryStorage';
 import { createTestDealership } from '../support/createTestDealership';
 import { advanceTime, fillField, press, renderApp } from '../support/renderApp';
@@ -41,6 +42,16 @@ it('leads from an unknown link to the vehicles', async () => {
   await press('button', 'Go to vehicles');
 
   expect(screen).toHavePathname('/');
+});
+
+it('returns from an unknown link to the tabs that were already open', async () => {
+  await renderApp(createTestDealership());
+  act(() => router.navigate('/no-such-screen'));
+
+  await press('button', 'Go to vehicles');
+
+  expect(screen.getAllByRole('tab', { name: 'Reports', includeHiddenElements: true })).toHaveLength(1);
+  expect(router.canGoBack()).toBe(false);
 });
 
 it('explains a link to a vehicle that is not on the phone', async () => {

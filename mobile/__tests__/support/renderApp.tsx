@@ -40,6 +40,7 @@ export async function fillField(label, text) {
 export async function renderApp(dealership, { member = dealership.admin, url = '/', routes = {}, adapters = {} } = {}) {
   const connection = { isOnline: true };
   const foregroundListeners = new Set();
+  const backButtonListeners = new Set();
   const services = createServices({
     network: createMemoryNetwork((request) =>
       connection.isOnline ? (routes[request.route] ?? dealership.server.handleRequest)(request) : 'offline',
@@ -52,7 +53,10 @@ export async function renderApp(dealership, { member = dealership.admin, url = '
         return () => foregroundListeners.delete(listener);
       },
       subscribeToNetworkChange: () => jest.fn(),
-      subscribeToBackButton: () => jest.fn(),
+      subscribeToBackButton(listener) {
+        backButtonListeners.add(listener);
+        return () => backButtonListeners.delete(listener);
+      },
     },
     createId: randomUUID,
     getDeviceTimeMs: () => Date.now(),
@@ -89,5 +93,11 @@ export async function renderApp(dealership, { member = dealership.admin, url = '
     act(() => [...foregroundListeners].forEach((listener) => listener(true)));
     await flushUpdates();
   }
-  return { services, connection, returnToForeground };
+
+  /** Like Android, calls only the latest listener. */
+  async function pressBackButton() {
+    act(() => [...backButtonListeners].at(-1)());
+    await flushUpdates();
+  }
+  return { services, connection, returnToForeground, pressBackButton };
 }

@@ -67,6 +67,10 @@ export const TARGET_SIZE = { standard: 48, primary: 56 };
 
 export const MAX_CONTENT_WIDTH = 720;
 
+export const DURATION_MS = { enter: 200, exit: 150, pulse: 500 };
+
+export const MAX_FONT_SCALE = 2;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 48, lineHeight: 56, fontWeight: '900', letterSpacing: -1 },
   title: { fontSize: 30, lineHeight: 36, fontWeight: '900', letterSpacing: -0.5 },

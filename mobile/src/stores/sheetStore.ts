@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
@@ -9,6 +9,8 @@ interface SheetState {
 }
 
 export const useSheetStore = create<SheetState>(() => ({ sheets: [], nextId: 0 }));
+
+export const SheetIdContext = createContext<number | null>(null);
 
 /** The element keeps the props it was opened with, so pass ids and read live records inside it. */
 export function openSheet(element: ReactElement): void {
@@ -21,6 +23,10 @@ export function openSheet(element: ReactElement): void {
 
 export function closeSheet(): void {
   useSheetStore.setState(({ sheets }) => ({ sheets: sheets.slice(0, -1) }));
+}
+
+export function closeSheetById(sheetId: number | null): void {
+  useSheetStore.setState(({ sheets }) => ({ sheets: sheets.filter(({ id }) => id !== sheetId) }));
 }
 
 export function closeAllSheets(): void {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, IconButton, Row } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
 
@@ -16,14 +17,14 @@ export interface BackHeaderProps {
 
 export function BackHeader({ title, trailing }: BackHeaderProps) {
   return (
-    <Row gap="md">
+    <Row gap="md" isWrapping justify="flex-end">
       <IconButton icon="back" label={commonStrings.back} onPress={navigateBack} />
       {typeof title === 'string' ? (
-        <AppText variant="heading" role="heading" isFlexible numberOfLines={2}>
+        <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
       ) : (
-        <Row isFlexible justify="center">
+        <Row justify="center" style={styles.title}>
           {title}
         </Row>
       )}
@@ -31,3 +32,6 @@ export function BackHeader({ title, trailing }: BackHeaderProps) {
     </Row>
   );
 }
+
+// Yoga ignores the basis of a row's only flexible child if it can also shrink, and the row would never wrap.
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 0, flexBasis: '38%', minWidth: 0 } });

@@ -1,13 +1,17 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { useIsManager, useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { shellStrings } from '@/i18n/shell';
 import { countRequestedJobs } from '@/lib/jobLists';
 
 const { tabs } = shellStrings;
+
+const TAB_HEIGHT = 65;
+const CHECK_IN_BUTTON_CLEARANCE = TARGET_SIZE.primary + SPACING.lg;
 
 const MANAGER_TABS = [
   { route: 'index', label: tabs.vehicles, icon: 'vehicle' },
@@ -24,6 +28,8 @@ const PROCESS_USER_TABS = [
 ] as const;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const selectedRoute = state.routes[state.index]?.name;
+  useToastClearance(TAB_HEIGHT + (selectedRoute === 'index' ? CHECK_IN_BUTTON_CLEARANCE : 0));
   const theme = useTheme();
   const visibleTabs = useIsManager() ? MANAGER_TABS : PROCESS_USER_TABS;
   const requestedJobCount = useWorkspaceState(({ vehicles }) => countRequestedJobs(vehicles.values()));
@@ -37,7 +43,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       ]}
     >
       {visibleTabs.map(({ route, label, icon }) => {
-        const isSelected = state.routes[state.index]?.name === route;
+        const isSelected = route === selectedRoute;
         const count = route === 'approvals' ? requestedJobCount : 0;
         const tone = isSelected ? 'action' : 'secondary';
         return (
@@ -68,6 +74,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', borderTopWidth: 1 },
-  tab: { flex: 1, maxWidth: 144, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  tab: { flex: 1, minHeight: TAB_HEIGHT, maxWidth: 144, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
   pill: { width: 54, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.card },
 });

@@ -19,7 +19,7 @@ export function TabScreen({ title, overline, onOverlinePress, ...screenProps }: 
   const heading = (
     <>
       <Row gap="xs">
-        <AppText variant="caption" tone="secondary" numberOfLines={1}>
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
           {overline}
         </AppText>
         {onOverlinePress && <Icon name="expand" size={14} tone="secondary" />}

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { TYPOGRAPHY, type Theme, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export type TextTone = Tone | 'primary' | 'secondary' | 'onFill';
@@ -13,7 +13,7 @@ export interface AppTextProps extends TextProps {
 }
 
 // Large styles are already legible, so they grow less than body text does.
-const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+const VARIANT_FONT_SCALE_LIMITS: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
   display: 1.2,
   title: 1.3,
   heading: 1.5,
@@ -30,7 +30,7 @@ export function AppText({ variant = 'body', tone = 'primary', isCentred, isFlexi
   const color = getTextColour(useTheme(), tone);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={VARIANT_FONT_SCALE_LIMITS[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[
         styles.base,

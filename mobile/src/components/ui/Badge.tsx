@@ -3,6 +3,7 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { ChangePulse, useChangeCount } from './ChangePulse';
 import { Icon } from './Icon';
 
 export interface BadgeProps {
@@ -13,8 +14,11 @@ export interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
   const theme = useTheme();
+  // The label is not compared, because it can contain a running timer.
+  const changeCount = useChangeCount(`${tone} ${icon}`);
   return (
     <View style={[styles.badge, { backgroundColor: theme.tones[tone].background }]}>
+      {changeCount > 0 && <ChangePulse key={changeCount} colour={theme.tones[tone].text} />}
       {icon && <Icon name={icon} size={13} tone={tone} />}
       <AppText variant="captionStrong" tone={tone}>
         {label}
@@ -29,9 +33,7 @@ export function ColourBadge({ label, colour }: { label: string; colour: string }
   return (
     <View style={[styles.badge, styles.outlined, { backgroundColor: theme.background, borderColor: theme.border }]}>
       <ColourDot colour={colour} />
-      <AppText variant="captionStrong" numberOfLines={1}>
-        {label}
-      </AppText>
+      <AppText variant="captionStrong">{label}</AppText>
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { ItemKeyContext } from './ChangePulse';
 import { Column } from './Stack';
 
 // With the default, a row inserted at the top would appear above the viewport.
@@ -13,7 +14,15 @@ function Separator() {
 }
 
 /** A recycling list with pull to refresh. Rows are reused, so they keep state with `useRecyclingState`. */
-export function CardList<Item>({ header, ...props }: FlashListProps<Item> & { header?: ReactNode }) {
+export function CardList<Item>({ header, renderItem, ...props }: FlashListProps<Item> & { header?: ReactNode }) {
+  // Keeps the first `keyExtractor`, since an inline one would render every row again with the list.
+  const [getItemKey] = useState(() => props.keyExtractor);
+  const renderKeyedItem = useCallback(
+    (info: ListRenderItemInfo<Item>) => (
+      <ItemKeyContext value={getItemKey?.(info.item, info.index)}>{renderItem?.(info)}</ItemKeyContext>
+    ),
+    [getItemKey, renderItem],
+  );
   return (
     <FlashList
       {...usePullToRefresh()}
@@ -23,6 +32,7 @@ export function CardList<Item>({ header, ...props }: FlashListProps<Item> & { he
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
       contentContainerStyle={styles.content}
+      renderItem={renderKeyedItem}
       {...props}
     />
   );

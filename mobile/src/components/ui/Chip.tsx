@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
+import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { ChoiceTouchable } from './ChoiceTouchable';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -21,7 +21,7 @@ export function Chip({ label, onPress, accessibilityLabel, isSelected = false, i
   const tone = isSelected ? 'onFill' : 'primary';
   const isCheckable = kind === 'radio' || kind === 'checkbox';
   return (
-    <Touchable
+    <ChoiceTouchable
       role={isCheckable ? kind : 'button'}
       aria-checked={isCheckable ? isSelected : undefined}
       aria-label={accessibilityLabel ?? label}
@@ -35,11 +35,11 @@ export function Chip({ label, onPress, accessibilityLabel, isSelected = false, i
       ]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
-      <AppText variant="label" tone={tone} numberOfLines={1}>
+      <AppText variant="label" tone={tone}>
         {label}
       </AppText>
       {kind === 'menu' && <Icon name="expand" size={15} tone={tone} />}
-    </Touchable>
+    </ChoiceTouchable>
   );
 }
 
@@ -51,9 +51,12 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: TARGET_SIZE.standard,
     minWidth: TARGET_SIZE.standard,
-    maxWidth: 280,
+    // Limits a chip in a horizontal scroll view, where a percentage would have no width to refer to.
+    maxWidth: 340,
+    flexShrink: 1,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg - 2,
-    borderRadius: RADIUS.pill,
+    borderRadius: TARGET_SIZE.standard / 2,
     borderWidth: 1,
   },
 });

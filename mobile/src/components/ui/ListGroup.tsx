@@ -8,8 +8,8 @@ import { Column, Row } from './Stack';
 
 export function SectionHeader({ title, trailing }: { title: string; trailing?: ReactNode }) {
   return (
-    <Row style={styles.header}>
-      <AppText variant="subheading" role="heading" isFlexible>
+    <Row isWrapping justify="space-between" style={styles.header}>
+      <AppText variant="subheading" role="heading">
         {title}
       </AppText>
       {trailing}

@@ -4,6 +4,7 @@ import type { IconName } from '@/constants/icons';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText, type TextTone } from './AppText';
+import { ChoiceTouchable } from './ChoiceTouchable';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
@@ -24,22 +25,20 @@ function RowContent({ title, subtitle, icon, tone, leading, value, trailing }: R
     <>
       {icon && <Icon name={icon} size={22} tone={tone ?? 'action'} />}
       {leading}
-      <Column gap="none" isFlexible>
-        <AppText variant="bodyStrong" tone={tone}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" tone="secondary">
-            {subtitle}
+      <Row isFlexible isWrapping gap="none" style={styles.content}>
+        <Column gap="none" style={styles.titles}>
+          <AppText variant="bodyStrong" tone={tone}>
+            {title}
           </AppText>
-        ) : null}
-      </Column>
-      {value ? (
-        <AppText variant="bodyStrong" style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+          {subtitle ? (
+            <AppText variant="caption" tone="secondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </Column>
+        {value ? <AppText variant="bodyStrong">{value}</AppText> : null}
+        {trailing}
+      </Row>
     </>
   );
 }
@@ -54,7 +53,8 @@ export function ListRow({ onPress, ...content }: RowContentProps & { onPress?: (
     );
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      <RowContent trailing={<Icon name="forward" size={18} tone="secondary" />} {...content} />
+      <RowContent {...content} />
+      {content.trailing === undefined && <Icon name="forward" size={18} tone="secondary" />}
     </Touchable>
   );
 }
@@ -68,14 +68,14 @@ interface ChoiceRowProps extends RowContentProps {
 
 export function ChoiceRow({ kind, isSelected, isDisabled, onPress, ...content }: ChoiceRowProps) {
   return (
-    <Touchable role={kind} aria-checked={isSelected} disabled={isDisabled} onPress={onPress} style={styles.row}>
+    <ChoiceTouchable role={kind} aria-checked={isSelected} disabled={isDisabled} onPress={onPress} style={styles.row}>
       <Icon
         name={isSelected ? `${kind}Selected` : kind}
         size={28}
         tone={isSelected && !isDisabled ? 'action' : 'secondary'}
       />
       <RowContent {...content} tone={isDisabled ? 'secondary' : content.tone} />
-    </Touchable>
+    </ChoiceTouchable>
   );
 }
 
@@ -115,14 +115,12 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowP
 /** A label and its value, such as "Fuel" and "Petrol". */
 export function DetailRow({ label, value }: { label: string; value: string }) {
   return (
-    <View accessible style={[styles.row, styles.detailRow]}>
-      <AppText tone="secondary" style={styles.detailLabel}>
-        {label}
-      </AppText>
-      <AppText variant="bodyStrong" isFlexible selectable style={styles.detailValue}>
+    <Row accessible isWrapping justify="space-between" gap="none" style={styles.detailRow}>
+      <AppText tone="secondary">{label}</AppText>
+      <AppText variant="bodyStrong" selectable>
         {value}
       </AppText>
-    </View>
+    </Row>
   );
 }
 
@@ -134,9 +132,9 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.primary,
     paddingVertical: 10,
   },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  content: { columnGap: SPACING.md, rowGap: SPACING.xs },
+  // A value or badge moves below the title instead of leaving it less than this share of the row.
+  titles: { flexGrow: 1, flexBasis: '58%' },
   switchLabel: { flex: 1 },
-  detailRow: { minHeight: TARGET_SIZE.standard },
-  detailLabel: { maxWidth: '50%' },
-  detailValue: { textAlign: 'right' },
+  detailRow: { columnGap: SPACING.md, paddingVertical: SPACING.md },
 });

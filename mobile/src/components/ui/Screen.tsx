@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { Column } from './Stack';
 
 export interface ScreenProps {
@@ -21,7 +22,9 @@ export interface ScreenProps {
 export function Screen({ header, children, footer, isScrollable = true, isWide, refresh }: ScreenProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const footerHeight = footer ? measuredFooterHeight : 0;
+  useToastClearance(footerHeight);
   const widthStyle = !isWide && styles.readableWidth;
 
   return (
@@ -61,13 +64,16 @@ export function Screen({ header, children, footer, isScrollable = true, isWide, 
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
               styles.footer,
               { backgroundColor: theme.background, borderColor: theme.border, paddingBottom: insets.bottom },
             ]}
           >
-            <Column gap="sm" style={[styles.footerContent, styles.readableWidth]}>
+            <Column
+              gap="sm"
+              onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+              style={[styles.footerContent, styles.readableWidth]}
+            >
               {footer}
             </Column>
           </View>

@@ -3,8 +3,8 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { ChoiceTouchable } from './ChoiceTouchable';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   segments: readonly { value: Value; label: string; icon?: IconName }[];
@@ -20,7 +20,7 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
         const isSelected = segment.value === value;
         const tone = isSelected ? 'onFill' : 'secondary';
         return (
-          <Touchable
+          <ChoiceTouchable
             key={segment.value}
             role="tab"
             aria-selected={isSelected}
@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({ segments, value, onChan
             <AppText variant="label" tone={tone} isCentred>
               {segment.label}
             </AppText>
-          </Touchable>
+          </ChoiceTouchable>
         );
       })}
     </View>

@@ -1,4 +1,6 @@
+import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { commonStrings } from '@/i18n/common';
 import { openSheet } from '@/stores/sheetStore';
@@ -31,7 +33,7 @@ export function PickerField({
         onPress={onPress}
         style={getControlStyle(theme, fieldProps)}
       >
-        <AppText isFlexible numberOfLines={1} tone={valueLabel ? 'primary' : 'secondary'}>
+        <AppText isFlexible style={styles.value} tone={valueLabel ? 'primary' : 'secondary'}>
           {valueLabel ?? placeholder}
         </AppText>
         <Icon name={icon} size={18} />
@@ -57,3 +59,5 @@ export function SelectField<Value>({ options, value, onChange, ...fieldProps }: 
     />
   );
 }
+
+const styles = StyleSheet.create({ value: { paddingVertical: SPACING.xs } });

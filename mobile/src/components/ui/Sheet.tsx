@@ -1,20 +1,20 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { useCloseSheetOnNavigation } from '@/hooks/useCloseSheetOnNavigation';
 import { useAdapters } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
+import { useToastClearance } from '@/hooks/useToastClearance';
 import { commonStrings } from '@/i18n/common';
 import { closeSheet, openSheet } from '@/stores/sheetStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-
-const ENTER_MS = 200;
 
 interface SheetProps {
   title: string;
@@ -27,10 +27,14 @@ interface SheetProps {
 }
 
 /** The frame of a bottom sheet. Show one with `openSheet`. */
-export function Sheet({ title, subtitle, children, footer, hasUnsavedInput }: SheetProps) {
+export function Sheet({ title, subtitle, children, footer, hasUnsavedInput = false }: SheetProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const { lifecycle } = useAdapters();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance(footerHeight + SPACING.lg);
+  useCloseSheetOnNavigation(hasUnsavedInput);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const dismissSheet = () => (hasUnsavedInput ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet());
   const handleBackButton = useEffectEvent(dismissSheet);
@@ -39,8 +43,9 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput }: Sh
   return (
     <View style={StyleSheet.absoluteFill}>
       <Animated.View
-        entering={FadeIn.duration(ENTER_MS)}
-        style={[StyleSheet.absoluteFill, { backgroundColor: theme.backdrop }]}
+        entering={FadeIn.duration(DURATION_MS.enter)}
+        exiting={FadeOut.duration(DURATION_MS.exit)}
+        style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: theme.backdrop }]}
       />
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
         <Pressable
@@ -50,7 +55,8 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput }: Sh
           style={[styles.dismissArea, { minHeight: insets.top + SPACING.xl }]}
         />
         <Animated.View
-          entering={SlideInDown.duration(ENTER_MS)}
+          entering={SlideInDown.duration(DURATION_MS.enter)}
+          exiting={SlideOutDown.duration(DURATION_MS.exit)}
           role="dialog"
           aria-modal
           aria-label={title}
@@ -87,7 +93,11 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput }: Sh
             {children}
           </ScrollView>
           {footer ? (
-            <Column gap="sm" style={styles.inset}>
+            <Column
+              gap="sm"
+              style={styles.inset}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
               {footer}
             </Column>
           ) : null}
@@ -146,6 +156,7 @@ export function DiscardSheet({ onDiscard }: { onDiscard: () => void }) {
 }
 
 const styles = StyleSheet.create({
+  backdrop: { pointerEvents: 'none' },
   container: { flex: 1 },
   dismissArea: { flexGrow: 1 },
   panel: {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText, type TextTone } from './AppText';
-import { Touchable } from './Touchable';
+import { ChoiceTouchable } from './ChoiceTouchable';
 
 interface StatTileProps {
   value: string;
@@ -39,7 +39,7 @@ export function StatTile({ value, label, tone, onPress, isSelected = false }: St
       </View>
     );
   return (
-    <Touchable
+    <ChoiceTouchable
       role="checkbox"
       aria-checked={isSelected}
       aria-label={`${label}: ${value}`}
@@ -47,15 +47,16 @@ export function StatTile({ value, label, tone, onPress, isSelected = false }: St
       style={style}
     >
       {content}
-    </Touchable>
+    </ChoiceTouchable>
   );
 }
 
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
-    minWidth: 88,
+    // Tiles grow equally from this width, three to a line. Wider content takes more room or wraps the row.
+    minWidth: '31%',
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingVertical: 10,
     paddingHorizontal: SPACING.xs,

@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { SPACING, TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, SPACING, TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { commonStrings } from '@/i18n/common';
 import { AppText } from './AppText';
@@ -27,6 +27,7 @@ export function TextControl({ label, error, leading, trailing, ...props }: TextC
       {leading}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.textSecondary}
         {...props}
         onFocus={() => setIsFocused(true)}

@@ -2,38 +2,40 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { DARK_THEME, MAX_CONTENT_WIDTH, RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
+import { useToastOffset } from '@/hooks/useToastClearance';
 import type { Notice } from '@/stores/showToast';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
-// Clears the tab bar and a screen's main action.
-const BOTTOM_OFFSET = 92;
-
 function NoticeToast({ message, tone = 'success', actions = [] }: Notice) {
+  // The library fixes `bottomOffset` when a toast appears, whereas a margin follows navigation.
+  const marginBottom = useToastOffset();
   return (
-    <Row isWrapping justify="flex-end" gap="none" style={styles.toast}>
+    <Row isWrapping justify="flex-end" gap="none" style={[styles.toast, { marginBottom }]}>
       <Row style={styles.message}>
         <Icon name={tone === 'danger' ? 'error' : 'success'} colour={DARK_THEME.tones[tone].text} />
         <AppText variant="label" tone="onFill" isFlexible>
           {message}
         </AppText>
       </Row>
-      {actions.map(({ label, onPress }) => (
-        <Touchable
-          key={label}
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            onPress();
-          }}
-        >
-          <AppText variant="bodyStrong" style={{ color: DARK_THEME.tones.action.text }}>
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
+      <Row isWrapping justify="flex-end" gap="none" style={styles.actions}>
+        {actions.map(({ label, onPress }) => (
+          <Touchable
+            key={label}
+            style={styles.action}
+            onPress={() => {
+              Toast.hide();
+              onPress();
+            }}
+          >
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={{ color: DARK_THEME.tones.action.text }}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -49,7 +51,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      bottomOffset={useSafeAreaInsets().bottom + SPACING.sm}
     />
   );
 }
@@ -58,16 +60,17 @@ const styles = StyleSheet.create({
   toast: {
     width: '92%',
     maxWidth: MAX_CONTENT_WIDTH,
+    columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: DARK_THEME.border,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)',
   },
-  message: { flexGrow: 1, flexBasis: 160, minHeight: TARGET_SIZE.primary, paddingVertical: SPACING.sm },
+  message: { flexGrow: 1, flexBasis: '73%', minHeight: TARGET_SIZE.primary, paddingVertical: SPACING.sm },
+  actions: { maxWidth: '100%', columnGap: SPACING.lg },
   action: {
-    minHeight: TARGET_SIZE.primary,
+    minHeight: TARGET_SIZE.standard,
     minWidth: TARGET_SIZE.standard,
     justifyContent: 'center',
-    paddingLeft: SPACING.lg,
   },
 });

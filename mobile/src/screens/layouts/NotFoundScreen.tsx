@@ -1,16 +1,18 @@
 import { router } from 'expo-router';
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { AppText, Button, EmptyState, Screen } from '@/components/ui';
 import { useSession } from '@/hooks/useServices';
+import { commonStrings } from '@/i18n/common';
 import { shellStrings } from '@/i18n/shell';
 
 export function NotFoundScreen() {
   const isSignedIn = useSession().status === 'signed_in';
   return (
-    <Screen>
+    <Screen header={<AppText variant="title">{commonStrings.appName}</AppText>}>
       <EmptyState icon="compass" title={shellStrings.notFoundTitle} message={shellStrings.notFoundMessage}>
         <Button
           label={isSignedIn ? shellStrings.goToVehicles : shellStrings.goToStart}
-          onPress={() => router.replace(isSignedIn ? '/' : '/sign-in')}
+          // `replace` would mount the app a second time, above the screens that were open before the link.
+          onPress={() => router.dismissTo(isSignedIn ? '/' : '/sign-in')}
         />
       </EmptyState>
     </Screen>
