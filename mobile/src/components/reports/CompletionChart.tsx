@@ -12,18 +12,28 @@ import type { Reports } from '@/types/reports';
 const strings = reportStrings.speed;
 
 const CHART_HEIGHT = 116;
-const BAR_SPACING = 6;
-/** With more bars than fit at this width, the chart scrolls horizontally. */
-const MIN_BAR_WIDTH = 26;
+/** Below this column width, the labels and gaps shrink so that all 14 possible bars fit a 320 dp screen. */
+const COMPACT_COLUMN_WIDTH = 32;
 const MIN_HEIGHT_FOR_INNER_LABEL = 22;
 const DASH_LENGTH = 4;
 /** The alpha channel of every bar but the latest. */
 const TRANSLUCENT_ALPHA = '66';
 
-function ValueLabel({ dayCount, isOnFill }: { dayCount: number | null; isOnFill: boolean }) {
+interface ValueLabelProps {
+  dayCount: number | null;
+  isOnFill: boolean;
+  isCompact: boolean;
+}
+
+function ValueLabel({ dayCount, isOnFill, isCompact }: ValueLabelProps) {
   return (
     <View style={styles.valueLabel}>
-      <AppText variant="micro" tone={isOnFill ? 'onFill' : 'primary'} maxFontSizeMultiplier={1} numberOfLines={1}>
+      <AppText
+        variant="micro"
+        tone={isOnFill ? 'onFill' : 'primary'}
+        maxFontSizeMultiplier={1}
+        style={isCompact && styles.compactLabel}
+      >
         {formatDayCount(dayCount)}
       </AppText>
     </View>
@@ -46,7 +56,9 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
   const [width, setWidth] = useState(0);
   const { buckets, bucketUnit, targetDays } = report;
   const maxValue = Math.max(targetDays, ...buckets.map((bucket) => bucket.averageDays ?? 0));
-  const fittedBarWidth = width / buckets.length - BAR_SPACING;
+  const columnWidth = width / buckets.length;
+  const isCompact = columnWidth < COMPACT_COLUMN_WIDTH;
+  const spacing = isCompact ? 2 : 6;
   const labels = listBucketLabels(report);
   const latestIndex = buckets.length - 1;
 
@@ -56,13 +68,19 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
 
   function renderValueLabel(index: number) {
     const isOnFill = index === latestIndex && hasInnerLabel(index);
-    return <ValueLabel dayCount={buckets[index]?.averageDays ?? null} isOnFill={isOnFill} />;
+    return <ValueLabel dayCount={buckets[index]?.averageDays ?? null} isOnFill={isOnFill} isCompact={isCompact} />;
   }
 
   const bars = buckets.map(({ averageDays }, index): barDataItem => ({
     value: averageDays ?? 0,
     labelComponent: () => (
-      <AppText variant="micro" tone="secondary" maxFontSizeMultiplier={1} isCentred style={styles.axisLabel}>
+      <AppText
+        variant="micro"
+        tone="secondary"
+        maxFontSizeMultiplier={1}
+        isCentred
+        style={[styles.axisLabel, isCompact && styles.compactLabel]}
+      >
         {labels[index]}
       </AppText>
     ),
@@ -92,22 +110,18 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
       >
         {width > 0 && (
           <BarChart
-            // Remounting scrolls to the latest bar again.
-            key={`${width}/${buckets.length}`}
             data={bars}
             barInnerComponent={(_bar, index = 0) => hasInnerLabel(index) && renderValueLabel(index)}
             width={width}
             height={CHART_HEIGHT}
             maxValue={maxValue}
-            barWidth={Math.max(MIN_BAR_WIDTH, fittedBarWidth)}
+            barWidth={columnWidth - spacing}
             barBorderRadius={6}
-            spacing={BAR_SPACING}
+            spacing={spacing}
             initialSpacing={0}
             endSpacing={0}
             disablePress
-            disableScroll={fittedBarWidth >= MIN_BAR_WIDTH}
-            scrollToEnd={fittedBarWidth < MIN_BAR_WIDTH}
-            scrollAnimation={false}
+            disableScroll
             hideRules
             hideYAxisText
             yAxisLabelWidth={0}
@@ -127,5 +141,6 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT + 46, overflow: 'hidden' },
   axisLabel: { fontWeight: '400' },
-  valueLabel: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4 },
+  compactLabel: { fontSize: 10 },
+  valueLabel: { flex: 1, marginHorizontal: -4, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4 },
 });
