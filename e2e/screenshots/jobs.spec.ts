@@ -3,7 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { actions } from '@prepline/domain';
 import { runOperatorCommand } from '../support/accountSteps';
 import { captureScreen, test } from '../support/screenshots';
-import { fillField, getButton, pressButton, selectTab, signIn } from '../support/steps';
+import { fillField, getButton, getText, pressButton, selectTab, signIn } from '../support/steps';
 
 const TABLET_BOARD_PATH = fileURLToPath(new URL('../../screenshots/tablet/jobs-board.png', import.meta.url));
 const FOCUS = { make: 'FORD', model: 'FOCUS' };
@@ -51,6 +51,29 @@ test('empty screens', async ({ page, dealership }) => {
   await captureScreen(page, 'jobs-list-empty');
   await selectTab(page, 'Approvals');
   await captureScreen(page, 'jobs-approvals-empty');
+  await page.goto('/holds');
+  await getText(page, 'No cars on hold').waitFor();
+  await captureScreen(page, 'jobs-holds-empty');
+  await page.goto(`/processes/${dealership.getProcessId('Valet')}`);
+  await getText(page, 'No cars here now').waitFor();
+  await captureScreen(page, 'jobs-process-empty');
+});
+
+test('interrupted timers', async ({ page, dealership, advanceClocks }) => {
+  const [job] = (await dealership.checkIn({ ...FOCUS, processes: ['Valet'] })).jobs;
+  await dealership.checkIn({ ...FOCUS, registration: 'LM22HWP', processes: ['Valet'] });
+  const valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
+  await valeter.perform(actions.clockIn(dealership.siteId));
+  await valeter.perform(actions.startJob(job));
+  await signIn(page, valeter);
+  await selectTab(page, 'My jobs');
+  await getButton(page, 'Pause').waitFor();
+  await dealership.admin.perform(actions.cancelJob(job));
+  await getText(page, /^You can stop work/).waitFor();
+  await captureScreen(page, 'jobs-cancelled-while-running');
+  await advanceClocks(20 * 3_600_000);
+  await getButton(page, /^Enter finish time/).waitFor();
+  await captureScreen(page, 'jobs-forgotten-shift');
 });
 
 test('a running job with a long title, and a failed test', async ({ page, dealership }) => {

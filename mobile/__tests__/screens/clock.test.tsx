@@ -64,6 +64,12 @@ it('closes a forgotten shift as flagged and allows a new one', async () => {
   ]);
 });
 
+it('explains why a flagged shift adds no hours', async () => {
+  recordShift(dealership, valeter, '05T08:00');
+  await renderClock();
+  expect(screen.getByText('A flagged shift counts once a manager has checked it.')).toBeOnTheScreen();
+});
+
 it('shows a member who corrected their shift and why', async () => {
   const { id, inAt } = recordShift(dealership, valeter, '05T08:00', '05T18:00')();
   dealership.perform(actions.correctClockEntry(id, { inAt, outAt: createTimestamp('05T16:00'), reason: 'Left early' }));

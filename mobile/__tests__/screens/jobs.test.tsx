@@ -1,4 +1,4 @@
-import { actions, getCalendarDate } from '@prepline/domain';
+import { actions, addMs, getCalendarDate } from '@prepline/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createTestDealership } from '../support/createTestDealership';
 import { advanceTime, press, renderApp } from '../support/renderApp';
@@ -96,6 +96,48 @@ describe('My jobs', () => {
     expect(screen.getAllByText('Sold · due today')).toHaveLength(2);
   });
 
+  it('omits the Approved badge from a routine job', async () => {
+    await renderMyJobs();
+
+    expect(screen.queryByText('Approved')).toBeNull();
+  });
+
+  it('shows that the member’s own request was approved', async () => {
+    dealership.perform(
+      actions.updateSetting('processes', dealership.getProcessId('Valet'), { requiresApproval: true }),
+    );
+    const job = dealership.addJob(vehicle.id, 'Valet', { state: 'planned' });
+    dealership.perform(actions.requestJob(job), { member });
+    dealership.perform(actions.approveJob(job));
+    await renderMyJobs();
+
+    expect(screen.getByText('Approved')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Full valet on AB12 CDE was cancelled', () => actions.cancelJob(findJob('Full valet'))],
+    ['AB12 CDE is no longer in your list', () => actions.archiveVehicle(vehicle.id)],
+  ])('explains an interrupted timer: %s', async (expectedMessage, createAction) => {
+    startJob('Full valet');
+    const { returnToForeground } = await renderMyJobs();
+
+    dealership.perform(createAction());
+    await returnToForeground();
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it('reports no interruption when a completed job’s vehicle is archived', async () => {
+    startJob('Full valet');
+    const { returnToForeground } = await renderMyJobs();
+    await press('button', 'Complete');
+
+    dealership.perform(actions.archiveVehicle(vehicle.id));
+    await returnToForeground();
+
+    expect(screen.queryByText(/no longer in your list/)).toBeNull();
+  });
+
   it('offers only Pause in a read-only workspace', async () => {
     startJob('Full valet');
     const state = dealership.getState();
@@ -103,6 +145,25 @@ describe('My jobs', () => {
     await renderMyJobs();
 
     expect(screen.getAllByLabelText(/^(Pause|Complete|Start)/)).toEqual([screen.getByLabelText('Pause')]);
+  });
+});
+
+describe('a timer left running overnight', () => {
+  it.each([
+    [/^Enter finish time/, () => '/jobs'],
+    ['Pause', () => `/vehicles/${vehicle.id}/jobs/${findJob('Full valet').id}`],
+    ['Complete', () => `/vehicles/${vehicle.id}/jobs/${findJob('Full valet').id}`],
+  ])('ends at the finish time after pressing %s', async (buttonName, getUrl) => {
+    startJob('Full valet');
+    const [{ inAt }] = dealership.getState().clockEntries.values();
+    jest.useFakeTimers({ now: Date.now() + 20 * 3_600_000 });
+    await renderApp(dealership, { member, url: getUrl() });
+
+    await press('button', buttonName);
+    await press('button', 'Save finish time');
+
+    const [{ end }] = dealership.getVehicle(vehicle.id).timeEntries;
+    expect(end.slice(0, 16)).toBe(addMs(inAt, 8 * 3_600_000).slice(0, 16));
   });
 });
 

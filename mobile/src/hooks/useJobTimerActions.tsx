@@ -3,6 +3,7 @@ import {
   combineActions,
   findOpenClockEntry,
   isClockEntryFlagged,
+  type ClockEntry,
   type Job,
   type Vehicle,
 } from '@prepline/domain';
@@ -13,6 +14,7 @@ import { ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
 import { jobStrings, testResultStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
+import { listWorkingUids } from '@/lib/jobText';
 import { formatRegistration } from '@/lib/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
 import { showToast } from '@/stores/showToast';
@@ -24,6 +26,7 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   const submitAction = useSubmitAction();
   // Read on press rather than subscribed to, so that list rows do not re-render for other records.
   const getView = () => replica.store.getState().view;
+  const findOpenShift = () => findOpenClockEntry(getView()?.clockEntries.values() ?? [], identity.uid);
 
   function offerClockIn(): void {
     const clockInAndStart = combineActions(actions.clockIn(vehicle.siteId), actions.startJob(job));
@@ -37,12 +40,23 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
     );
   }
 
+  function findForgottenShift(): ClockEntry | undefined {
+    const shift = findOpenShift();
+    return shift && isClockEntryFlagged(shift, clock.getNow()) ? shift : undefined;
+  }
+
   function startJob(): void {
-    const shift = findOpenClockEntry(getView()?.clockEntries.values() ?? [], identity.uid);
-    if (!shift) offerClockIn();
-    else if (isClockEntryFlagged(shift, clock.getNow()))
-      openSheet(<ForgottenShiftSheet entry={shift} onClosed={offerClockIn} />);
-    else void submitAction(actions.startJob(job));
+    const forgottenShift = findForgottenShift();
+    if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={offerClockIn} />);
+    else if (findOpenShift()) void submitAction(actions.startJob(job));
+    else offerClockIn();
+  }
+
+  /** A timer left running overnight ends with its shift, at the finish time, rather than now. */
+  function pauseJob(): void {
+    const forgottenShift = findForgottenShift();
+    if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} />);
+    else void submitAction(actions.pauseTimer(job.id));
   }
 
   function describeCompletion(testResult?: TestResult): string {
@@ -64,10 +78,16 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
     });
   }
 
-  function completeJob(): void {
+  function beginCompletion(): void {
     if (job.asksTestResult) openSheet(<TestResultSheet vehicle={vehicle} job={job} onSelect={submitCompletion} />);
     else void submitCompletion();
   }
 
-  return { startJob, completeJob, pauseJob: () => submitAction(actions.pauseTimer(job.id)) };
+  function completeJob(): void {
+    const forgottenShift = listWorkingUids(vehicle, job).includes(identity.uid) && findForgottenShift();
+    if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={beginCompletion} />);
+    else beginCompletion();
+  }
+
+  return { startJob, pauseJob, completeJob };
 }

@@ -12,6 +12,8 @@ export const clockStrings = {
   now: 'now',
   flagged: 'Flagged',
   forgottenBanner: 'You did not clock out',
+  forgottenHint: 'Your last shift is still open. Close it to carry on with your jobs.',
+  flaggedHint: 'A flagged shift counts once a manager has checked it.',
   forgottenTitle: 'When did you finish?',
   formatForgottenMessage: (start: string) =>
     `You clocked in on ${start} and did not clock out. A manager checks the time that you give.`,

@@ -27,7 +27,7 @@ export const inboxItemStrings = {
   soldOverdue: 'Sold and overdue',
   formatWasDue: (date: string) => `Was due ${date}`,
   chaseDue: 'Time to chase',
-  clockFlagged: 'Shift needs correcting',
+  clockFlagged: 'Shift needs a manager’s check',
   stillClockedIn: 'Did you forget to clock out?',
   formatClockedIn: (name: string, dateTime: string) => `${name} clocked in ${dateTime}`,
 };

@@ -1,5 +1,7 @@
 import { formatCount } from './common';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const jobStrings = {
   add: 'Add job',
   edit: 'Edit job',
@@ -14,7 +16,7 @@ export const jobStrings = {
   nobody: 'Nobody yet',
   noPrice: 'No price set',
   formatUnpriced: (count: number) => `plus ${count} unpriced`,
-  formatAbout: (duration: string) => `about ${duration}`,
+  formatAbout: (duration: string) => `about ${duration}`.replaceAll(' ', NO_BREAK_SPACE),
   formatAllowance: (duration: string) => `of ${duration}`,
   requestNow: 'Request approval now',
   states: {
@@ -68,6 +70,12 @@ export const jobStrings = {
   missingMessage: 'It is no longer on this vehicle.',
 };
 
+export const interruptionStrings = {
+  formatCancelled: (title: string, plate: string) => `${title} on ${plate} was cancelled`,
+  formatRemoved: (plate: string) => `${plate} is no longer in your list`,
+  detail: 'You can stop work on it. Your time so far is kept.',
+};
+
 export const actualCostStrings = {
   title: 'Actual cost',
   record: 'Record actual cost',
@@ -108,7 +116,7 @@ export const boardStrings = {
   title: 'Board',
   emptyTitle: 'No cars in prep',
   emptyMessage: 'Check a car in and assign its processes to see it here.',
-  formatCarCount: (count: number) => (count === 0 ? 'No cars' : formatCount(count, 'car')),
+  formatCarCount: (count: number) => (count === 0 ? 'None here' : formatCount(count, 'car')),
   formatQueued: (count: number) => `${count} queued`,
   formatToApprove: (count: number) => `${count} to approve`,
   formatToReview: (count: number) => `${count} to check`,
@@ -134,6 +142,7 @@ export const jobListStrings = {
   title: 'My jobs',
   stages: { toDo: 'To do', waiting: 'Waiting', done: 'Done' },
   emptyTitles: { toDo: 'Nothing to do right now', waiting: 'Nothing is waiting', done: 'Nothing finished today' },
+  noNextJob: 'Nothing after this one',
   emptyMessages: {
     toDo: 'Jobs appear here, most urgent first, as soon as they can be started.',
     waiting: 'Jobs that need approval, or whose car is on hold or in an earlier process, appear here.',

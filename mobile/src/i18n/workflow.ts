@@ -84,7 +84,7 @@ export const repairTypeStrings = {
 
 export const priceStrings = {
   title: 'Prices',
-  introduction: 'Price and labour time for one panel. Tap to change.',
+  introduction: 'Price and time for one panel. Tap to change.',
   formatCellName: (repairType: string, severity: string) => `${repairType}, ${severity.toLowerCase()}`,
   formatMissingCount: (count: number) => `${formatCount(count, 'price is', 'prices are')} not set`,
   formatExampleCount: (count: number) => formatCount(count, 'price is still an example', 'prices are still examples'),

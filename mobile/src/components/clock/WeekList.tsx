@@ -59,6 +59,7 @@ export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; we
   const shifts = records.filter((record) => record.kind === 'clock');
   const week = summariseWeek(shifts, useWeekDays(weekStartDate), now);
   const workedDays = week.days.filter((day) => day.records.length > 0).reverse();
+  const hasFlaggedShift = workedDays.some((day) => day.records.some((record) => isRecordFlagged(record, now)));
 
   if (workedDays.length === 0)
     return (
@@ -69,14 +70,21 @@ export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; we
       />
     );
   return (
-    <ListGroup
-      title={clockStrings.thisWeek}
-      trailing={<AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}
-    >
-      {workedDays.map((day) => (
-        <DayRow key={day.date} day={day} now={now} />
-      ))}
-    </ListGroup>
+    <Column gap="sm">
+      <ListGroup
+        title={clockStrings.thisWeek}
+        trailing={<AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}
+      >
+        {workedDays.map((day) => (
+          <DayRow key={day.date} day={day} now={now} />
+        ))}
+      </ListGroup>
+      {hasFlaggedShift && (
+        <AppText variant="caption" tone="secondary">
+          {clockStrings.flaggedHint}
+        </AppText>
+      )}
+    </Column>
   );
 }
 

@@ -28,6 +28,8 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
   const priority = describePriority(vehicle, useWorkspace(), useToday());
   const isOpen = isJobOpen(job);
   const blocker = isOpen && findStartBlocker(member, settings, vehicle, job);
+  // Start implies approval, so the badge is news only to the member who was waiting for the decision.
+  const isOwnDecidedRequest = job.requestedBy === member.uid && job.decidedBy !== null && job.decidedBy !== member.uid;
   const details = joinDetails(
     formatMakeAndModel(vehicle),
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
@@ -53,7 +55,7 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
             ) : null}
           </Column>
           <Row gap="xs" isWrapping>
-            <JobStateBadge vehicle={vehicle} job={job} />
+            {(job.state !== 'approved' || isOwnDecidedRequest) && <JobStateBadge vehicle={vehicle} job={job} />}
             {isOpen && priority.tone !== 'neutral' && <Badge {...priority} />}
             {isOpen && <HoldBadge vehicle={vehicle} />}
             <RoutingReviewBadge job={job} />

@@ -1,8 +1,8 @@
 import { getDayStart } from '@prepline/domain';
 import { useMemo, useState } from 'react';
 import { Board } from '@/components/jobs/Board';
+import { CurrentJob } from '@/components/jobs/CurrentJob';
 import { JobCard } from '@/components/jobs/JobCard';
-import { RunningJobCard } from '@/components/jobs/RunningJobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
 import { useRunningJob, useShiftLabel } from '@/hooks/useClock';
@@ -39,7 +39,7 @@ export function JobsScreen() {
   }));
   const header = (
     <>
-      {runningJob && <RunningJobCard {...runningJob} isInert={isInert} />}
+      <CurrentJob runningJob={runningJob} isInert={isInert} />
       <SegmentedControl
         segments={isManager ? [BOARD_SEGMENT, ...stageSegments] : stageSegments}
         value={view}
@@ -63,7 +63,7 @@ export function JobsScreen() {
           view === 'board' ? null : (
             <EmptyState
               icon="jobs"
-              title={jobListStrings.emptyTitles[view]}
+              title={runningJob && view === 'toDo' ? jobListStrings.noNextJob : jobListStrings.emptyTitles[view]}
               message={jobListStrings.emptyMessages[view]}
             />
           )
