@@ -59,3 +59,15 @@ test('prep plan settings', async ({ page, dealership }) => {
   await pressButton(page, /^Used retail/);
   await captureScreen(page, 'workflow-prep-plan');
 });
+
+test('empty settings lists', async ({ page, dealership }) => {
+  const { settings } = await dealership.admin.getState();
+  for (const collection of ['prepPlans', 'repairTypes'] as const)
+    for (const { id } of settings[collection]) await dealership.admin.perform(actions.deleteSetting(collection, id));
+  await signIn(page, dealership.admin);
+  for (const path of ['prep-plans', 'repair-types', 'prices']) {
+    await page.goto(`/settings/${path}`);
+    await getButton(page, /^Add /).waitFor();
+    await captureScreen(page, `workflow-${path}-empty`);
+  }
+});

@@ -12,3 +12,10 @@ it.each([
 
   expect(steps.filter((step) => step.isDone).map((step) => step.id)).toEqual(expectedIds);
 });
+
+it.each([
+  [[{ id: 'leeds' }], '/settings/sites/leeds'],
+  [[{ id: 'leeds' }, { id: 'york' }], '/settings/sites'],
+])('links the position step for the sites %j to %s', (sites, expectedPath) => {
+  expect(listSetupSteps({ ...NEW_SETTINGS, sites }, false).at(-1).path).toBe(expectedPath);
+});

@@ -100,3 +100,16 @@ describe('repair types', () => {
     expect(screen.getByText('1 repair type has no process')).toBeOnTheScreen();
   });
 });
+
+it('asks before closing a sheet whose save was refused', async () => {
+  const { services } = await renderApp(dealership, { url: '/settings/prices' });
+  const { replica } = services.sessionStore.getState().memberServices;
+  jest.spyOn(replica, 'submit').mockResolvedValue({ ok: false, code: 'storage_failed' });
+  await press('button', /^Alloy refurb, minor/);
+  await fillField('Price per panel', '60');
+  await press('button', 'Save');
+
+  await press('button', 'Close');
+
+  expect(screen.getByText('Keep editing')).toBeOnTheScreen();
+});

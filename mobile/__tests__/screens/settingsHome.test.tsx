@@ -76,6 +76,20 @@ describe('sites', () => {
     expect(dealership.getState().settings.sites).toMatchObject([{ name: 'York' }]);
   });
 
+  it('returns to the list after a save', async () => {
+    await saveSiteName('Add site', 'York');
+
+    expect(screen).toHavePathname('/settings/sites');
+  });
+
+  it('asks before discarding a name that was refused', async () => {
+    await saveSiteName('Add site', 'leeds');
+
+    await press('button', 'Back');
+
+    expect(screen.getByText('Keep editing')).toBeOnTheScreen();
+  });
+
   it('refuses a duplicate name', async () => {
     await saveSiteName('Add site', 'leeds');
 
@@ -98,7 +112,7 @@ describe('set-up checklist', () => {
     await press('button', /^Finish setting up/);
     await press('button', /Put your site on the map/);
 
-    expect(screen).toHavePathname('/settings/sites');
+    expect(screen).toHavePathname(`/settings/sites/${dealership.siteId}`);
   });
 
   it('is dismissed for the whole workspace', async () => {

@@ -1,21 +1,16 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { NotificationTarget } from '@/device/notifications/types';
-import { describeErrorCode } from '@/i18n/errors';
 import { getInbox } from '@/services/inbox/getInbox';
-import { showToast } from '@/stores/showToast';
+import { showStorageFailure } from '@/stores/showStorageFailure';
 import { useMemberServices } from './useServices';
 
 const TAB_PATHS = ['/approvals', '/clock'];
 
-function reportWriteFailure(): void {
-  showToast({ tone: 'danger', message: describeErrorCode('storage_failed') });
-}
-
 export function useInboxActions() {
   const inbox = getInbox(useMemberServices());
   return useMemo(() => {
-    const markRead = (ids: readonly string[]) => void inbox.markRead(ids).catch(reportWriteFailure);
+    const markRead = (ids: readonly string[]) => void inbox.markRead(ids).catch(showStorageFailure);
     return {
       markRead,
       openTarget({ path, itemId }: NotificationTarget): void {
@@ -27,7 +22,7 @@ export function useInboxActions() {
       /** The items in `currentIds` are on the screen already, so they are never notified. */
       setNotificationsEnabled(areNotificationsEnabled: boolean, currentIds: readonly string[]): void {
         Promise.all([inbox.setNotificationsEnabled(areNotificationsEnabled), inbox.markNotified(currentIds)]).catch(
-          reportWriteFailure,
+          showStorageFailure,
         );
       },
     };

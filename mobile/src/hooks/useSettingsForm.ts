@@ -25,13 +25,12 @@ export function useSettingsForm<Output extends object, Values extends Record<key
   const form = useForm({
     schema,
     initialValues,
-    async onSubmit(fields, { values, resetForm }) {
-      if ((await onSave(fields, pickChangedFields(fields, values, initialValues))) === false) return;
-      // The router queues navigation, so the guard can run after the submission has ended.
-      resetForm({ values });
+    async onSubmit(fields, { values }) {
+      if ((await onSave(fields, pickChangedFields(fields, values, initialValues))) === false) return false;
       closeScreen(fields);
+      return true;
     },
   });
-  useDiscardGuard(form.isDirty);
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
   return form;
 }

@@ -3,10 +3,11 @@ import type { Settings } from '@prepline/domain';
 export type SetupStep = ReturnType<typeof listSetupSteps>[number];
 
 export function listSetupSteps({ members, priceEntries, sites }: Settings, hasVehicles: boolean) {
+  const sitePath = sites.length === 1 ? `/settings/sites/${sites[0]?.id}` : '/settings/sites';
   return [
     { id: 'vehicle', icon: 'vehicle', path: '/check-in', isDone: hasVehicles },
     { id: 'team', icon: 'team', path: '/settings/team', isDone: members.length > 1 },
     { id: 'prices', icon: 'price', path: '/settings/prices', isDone: priceEntries.some((entry) => !entry.isExample) },
-    { id: 'sitePosition', icon: 'map', path: '/settings/sites', isDone: sites.some((site) => site.lat !== null) },
+    { id: 'sitePosition', icon: 'map', path: sitePath, isDone: sites.some((site) => site.lat !== null) },
   ] as const;
 }

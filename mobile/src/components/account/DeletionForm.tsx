@@ -1,6 +1,6 @@
 import { passwordConfirmationSchema } from '@prepline/domain';
 import type { ReactNode } from 'react';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, ListGroup, PasswordField, Screen } from '@/components/ui';
 import { useForm } from '@/hooks/useForm';

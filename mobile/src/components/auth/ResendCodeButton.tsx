@@ -1,9 +1,9 @@
 import { resetCodeRequestSchema } from '@prepline/domain';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { useAuth } from '@/hooks/useAuth';
 import { useForm } from '@/hooks/useForm';
 import { authStrings } from '@/i18n/auth';
 import { showToast } from '@/stores/showToast';
-import { SubmitButton } from './SubmitButton';
 
 export function ResendCodeButton({ email }: { email: string }) {
   const { requestResetCode } = useAuth();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { StackScreen } from '@/components/shell/StackScreen';
 import type { Form } from '@/hooks/useForm';
 import { useIsReadOnly } from '@/hooks/useNow';

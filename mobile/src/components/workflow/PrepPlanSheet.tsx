@@ -1,16 +1,16 @@
 import { actions, listAvailableProcesses, type PrepPlan } from '@prepline/domain';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { ChoiceRow, ColourDot, Field, ListGroup, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { prepPlanSettingStrings } from '@/i18n/workflow';
 import { toggleItem } from '@/lib/toggleItem';
 import { saveSetting } from '@/lib/workflowActions';
 import { createPrepPlanFormSchema, listOtherNames } from '@/lib/workflowForms';
-import { SettingFormSheet } from './SettingFormSheet';
 
 export function PrepPlanSheet({ plan }: { plan?: PrepPlan }) {
   const settings = useSettings();
   return (
-    <SettingFormSheet
+    <FormSheet
       title={plan ? prepPlanSettingStrings.edit : prepPlanSettingStrings.add}
       schema={createPrepPlanFormSchema(listOtherNames(settings.prepPlans, plan?.id))}
       initialValues={{ name: plan?.name ?? '', processIds: plan?.processIds ?? [] }}
@@ -42,6 +42,6 @@ export function PrepPlanSheet({ plan }: { plan?: PrepPlan }) {
           </Field>
         </>
       )}
-    </SettingFormSheet>
+    </FormSheet>
   );
 }

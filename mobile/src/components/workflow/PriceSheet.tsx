@@ -1,10 +1,10 @@
 import { actions, MAX_PANEL_COUNT, type PriceEntry, type Severity } from '@prepline/domain';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { Banner, ChipField } from '@/components/ui';
 import { priceStrings } from '@/i18n/workflow';
 import { saveSetting } from '@/lib/workflowActions';
 import { createPriceValues, priceFormSchema } from '@/lib/workflowForms';
 import { PriceFields } from './PriceFields';
-import { SettingFormSheet } from './SettingFormSheet';
 
 const PANEL_OPTIONS = Array.from({ length: MAX_PANEL_COUNT }, (_, index) => ({
   value: index + 1,
@@ -20,7 +20,7 @@ interface PriceSheetProps {
 
 export function PriceSheet({ title, repairType, severity, entry }: PriceSheetProps) {
   return (
-    <SettingFormSheet
+    <FormSheet
       title={title}
       subtitle={priceStrings.editSubtitle}
       schema={priceFormSchema}
@@ -47,6 +47,6 @@ export function PriceSheet({ title, repairType, severity, entry }: PriceSheetPro
           />
         </>
       )}
-    </SettingFormSheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { listAvailableProcesses, type Process } from '@prepline/domain';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { TextField } from '@/components/ui';
 import { PROCESS_COLOURS } from '@/constants/processColours';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -6,7 +7,6 @@ import { processSettingStrings } from '@/i18n/workflow';
 import { saveProcess } from '@/lib/workflowActions';
 import { createProcessFormSchema, listOtherNames } from '@/lib/workflowForms';
 import { ColourField } from './ColourField';
-import { SettingFormSheet } from './SettingFormSheet';
 
 function suggestColour(processes: readonly Process[]): string {
   const unusedColour = PROCESS_COLOURS.find(({ hex }) => processes.every(({ colour }) => colour !== hex));
@@ -16,7 +16,7 @@ function suggestColour(processes: readonly Process[]): string {
 export function ProcessSheet({ process }: { process?: Process }) {
   const processes = listAvailableProcesses(useSettings());
   return (
-    <SettingFormSheet
+    <FormSheet
       title={process ? processSettingStrings.edit : processSettingStrings.add}
       schema={createProcessFormSchema(listOtherNames(processes, process?.id))}
       initialValues={{ name: process?.name ?? '', colour: process?.colour ?? suggestColour(processes) }}
@@ -28,6 +28,6 @@ export function ProcessSheet({ process }: { process?: Process }) {
           <ColourField value={form.values.colour} onChange={(hex) => form.setValue('colour', hex)} />
         </>
       )}
-    </SettingFormSheet>
+    </FormSheet>
   );
 }

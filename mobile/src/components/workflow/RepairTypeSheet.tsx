@@ -1,11 +1,11 @@
 import { actions, findRoutingRule, type RepairType } from '@prepline/domain';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { SelectField, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { repairTypeStrings } from '@/i18n/workflow';
 import { listProcessOptions } from '@/lib/processOptions';
 import { saveRepairType } from '@/lib/workflowActions';
 import { createRepairTypeFormSchema, listOtherNames } from '@/lib/workflowForms';
-import { SettingFormSheet } from './SettingFormSheet';
 
 export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
   const settings = useSettings();
@@ -13,7 +13,7 @@ export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
   const options = [...listProcessOptions(settings), { value: null, label: repairTypeStrings.unrouted }];
 
   return (
-    <SettingFormSheet
+    <FormSheet
       title={repairType ? repairTypeStrings.edit : repairTypeStrings.add}
       schema={createRepairTypeFormSchema(listOtherNames(settings.repairTypes, repairType?.id))}
       initialValues={{ name: repairType?.name ?? '', processId: rule?.processId ?? null }}
@@ -38,6 +38,6 @@ export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
           />
         </>
       )}
-    </SettingFormSheet>
+    </FormSheet>
   );
 }

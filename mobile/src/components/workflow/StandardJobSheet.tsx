@@ -1,4 +1,5 @@
 import { actions, type JobTemplate, type Process } from '@prepline/domain';
+import { FormSheet } from '@/components/forms/FormSheet';
 import { SwitchRow, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
@@ -6,7 +7,6 @@ import { standardJobStrings } from '@/i18n/workflow';
 import { saveSetting } from '@/lib/workflowActions';
 import { createPriceValues, createStandardJobFormSchema } from '@/lib/workflowForms';
 import { PriceFields } from './PriceFields';
-import { SettingFormSheet } from './SettingFormSheet';
 
 export function StandardJobSheet({ process, template }: { process: Process; template?: JobTemplate }) {
   const usedTitles = useSettings()
@@ -14,7 +14,7 @@ export function StandardJobSheet({ process, template }: { process: Process; temp
     .map(({ title }) => title);
 
   return (
-    <SettingFormSheet
+    <FormSheet
       title={template ? standardJobStrings.edit : standardJobStrings.add}
       subtitle={process.name}
       schema={createStandardJobFormSchema(usedTitles)}
@@ -45,6 +45,6 @@ export function StandardJobSheet({ process, template }: { process: Process; temp
           />
         </>
       )}
-    </SettingFormSheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { inviteAcceptanceSchema } from '@prepline/domain';
 import { CodeField } from '@/components/auth/CodeField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, EmailField, Screen, TextField } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';

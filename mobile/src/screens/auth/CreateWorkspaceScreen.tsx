@@ -1,6 +1,6 @@
 import { signUpSchema } from '@prepline/domain';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, EmailField, Screen, SectionHeader, TextField } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';

@@ -1,6 +1,6 @@
 import { resetCodeRequestSchema } from '@prepline/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, Button, EmailField, Screen } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';

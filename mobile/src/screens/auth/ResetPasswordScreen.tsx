@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { CodeField } from '@/components/auth/CodeField';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, Banner, Screen } from '@/components/ui';
 import { useAuth } from '@/hooks/useAuth';

@@ -2,7 +2,7 @@ import { loginSchema } from '@prepline/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { BrandMark } from '@/components/auth/BrandMark';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { AppText, Banner, Button, Card, Column, EmailField, PasswordField, Screen } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';

@@ -1,6 +1,6 @@
 import { passwordChangeSchema } from '@prepline/domain';
 import { NewPasswordField } from '@/components/auth/NewPasswordField';
-import { SubmitButton } from '@/components/auth/SubmitButton';
+import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, PasswordField, Screen } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';

@@ -16,31 +16,35 @@ interface Deletion {
   action: Action;
 }
 
-interface SettingFormSheetProps<Values extends object, Output> {
+interface FormSheetProps<Values extends object, Output> {
   title: string;
   subtitle?: string;
   schema: z.ZodType<Output>;
   initialValues: Values;
-  createSaveAction: (output: Output) => Action;
+  createSaveAction: (output: Output, values: Values) => Action;
+  submitLabel?: string;
   deletion?: Deletion;
   children: (form: Form<Values>) => ReactNode;
 }
 
-/** Adds, edits or deletes one settings record. */
-export function SettingFormSheet<Values extends object, Output>({
+/** A form that submits one action and closes. It asks before unsaved input is discarded. */
+export function FormSheet<Values extends object, Output>({
   title,
   subtitle,
   schema,
   initialValues,
   createSaveAction,
+  submitLabel = commonStrings.save,
   deletion,
   children,
-}: SettingFormSheetProps<Values, Output>) {
+}: FormSheetProps<Values, Output>) {
   const isReadOnly = useIsReadOnly();
   const submitAction = useSubmitAction();
 
-  async function submitAndClose(action: Action): Promise<void> {
-    if (await submitAction(action)) closeSheet();
+  async function submitAndClose(action: Action): Promise<boolean> {
+    const isSaved = await submitAction(action);
+    if (isSaved) closeSheet();
+    return isSaved;
   }
 
   function confirmDeletion({ label, message, action }: Deletion): void {
@@ -55,14 +59,18 @@ export function SettingFormSheet<Values extends object, Output>({
     );
   }
 
-  const form = useForm({ schema, initialValues, onSubmit: (output) => submitAndClose(createSaveAction(output)) });
+  const form = useForm({
+    schema,
+    initialValues,
+    onSubmit: (output, { values }) => submitAndClose(createSaveAction(output, values)),
+  });
 
   return (
     <Sheet
       title={title}
       subtitle={isReadOnly ? shellStrings.readOnly : subtitle}
       hasUnsavedInput={form.isDirty}
-      footer={<Button label={commonStrings.save} isDisabled={isReadOnly} onPress={form.submit} />}
+      footer={<Button label={submitLabel} isDisabled={isReadOnly} onPress={form.submit} />}
     >
       {children(form)}
       {deletion && !isReadOnly && (
