@@ -16,5 +16,6 @@ export const sharingAdapters: SharingAdapters = {
       Object.assign(document.createElement('a'), { href: uri, download: name }).click();
       URL.revokeObjectURL(uri);
     },
+    deleteCachedFiles: async () => undefined,
   },
 };

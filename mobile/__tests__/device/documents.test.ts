@@ -8,8 +8,8 @@ const mockMoveFile = jest.fn();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@/device/sharing/getExportDirectory', () => ({ getExportDirectory: () => 'file:///cache/exports' }));
 jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
   File: function (...parts) {
     const uri = parts.join('/');
     return { uri, move: (destination, options) => mockMoveFile(uri, destination.uri, options) };
@@ -55,11 +55,11 @@ it('shares the PDF under the given name', async () => {
 
   await documentAdapters.sharePdf('', 'AB12CDE.pdf');
 
-  expect(mockMoveFile).toHaveBeenCalledWith('file:///cache/Print/1.pdf', 'file:///cache/AB12CDE.pdf', {
+  expect(mockMoveFile).toHaveBeenCalledWith('file:///cache/Print/1.pdf', 'file:///cache/exports/AB12CDE.pdf', {
     overwrite: true,
   });
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/AB12CDE.pdf',
+    'file:///cache/exports/AB12CDE.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });

@@ -4,7 +4,7 @@ import { sharingAdapters } from '@/device/sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const { downloadFile, shareFile } = sharingAdapters.sharing;
+const { deleteCachedFiles, downloadFile, shareFile } = sharingAdapters.sharing;
 const REQUEST = {
   url: 'http://localhost/exports/people.csv',
   headers: { Authorization: 'Bearer token' },
@@ -16,7 +16,24 @@ afterEach(() => jest.restoreAllMocks());
 it('downloads into the cache directory', async () => {
   await downloadFile(REQUEST);
 
-  expect(new File(Paths.cache, 'people.csv').exists).toBe(true);
+  expect(new File(Paths.cache, 'exports', 'people.csv').exists).toBe(true);
+});
+
+it('deletes a downloaded export', async () => {
+  const { file } = await downloadFile(REQUEST);
+
+  await deleteCachedFiles();
+
+  expect(new File(file.uri).exists).toBe(false);
+});
+
+it('deletes the copy of a picked document', async () => {
+  const file = new File(Paths.cache, 'DocumentPicker', 'stock.csv');
+  file.create({ intermediates: true });
+
+  await deleteCachedFiles();
+
+  expect(file.exists).toBe(false);
 });
 
 it('sends the headers and allows overwriting an earlier export', async () => {

@@ -73,3 +73,11 @@ it('exports the displayed week from Timesheets', async () => {
     'prepline-timesheets-2027-10-04-to-2027-10-10.csv',
   );
 });
+
+it('deletes cached exports on sign-out', async () => {
+  const { services } = await renderApp(createTestDealership(), { url: '/settings' });
+
+  await press('button', 'Sign out');
+
+  expect(services.adapters.sharing.deleteCachedFiles).toHaveBeenCalled();
+});

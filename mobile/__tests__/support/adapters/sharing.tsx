@@ -6,6 +6,7 @@ export function createSharingAdapters() {
         file: { uri: `file:///cache/${fileName}`, name: fileName },
       })),
       shareFile: jest.fn().mockResolvedValue(undefined),
+      deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
     },
   };
 }

@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from '../sharing/getExportDirectory';
 import type { DocumentAdapters } from './types';
 
 // In points. Only iOS reads `margins`; Android takes them from the document's @page rule.
@@ -32,7 +33,7 @@ export const documentAdapters: DocumentAdapters = {
 
   async sharePdf(html, fileName) {
     const { uri } = await printToFileAsync({ html, ...A4_PAGE });
-    const namedFile = new File(Paths.cache, fileName);
+    const namedFile = new File(getExportDirectory(), fileName);
     await new File(uri).move(namedFile, { overwrite: true });
     await shareAsync(namedFile.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
   },

@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { getExportDirectory } from './getExportDirectory';
 import type { SharingAdapters } from './types';
 
 // expo-file-system reports an HTTP error status only in its message: with a colon on Android, without one on iOS.
@@ -10,7 +11,7 @@ export const sharingAdapters: SharingAdapters = {
     // The native download streams to disk, so a large export never enters the JavaScript heap.
     async downloadFile({ url, headers, fileName }) {
       try {
-        const destination = new File(Paths.cache, fileName);
+        const destination = new File(getExportDirectory(), fileName);
         const { uri } = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
         return { ok: true, file: { uri, name: fileName } };
       } catch (error) {
@@ -18,5 +19,11 @@ export const sharingAdapters: SharingAdapters = {
       }
     },
     shareFile: ({ uri, name }, mimeType) => shareAsync(uri, { mimeType, dialogTitle: name }),
+    async deleteCachedFiles() {
+      // expo-document-picker copies each imported stock file here.
+      const pickerDirectory = new Directory(Paths.cache, 'DocumentPicker');
+      if (pickerDirectory.exists) pickerDirectory.delete();
+      getExportDirectory().delete();
+    },
   },
 };

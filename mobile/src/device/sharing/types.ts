@@ -17,5 +17,7 @@ export interface SharingAdapters {
     downloadFile(request: DownloadRequest): Promise<DownloadResult>;
     /** Opens the share sheet. */
     shareFile(file: DownloadedFile, mimeType: string): Promise<void>;
+    /** Deletes the app's copies of exported and imported files. */
+    deleteCachedFiles(): Promise<void>;
   };
 }

@@ -1,5 +1,6 @@
 import { loginSchema } from '@prepline/domain';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { BrandMark } from '@/components/auth/BrandMark';
 import { SubmitButton } from '@/components/forms/SubmitButton';
@@ -8,15 +9,18 @@ import { SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/useAuth';
 import { useFocusOrder } from '@/hooks/useFocusOrder';
 import { useForm } from '@/hooks/useForm';
-import { useSession } from '@/hooks/useServices';
+import { useAdapters, useSession } from '@/hooks/useServices';
 import { authStrings } from '@/i18n/auth';
 import { commonStrings } from '@/i18n/common';
 
 export function SignInScreen() {
   const session = useSession();
+  const { sharing } = useAdapters();
   const { signIn } = useAuth();
   const form = useForm({ schema: loginSchema, initialValues: { email: '', password: '' }, onSubmit: signIn });
   const getFocusProps = useFocusOrder(2, form.submit);
+  // Every sign-out ends here, including one that happened in the background.
+  useEffect(() => void sharing.deleteCachedFiles(), [sharing]);
 
   return (
     <Screen>
