@@ -39,7 +39,9 @@ END $$;
 CREATE INDEX vehicles_report_completed ON vehicles (workspace_id, completed_at)
   INCLUDE (id, site_id, checked_in_at) WHERE completed_at IS NOT NULL AND NOT is_imported_ready;
 
-CREATE INDEX vehicles_report_updated ON vehicles (workspace_id, updated_at) INCLUDE (id, site_id);
+-- The predicate is always true. It stops a foreign-key check planned on a small table from scanning this index.
+CREATE INDEX vehicles_report_updated ON vehicles (workspace_id, updated_at) INCLUDE (id, site_id)
+  WHERE updated_at IS NOT NULL;
 
 CREATE INDEX vehicle_processes_report_done ON vehicle_processes (workspace_id, done_at)
   INCLUDE (vehicle_id, process_id, started_at) WHERE done_at IS NOT NULL;

@@ -1,20 +1,16 @@
-import type { Settings } from '@prepline/domain';
-import { LRUCache } from 'lru-cache';
+import { createCaches, type Caches } from './core/caches';
 import { openChangeFeed, type ChangeFeed } from './core/changeFeed';
 import type { Config } from './core/config';
 import { createDatabase, type Database } from './core/database';
 import { createLogger, type Logger } from './core/logger';
 import type { Providers } from './providers';
 
-const CACHED_SETTINGS_COUNT = 500;
-
 export interface Dependencies extends Providers {
   config: Config;
   logger: Logger;
   database: Database;
   changeFeed: ChangeFeed;
-  /** Keys include a version, so an entry is never stale and processes need not share it. */
-  settingsCache: LRUCache<string, Settings>;
+  caches: Caches;
 }
 
 export async function openDependencies(config: Config, providers: Providers): Promise<Dependencies> {
@@ -26,7 +22,7 @@ export async function openDependencies(config: Config, providers: Providers): Pr
     logger,
     changeFeed,
     database: createDatabase(config, logger),
-    settingsCache: new LRUCache({ max: CACHED_SETTINGS_COUNT }),
+    caches: createCaches(),
   };
 }
 

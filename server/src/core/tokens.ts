@@ -8,6 +8,7 @@ const identitySchema = z.object({ uid: idSchema, workspaceId: idSchema, sessionI
 
 /** Who a token was issued to. Role, scope and `active` always come from the database. */
 export type Identity = z.infer<typeof identitySchema>;
+export type VerifiedIdentity = Identity & { expiresAtMs: number };
 
 export function signAccessToken({ uid, workspaceId, sessionId }: Identity, config: Config): Promise<string> {
   return new SignJWT({ uid, workspaceId, sessionId })
@@ -17,7 +18,7 @@ export function signAccessToken({ uid, workspaceId, sessionId }: Identity, confi
     .sign(Buffer.from(config.ACCESS_TOKEN_SECRET));
 }
 
-export async function verifyAccessToken(token: string, config: Config): Promise<Identity & { expiresAtMs: number }> {
+export async function verifyAccessToken(token: string, config: Config): Promise<VerifiedIdentity> {
   const { payload } = await jwtVerify(token, Buffer.from(config.ACCESS_TOKEN_SECRET), { algorithms: ['HS256'] });
   return { ...identitySchema.parse(payload), expiresAtMs: z.number().parse(payload.exp) * 1000 };
 }

@@ -1,12 +1,14 @@
 import type { OperationResult } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 
+/** Probes the key once per id. With `= ANY`, a plan cached while the table was small scans the whole workspace. */
 export async function listOperationResults(
   transaction: Transaction,
   operationIds: readonly string[],
 ): Promise<OperationResult[]> {
   const { rows } = await transaction.query<{ result: OperationResult }>(
-    'SELECT result FROM operation_results WHERE workspace_id = $1 AND operation_id = ANY($2)',
+    `SELECT result FROM unnest($2::uuid[]) id,
+            LATERAL (SELECT result FROM operation_results WHERE workspace_id = $1 AND operation_id = id LIMIT 1) stored`,
     [transaction.workspaceId, operationIds],
   );
   return rows.map((row) => row.result);

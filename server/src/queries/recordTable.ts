@@ -88,9 +88,11 @@ export async function saveRecordChanges<T>(
     (record) => !currentSet.has(record) && !changedKeys.has(getKey(record)),
   );
 
-  if (deletedRecords.length > 0)
-    await transaction.query(table.deleteSql, [transaction.workspaceId, JSON.stringify(deletedRecords)]);
-  await upsertRecords(transaction, table, changedRecords);
+  await Promise.all([
+    deletedRecords.length > 0 &&
+      transaction.query(table.deleteSql, [transaction.workspaceId, JSON.stringify(deletedRecords)]),
+    upsertRecords(transaction, table, changedRecords),
+  ]);
 }
 
 /** Saves every collection of the given owners, such as the children of several vehicles, with one statement a table. */
@@ -100,10 +102,12 @@ export async function saveCollectionChanges<Collections extends Record<string, o
   previousOwners: readonly NoInfer<Collections>[],
   owners: readonly NoInfer<Collections>[],
 ): Promise<void> {
+  const writes = [];
   for (const name in tables) {
     const listRecords = (source: readonly Collections[]) => source.flatMap((owner) => owner[name]!);
-    await saveRecordChanges(transaction, tables[name], listRecords(previousOwners), listRecords(owners));
+    writes.push(saveRecordChanges(transaction, tables[name], listRecords(previousOwners), listRecords(owners)));
   }
+  await Promise.all(writes);
 }
 
 /** A scalar subquery that returns the table's matching records as a JSON array. `clauses` starts at WHERE. */

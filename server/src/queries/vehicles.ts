@@ -29,15 +29,15 @@ const DOCUMENTS_SQL = `
             FROM vehicles
            WHERE workspace_id = $1 AND id = ANY(ARRAY(SELECT unnest($2::uuid[])))) document`;
 
-/** Returns a JSON array as text, so that a pull passes it through without parsing it. */
-export async function getVehiclesJson(transaction: Transaction, vehicleIds: readonly string[]): Promise<string> {
-  if (vehicleIds.length === 0) return '[]';
+/** Returns each vehicle as JSON text, so that a pull passes it through without parsing it. */
+export async function listVehicleDocuments(transaction: Transaction, vehicleIds: readonly string[]): Promise<string[]> {
+  if (vehicleIds.length === 0) return [];
   const { rows } = await transaction.query<{ json: string }>(DOCUMENTS_SQL, [transaction.workspaceId, vehicleIds]);
-  return `[${rows.map((row) => row.json).join()}]`;
+  return rows.map((row) => row.json);
 }
 
 export async function listVehicles(transaction: Transaction, vehicleIds: readonly string[]): Promise<Vehicle[]> {
-  return JSON.parse(await getVehiclesJson(transaction, vehicleIds)) as Vehicle[];
+  return (await listVehicleDocuments(transaction, vehicleIds)).map((json) => JSON.parse(json) as Vehicle);
 }
 
 export async function findVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle | undefined> {
@@ -126,6 +126,8 @@ export async function saveVehicles(
   previousVehicles: readonly Vehicle[],
   vehicles: readonly Vehicle[],
 ): Promise<void> {
-  await upsertRecords(transaction, VEHICLES_TABLE, vehicles.map(omitChildren));
-  await saveCollectionChanges<VehicleChildren>(transaction, VEHICLE_CHILD_TABLES, previousVehicles, vehicles);
+  await Promise.all([
+    upsertRecords(transaction, VEHICLES_TABLE, vehicles.map(omitChildren)),
+    saveCollectionChanges<VehicleChildren>(transaction, VEHICLE_CHILD_TABLES, previousVehicles, vehicles),
+  ]);
 }

@@ -17,8 +17,7 @@ export function createSyncRouter(dependencies: Dependencies): Router {
   router.get('/sync/pull', async (request, response) => {
     const identity = await authenticateRequest(request, dependencies);
     const { since } = pullQuerySchema.parse(request.query);
-    const json = await pullChanges(dependencies, identity, since);
-    response.set('Cache-Control', 'no-store').type('json').send(json);
+    await pullChanges(dependencies, identity, since, response.set('Cache-Control', 'no-store').type('json'));
   });
 
   return router;

@@ -15,7 +15,6 @@ import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
-import { discardCachedPlans } from '../queries/discardCachedPlans';
 import { getSettings } from '../queries/settings';
 import { listActiveRegistrations } from '../queries/stockImport';
 import type { ImportBatch, ImportPreview, ImportPreviewRow, ImportResult } from '../schemas/imports';
@@ -98,7 +97,6 @@ export function importVehicles(
     const initialState: WorkspaceState = { workspace, settings, vehicles: new Map(), clockEntries: new Map() };
     const state = applyAction(initialState, combineActions(...checkIns), identity.uid);
 
-    await discardCachedPlans(transaction);
     await saveState(transaction, initialState, state);
     await enqueueImportLookups(transaction, listVehiclesNeedingLookup(initialState, state));
     return { importedCount: checkIns.length, duplicateCount: vehicles.length - checkIns.length };

@@ -30,8 +30,10 @@ export function writeAsMember<T>(
   body: (transaction: VersionedTransaction, caller: Caller) => Promise<T>,
 ): Promise<T> {
   return database.write(identity.workspaceId, async (transaction) => {
-    await incrementWorkspaceVersion(transaction);
-    const caller = await requireCaller(transaction, identity);
+    const [, caller] = await Promise.all([
+      incrementWorkspaceVersion(transaction),
+      requireCaller(transaction, identity),
+    ]);
     return body({ ...transaction, version: caller.version }, caller);
   });
 }

@@ -11,7 +11,8 @@ import {
   listVehicles,
   saveVehicles,
 } from '../queries/vehicles';
-import { notifyAccessRevoked, notifyChange, updateWorkspace, type WorkspaceHead } from '../queries/workspaces';
+import { notifyChange, updateWorkspace, type WorkspaceHead } from '../queries/workspaces';
+import { revokeAccess } from './passwords';
 
 function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
   return new Map(records.map((record) => [record.id, record]));
@@ -26,13 +27,13 @@ export function listChangedRecords<T extends { id: string }>(
 
 /** Every push reads the settings and few change them, so they are cached by their version. */
 export async function getCachedSettings(
-  { settingsCache }: Dependencies,
+  { caches }: Dependencies,
   transaction: Transaction,
   { epoch, settingsVersion }: WorkspaceHead,
 ): Promise<Settings> {
   const key = `${transaction.workspaceId}/${epoch}/${settingsVersion}`;
-  const settings = settingsCache.get(key) ?? (await getSettings(transaction));
-  settingsCache.set(key, settings);
+  const settings = caches.settings.get(key) ?? (await getSettings(transaction));
+  caches.settings.set(key, settings);
   return settings;
 }
 
@@ -76,13 +77,12 @@ export async function saveState(
     const deactivatedMembers = state.settings.members.filter(
       (member) => !member.active && !previous.settings.members.includes(member),
     );
-    for (const { uid } of deactivatedMembers) await notifyAccessRevoked(transaction, uid);
+    for (const { uid } of deactivatedMembers) await revokeAccess(transaction, uid);
   }
-  await saveVehicles(
-    transaction,
-    vehicles.flatMap(({ id }) => previous.vehicles.get(id) ?? []),
-    vehicles,
-  );
-  await upsertRecords(transaction, CLOCK_ENTRIES_TABLE, clockEntries);
-  await notifyChange(transaction);
+  const previousVehicles = vehicles.flatMap(({ id }) => previous.vehicles.get(id) ?? []);
+  await Promise.all([
+    saveVehicles(transaction, previousVehicles, vehicles),
+    upsertRecords(transaction, CLOCK_ENTRIES_TABLE, clockEntries),
+    notifyChange(transaction),
+  ]);
 }
