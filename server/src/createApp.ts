@@ -14,7 +14,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(
     createRequestLogger(dependencies.logger),
     helmet(),
-    compression({ level: 1 }),
+    compression({ level: 1, chunkSize: 64 * 1024 }),
     express.json({ limit: MAX_PUSH_BYTES }),
   );
   for (const createRouter of ROUTER_FACTORIES) app.use(createRouter(dependencies));
