@@ -14,7 +14,6 @@ test('acceptance check 7: a minor scratch at £45 on two panels is estimated at 
   const vehicle = await openAddDamage(page, dealership);
   await pressButton(page, 'Pick on car');
   await page.getByTestId('diagram-nearside_front_door').click();
-  await pressButton(page, 'Damage: Choose');
   await selectOption(page, 'Scratch');
   await selectOption(page, 'Minor');
   await pressButton(page, 'More panels');

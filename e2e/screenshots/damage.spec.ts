@@ -93,7 +93,7 @@ test('failed transcription', async ({ page, dealership }) => {
   await captureScreen(page, 'damage-check-assumed');
 });
 
-test('empty tab and unpriced repair', async ({ page, dealership }) => {
+test('empty tab, unpriced repair and duplicate', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ make: 'Ford', model: 'Focus', processes: ['Valet'] });
   await signIn(page, dealership.admin);
   await openVehicle(page);
@@ -103,6 +103,16 @@ test('empty tab and unpriced repair', async ({ page, dealership }) => {
   await dealership.admin.perform(actions.reportDamage(vehicle.id, randomUUID(), { ...fields, source: 'manual' }));
   await pressButton(page, '1 damage report to check');
   await captureScreen(page, 'damage-check-unpriced');
+  await pressButton(page, 'Create 1 job');
+  await pressButton(page, 'Not now');
+  await pressButton(page, 'Add damage');
+  await pressButton(page, 'Pick on car');
+  await selectOption(page, 'Roof');
+  await selectOption(page, 'Tear');
+  await captureScreen(page, 'damage-add-item');
+  await pressButton(page, 'Save');
+  await getText(page, 'Already has a job').waitFor();
+  await captureScreen(page, 'damage-check-duplicate');
 });
 
 test("a process user's report", async ({ page, dealership }) => {

@@ -67,7 +67,7 @@ test('Find vehicle states', async ({ page, dealership }) => {
   await denyLocation(page);
   await signInWithVehicle(page, dealership);
   await openVehicle(page);
-  await getButton(page, /^Find AB12/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Find AB12/).evaluate((card) => card.scrollIntoView());
   await captureScreen(page, 'parking-card');
   await pressButton(page, /^Find AB12/);
   await captureState(page, 'Location permission needed', 'find-denied');

@@ -28,10 +28,20 @@ async function takePhoto() {
 
 async function saveRoofDent() {
   await press('radio', 'Roof');
-  await press('button', 'Damage: Choose');
   await press('radio', 'Dent');
   await press('button', 'Save');
 }
+
+it('reopens in the mode that was used last', async () => {
+  await openAddDamage({ url: `/vehicles/${vehicle.id}` });
+  await press('button', 'Add damage');
+  await press('tab', 'Photo');
+  await press('button', 'Back');
+
+  await press('button', 'Add damage');
+
+  expect(screen.getByRole('tab', { name: 'Photo' })).toBeSelected();
+});
 
 describe('voice', () => {
   it('shows the elapsed time while recording', async () => {

@@ -36,6 +36,16 @@ describe('a draft', () => {
     ]);
   });
 
+  it('marks damage that already has an open job', async () => {
+    dealership.perform(
+      actions.reportDamage(vehicle.id, randomUUID(), { ...ROOF_DENT, source: 'manual', isConfirmed: true }),
+    );
+
+    await openItem({ transcript: 'dent on the roof, dent on the bonnet' });
+
+    expect(screen.getByRole('button', { name: /Already has a job/ })).toHaveTextContent(/Roof/);
+  });
+
   it('offers to request its jobs', async () => {
     await openItem();
     await press('button', 'Create 2 jobs');
@@ -129,6 +139,12 @@ describe('a draft', () => {
     await openItem({}, { member: dealership.addMember('process_user', { processes: ['Valet'] }) });
 
     expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual(['Back', 'Done']);
+  });
+
+  it('tells a process user that a colleague’s report is waiting', async () => {
+    await openItem({}, { member: dealership.addMember('process_user', { processes: ['Valet'] }) });
+
+    expect(screen.getByText('Waiting for a manager')).toBeOnTheScreen();
   });
 
   it("is flagged on the vehicle's card", async () => {

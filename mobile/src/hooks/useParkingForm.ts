@@ -26,9 +26,10 @@ export function useParkingForm(vehicleId: string, fix: PositionFix | null) {
     initialValues: { bayNote: '' },
     async onSubmit({ bayNote }) {
       const input = { bayNote, lat: pin?.lat, lng: pin?.lng, accuracyM: pin?.accuracyM };
-      if (!(await submitAction(actions.recordParking(vehicleId, input)))) return;
+      if (!(await submitAction(actions.recordParking(vehicleId, input)))) return false;
       showToast({ message: parkingStrings.saved });
       navigateBack();
+      return true;
     },
   });
   useDiscardGuard((form.isDirty || placedCoordinate !== null) && !form.isSubmitting);

@@ -134,6 +134,7 @@ export const reviewStrings = {
   panels: 'Panels',
   fewerPanels: 'Fewer panels',
   morePanels: 'More panels',
+  alreadyRecorded: 'Already has a job',
   checkRouting: 'Check process',
   estimate: 'Estimate',
   formatCreateJobs: (count: number) => (count === 0 ? 'Create jobs' : `Create ${formatCount(count, 'job')}`),

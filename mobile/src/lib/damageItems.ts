@@ -1,4 +1,5 @@
-import { isManager, type DamageItem, type Job, type Member, type Vehicle } from '@prepline/domain';
+import { isJobOpen, isManager, type DamageItem, type Job, type Member, type Vehicle } from '@prepline/domain';
+import type { DamageFields } from './damageFields';
 
 export function isDamageDraft(item: DamageItem): boolean {
   return item.confirmedAt === null && item.discardedAt === null;
@@ -26,6 +27,14 @@ export function findJobDamage(vehicle: Vehicle, job: Job): DamageItem | undefine
 /** A damage job has the id of its item. */
 export function findDamageJob(vehicle: Vehicle, item: DamageItem): Job | undefined {
   return vehicle.jobs.find((job) => job.id === item.id);
+}
+
+/** Whether the same damage in the same area is already confirmed, with its job still open. */
+export function hasOpenRepair(vehicle: Vehicle, { area, damageType }: DamageFields): boolean {
+  return vehicle.jobs.filter(isJobOpen).some((job) => {
+    const item = findJobDamage(vehicle, job);
+    return item?.area === area && item.damageType === damageType;
+  });
 }
 
 export function canEditDamage(member: Member, item: DamageItem): boolean {

@@ -20,7 +20,7 @@ export function formatDistance(distanceM: number): string {
 }
 
 export function formatAccuracy(accuracyM: number): string {
-  return `±${Math.max(1, Math.round(accuracyM))} m`;
+  return `±${Math.max(1, Math.round(accuracyM))}\u00a0m`;
 }
 
 /** "Ahead, to your right", or "Head north-east (41°)" when the phone reports no heading. */

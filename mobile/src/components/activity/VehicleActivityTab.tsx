@@ -2,8 +2,9 @@ import type { Vehicle } from '@prepline/domain';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText, Banner, Button, Column } from '@/components/ui';
-import { useIsReadOnly, useToday } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useNow';
 import { useVehicleActivity } from '@/hooks/useVehicleActivity';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { activityStrings } from '@/i18n/activity';
 import { commonStrings } from '@/i18n/common';
@@ -17,13 +18,13 @@ export function VehicleActivityTab({ vehicle }: { vehicle: Vehicle }) {
   const settings = useSettings();
   const { timeZone } = useWorkspace();
   const today = useToday();
-  const canComment = !useIsReadOnly() && vehicle.status !== 'archived';
+  const { canWrite } = useVehiclePermissions(vehicle);
   const { events, error, isFetching, hasEarlier, loadEarlier } = useVehicleActivity(vehicle);
   const days = useMemo(() => groupEventsByDay(events, timeZone), [events, timeZone]);
 
   return (
     <Column gap="lg">
-      {canComment && <CommentComposer vehicle={vehicle} />}
+      {canWrite && <CommentComposer vehicle={vehicle} />}
       {days.map((day) => (
         <Column key={day.key} gap="sm">
           <AppText variant="captionStrong" tone="secondary" role="heading">

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText, Card, Column } from '@/components/ui';
 import { captureStrings } from '@/i18n/damage';
 
 const SHORT_WINDOW_HEIGHT = 720;
+/** Taller instructions, as with large text, go below the controls so that the capture button stays in view. */
+const MAX_LEADING_HINT_HEIGHT = 170;
 
 /** On a short window everything shrinks, so that the capture button needs no scrolling. */
 export function useIsShortWindow(): boolean {
@@ -14,10 +16,11 @@ export function useIsShortWindow(): boolean {
 export function CaptureLayout({ mode, children }: { mode: keyof typeof captureStrings.modes; children: ReactNode }) {
   const { title, hint } = captureStrings.modes[mode];
   const isShortWindow = useIsShortWindow();
+  const [hintHeight, setHintHeight] = useState(0);
   return (
-    <>
+    <Column style={[styles.container, hintHeight > MAX_LEADING_HINT_HEIGHT && styles.reversed]}>
       <Card>
-        <Column gap="xs">
+        <Column gap="xs" onLayout={(event) => setHintHeight(event.nativeEvent.layout.height)}>
           {!isShortWindow && <AppText variant="subheading">{title}</AppText>}
           <AppText variant={isShortWindow ? 'caption' : 'body'} tone="secondary">
             {hint}
@@ -27,8 +30,12 @@ export function CaptureLayout({ mode, children }: { mode: keyof typeof captureSt
       <Column gap="sm" style={styles.controls}>
         {children}
       </Column>
-    </>
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexGrow: 1, justifyContent: 'space-evenly' } });
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  reversed: { flexDirection: 'column-reverse' },
+  controls: { flexGrow: 1, justifyContent: 'space-evenly' },
+});

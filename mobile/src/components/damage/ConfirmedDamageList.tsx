@@ -29,7 +29,7 @@ export function ConfirmedDamageList({ vehicle, items, onPressItem }: ConfirmedDa
           index={index}
           fields={fields}
           quote={job}
-          stateBadge={!isJobOpen(job) && <JobStateBadge vehicle={vehicle} job={job} />}
+          jobBadge={!isJobOpen(job) && <JobStateBadge vehicle={vehicle} job={job} />}
           trailing={<DamageThumbnail vehicle={vehicle} item={item} />}
           onPress={() => onPressItem(item)}
         />

@@ -1,5 +1,6 @@
 import { findProcess } from '@prepline/domain';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, ColourBadge, Column, Divider, Icon, Row } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -23,13 +24,12 @@ export function DamageHeading({ fields }: { fields: DamageFields }) {
 export function RepairQuoteRow({ quote, children }: { quote: RepairQuote; children?: ReactNode }) {
   const process = findProcess(useSettings(), quote.processId);
   return (
-    <Row>
-      <Row isFlexible isWrapping>
-        {children}
-        {process && <ColourBadge label={process.name} colour={process.colour} />}
-        {quote.needsRoutingReview && <Badge tone="warning" icon="routing" label={reviewStrings.checkRouting} />}
-      </Row>
+    <Row isWrapping>
+      {children}
+      {process && <ColourBadge label={process.name} colour={process.colour} />}
+      {quote.needsRoutingReview && <Badge tone="warning" icon="routing" label={reviewStrings.checkRouting} />}
       <AppText
+        style={styles.price}
         variant={quote.isPriceMissing ? 'label' : 'subheading'}
         tone={quote.isPriceMissing ? 'warning' : 'primary'}
       >
@@ -44,8 +44,8 @@ interface DamageItemCardProps {
   fields: DamageFields;
   quote: RepairQuote;
   isSeverityAssumed?: boolean;
-  /** The state of a confirmed item's job. */
-  stateBadge?: ReactNode;
+  /** Describes the item's job, or an existing job for the same damage. */
+  jobBadge?: ReactNode;
   /** A thumbnail. */
   trailing?: ReactNode;
   /** Shown with `onPress`, to say what it does. */
@@ -58,7 +58,7 @@ export function DamageItemCard({
   fields,
   quote,
   isSeverityAssumed,
-  stateBadge,
+  jobBadge,
   trailing,
   icon = 'forward',
   onPress,
@@ -79,8 +79,10 @@ export function DamageItemCard({
         ) : (
           <Badge tone={SEVERITY_TONES[fields.severity]} label={severityLabel} />
         )}
-        {stateBadge}
+        {jobBadge}
       </RepairQuoteRow>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ price: { marginLeft: 'auto' } });

@@ -1,4 +1,4 @@
-import { damageTypeSchema, isSameName, severitySchema } from '@prepline/domain';
+import { damageTypeSchema, isSameName, severitySchema, type DamageType } from '@prepline/domain';
 import { Button, ChipField, PickerField, Row, SelectField, Sheet } from '@/components/ui';
 import { useDamageItemForm } from '@/hooks/useDamageItemForm';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -35,6 +35,9 @@ export function DamageItemSheet({ initialFields, isSeverityAssumed, onSave, onRe
   const repairOptions = sortByName(repairType ? [...otherRepairTypes, { name: repairType }] : otherRepairTypes).map(
     ({ name }) => ({ value: name, label: capitaliseFirst(name) }),
   );
+  const isNewItem = initialFields.damageType === undefined;
+  // A new item always needs a type, so its options are one tap away. An edit rarely changes it.
+  const DamageTypeField = isNewItem ? ChipField<DamageType> : SelectField<DamageType>;
 
   function removeItem(): void {
     closeSheet();
@@ -43,7 +46,7 @@ export function DamageItemSheet({ initialFields, isSeverityAssumed, onSave, onRe
 
   return (
     <Sheet
-      title={initialFields.damageType ? reviewStrings.editItem : damageStrings.add}
+      title={isNewItem ? damageStrings.add : reviewStrings.editItem}
       hasUnsavedInput={form.isDirty}
       footer={
         <>
@@ -58,7 +61,7 @@ export function DamageItemSheet({ initialFields, isSeverityAssumed, onSave, onRe
         error={form.getError('area')}
         onPress={() => openSheet(<AreaSheet value={area} onSelect={(value) => form.setValue('area', value)} />)}
       />
-      <SelectField
+      <DamageTypeField
         label={reviewStrings.damageType}
         options={DAMAGE_TYPE_OPTIONS}
         value={damageType ?? null}

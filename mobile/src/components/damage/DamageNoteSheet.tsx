@@ -23,7 +23,9 @@ export function DamageNoteSheet({ transcript, subtitle, onSave }: DamageNoteShee
     schema: noteFormSchema,
     initialValues: { transcript: transcript ?? '' },
     async onSubmit(fields) {
-      if (await onSave(fields.transcript)) closeSheet();
+      const isSaved = await onSave(fields.transcript);
+      if (isSaved) closeSheet();
+      return isSaved;
     },
   });
   const findings = classifyTranscript(form.values.transcript.slice(0, MAX_NOTE_LENGTH));

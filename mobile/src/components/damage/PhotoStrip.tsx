@@ -1,8 +1,9 @@
 import { MAX_PHOTOS_PER_ITEM, type DamageItem, type Vehicle } from '@prepline/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { AppText, Badge, ProgressBar, Touchable } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { AppText, ProgressBar, Touchable } from '@/components/ui';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useDamageMedia, useRemoveMedia, useUploadProgress } from '@/hooks/useMediaQueue';
+import { useTheme } from '@/hooks/useTheme';
 import { mediaStrings } from '@/i18n/media';
 import { openSheet } from '@/stores/sheetStore';
 import type { QueuedMedia } from '@/types/media';
@@ -12,16 +13,20 @@ import { PhotoViewer } from './PhotoViewer';
 
 function UploadOverlay({ entry }: { entry: QueuedMedia }) {
   const fraction = useUploadProgress(entry.id);
-  const badge = entry.refusalCode
-    ? ({ tone: 'danger', label: mediaStrings.notSent } as const)
-    : { label: mediaStrings.waiting };
-  return (
-    <View style={[styles.overlay, fraction === undefined && styles.badge]}>
-      {fraction === undefined ? (
-        <Badge {...badge} />
-      ) : (
+  const tone = entry.refusalCode ? 'danger' : 'neutral';
+  const backgroundColor = useTheme().tones[tone].background;
+  if (fraction !== undefined)
+    return (
+      <View style={styles.overlay}>
         <ProgressBar label={mediaStrings.uploading} fraction={fraction} />
-      )}
+      </View>
+    );
+  // A Badge would outgrow the fixed-size tile at large text sizes.
+  return (
+    <View style={[styles.overlay, styles.status, { backgroundColor }]}>
+      <AppText variant="micro" tone={tone} isCentred>
+        {entry.refusalCode ? mediaStrings.notSent : mediaStrings.waiting}
+      </AppText>
     </View>
   );
 }
@@ -73,5 +78,5 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
-  badge: { alignItems: 'center' },
+  status: { paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
 });

@@ -1,9 +1,10 @@
-import type { DamageArea } from '@prepline/domain';
-import { AppText, Button } from '@/components/ui';
+import type { DamageArea, Vehicle } from '@prepline/domain';
+import { AppText, Badge, Button } from '@/components/ui';
 import type { DamageReview } from '@/hooks/useDamageReview';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { reviewStrings } from '@/i18n/damage';
 import { quoteRepair } from '@/lib/damageFields';
+import { hasOpenRepair } from '@/lib/damageItems';
 import { DRAFT_FIELDS_KEY, type ReviewItem } from '@/lib/damageReview';
 import { openSheet } from '@/stores/sheetStore';
 import { AreaSheet } from './AreaSheet';
@@ -11,8 +12,14 @@ import { CarDiagram } from './CarDiagram';
 import { DamageItemCard } from './DamageItemCard';
 import { DamageItemSheet } from './DamageItemSheet';
 
+interface ReviewItemListProps {
+  vehicle: Vehicle;
+  review: DamageReview;
+  isEditable: boolean;
+}
+
 /** A manager edits every item. A process user picks one item, and changes the others by correcting the note. */
-export function ReviewItemList({ review, isEditable }: { review: DamageReview; isEditable: boolean }) {
+export function ReviewItemList({ vehicle, review, isEditable }: ReviewItemListProps) {
   const settings = useSettings();
   const isManager = useIsManager();
   const { items, saveItem, removeItem } = review;
@@ -55,6 +62,11 @@ export function ReviewItemList({ review, isEditable }: { review: DamageReview; i
           fields={item.fields}
           quote={quoteRepair(settings, item.fields)}
           isSeverityAssumed={item.isSeverityAssumed}
+          jobBadge={
+            hasOpenRepair(vehicle, item.fields) && (
+              <Badge tone="warning" icon="warning" label={reviewStrings.alreadyRecorded} />
+            )
+          }
           icon="edit"
           onPress={canEditItem(item) ? () => editItem(item) : undefined}
         />

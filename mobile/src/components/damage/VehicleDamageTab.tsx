@@ -1,5 +1,6 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
 import { EmptyState, Sheet } from '@/components/ui';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { damageStrings } from '@/i18n/damage';
 import { listConfirmedDamage, listDamageDrafts } from '@/lib/damageItems';
 import { openSheet } from '@/stores/sheetStore';
@@ -10,6 +11,7 @@ import { DamageLocationCard } from './DamageLocationCard';
 import { DamageReporter } from './DamageReporter';
 
 export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
+  const { canWrite } = useVehiclePermissions(vehicle);
   const isArchived = vehicle.status === 'archived';
   const confirmedItems = listConfirmedDamage(vehicle);
 
@@ -29,7 +31,7 @@ export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
       <EmptyState
         icon="damage"
         title={damageStrings.emptyTitle}
-        message={isArchived ? undefined : damageStrings.emptyMessage}
+        message={canWrite ? damageStrings.emptyMessage : undefined}
       />
     );
   return (

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { AppText, ListGroup, ListRow, Sheet } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { lotMapStrings } from '@/i18n/parking';
-import { vehicleStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel, formatRecordText } from '@/lib/vehicleText';
+import { formatMakeAndModel, formatRecordText, getNamePlaceholder } from '@/lib/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 
 const MAX_ROW_COUNT = 50;
@@ -23,9 +22,9 @@ export function ClusterSheet({ vehicles }: { vehicles: readonly Vehicle[] }) {
         {vehicles.slice(0, MAX_ROW_COUNT).map((vehicle) => (
           <ListRow
             key={vehicle.id}
-            leading={<NumberPlate registration={vehicle.registration} size="small" />}
-            title={formatMakeAndModel(vehicle) || vehicleStrings.unknownVehicle}
+            title={formatMakeAndModel(vehicle) || getNamePlaceholder(vehicle.lookupPending)}
             subtitle={joinDetails(formatRecordText(vehicle.colour), findCurrentParkingFix(vehicle)?.bayNote)}
+            trailing={<NumberPlate registration={vehicle.registration} size="small" />}
             onPress={() => openVehicle(vehicle)}
           />
         ))}

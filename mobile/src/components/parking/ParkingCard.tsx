@@ -1,7 +1,7 @@
 import { findCurrentParkingFix, type ParkingFix, type Vehicle } from '@prepline/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Card, Column, Icon, Row } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useAdapters } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -13,14 +13,16 @@ import { formatTimeAgo } from '@/lib/time';
 import { FindVehicleTouchable } from './FindVehicleTouchable';
 import { VehicleMap } from './VehicleMap';
 
-function ParkingCaption({ fix }: { fix: ParkingFix }) {
+const OVERLAY_MAX_FONT_SCALE = 1.4;
+
+function ParkingCaption({ fix, maxFontScale = MAX_FONT_SCALE }: { fix: ParkingFix; maxFontScale?: number }) {
   const now = useNow();
   return (
     <>
-      <AppText variant="bodyStrong" numberOfLines={2}>
+      <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={maxFontScale}>
         {fix.bayNote ?? parkingStrings.parked}
       </AppText>
-      <AppText variant="caption" tone="secondary">
+      <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScale}>
         {joinDetails(formatTimeAgo(fix.recordedAt, now), fix.accuracyM !== null && formatAccuracy(fix.accuracyM))}
       </AppText>
     </>
@@ -40,7 +42,7 @@ export function ParkingCard({ vehicle }: { vehicle: Vehicle }) {
       {coordinate && SatelliteMap ? (
         <VehicleMap key={fix.id} isStatic coordinate={coordinate} accuracyM={fix.accuracyM}>
           <Column gap="none" style={[styles.overlay, { backgroundColor: theme.background }]}>
-            <ParkingCaption fix={fix} />
+            <ParkingCaption fix={fix} maxFontScale={OVERLAY_MAX_FONT_SCALE} />
           </Column>
         </VehicleMap>
       ) : (

@@ -5,11 +5,12 @@ import { AreaSheet } from '@/components/damage/AreaSheet';
 import { CameraCapturePanel } from '@/components/damage/CameraCapturePanel';
 import { DamageItemSheet } from '@/components/damage/DamageItemSheet';
 import { DamageNoteSheet } from '@/components/damage/DamageNoteSheet';
-import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
 import { VoiceCapturePanel } from '@/components/damage/VoiceCapturePanel';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, Row, SegmentedControl } from '@/components/ui';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
+import { useCaptureMode, type CaptureMode } from '@/hooks/useCaptureMode';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useAdapters } from '@/hooks/useServices';
@@ -29,13 +30,11 @@ const MODE_SEGMENTS = [
   { value: 'video', icon: 'video', label: captureStrings.modes.video.label },
 ] as const;
 
-type CaptureMode = (typeof MODE_SEGMENTS)[number]['value'];
-
 function AddDamage({ vehicle }: { vehicle: Vehicle }) {
   const isManager = useIsManager();
   const submitAction = useSubmitAction();
   const [itemId] = useState(useAdapters().createId);
-  const [mode, setMode] = useState<CaptureMode>('voice');
+  const [mode, setMode] = useCaptureMode();
   const target = createCaptureTarget(vehicle, itemId);
   const openDraft = () => router.replace(getDamagePath(vehicle.id, itemId));
   const voiceCapture = useVoiceCapture(target, openDraft);
@@ -64,7 +63,7 @@ function AddDamage({ vehicle }: { vehicle: Vehicle }) {
   ];
 
   return (
-    <DamageScreenFrame
+    <VehicleScreenFrame
       vehicle={vehicle}
       title={isManager ? damageStrings.add : damageStrings.report}
       footer={
@@ -89,7 +88,7 @@ function AddDamage({ vehicle }: { vehicle: Vehicle }) {
       ) : (
         <CameraCapturePanel key={mode} mode={mode} target={target} onSaved={openDraft} />
       )}
-    </DamageScreenFrame>
+    </VehicleScreenFrame>
   );
 }
 

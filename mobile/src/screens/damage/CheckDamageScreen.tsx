@@ -2,19 +2,19 @@ import { actions, type DamageItem, type Vehicle } from '@prepline/domain';
 import { AddPhotoButton } from '@/components/damage/AddPhotoButton';
 import { DamageNoteSheet } from '@/components/damage/DamageNoteSheet';
 import { DamageReporter } from '@/components/damage/DamageReporter';
-import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
 import { DraftNoteCard } from '@/components/damage/DraftNoteCard';
 import { PhotoStrip } from '@/components/damage/PhotoStrip';
 import { ReviewFooter } from '@/components/damage/ReviewFooter';
 import { ReviewItemList } from '@/components/damage/ReviewItemList';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { Banner, Button, ConfirmSheet, Row } from '@/components/ui';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useDamageReview } from '@/hooks/useDamageReview';
 import { useDamageMedia } from '@/hooks/useMediaQueue';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
-import { reviewStrings } from '@/i18n/damage';
+import { damageStrings, reviewStrings } from '@/i18n/damage';
 import { getDraftStatus } from '@/lib/damageMedia';
 import { openSheet } from '@/stores/sheetStore';
 
@@ -55,7 +55,7 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
   }
 
   return (
-    <DamageScreenFrame
+    <VehicleScreenFrame
       vehicle={vehicle}
       title={isManager ? reviewStrings.title : reviewStrings.reportTitle}
       footer={
@@ -71,7 +71,11 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
       }
     >
       {!isManager && (
-        <Banner tone="success" message={reviewStrings.reportSaved} detail={reviewStrings.managerWillCheck} />
+        <Banner
+          tone={isEditable ? 'success' : 'neutral'}
+          message={isEditable ? reviewStrings.reportSaved : damageStrings.waitingForManager}
+          detail={reviewStrings.managerWillCheck}
+        />
       )}
       <DraftNoteCard draft={draft} recording={recording} onEdit={isEditable ? editNote : undefined} />
       {draft.transcript !== null && !review.hasSuggestions && review.items.length === 0 && (
@@ -82,7 +86,7 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
         />
       )}
       <PhotoStrip vehicle={vehicle} item={draft} isEditable={isEditable} />
-      <ReviewItemList review={review} isEditable={isEditable} />
+      <ReviewItemList vehicle={vehicle} review={review} isEditable={isEditable} />
       {isEditable && (photos.length === 0 || !hasNoteCard) && (
         <Row isWrapping>
           {photos.length === 0 && <AddPhotoButton vehicle={vehicle} item={draft} />}
@@ -100,6 +104,6 @@ export function CheckDamageScreen({ vehicle, draft, isEditable, onConfirmed }: C
       )}
       <DamageReporter item={draft} />
       {isEditable && <Button variant="dangerText" label={reviewStrings.discard} onPress={confirmDiscard} />}
-    </DamageScreenFrame>
+    </VehicleScreenFrame>
   );
 }

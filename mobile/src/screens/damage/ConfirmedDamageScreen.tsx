@@ -3,9 +3,9 @@ import { AddPhotoButton } from '@/components/damage/AddPhotoButton';
 import { DamageEvidence } from '@/components/damage/DamageEvidence';
 import { DamageLocationCard } from '@/components/damage/DamageLocationCard';
 import { DamageReporter } from '@/components/damage/DamageReporter';
-import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
 import { JobRow } from '@/components/jobs/JobRow';
 import { ListGroup, Row } from '@/components/ui';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useDamageMedia } from '@/hooks/useMediaQueue';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { damageStrings } from '@/i18n/damage';
@@ -24,7 +24,7 @@ export function ConfirmedDamageScreen({
   const { photos } = useDamageMedia(vehicle, item);
   const job = findDamageJob(vehicle, item);
   return (
-    <DamageScreenFrame
+    <VehicleScreenFrame
       vehicle={vehicle}
       title={damageStrings.title}
       refresh={refresh}
@@ -41,6 +41,6 @@ export function ConfirmedDamageScreen({
       <DamageLocationCard item={item} />
       <ListGroup title={damageStrings.repairJob}>{job && <JobRow vehicle={vehicle} job={job} />}</ListGroup>
       <DamageReporter item={item} />
-    </DamageScreenFrame>
+    </VehicleScreenFrame>
   );
 }

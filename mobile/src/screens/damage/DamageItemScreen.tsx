@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
-import { useIsReadOnly } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { useMember } from '@/hooks/useWorkspaceState';
 import { damageStrings } from '@/i18n/damage';
 import { canEditDamage } from '@/lib/damageItems';
@@ -14,7 +14,7 @@ import { JobsCreatedScreen } from './JobsCreatedScreen';
 
 function DamageItemContent({ vehicle, itemId }: { vehicle: Vehicle; itemId: string }) {
   const member = useMember();
-  const isReadOnly = useIsReadOnly();
+  const { canWrite } = useVehiclePermissions(vehicle);
   const [createdJobIds, setCreatedJobIds] = useState<string[]>();
   const isInert = useRepeatGuard(createdJobIds !== undefined);
   const item = vehicle.damageItems.find(({ id, discardedAt }) => id === itemId && discardedAt === null);
@@ -23,7 +23,7 @@ function DamageItemContent({ vehicle, itemId }: { vehicle: Vehicle; itemId: stri
       <UnavailableScreen icon="damage" title={damageStrings.missingTitle} message={damageStrings.missingMessage} />
     );
 
-  const isEditable = !isReadOnly && vehicle.status !== 'archived' && canEditDamage(member, item);
+  const isEditable = canWrite && canEditDamage(member, item);
   if (item.confirmedAt === null)
     return <CheckDamageScreen vehicle={vehicle} draft={item} isEditable={isEditable} onConfirmed={setCreatedJobIds} />;
   if (createdJobIds) return <JobsCreatedScreen vehicle={vehicle} jobIds={createdJobIds} isInert={isInert} />;

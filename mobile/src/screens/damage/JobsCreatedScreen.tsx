@@ -1,8 +1,8 @@
 import { actions, combineActions, isJobOpen, type Vehicle } from '@prepline/domain';
-import { DamageScreenFrame } from '@/components/damage/DamageScreenFrame';
 import { JobRow } from '@/components/jobs/JobRow';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { Button, EmptyState, ListGroup, Row } from '@/components/ui';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { reviewStrings } from '@/i18n/damage';
@@ -34,13 +34,13 @@ export function JobsCreatedScreen({
       <Button label={commonStrings.done} onPress={navigateBack} />
     ) : (
       <Row isWrapping>
-        <Button variant="secondary" label={reviewStrings.notNow} isInert={isInert} onPress={navigateBack} />
+        <Button isFlexible variant="secondary" label={reviewStrings.notNow} isInert={isInert} onPress={navigateBack} />
         <Button isFlexible icon="send" label={reviewStrings.requestAll} isInert={isInert} onPress={requestJobs} />
       </Row>
     );
 
   return (
-    <DamageScreenFrame vehicle={vehicle} title={reviewStrings.createdTitle} footer={footer}>
+    <VehicleScreenFrame vehicle={vehicle} title={reviewStrings.createdTitle} footer={footer}>
       <EmptyState
         icon="success"
         tone="success"
@@ -52,6 +52,6 @@ export function JobsCreatedScreen({
           <JobRow key={job.id} vehicle={vehicle} job={job} />
         ))}
       </ListGroup>
-    </DamageScreenFrame>
+    </VehicleScreenFrame>
   );
 }

@@ -4,10 +4,9 @@ import { DirectionCard } from '@/components/parking/DirectionCard';
 import { ParkingDetails } from '@/components/parking/ParkingDetails';
 import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
 import { VehicleMap } from '@/components/parking/VehicleMap';
-import { StackScreen } from '@/components/shell/StackScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, EmptyState } from '@/components/ui';
-import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { usePosition } from '@/hooks/usePosition';
 import { findStrings, parkingStrings } from '@/i18n/parking';
@@ -42,11 +41,7 @@ function FindVehicle({ vehicle }: { vehicle: Vehicle }) {
   );
 
   return (
-    <StackScreen
-      title={findStrings.title}
-      trailing={<NumberPlate registration={vehicle.registration} size="small" />}
-      footer={footer}
-    >
+    <VehicleScreenFrame vehicle={vehicle} title={findStrings.title} footer={footer}>
       {!fix && (
         <EmptyState
           icon="parking"
@@ -60,7 +55,7 @@ function FindVehicle({ vehicle }: { vehicle: Vehicle }) {
       )}
       {destination && <Guidance destination={destination} accuracyM={fix.accuracyM} />}
       <ParkingDetails vehicle={vehicle} fix={fix} />
-    </StackScreen>
+    </VehicleScreenFrame>
   );
 }
 

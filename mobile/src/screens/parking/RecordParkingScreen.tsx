@@ -4,10 +4,9 @@ import { AccuracyBanner } from '@/components/parking/AccuracyBanner';
 import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
 import { RecentBayNotes } from '@/components/parking/RecentBayNotes';
 import { VehicleMap } from '@/components/parking/VehicleMap';
-import { StackScreen } from '@/components/shell/StackScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, IconButton, TextField } from '@/components/ui';
-import { NumberPlate } from '@/components/vehicles/NumberPlate';
+import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { SPACING } from '@/constants/theme';
 import { useParkingForm } from '@/hooks/useParkingForm';
 import { usePosition } from '@/hooks/usePosition';
@@ -24,11 +23,7 @@ function RecordParking({ vehicle }: { vehicle: Vehicle }) {
   );
 
   return (
-    <StackScreen
-      title={parkingStrings.title}
-      trailing={<NumberPlate registration={vehicle.registration} size="small" />}
-      footer={footer}
-    >
+    <VehicleScreenFrame vehicle={vehicle} title={parkingStrings.title} footer={footer}>
       {pin ? (
         <>
           <VehicleMap coordinate={pin} accuracyM={pin.accuracyM} onMovePin={setPlacedCoordinate}>
@@ -52,7 +47,7 @@ function RecordParking({ vehicle }: { vehicle: Vehicle }) {
         {...bayNoteProps}
       />
       <RecentBayNotes siteId={vehicle.siteId} value={bayNoteProps.value} onChange={bayNoteProps.onChangeText} />
-    </StackScreen>
+    </VehicleScreenFrame>
   );
 }
 
