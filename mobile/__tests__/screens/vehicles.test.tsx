@@ -114,6 +114,25 @@ describe('with vehicles', () => {
     expect(screen.getByLabelText('Registration or stock number')).toHaveDisplayValue('AB12');
   });
 
+  it('says on the map that a search has no results', async () => {
+    await renderApp(dealership);
+    await press('button', 'Show map');
+
+    await fillField('Registration or stock number', 'ZZ99');
+
+    expect(screen.getByText('No vehicles match')).toBeOnTheScreen();
+  });
+
+  it('names the site of a vehicle that a search finds elsewhere', async () => {
+    const siteId = randomUUID();
+    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    await renderApp(dealership, { member: dealership.addMember('manager', { siteIds: [siteId] }) });
+
+    await fillField('Registration or stock number', 'AB12');
+
+    expect(screen.getByText('Leeds')).toBeOnTheScreen();
+  });
+
   it('explains an empty site when other sites have vehicles', async () => {
     const siteId = randomUUID();
     dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));

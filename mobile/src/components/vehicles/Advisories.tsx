@@ -16,8 +16,8 @@ function AdvisoryRow({ vehicle, advisory }: { vehicle: Vehicle; advisory: string
   const job = findAdvisoryJob(vehicle, advisory);
   const title = formatAdvisory(advisory);
   return (
-    <Row gap="md" style={styles.row}>
-      <AppText isFlexible>{title}</AppText>
+    <Row isWrapping style={styles.row}>
+      <AppText style={styles.title}>{title}</AppText>
       {job &&
         (isJobCosted(job) ? (
           <Badge tone="success" icon="check" label={advisoryStrings.added} />
@@ -72,4 +72,7 @@ export function AdvisoryField({ advisories, value, onChange }: AdvisoryFieldProp
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TARGET_SIZE.primary, paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET_SIZE.primary, paddingVertical: SPACING.sm },
+  title: { flexGrow: 1, flexBasis: '62%' },
+});

@@ -1,63 +1,68 @@
-import { findNextProcess, listProcessSteps, type Vehicle } from '@prepline/domain';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { findNextProcess, type Vehicle } from '@prepline/domain';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Icon, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processStrings } from '@/i18n/vehicles';
+import { listStepsByProgress } from '@/lib/listStepsByProgress';
 import { openSheet } from '@/stores/sheetStore';
 import { ProcessMenuSheet } from './ProcessMenuSheet';
 
 const STATE_ICONS = { done: 'check', active: 'play', pending: 'waiting' } as const;
+const WINDOW_WIDTH_PER_STEP = 72;
+
+/** The least width that spreads the steps evenly over rows. Long names and large text make a row wrap sooner. */
+function getMinStepWidth(stepCount: number, windowWidth: number): `${number}%` {
+  const rowCount = Math.ceil(stepCount / Math.floor(windowWidth / WINDOW_WIDTH_PER_STEP));
+  const columnCount = Math.ceil(stepCount / rowCount);
+  return `${Math.floor(100 / (columnCount + 1)) + 1}%`;
+}
 
 export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEditable: boolean }) {
   const theme = useTheme();
   const settings = useSettings();
   const nextProcess = findNextProcess(vehicle, settings);
+  const steps = listStepsByProgress(vehicle, settings);
+  const minWidth = getMinStepWidth(steps.length, useWindowDimensions().width);
 
   return (
     <Card style={styles.card}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.track}>
-        {listProcessSteps(vehicle, settings).map(({ process, assignment: { state } }) => {
-          const stateLabel = process === nextProcess ? processStrings.next : processStrings.states[state];
-          const backgroundColor = { done: theme.successFill, active: process.colour, pending: theme.borderStrong }[
-            state
-          ];
-          return (
-            <Touchable
-              key={process.id}
-              aria-label={`${process.name}: ${stateLabel}`}
-              disabled={!isEditable}
-              onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} />)}
-              style={styles.step}
-            >
-              <View style={[styles.marker, { backgroundColor }]}>
-                <Icon name={STATE_ICONS[state]} size={18} tone={state === 'pending' ? 'neutral' : 'onFill'} />
-              </View>
-              <AppText variant="micro" isCentred numberOfLines={1}>
-                {process.name}
-              </AppText>
-              <AppText variant="micro" tone="secondary">
-                {stateLabel}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      {steps.map(({ process, assignment: { state } }) => {
+        const stateLabel = process === nextProcess ? processStrings.next : processStrings.states[state];
+        const backgroundColor = { done: theme.successFill, active: process.colour, pending: theme.borderStrong }[state];
+        return (
+          <Touchable
+            key={process.id}
+            aria-label={`${process.name}: ${stateLabel}`}
+            disabled={!isEditable}
+            onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} />)}
+            style={[styles.step, { minWidth }]}
+          >
+            <View style={[styles.marker, { backgroundColor }]}>
+              <Icon name={STATE_ICONS[state]} size={18} tone={state === 'pending' ? 'neutral' : 'onFill'} />
+            </View>
+            <AppText variant="micro" isCentred numberOfLines={2}>
+              {process.name}
+            </AppText>
+            <AppText variant="micro" tone="secondary">
+              {stateLabel}
+            </AppText>
+          </Touchable>
+        );
+      })}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 0 },
-  track: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: SPACING.xs },
   step: {
     flexGrow: 1,
     alignItems: 'center',
-    minWidth: 56,
-    maxWidth: 180,
+    maxWidth: '100%',
     paddingHorizontal: SPACING.xs,
-    paddingVertical: SPACING.md,
+    paddingVertical: SPACING.sm,
   },
   marker: {
     width: 34,

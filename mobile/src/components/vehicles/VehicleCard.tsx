@@ -1,4 +1,4 @@
-import { findOpenHold, hasOutstandingRecall, listProcessSteps, type ProcessStep, type Vehicle } from '@prepline/domain';
+import { findOpenHold, hasOutstandingRecall, type ProcessStep, type Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +9,8 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
+import { listStepsByProgress } from '@/lib/listStepsByProgress';
+import { getSiteName } from '@/lib/settingNames';
 import { describeRecall } from '@/lib/vehicleBadges';
 import { HoldBadge } from './HoldBadge';
 import { KeyHolderBadge } from './KeyHolder';
@@ -27,8 +29,14 @@ function StepBar({ steps }: { steps: ProcessStep[] }) {
   );
 }
 
-export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Vehicle }) {
-  const steps = listProcessSteps(vehicle, useSettings());
+interface VehicleCardProps {
+  vehicle: Vehicle;
+  hasSiteBadge: boolean;
+}
+
+export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: VehicleCardProps) {
+  const settings = useSettings();
+  const steps = listStepsByProgress(vehicle, settings);
   const activeSteps = steps.filter(({ assignment }) => assignment.state === 'active');
   const hold = findOpenHold(vehicle);
   const openVehicle = () => router.navigate(`/vehicles/${vehicle.id}`);
@@ -48,6 +56,11 @@ export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Veh
               </AppText>
             </Row>
           )}
+          {vehicle.keyHolderUid !== null && (
+            <Row>
+              <KeyHolderBadge vehicle={vehicle} />
+            </Row>
+          )}
         </Touchable>
         <Row align="flex-end">
           <Row gap="xs" isFlexible isWrapping style={styles.badges}>
@@ -57,7 +70,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Veh
             {vehicle.status === 'checked_in' && <Badge label={vehicleStrings.noProcesses} />}
             {hasOutstandingRecall(vehicle) && <Badge {...describeRecall(vehicle.recallStatus)} />}
             <DamageDraftBadge vehicle={vehicle} />
-            <KeyHolderBadge vehicle={vehicle} />
+            {hasSiteBadge && <Badge icon="site" label={getSiteName(settings, vehicle.siteId)} />}
           </Row>
           <View style={styles.parking}>
             <ParkingLink vehicle={vehicle} />

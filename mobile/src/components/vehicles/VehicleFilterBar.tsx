@@ -1,14 +1,16 @@
-import { listAvailableProcesses } from '@prepline/domain';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Column, IconButton, OptionSheet, Row, SearchField, type Option } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useIndexedVehicles } from '@/hooks/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
+import { listProcessOptions } from '@/lib/processOptions';
 import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicleFilters';
 import { openSheet } from '@/stores/sheetStore';
 
+/** Below this, the search field needs the whole row to show its placeholder. */
+const NARROW_WINDOW_WIDTH = 360;
 const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({ value, label: vehicleStrings.statuses[value] }));
 const SORT_OPTIONS = SORT_ORDERS.map((value) => ({ value, label: vehicleStrings.sortOrders[value] }));
 
@@ -67,12 +69,10 @@ interface VehicleFilterBarProps {
 }
 
 export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap, children }: VehicleFilterBarProps) {
-  const processOptions = listAvailableProcesses(useSettings()).map(({ id, name, colour }) => ({
-    value: id,
-    label: name,
-    colour,
-  }));
+  const processOptions = listProcessOptions(useSettings());
   const hasVehicles = useIndexedVehicles().length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const searchField = (
     <SearchField
       label={vehicleStrings.search}
@@ -83,15 +83,18 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
   // Search stays available without vehicles, because it also leads to the archive.
   if (!hasVehicles && !isMapVisible) return searchField;
 
+  const mapToggle = (
+    <IconButton
+      icon={isMapVisible ? 'list' : 'map'}
+      label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
+      onPress={onToggleMap}
+    />
+  );
   return (
     <>
       <Row>
         <Column isFlexible>{searchField}</Column>
-        <IconButton
-          icon={isMapVisible ? 'list' : 'map'}
-          label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
-          onPress={onToggleMap}
-        />
+        {!isNarrow && mapToggle}
       </Row>
       <ScrollView
         horizontal
@@ -100,6 +103,7 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
         style={styles.scroll}
         contentContainerStyle={styles.chips}
       >
+        {isNarrow && mapToggle}
         <FilterChip
           title={vehicleStrings.status}
           anyLabel={vehicleStrings.allStatuses}

@@ -59,7 +59,7 @@ export function VehicleJobsTab({ vehicle }: { vehicle: Vehicle }) {
       {canManage &&
         idleProcesses.map((process) => <IdleProcessCard key={process.id} vehicle={vehicle} process={process} />)}
       <VehicleJobList vehicle={vehicle} onAddJob={() => openAddJob(vehicle, activeProcesses[0])} />
-      {vehicle.status !== 'archived' && <ParkingCard vehicle={vehicle} />}
+      <ParkingCard vehicle={vehicle} />
       {canWrite && <KeyHolderCard vehicle={vehicle} />}
       {isManager && <BudgetCard vehicle={vehicle} />}
       <AdvisoryList vehicle={vehicle} />

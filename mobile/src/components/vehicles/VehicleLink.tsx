@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: SPACING.sm,
     minHeight: TARGET_SIZE.standard,
+    paddingVertical: SPACING.sm,
   },
   name: { flexGrow: 1, flexBasis: 70 },
 });

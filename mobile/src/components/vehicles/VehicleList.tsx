@@ -24,21 +24,23 @@ function getCellPadding(columnIndex: number, columnCount: number) {
 
 interface VehicleListProps {
   vehicles: readonly Vehicle[];
+  /** The one site that the screen's heading names. A vehicle at any other site shows its own. */
+  selectedSiteId: string | undefined;
   header: ReactNode;
   emptyState: ReactElement;
   footer: ReactElement;
 }
 
 /** One column on a phone, and two or three on a tablet. */
-export function VehicleList({ vehicles, header, emptyState, footer }: VehicleListProps) {
+export function VehicleList({ vehicles, selectedSiteId, header, emptyState, footer }: VehicleListProps) {
   const [columnCount, setColumnCount] = useState(1);
   const renderVehicle = useCallback(
     ({ item, index }: { item: Vehicle; index: number }) => (
       <View style={[styles.cell, getCellPadding(index % columnCount, columnCount)]}>
-        <VehicleCard vehicle={item} />
+        <VehicleCard vehicle={item} hasSiteBadge={item.siteId !== selectedSiteId} />
       </View>
     ),
-    [columnCount],
+    [columnCount, selectedSiteId],
   );
 
   return (

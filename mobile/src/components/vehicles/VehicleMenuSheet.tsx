@@ -7,6 +7,7 @@ import { useVehicleClosingActions } from '@/hooks/useVehicleClosingActions';
 import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { holdStrings } from '@/i18n/holds';
+import { findStrings } from '@/i18n/parking';
 import {
   priorityStrings,
   processStrings,
@@ -25,8 +26,9 @@ export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
   const { canManage } = useVehiclePermissions(vehicle);
   const { completeVehicle, confirmArchiving } = useVehicleClosingActions(vehicle);
   const hasOtherSites = useSettings().sites.length > 1;
+  const isArchived = vehicle.status === 'archived';
   // The edit form stays reachable in a read-only workspace, where saving explains the refusal.
-  const canOpenEditForm = useIsManager() && vehicle.status !== 'archived';
+  const canOpenEditForm = useIsManager() && !isArchived;
 
   function createSheetItem(
     label: string,
@@ -51,6 +53,11 @@ export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
           label: strings.editTitle,
           icon: 'edit',
           onPress: () => router.navigate(`/vehicles/${vehicle.id}/edit`),
+        },
+        !isArchived && {
+          label: findStrings.title,
+          icon: 'navigate',
+          onPress: () => router.navigate(`/vehicles/${vehicle.id}/find`),
         },
         createSheetItem(strings.preparationRecord, 'document', PrintRecordSheet),
         canManage &&

@@ -30,7 +30,7 @@ export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
   return (
     <Column gap="none">
       <Row justify="space-between" gap="xs" isWrapping>
-        <AppText variant="heading" role="heading">
+        <AppText variant="heading" role="heading" numberOfLines={3}>
           {formatVehicleName(vehicle) || getNamePlaceholder(lookupPending)}
         </AppText>
         <PriorityBadge vehicle={vehicle} />

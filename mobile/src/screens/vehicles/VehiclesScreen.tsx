@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { LotMap } from '@/components/parking/LotMap';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -30,8 +30,9 @@ export function VehiclesScreen() {
   const [filters, setFilters] = useState(NO_FILTERS);
   const [sortOrder, setSortOrder] = useState<SortOrder>('urgency');
   const [isMapVisible, setIsMapVisible] = useState(false);
+  const isSearching = filters.searchText !== '';
   // A search covers every site, so that a car is found wherever it is.
-  const searchedEntries = filters.searchText === '' ? siteEntries : allEntries;
+  const searchedEntries = isSearching ? allEntries : siteEntries;
   const sortedEntries = useMemo(() => sortVehicles(searchedEntries, sortOrder), [searchedEntries, sortOrder]);
   const vehicles = useMemo(
     () => filterVehicles(sortedEntries, filters, today).map(({ vehicle }) => vehicle),
@@ -48,32 +49,35 @@ export function VehiclesScreen() {
       {!isMapVisible && <SortChip value={sortOrder} onChange={setSortOrder} />}
     </VehicleFilterBar>
   );
+  const noResults = vehicles.length === 0 && hasFilters(filters) && (
+    <NoMatchingVehicles searchText={filters.searchText} onClear={() => setFilters(NO_FILTERS)} />
+  );
   const map = (
     <Column isFlexible style={styles.map}>
       {filterBar}
-      <LotMap vehicles={vehicles} />
+      {noResults ? (
+        <ScrollView keyboardShouldPersistTaps="handled">{noResults}</ScrollView>
+      ) : (
+        <LotMap vehicles={vehicles} />
+      )}
     </Column>
   );
   const list = (
     <>
       <VehicleList
         vehicles={vehicles}
+        selectedSiteId={siteFilter.siteIds.length === 1 ? siteFilter.siteIds[0] : undefined}
         header={
           <>
-            <TrialBanner />
-            {allEntries.length > 0 && (
+            {/* Both are hidden during a search, so that the first result is above the keyboard. */}
+            {!isSearching && <TrialBanner />}
+            {!isSearching && allEntries.length > 0 && (
               <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />
             )}
             {filterBar}
           </>
         }
-        emptyState={
-          hasFilters(filters) ? (
-            <NoMatchingVehicles searchText={filters.searchText} onClear={() => setFilters(NO_FILTERS)} />
-          ) : (
-            <NoVehicles />
-          )
-        }
+        emptyState={noResults || <NoVehicles />}
         footer={
           <Column>
             {!hasFilters(filters) && <SetupChecklist />}
@@ -89,7 +93,7 @@ export function VehiclesScreen() {
         <Button
           label={checkInStrings.title}
           icon="add"
-          style={styles.floatingButton}
+          style={vehicles.length > 0 ? styles.floatingButton : styles.dockedButton}
           onPress={() => router.navigate('/check-in')}
         />
       )}
@@ -111,6 +115,8 @@ export function VehiclesScreen() {
 
 const styles = StyleSheet.create({
   map: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  // A floating button would cover the empty state on a small phone.
+  dockedButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
   floatingButton: {
     position: 'absolute',
     right: SPACING.lg,
