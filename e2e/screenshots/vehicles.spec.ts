@@ -86,6 +86,35 @@ test('check-in', async ({ page, context, dealership }) => {
   await captureScreen(page, 'vehicles-check-in-offline');
 });
 
+test('corrected registration', async ({ page, context, dealership }) => {
+  await dealership.checkIn({ registration: 'AB12CD3', processes: ['Valet'] });
+  await signIn(page, dealership.admin);
+  await openVehicle(page, 'AB12CD3');
+  await captureScreen(page, 'vehicles-detail-unknown');
+  await pressButton(page, /^Check the registration/);
+  await fillField(page, 'Registration', 'AB12 CDF');
+  await page.getByRole('switch').waitFor();
+  await captureScreen(page, 'vehicles-edit-lookup');
+  await context.setOffline(true);
+  await fillField(page, 'Registration', 'AB12 CDE');
+  await fillField(page, 'Model', 'Fiesta');
+  await captureScreen(page, 'vehicles-edit-offline');
+  await pressButton(page, 'Save');
+  await context.setOffline(false);
+  await selectTab(page, 'Details');
+  await pressButton(page, 'Look up again');
+  await getText(page, 'The details differ').waitFor();
+  await captureScreen(page, 'vehicles-lookup-difference');
+});
+
+test("a process user's vehicles", async ({ page, dealership }) => {
+  await signIn(page, await dealership.addMember('process_user', { processes: ['Valet'] }));
+  await captureScreen(page, 'vehicles-process-user-empty');
+  await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['Valet'] });
+  await openVehicle(page);
+  await captureScreen(page, 'vehicles-process-user-detail');
+});
+
 test('vehicle with every warning and a 120-character name', async ({ page, dealership }) => {
   const { id } = await dealership.checkIn({
     ...findSampleVehicle('AB12CDE'),

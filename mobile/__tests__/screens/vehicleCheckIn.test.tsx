@@ -59,6 +59,15 @@ it('keeps the prep plan for the next vehicle', async () => {
   expect(screen.getByRole('radio', { name: 'Trade' })).toBeChecked();
 });
 
+it('offers Done after the last vehicle of a batch', async () => {
+  await startCheckIn();
+  await press('button', 'Save and add another');
+
+  await press('button', 'Done');
+
+  expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
+});
+
 it('keeps the site for the next vehicle', async () => {
   dealership.perform(actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null }));
   await startCheckIn();

@@ -4,19 +4,29 @@ import { lookUpVehicle } from '@/services/api/lookup';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useMemberServices } from './useServices';
 
-export type LookupStatus = 'idle' | 'loading' | 'found' | 'not_found' | 'not_configured' | 'unavailable';
+type LookupFailure = 'not_found' | 'not_configured' | 'unavailable';
+export type LookupStatus = 'idle' | 'loading' | 'found' | LookupFailure;
 
-const TYPING_PAUSE_MS = 800;
+const LOOKUP_DEBOUNCE_MS = 800;
 const CURRENT_PLATE_FORMAT = /^[A-Z]{2}\d{2}[A-Z]{3}$/;
-const ERROR_STATUSES: Record<string, LookupStatus> = {
+const FAILURES_BY_ERROR_CODE: Record<string, LookupFailure> = {
   vehicle_not_found: 'not_found',
   lookup_not_configured: 'not_configured',
 };
 
+export function getLookupFailure(error: unknown): LookupFailure {
+  return FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'unavailable';
+}
+
+/** Whether the server should finish the look-up in the background. */
+export function isLookupPending(status: LookupStatus): boolean {
+  return status === 'loading' || status === 'unavailable';
+}
+
 /** Looks a complete current-format plate up at once, and any other after a pause in typing. */
 export function useVehicleLookup(registration: string | undefined) {
   const { api } = useMemberServices();
-  const hasSettled = useDebouncedValue(registration, TYPING_PAUSE_MS) === registration;
+  const hasSettled = useDebouncedValue(registration, LOOKUP_DEBOUNCE_MS) === registration;
   const isReady = registration !== undefined && (hasSettled || CURRENT_PLATE_FORMAT.test(registration));
   const { data, error } = useQuery({
     queryKey: ['lookup', registration],
@@ -27,7 +37,7 @@ export function useVehicleLookup(registration: string | undefined) {
   function getStatus(): LookupStatus {
     if (registration === undefined) return 'idle';
     if (data) return 'found';
-    return error ? (ERROR_STATUSES[getErrorCode(error)] ?? 'unavailable') : 'loading';
+    return error ? getLookupFailure(error) : 'loading';
   }
   return { status: getStatus(), lookup: data };
 }

@@ -1,7 +1,6 @@
 export const holdStrings = {
   onHold: 'On hold',
   start: 'Put on hold',
-  startDescription: 'Waiting for parts, a supplier or a decision',
   edit: 'Edit hold',
   release: 'Release hold',
   released: 'Hold released',

@@ -107,7 +107,6 @@ export const recallStrings = {
   resolve: 'Record as dealt with',
   resolveTitle: 'Has the recall been dealt with?',
   resolveMessage: 'This removes the warning for everyone, and records your name in the car’s activity.',
-  check: 'Check for recalls',
   checkFailed: 'Cannot check for recalls right now. Try later, or ask the maker.',
 };
 
@@ -147,19 +146,34 @@ export const checkInStrings = {
   formatBatchCount: (count: number) => `${formatCount(count, 'car')} so far. Type the next registration.`,
   prepPlan: 'Prep plan',
   noPrepPlan: 'None',
-  prompt: 'Type the registration to look the car up.',
-  promptDetail: 'No plate? Use the last 8 characters of the VIN.',
-  lookingUp: 'Looking it up…',
-  notFound: 'No record of this registration',
-  notFoundDetail: 'Check it, or enter the details yourself.',
-  unavailable: 'Cannot look it up right now',
-  unavailableDetail: 'Check it in anyway. Anything you leave blank is filled in later.',
-  notConfigured: 'Look-up is not set up on your server',
-  notConfiguredDetail: 'Enter the details yourself.',
   enterDetails: 'Enter details',
   formatDuplicate: (registration: string) => `${registration} is already checked in`,
   formatSimilar: (registration: string) => `Did you mean ${registration}?`,
   openExisting: 'Open that vehicle',
+};
+
+const REPEAT_LOOKUP = 'Look up again';
+
+export const lookupStrings = {
+  prompt: 'Type the registration to look the car up.',
+  promptDetail: 'No plate? Use the last 8 characters of the VIN.',
+  loading: 'Looking it up…',
+  failures: {
+    not_found: 'No record of this registration',
+    not_configured: 'Look-up is not set up on your server',
+    unavailable: 'Cannot look it up right now',
+  },
+  notFoundDetail: 'Check it, or enter the details yourself.',
+  notConfiguredDetail: 'Enter the details yourself.',
+  unavailableDetail: 'Check it in anyway. Anything you leave blank is filled in later.',
+  missingDetails: 'Check the registration, or enter the details',
+  repeat: REPEAT_LOOKUP,
+  repeatLater: `Blank details are filled in later. To replace the rest, use “${REPEAT_LOOKUP}” under Details.`,
+  refreshed: 'MOT and recalls are up to date',
+  differenceTitle: 'The details differ',
+  formatDifference: (description: string) => `National records have this registration as ${description}.`,
+  replaceDetails: 'Use the looked-up details',
+  keepDetails: 'Keep the current details',
 };
 
 export const vehicleDetailStrings = {
@@ -171,8 +185,6 @@ export const vehicleDetailStrings = {
   formatDamageTab: (count: number) => (count > 0 ? `Damage ${count}` : 'Damage'),
   activityTab: 'Activity',
   detailsTab: 'Details',
-  recordParking: 'Record parking',
-  addDamage: 'Add damage',
   preparationRecord: 'Preparation record',
   requestAll: 'Request all',
   formatPlannedCount: (count: number) => `${formatCount(count, 'job')} planned`,

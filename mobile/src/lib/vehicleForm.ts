@@ -1,4 +1,4 @@
-import { vehicleFieldsSchema, type Vehicle, type VehicleLookup, type VehicleUpdate } from '@prepline/domain';
+import { vehicleFieldsSchema, type Vehicle, type VehicleLookup } from '@prepline/domain';
 import type { z } from 'zod';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
 import { wholeNumberInputSchema } from './inputSchemas';
@@ -51,11 +51,4 @@ export function createVehicleFormValues(siteId: string, vehicle?: Vehicle): Vehi
     vin: vehicle?.vin ?? '',
     mileage: vehicle?.mileage?.toLocaleString('en-GB') ?? '',
   };
-}
-
-/** A clear recall check applies only to the registration that was looked up. An outstanding recall is never reset. */
-export function resetStaleRecallCheck(vehicle: Vehicle, fields: VehicleUpdate): VehicleUpdate {
-  const hasNewRegistration = (fields.registration ?? vehicle.registration) !== vehicle.registration;
-  const isRecallClear = vehicle.recallStatus === 'none_found' || vehicle.recallStatus === 'repaired';
-  return hasNewRegistration && isRecallClear ? { ...fields, recallStatus: null } : fields;
 }

@@ -1,6 +1,6 @@
 import type { VehicleLookup } from '@prepline/domain';
 import { vehicleStrings } from '@/i18n/vehicles';
-import { capitaliseFirst } from './text';
+import { capitaliseFirst, joinDetails } from './text';
 
 const PLATE_FORMATS = [
   /^([A-Z]{2}\d{2})([A-Z]{3})$/, // current
@@ -38,7 +38,12 @@ export function formatVehicleName({
   return [year, formatRecordText(make), formatRecordText(model)].filter(Boolean).join(' ');
 }
 
-/** Stands in for the name of a vehicle that has none. */
+/** "2019 Ford Focus · Blue", or empty when nothing is known. */
+export function formatVehicleDescription(vehicle: Pick<VehicleLookup, 'year' | 'make' | 'model' | 'colour'>): string {
+  return joinDetails(formatVehicleName(vehicle), formatRecordText(vehicle.colour));
+}
+
+/** The text for a vehicle without a make or model. */
 export function getNamePlaceholder(isLookupPending = false): string {
   return isLookupPending ? vehicleStrings.lookupPending : vehicleStrings.unknownVehicle;
 }

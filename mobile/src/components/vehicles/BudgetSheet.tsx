@@ -18,7 +18,9 @@ export function BudgetSheet({ vehicle }: { vehicle: Vehicle }) {
     schema: budgetFormSchema,
     initialValues: { budgetPence: formatPenceInput(vehicle.budgetPence) },
     async onSubmit(fields) {
-      if (await submitAction(actions.updateVehicle(vehicle.id, fields))) closeSheet();
+      const isSaved = await submitAction(actions.updateVehicle(vehicle.id, fields));
+      if (isSaved) closeSheet();
+      return isSaved;
     },
   });
 

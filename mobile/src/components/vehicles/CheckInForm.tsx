@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { navigateBack } from '@/components/shell/BackHeader';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { Banner, Button, Row } from '@/components/ui';
+import { Button, Row } from '@/components/ui';
 import { useCheckInForm, type CheckInDefaults, type CheckInResult } from '@/hooks/useCheckInForm';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { commonStrings } from '@/i18n/common';
 import { checkInStrings } from '@/i18n/vehicles';
-import { formatRegistration } from '@/lib/vehicleText';
 import { AdvisoryField } from './Advisories';
+import { ExistingVehicleBanner } from './ExistingVehicleBanner';
 import { LookupResult } from './LookupResult';
 import { PlateInput } from './PlateInput';
 import { PrepPlanField } from './PrepPlanField';
@@ -23,7 +24,6 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { form, lookup, existingVehicle, isDuplicate, ...checkIn } = useCheckInForm(defaults, onCheckedIn);
   useDiscardGuard(form.isDirty && !form.isSubmitting);
-  const formatMatch = isDuplicate ? checkInStrings.formatDuplicate : checkInStrings.formatSimilar;
   const visibleNotice = form.values.registration === '' && notice;
 
   const footer = (
@@ -35,12 +35,16 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         isDisabled={isDuplicate}
         onPress={() => checkIn.submitCheckIn({ shouldAddAnother: true })}
       />
-      <Button
-        isFlexible
-        label={checkInStrings.submit}
-        isDisabled={isDuplicate}
-        onPress={() => checkIn.submitCheckIn({ shouldAddAnother: false })}
-      />
+      {visibleNotice ? (
+        <Button isFlexible label={commonStrings.done} onPress={navigateBack} />
+      ) : (
+        <Button
+          isFlexible
+          label={checkInStrings.submit}
+          isDisabled={isDuplicate}
+          onPress={() => checkIn.submitCheckIn({ shouldAddAnother: false })}
+        />
+      )}
     </Row>
   );
 
@@ -48,14 +52,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
     <StackScreen title={checkInStrings.title} footer={footer}>
       <PlateInput {...form.getTextProps('registration')} onChangeText={checkIn.changeRegistration} />
       {visibleNotice}
-      {existingVehicle && (
-        <Banner
-          tone={isDuplicate ? 'danger' : 'warning'}
-          message={formatMatch(formatRegistration(existingVehicle.registration))}
-          detail={checkInStrings.openExisting}
-          onPress={() => router.navigate(`/vehicles/${existingVehicle.id}`)}
-        />
-      )}
+      {existingVehicle && <ExistingVehicleBanner vehicle={existingVehicle} isDuplicate={isDuplicate} />}
       {!isDuplicate && !visibleNotice && (
         <LookupResult
           status={checkIn.lookupStatus}

@@ -24,7 +24,9 @@ export function HoldSheet({ vehicle }: { vehicle: Vehicle }) {
       const action = hold
         ? actions.updateHold(vehicle.id, hold.id, pickChangedFields(fields, values, initialValues))
         : actions.startHold(vehicle.id, fields);
-      if (await submitAction(action)) closeSheet();
+      const isSaved = await submitAction(action);
+      if (isSaved) closeSheet();
+      return isSaved;
     },
   });
 

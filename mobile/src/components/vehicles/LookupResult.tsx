@@ -3,7 +3,7 @@ import { AppText, Badge, Banner, Button, Card, Column, Divider, Row, Skeleton } 
 import { useToday } from '@/hooks/useNow';
 import type { LookupStatus } from '@/hooks/useVehicleLookup';
 import { commonStrings } from '@/i18n/common';
-import { checkInStrings } from '@/i18n/vehicles';
+import { checkInStrings, lookupStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
 import { listHistoryBadges, listTestBadges } from '@/lib/vehicleBadges';
 import type { VehicleFormValues } from '@/lib/vehicleForm';
@@ -11,10 +11,14 @@ import { formatVehicleName } from '@/lib/vehicleText';
 import { VehicleThumbnail } from './VehicleThumbnail';
 
 const STATUS_BANNERS = {
-  idle: { icon: 'search', message: checkInStrings.prompt, detail: checkInStrings.promptDetail },
-  not_found: { tone: 'warning', message: checkInStrings.notFound, detail: checkInStrings.notFoundDetail },
-  not_configured: { message: checkInStrings.notConfigured, detail: checkInStrings.notConfiguredDetail },
-  unavailable: { icon: 'offline', message: checkInStrings.unavailable, detail: checkInStrings.unavailableDetail },
+  idle: { icon: 'search', message: lookupStrings.prompt, detail: lookupStrings.promptDetail },
+  not_found: { tone: 'warning', message: lookupStrings.failures.not_found, detail: lookupStrings.notFoundDetail },
+  not_configured: { message: lookupStrings.failures.not_configured, detail: lookupStrings.notConfiguredDetail },
+  unavailable: {
+    icon: 'offline',
+    message: lookupStrings.failures.unavailable,
+    detail: lookupStrings.unavailableDetail,
+  },
 } as const;
 
 export function LookupResult({

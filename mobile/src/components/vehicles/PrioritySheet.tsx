@@ -22,7 +22,9 @@ export function PrioritySheet({ vehicle }: { vehicle: Vehicle }) {
     initialValues,
     async onSubmit(fields, { values }) {
       const changedFields = pickChangedFields(fields, values, initialValues);
-      if (await submitAction(actions.updateVehicle(vehicle.id, changedFields))) closeSheet();
+      const isSaved = await submitAction(actions.updateVehicle(vehicle.id, changedFields));
+      if (isSaved) closeSheet();
+      return isSaved;
     },
   });
   const targetDate = formatDate(getDueDate({ ...vehicle, dueDate: null }, workspace), 'EEE d MMM');

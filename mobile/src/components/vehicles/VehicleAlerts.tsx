@@ -1,9 +1,12 @@
 import type { Vehicle } from '@prepline/domain';
+import { router } from 'expo-router';
 import { DamageDraftBanner } from '@/components/damage/DamageDraftBanner';
 import { Badge, Banner, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { archiveStrings } from '@/i18n/archive';
+import { lookupStrings } from '@/i18n/vehicles';
 import { formatTimestampDate } from '@/lib/time';
 import { listWarningBadges } from '@/lib/vehicleBadges';
 import { HoldCard } from './HoldCard';
@@ -14,6 +17,8 @@ import { RecallBanner } from './RecallBanner';
 export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
   const { timeZone } = useWorkspace();
   const warnings = listWarningBadges(vehicle, useToday());
+  const { canManage } = useVehiclePermissions(vehicle);
+  const hasMissingDetails = vehicle.make === null && vehicle.model === null && !vehicle.lookupPending;
 
   if (vehicle.archivedAt !== null) {
     const message = archiveStrings.formatArchivedOn(formatTimestampDate(vehicle.archivedAt, timeZone));
@@ -28,6 +33,13 @@ export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
             <Badge key={warning.label} {...warning} />
           ))}
         </Row>
+      )}
+      {canManage && hasMissingDetails && (
+        <Banner
+          icon="edit"
+          message={lookupStrings.missingDetails}
+          onPress={() => router.navigate(`/vehicles/${vehicle.id}/edit`)}
+        />
       )}
       <RecallBanner vehicle={vehicle} />
       <HoldCard vehicle={vehicle} />

@@ -13,7 +13,6 @@ import { openSheet } from '@/stores/sheetStore';
 import { AssignProcessesSheet } from './AssignProcessesSheet';
 import { NumberPlate } from './NumberPlate';
 import { ProcessTrack } from './ProcessTrack';
-import { RecallCheckButton } from './RecallCheckButton';
 import { VehicleAlerts } from './VehicleAlerts';
 import { VehicleDetailsTab } from './VehicleDetailsTab';
 import { VehicleJobsTab } from './VehicleJobsTab';
@@ -70,7 +69,6 @@ export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: R
       {selectedTab === 'damage' && <VehicleDamageTab vehicle={vehicle} />}
       {selectedTab === 'activity' && <VehicleActivityTab vehicle={vehicle} />}
       {selectedTab === 'details' && <VehicleDetailsTab vehicle={vehicle} />}
-      {selectedTab === 'details' && canManage && <RecallCheckButton vehicle={vehicle} />}
     </StackScreen>
   );
 }

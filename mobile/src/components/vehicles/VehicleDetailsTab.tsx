@@ -1,14 +1,19 @@
 import { getDueDate, type Vehicle } from '@prepline/domain';
-import { DetailRow, ListGroup } from '@/components/ui';
+import { router } from 'expo-router';
+import { Button, DetailRow, ListGroup, Row } from '@/components/ui';
+import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
+import { commonStrings } from '@/i18n/common';
 import { priorityStrings, recallStrings, vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { getSiteName } from '@/lib/settingNames';
 import { formatDate, formatDateTime } from '@/lib/time';
 import { describeRecall } from '@/lib/vehicleBadges';
 import { formatRecordText } from '@/lib/vehicleText';
+import { RepeatLookupButton } from './RepeatLookupButton';
 
 export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {
   const workspace = useWorkspace();
+  const { canManage } = useVehiclePermissions(vehicle);
   const { timeZone } = workspace;
   const formatMileage = (mileage: number | null) => (mileage === null ? null : labels.formatMileage(mileage));
   const details: [string, string | null | undefined][] = [
@@ -31,8 +36,23 @@ export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {
     [labels.completedAt, vehicle.completedAt && formatDateTime(vehicle.completedAt, timeZone)],
   ];
   return (
-    <ListGroup>
-      {details.map(([label, value]) => (value ? <DetailRow key={label} label={label} value={value} /> : null))}
-    </ListGroup>
+    <>
+      {canManage && (
+        <Row isWrapping>
+          <Button
+            isFlexible
+            size="standard"
+            variant="secondary"
+            icon="edit"
+            label={commonStrings.edit}
+            onPress={() => router.navigate(`/vehicles/${vehicle.id}/edit`)}
+          />
+          <RepeatLookupButton vehicle={vehicle} />
+        </Row>
+      )}
+      <ListGroup>
+        {details.map(([label, value]) => (value ? <DetailRow key={label} label={label} value={value} /> : null))}
+      </ListGroup>
+    </>
   );
 }

@@ -1,8 +1,7 @@
 import type { VehicleFields } from '@prepline/domain';
 import type { ReactNode } from 'react';
 import { AppText, Column, Row } from '@/components/ui';
-import { joinDetails } from '@/lib/text';
-import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicleText';
+import { formatVehicleDescription, getNamePlaceholder } from '@/lib/vehicleText';
 import { NumberPlate } from './NumberPlate';
 import { VehicleThumbnail } from './VehicleThumbnail';
 
@@ -13,7 +12,7 @@ interface VehicleIdentityProps {
 
 /** The top of a list card: thumbnail, number plate and description. */
 export function VehicleIdentity({ vehicle, badge }: VehicleIdentityProps) {
-  const description = joinDetails(formatVehicleName(vehicle), formatRecordText(vehicle.colour));
+  const description = formatVehicleDescription(vehicle);
   return (
     <Row gap="md">
       <VehicleThumbnail colour={vehicle.colour} />

@@ -1,50 +1,53 @@
-import { actions, type Vehicle } from '@prepline/domain';
-import { useState } from 'react';
-import { navigateBack } from '@/components/shell/BackHeader';
+import type { Vehicle } from '@prepline/domain';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
-import { Button, TextField } from '@/components/ui';
+import { Banner, Button, ListGroup, SwitchRow, TextField } from '@/components/ui';
+import { ExistingVehicleBanner } from '@/components/vehicles/ExistingVehicleBanner';
 import { DescriptionFields, StockFields } from '@/components/vehicles/VehicleFormFields';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useForm } from '@/hooks/useForm';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useEditVehicleForm } from '@/hooks/useEditVehicleForm';
 import { commonStrings } from '@/i18n/common';
-import { vehicleDetailStrings, vehicleFieldStrings } from '@/i18n/vehicles';
-import { pickChangedFields } from '@/lib/pickChangedFields';
-import {
-  createVehicleFormValues,
-  resetStaleRecallCheck,
-  VEHICLE_FORM_MESSAGES,
-  vehicleFormSchema,
-} from '@/lib/vehicleForm';
+import { lookupStrings, vehicleDetailStrings, vehicleFieldStrings } from '@/i18n/vehicles';
+import { formatVehicleDescription } from '@/lib/vehicleText';
 
 function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
-  const submitAction = useSubmitAction();
-  const [initialValues] = useState(() => createVehicleFormValues(vehicle.siteId, vehicle));
-  const form = useForm({
-    schema: vehicleFormSchema,
-    initialValues,
-    messages: VEHICLE_FORM_MESSAGES,
-    async onSubmit(fields, { values }) {
-      const update = resetStaleRecallCheck(vehicle, pickChangedFields(fields, values, initialValues));
-      if (await submitAction(actions.updateVehicle(vehicle.id, update))) navigateBack();
-    },
-  });
+  const { form, lookup, lookupStatus, existingVehicle, isDuplicate, ...editor } = useEditVehicleForm(vehicle);
   useDiscardGuard(form.isDirty && !form.isSubmitting);
+  const { lastTestMileage } = lookup && editor.shouldReplaceDetails ? lookup : vehicle;
 
   return (
     <StackScreen
       title={vehicleDetailStrings.editTitle}
-      footer={<Button label={commonStrings.save} onPress={form.submit} />}
+      footer={<Button label={commonStrings.save} isDisabled={isDuplicate} onPress={form.submit} />}
     >
       <TextField
         label={vehicleFieldStrings.registration}
         autoCapitalize="characters"
         autoCorrect={false}
         {...form.getTextProps('registration')}
+        onChangeText={editor.changeRegistration}
       />
-      <StockFields form={form} lastTestMileage={vehicle.lastTestMileage} />
+      {existingVehicle && <ExistingVehicleBanner vehicle={existingVehicle} isDuplicate={isDuplicate} />}
+      {lookupStatus === 'loading' && <Banner icon="search" message={lookupStrings.loading} />}
+      {lookupStatus === 'not_found' && (
+        <Banner tone="warning" message={lookupStrings.failures.not_found} detail={lookupStrings.notFoundDetail} />
+      )}
+      {lookupStatus === 'unavailable' && (
+        <Banner icon="offline" message={lookupStrings.failures.unavailable} detail={lookupStrings.repeatLater} />
+      )}
+      {lookup && (
+        <ListGroup>
+          <SwitchRow
+            icon="search"
+            title={lookupStrings.replaceDetails}
+            subtitle={formatVehicleDescription(lookup)}
+            isOn={editor.shouldReplaceDetails}
+            onChange={editor.setShouldReplaceDetails}
+          />
+        </ListGroup>
+      )}
+      <StockFields form={form} lastTestMileage={lastTestMileage} />
       <DescriptionFields form={form} />
     </StackScreen>
   );

@@ -4,7 +4,8 @@ import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, Row } from '@/components/ui';
 import { VehicleDetail } from '@/components/vehicles/VehicleDetail';
 import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
-import { vehicleDetailStrings as strings } from '@/i18n/vehicles';
+import { damageStrings } from '@/i18n/damage';
+import { parkingStrings } from '@/i18n/parking';
 
 function SyncedVehicleDetail({ vehicle }: { vehicle: Vehicle }) {
   const { canWrite } = useVehiclePermissions(vehicle);
@@ -13,13 +14,13 @@ function SyncedVehicleDetail({ vehicle }: { vehicle: Vehicle }) {
       <Button
         isFlexible
         variant="secondary"
-        label={strings.recordParking}
+        label={parkingStrings.title}
         onPress={() => router.navigate(`/vehicles/${vehicle.id}/park`)}
       />
       <Button
         isFlexible
         icon="camera"
-        label={strings.addDamage}
+        label={damageStrings.add}
         onPress={() => router.navigate(`/vehicles/${vehicle.id}/damage/new`)}
       />
     </Row>
