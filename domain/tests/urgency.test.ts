@@ -24,7 +24,12 @@ function buildVehicle(fields = {}) {
 
 function sortIds(...vehicles) {
   return vehicles
-    .sort((first, second) => compareStrings(createUrgencyKey(first, POLICY), createUrgencyKey(second, POLICY)))
+    .sort((first, second) =>
+      compareStrings(
+        createUrgencyKey(first, getDueDate(first, POLICY)),
+        createUrgencyKey(second, getDueDate(second, POLICY)),
+      ),
+    )
     .map(({ id }) => id);
 }
 

@@ -21,7 +21,10 @@ export function listMemberClockEntries(entries: Iterable<ClockEntry>, uid: strin
 }
 
 export function findOpenClockEntry(entries: Iterable<ClockEntry>, uid: string): ClockEntry | undefined {
-  return listMemberClockEntries(entries, uid).find((entry) => entry.outAt === null);
+  for (const entry of entries) {
+    if (entry.outAt === null && entry.uid === uid) return entry;
+  }
+  return undefined;
 }
 
 /**

@@ -31,8 +31,8 @@ export function isVehicleLeavingToday(vehicle: DueFields, dueDate: string, today
 }
 
 /** Sorts ascending: unfinished before ready, sold before stock, then by due date and check-in time. */
-export function createUrgencyKey(vehicle: DueFields, policy: DuePolicy): string {
+export function createUrgencyKey(vehicle: DueFields, dueDate: string): string {
   const statusRank = isVehicleUnfinished(vehicle) ? 0 : 1;
   const saleRank = vehicle.isSold ? 0 : 1;
-  return `${statusRank}${saleRank}${getDueDate(vehicle, policy)}${vehicle.checkedInAt}${vehicle.id}`;
+  return `${statusRank}${saleRank}${dueDate}${vehicle.checkedInAt}${vehicle.id}`;
 }

@@ -1,14 +1,19 @@
 import { startOfMinute } from 'date-fns';
 import { useMemo } from 'react';
-import { groupRecordsByUid, type TimeRecord } from '@/lib/timeRecords';
+import { createTimeRecordIndex } from '@/lib/createTimeRecordIndex';
+import { memoiseByIdentity } from '@/lib/memoise';
+import type { TimeRecord } from '@/lib/timeRecords';
 import { listMemberTimesheets, listWeekDays } from '@/lib/timesheets';
 import { useNow } from './useNow';
+import { useMemberServices } from './useServices';
 import { useSettings, useVehicles, useWorkspace, useWorkspaceState } from './useWorkspaceState';
 
+/** One index a session, shared by every component that reads the records. */
+const getTimeRecordIndex = memoiseByIdentity(createTimeRecordIndex);
+
 function useRecordsByUid() {
-  const clockEntries = useWorkspaceState((state) => state.clockEntries);
-  const vehicles = useVehicles();
-  return useMemo(() => groupRecordsByUid(clockEntries.values(), vehicles.values()), [clockEntries, vehicles]);
+  const getRecordsByUid = getTimeRecordIndex(useMemberServices());
+  return getRecordsByUid({ clockEntries: useWorkspaceState((state) => state.clockEntries), vehicles: useVehicles() });
 }
 
 export function useMemberTimeRecords(uid: string): TimeRecord[] {

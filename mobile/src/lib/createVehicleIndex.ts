@@ -20,11 +20,12 @@ export function createVehicleIndex(policy: DuePolicy) {
     entries = entries.filter(({ vehicle }) => vehicles.get(vehicle.id) === vehicle);
     vehicles.forEach((vehicle, id) => {
       if (indexedMap.get(id) === vehicle || vehicle.status === 'archived') return;
+      const dueDate = getDueDate(vehicle, policy);
       entries.push({
         vehicle,
         searchKey: createVehicleSearchKey(vehicle),
-        urgencyKey: createUrgencyKey(vehicle, policy),
-        dueDate: getDueDate(vehicle, policy),
+        urgencyKey: createUrgencyKey(vehicle, dueDate),
+        dueDate,
       });
     });
     indexedMap = vehicles;

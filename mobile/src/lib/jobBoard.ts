@@ -1,7 +1,6 @@
 import {
   compareStrings,
   findOpenHold,
-  findVehicleProcess,
   isJobOpen,
   type Hold,
   type Job,
@@ -10,6 +9,7 @@ import {
 } from '@prepline/domain';
 import { isAwaitingApproval, type VehicleJob } from './jobLists';
 import { listWorkingUids } from './jobText';
+import { memoiseByIdentity } from './memoise';
 
 export const QUEUE_STATES = ['active', 'pending'] as const;
 export type QueueState = (typeof QUEUE_STATES)[number];
@@ -37,31 +37,49 @@ export function listOpenProcessJobs(vehicle: Vehicle, processId: string): Job[] 
   return vehicle.jobs.filter((job) => job.processId === processId && isJobOpen(job));
 }
 
-export function summariseProcess(process: Process, vehicles: readonly Vehicle[]): ProcessSummary {
-  const summary: ProcessSummary = {
-    process,
-    queues: { active: [], pending: [] },
-    timers: [],
-    heldCount: 0,
-    requestedCount: 0,
-    routingReviewCount: 0,
-  };
+/** What a vehicle adds to the summary of each of its unfinished processes. */
+const listProcessWork = memoiseByIdentity((vehicle: Vehicle) =>
+  vehicle.processes.flatMap(({ processId, state, startedAt }) => {
+    if (state === 'done') return [];
+    const jobs = listOpenProcessJobs(vehicle, processId);
+    return {
+      processId,
+      state,
+      startedAt: startedAt ?? vehicle.checkedInAt,
+      isHeld: findOpenHold(vehicle) !== undefined,
+      requestedCount: jobs.filter(isAwaitingApproval).length,
+      routingReviewCount: jobs.filter((job) => job.needsRoutingReview).length,
+      timers: jobs.flatMap((job) => listWorkingUids(vehicle, job).map((uid) => ({ vehicle, job, uid }))),
+    };
+  }),
+);
+
+function createEmptySummary(): Omit<ProcessSummary, 'process'> {
+  return { queues: { active: [], pending: [] }, timers: [], heldCount: 0, requestedCount: 0, routingReviewCount: 0 };
+}
+
+/** One pass over the vehicles serves every process of the board. */
+const getSummariesByProcessId = memoiseByIdentity((vehicles: readonly Vehicle[]) => {
+  const summaries: Record<string, Omit<ProcessSummary, 'process'>> = {};
   for (const vehicle of vehicles) {
-    const assignment = findVehicleProcess(vehicle, process.id);
-    if (!assignment || assignment.state === 'done') continue;
-    summary.queues[assignment.state].push(vehicle);
-    if (assignment.state === 'active') {
-      const startedAt = assignment.startedAt ?? vehicle.checkedInAt;
-      if (!summary.oldest || startedAt < summary.oldest.startedAt) summary.oldest = { vehicle, startedAt };
-      if (findOpenHold(vehicle)) summary.heldCount += 1;
-    }
-    for (const job of listOpenProcessJobs(vehicle, process.id)) {
-      if (isAwaitingApproval(job)) summary.requestedCount += 1;
-      if (job.needsRoutingReview) summary.routingReviewCount += 1;
-      for (const uid of listWorkingUids(vehicle, job)) summary.timers.push({ vehicle, job, uid });
+    for (const work of listProcessWork(vehicle)) {
+      const summary = (summaries[work.processId] ??= createEmptySummary());
+      summary.queues[work.state].push(vehicle);
+      if (work.state === 'active') {
+        const { startedAt } = work;
+        if (!summary.oldest || startedAt < summary.oldest.startedAt) summary.oldest = { vehicle, startedAt };
+        if (work.isHeld) summary.heldCount += 1;
+      }
+      summary.requestedCount += work.requestedCount;
+      summary.routingReviewCount += work.routingReviewCount;
+      summary.timers.push(...work.timers);
     }
   }
-  return summary;
+  return summaries;
+});
+
+export function summariseProcess(process: Process, vehicles: readonly Vehicle[]): ProcessSummary {
+  return { process, ...(getSummariesByProcessId(vehicles)[process.id] ?? createEmptySummary()) };
 }
 
 /** The earliest chase date first; holds without one come last. */

@@ -11,6 +11,7 @@ import {
   type Vehicle,
 } from '@prepline/domain';
 import { listWorkingUids } from './jobText';
+import { memoiseByIdentity, memoiseLast } from './memoise';
 
 export const JOB_STAGES = ['toDo', 'waiting', 'done'] as const;
 export type JobStage = (typeof JOB_STAGES)[number];
@@ -49,6 +50,23 @@ export function getJobStage({ vehicle, job }: VehicleJob, member: Member, settin
   return findOpenHold(vehicle) || findStartBlocker(member, settings, vehicle, job) ? 'waiting' : 'toDo';
 }
 
+const getStagedJobSelector = memoiseLast(
+  (member: Member, settings: Settings, doneSince: string) =>
+    memoiseByIdentity((vehicle: Vehicle) => {
+      const listedJobs = vehicle.jobs.filter(
+        (job) =>
+          (isJobOpen(job) || (job.completedAt ?? '') >= doneSince) &&
+          canChangeJobsIn(member, job.processId) &&
+          !listWorkingUids(vehicle, job).includes(member.uid),
+      );
+      return sortVehicleJobs(listedJobs, settings).map((job) => {
+        const vehicleJob = { vehicle, job };
+        return { vehicleJob, stage: getJobStage(vehicleJob, member, settings) };
+      });
+    }),
+  (member, { processes }, doneSince) => [member, processes, doneSince],
+);
+
 /**
  * The member's jobs by stage, in the order of `vehicles`, without the one that they are timing. `done` holds jobs
  * completed since `doneSince`, latest first.
@@ -60,15 +78,9 @@ export function groupJobsByStage(
   doneSince: string,
 ): Record<JobStage, VehicleJob[]> {
   const stages: Record<JobStage, VehicleJob[]> = { toDo: [], waiting: [], done: [] };
-  const isListed = (vehicle: Vehicle, job: Job) =>
-    (isJobOpen(job) || (job.completedAt ?? '') >= doneSince) &&
-    canChangeJobsIn(member, job.processId) &&
-    !listWorkingUids(vehicle, job).includes(member.uid);
+  const listStagedJobs = getStagedJobSelector(member, settings, doneSince);
   for (const vehicle of vehicles) {
-    const listedJobs = vehicle.jobs.filter((job) => isListed(vehicle, job));
-    for (const job of sortVehicleJobs(listedJobs, settings)) {
-      stages[getJobStage({ vehicle, job }, member, settings)].push({ vehicle, job });
-    }
+    for (const { stage, vehicleJob } of listStagedJobs(vehicle)) stages[stage].push(vehicleJob);
   }
   stages.done.sort((first, second) => compareStrings(second.job.completedAt ?? '', first.job.completedAt ?? ''));
   return stages;

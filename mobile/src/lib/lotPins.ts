@@ -1,6 +1,7 @@
 import { findCurrentParkingFix, type Vehicle } from '@prepline/domain';
 import { calculateDistanceM, type Coordinate } from './geodesy';
 import { expandRegionToSize, isInsideRegion, projectCoordinate, type MapRegion, type MapSize } from './mapRegion';
+import { memoiseByIdentity } from './memoise';
 import { getParkingCoordinate } from './positionFix';
 
 export interface LotPin extends Coordinate {
@@ -15,12 +16,14 @@ const OVERSCAN_SCALE = 1.3;
 const MAX_LISTED_CLUSTER_SIZE = 4;
 const MIN_ZOOMABLE_RADIUS_M = 15;
 
+const listVehiclePins = memoiseByIdentity((vehicle: Vehicle): LotPin[] => {
+  const fix = findCurrentParkingFix(vehicle);
+  const coordinate = fix && getParkingCoordinate(fix);
+  return coordinate ? [{ ...coordinate, vehicle }] : [];
+});
+
 export function listLotPins(vehicles: readonly Vehicle[]): LotPin[] {
-  return vehicles.flatMap((vehicle) => {
-    const fix = findCurrentParkingFix(vehicle);
-    const coordinate = fix && getParkingCoordinate(fix);
-    return coordinate ? [{ ...coordinate, vehicle }] : [];
-  });
+  return vehicles.flatMap(listVehiclePins);
 }
 
 /** Merges the visible pins whose markers would overlap, so the screen's area bounds the number of native markers. */

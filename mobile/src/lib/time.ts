@@ -1,7 +1,6 @@
-import { getCalendarDate, getElapsedMs } from '@prepline/domain';
+import { getCalendarDate, getElapsedMs, getWallClockTime } from '@prepline/domain';
 import { format, parseISO } from 'date-fns';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
-import { formatInTimeZone } from 'date-fns-tz';
 import { commonStrings, formatCount } from '@/i18n/common';
 
 /** Formats a `YYYY-MM-DD` calendar date, by default as "14 Mar 2027". */
@@ -15,7 +14,7 @@ export function formatTimestampDate(timestamp: string, timeZone: string, pattern
 
 /** "7:58" */
 export function formatTime(timestamp: string, timeZone: string): string {
-  return formatInTimeZone(timestamp, timeZone, 'H:mm');
+  return getWallClockTime(timestamp, timeZone).slice(11).replace(/^0/, '');
 }
 
 /** "14 Mar, 7:58" */

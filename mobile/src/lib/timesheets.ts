@@ -11,8 +11,11 @@ import {
 } from '@prepline/domain';
 import { daysInWeek } from 'date-fns/constants';
 import { clockStrings } from '@/i18n/clock';
+import { memoiseByIdentity, memoiseLast } from './memoise';
 import { formatTime } from './time';
 import { isRecordFlagged, sumRecordTimes, type Period, type TimeRecord } from './timeRecords';
+
+const { compare: compareNames } = new Intl.Collator('en-GB');
 
 export interface Day extends Interval {
   date: string;
@@ -83,27 +86,29 @@ export function formatRecordTimes(record: TimeRecord, day: Interval, timeZone: s
   return `${formatTime(record.start, timeZone)} – ${record.end === null ? '?' : formatTime(record.end, timeZone)}`;
 }
 
+const getRecordSummariser = memoiseLast((now: string) =>
+  memoiseByIdentity((records: TimeRecord[]): Omit<MemberTimesheet, 'member'> => {
+    const flaggedRecords = records.filter((record) => isRecordFlagged(record, now));
+    const openRecords = records.filter((record) => record.end === null && !flaggedRecords.includes(record));
+    return {
+      records,
+      flaggedRecords,
+      currentShift: openRecords.find((record) => record.kind === 'clock')?.entry,
+      runningTimer: openRecords.find((record) => record.kind === 'job'),
+    };
+  }),
+);
+
 /** People with flagged records first, then by name. Deactivated members stay while the phone holds their time. */
 export function listMemberTimesheets(
   members: readonly Member[],
   recordsByUid: ReadonlyMap<string, TimeRecord[]>,
   now: string,
 ): MemberTimesheet[] {
-  const { compare: compareNames } = new Intl.Collator('en-GB');
+  const summariseRecords = getRecordSummariser(now);
   return members
     .filter((member) => member.active || recordsByUid.has(member.uid))
-    .map((member) => {
-      const records = recordsByUid.get(member.uid) ?? [];
-      const flaggedRecords = records.filter((record) => isRecordFlagged(record, now));
-      const openRecords = records.filter((record) => record.end === null && !flaggedRecords.includes(record));
-      return {
-        member,
-        records,
-        flaggedRecords,
-        currentShift: openRecords.find((record) => record.kind === 'clock')?.entry,
-        runningTimer: openRecords.find((record) => record.kind === 'job'),
-      };
-    })
+    .map((member) => ({ member, ...summariseRecords(recordsByUid.get(member.uid) ?? []) }))
     .sort(
       (first, second) =>
         second.flaggedRecords.length - first.flaggedRecords.length ||

@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '@/components/ui';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastClearance } from '@/hooks/useToastClearance';
-import { useIsManager, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { useIsManager, useVehicles } from '@/hooks/useWorkspaceState';
 import { shellStrings } from '@/i18n/shell';
 import { countRequestedJobs } from '@/lib/jobLists';
 
@@ -32,7 +33,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   useToastClearance(TAB_HEIGHT + (selectedRoute === 'index' ? CHECK_IN_BUTTON_CLEARANCE : 0));
   const theme = useTheme();
   const visibleTabs = useIsManager() ? MANAGER_TABS : PROCESS_USER_TABS;
-  const requestedJobCount = useWorkspaceState(({ vehicles }) => countRequestedJobs(vehicles.values()));
+  const vehicles = useVehicles();
+  const requestedJobCount = useMemo(() => countRequestedJobs(vehicles.values()), [vehicles]);
 
   return (
     <View

@@ -2,11 +2,11 @@ import { addCalendarDays, findOpenHold, getLater, isJobOpen, isVehicleOverdue } 
 import { activityStrings } from '@/i18n/activity';
 import { inboxItemStrings as strings } from '@/i18n/inbox';
 import type { IndexedVehicle } from '../createVehicleIndex';
+import { isDamageDraft } from '../damageItems';
 import { isAwaitingApproval, sortVehicleJobs } from '../jobLists';
 import { formatJobEstimate, getJobPath } from '../jobText';
 import { getMemberName, getProcessName } from '../settingNames';
 import { joinDetails } from '../text';
-import { formatDate } from '../time';
 import { formatMakeAndModel } from '../vehicleText';
 import { managesSite } from './managesSite';
 import type { InboxContext, InboxItem } from './types';
@@ -71,7 +71,7 @@ const listApprovals: InboxRule = ({ vehicle }, { settings }) =>
 
 const listDamageDrafts: InboxRule = ({ vehicle }, { settings }) =>
   vehicle.damageItems
-    .filter((item) => item.confirmedAt === null && item.discardedAt === null)
+    .filter(isDamageDraft)
     .filter((item) => item.aiStatus === 'done' || item.aiStatus === 'failed')
     .map((item) => ({
       id: `damage/${item.id}`,
@@ -82,7 +82,7 @@ const listDamageDrafts: InboxRule = ({ vehicle }, { settings }) =>
       path: `/vehicles/${vehicle.id}/damage/${item.id}`,
     }));
 
-const listOverdue: InboxRule = ({ vehicle, dueDate }, { today, getDayStart }) => {
+const listOverdue: InboxRule = ({ vehicle, dueDate }, { today, getDayStart, formatDueDate }) => {
   if (!isVehicleOverdue(vehicle, dueDate, today)) return [];
   return [
     {
@@ -90,7 +90,7 @@ const listOverdue: InboxRule = ({ vehicle, dueDate }, { today, getDayStart }) =>
       kind: 'overdue',
       occurredAt: getDayStart(addCalendarDays(dueDate, 1)),
       title: vehicle.isSold ? strings.soldOverdue : strings.overdue,
-      detail: joinDetails(formatMakeAndModel(vehicle), strings.formatWasDue(formatDate(dueDate, 'd MMM'))),
+      detail: joinDetails(formatMakeAndModel(vehicle), strings.formatWasDue(formatDueDate(dueDate))),
       path: `/vehicles/${vehicle.id}`,
     },
   ];

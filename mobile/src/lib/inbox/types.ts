@@ -32,4 +32,6 @@ export interface InboxContext {
   recentSince: string;
   /** Memoised, because time zone conversion is slow and many vehicles share a date. */
   getDayStart(date: string): string;
+  /** Memoised like `getDayStart`. */
+  formatDueDate(date: string): string;
 }

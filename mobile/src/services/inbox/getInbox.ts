@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createInboxSelector, MAX_INBOX_ITEM_COUNT } from '@/lib/inbox/createInboxSelector';
-import { memoiseByKey } from '@/lib/memoise';
+import { memoiseByIdentity } from '@/lib/memoise';
 import type { MemberServices } from '../openMemberServices';
 import { createSerialQueue } from '../storage/createSerialQueue';
 
@@ -46,4 +46,4 @@ function createInbox({ storage, identity }: MemberServices) {
 }
 
 /** One inbox a session, shared by the screens and the background task. */
-export const getInbox = memoiseByKey(new WeakMap<MemberServices, ReturnType<typeof createInbox>>(), createInbox);
+export const getInbox = memoiseByIdentity(createInbox);
