@@ -49,7 +49,7 @@ export async function loadConfirmedState(storage: JsonStorage): Promise<Confirme
 }
 
 /** Keeps the identity of `records` when nothing changes, so that screens do not re-render. */
-function mergeRecords<T extends { id: string }>(
+export function mergeRecords<T extends { id: string }>(
   records: ReadonlyMap<string, T> | undefined,
   changedRecords: T[],
   removedIds: string[],

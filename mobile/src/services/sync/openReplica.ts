@@ -2,6 +2,7 @@ import {
   applyOperations,
   createOperations,
   getLater,
+  listStateRequirements,
   parsePath,
   type Action,
   type Operation,
@@ -14,9 +15,11 @@ import { StorageWriteError } from '../storage/createJsonStorage';
 import { createSerialQueue } from '../storage/createSerialQueue';
 import type { MemberStorage } from '../storage/layout';
 import { loadConfirmedState, storePulledPage, type ConfirmedState } from './confirmedState';
+import { mergeIndependentPage } from './mergeIndependentPage';
 import type { ServerClock } from './openServerClock';
 import {
   isWaiting,
+  listWaitingOperations,
   loadOutbox,
   MAX_BATCH_BYTES,
   measureOperationBytes,
@@ -61,9 +64,17 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
   }
 
   function publishState(outbox: readonly OutboxEntry[], confirmed = store.getState().confirmed): void {
-    const operations = outbox.filter(isWaiting).map((entry) => entry.operation);
+    const operations = listWaitingOperations(outbox);
     const view = confirmed && applyOperations(confirmed, operations, { uid, now: getTimestamp(outbox) }).state;
     store.setState({ confirmed, outbox, view });
+  }
+
+  function publishPage(page: PullResponse, confirmed: ConfirmedState): void {
+    const { outbox, view, confirmed: previous } = store.getState();
+    const requirements = listStateRequirements(listWaitingOperations(outbox), { uid, now: getTimestamp(outbox) });
+    const mergedView = view && previous && mergeIndependentPage(view, { page, previous, confirmed, requirements });
+    if (mergedView) store.setState({ confirmed, view: mergedView });
+    else publishState(outbox, confirmed);
   }
 
   function omitEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
@@ -164,7 +175,8 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
           : store.getState().outbox.filter((entry) => acceptedIds.has(entry.operation.id));
         await removeOutboxEntries(outboxStorage, settledEntries);
         for (const entry of settledEntries) acceptedIds.delete(entry.operation.id);
-        publishState(omitEntries(settledEntries), confirmed);
+        if (settledEntries.length > 0) publishState(omitEntries(settledEntries), confirmed);
+        else publishPage(page, confirmed);
       }),
 
     /** Returns rejected entries to the outbox under new operation ids, since the server remembers the old ones. */

@@ -17,6 +17,10 @@ export function isWaiting(entry: OutboxEntry): boolean {
   return entry.rejection === undefined;
 }
 
+export function listWaitingOperations(outbox: readonly OutboxEntry[]): Operation[] {
+  return outbox.filter(isWaiting).map((entry) => entry.operation);
+}
+
 export async function loadOutbox(storage: JsonStorage): Promise<OutboxEntry[]> {
   const entries = await storage.readAll<OutboxEntry>();
   return [...entries.values()].sort((first, second) => first.sequence - second.sequence);
