@@ -4,7 +4,7 @@ import { buildOperation } from './support/apiClient';
 import { createDealership } from './support/createDealership';
 import { startTestServer } from './support/startTestServer';
 
-const GLOBAL_TABLES = ['rate_limits', 'schema_migrations'];
+const GLOBAL_TABLES = ['rate_limits', 'schema_migrations', 'worker_heartbeats'];
 
 let server, north, south, southVehicle;
 beforeAll(async () => {
