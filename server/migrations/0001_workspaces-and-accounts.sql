@@ -83,8 +83,9 @@ CREATE TABLE refresh_tokens (
 CREATE INDEX ON refresh_tokens (workspace_id, uid, session_id);
 CALL isolate_by_workspace('refresh_tokens');
 
+-- No foreign key: checking one for each operation would cost a tenth of a large push.
 CREATE TABLE operation_results (
-  workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
+  workspace_id uuid NOT NULL,
   operation_id uuid NOT NULL,
   result json NOT NULL,
   created_at timestamptz NOT NULL DEFAULT now(),

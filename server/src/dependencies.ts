@@ -15,7 +15,7 @@ export interface Dependencies extends Providers {
 
 export async function openDependencies(config: Config, providers: Providers): Promise<Dependencies> {
   const logger = createLogger(config);
-  const changeFeed = await openChangeFeed(config.DATABASE_URL, logger);
+  const changeFeed = await openChangeFeed(config, logger);
   return {
     ...providers,
     config,

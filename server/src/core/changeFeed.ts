@@ -1,4 +1,6 @@
 import type pg from 'pg';
+import type { Config } from './config';
+import { createPacedQueue } from './createPacedQueue';
 import { connectClient } from './database';
 import type { Logger } from './logger';
 
@@ -20,17 +22,22 @@ export interface ChangeFeed {
 }
 
 /** Relays PostgreSQL notifications from every API and worker process to this process's event streams. */
-export async function openChangeFeed(databaseUrl: string, logger: Logger): Promise<ChangeFeed> {
+export async function openChangeFeed(config: Config, logger: Logger): Promise<ChangeFeed> {
   const subscribersByWorkspace = new Map<string, Set<Subscriber>>();
   const listSubscribers = () => [...subscribersByWorkspace.values()].flatMap((subscribers) => [...subscribers]);
   let client: pg.Client;
   let isClosed = false;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
+  // Each event causes a pull, so pacing them makes live updates lag under overload while writes stay fast.
+  const announceChange = createPacedQueue<Subscriber>(config.CHANGE_EVENTS_PER_SECOND, (subscriber) => {
+    if (subscribersByWorkspace.get(subscriber.workspaceId)?.has(subscriber)) subscriber.onChange();
+  });
+
   function dispatchNotification({ payload = '' }: pg.Notification): void {
     const [workspaceId = '', revokedUid] = payload.split('/');
     for (const subscriber of subscribersByWorkspace.get(workspaceId) ?? []) {
-      if (revokedUid === undefined) subscriber.onChange();
+      if (revokedUid === undefined) announceChange(subscriber);
       else if (revokedUid === subscriber.uid) subscriber.onClose();
     }
   }
@@ -43,12 +50,12 @@ export async function openChangeFeed(databaseUrl: string, logger: Logger): Promi
   }
 
   async function startListening(): Promise<void> {
-    client = await connectClient(databaseUrl);
+    client = await connectClient(config.DATABASE_URL);
     if (isClosed) return client.end();
     client.on('notification', dispatchNotification).on('error', scheduleReconnect);
     await client.query(`LISTEN ${CHANGE_CHANNEL}`);
     // Notifications sent while disconnected are lost, so every phone pulls once.
-    for (const subscriber of listSubscribers()) subscriber.onChange();
+    for (const subscriber of listSubscribers()) announceChange(subscriber);
   }
 
   await startListening();

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
-import pLimit, { type LimitFunction } from 'p-limit';
 import pg from 'pg';
 import { SetupError, type Config } from './config';
+import { createKeyedLimit } from './createKeyedLimit';
 import type { Logger } from './logger';
 
 export interface Queryable {
@@ -20,7 +20,6 @@ export interface Database {
   pool: pg.Pool;
   /** Reads one snapshot of one workspace. */
   read<T>(workspaceId: string, body: TransactionBody<T>): Promise<T>;
-  /** Queues per workspace before taking a connection, so that one busy workspace cannot exhaust the pool. */
   write<T>(workspaceId: string, body: TransactionBody<T>): Promise<T>;
 }
 
@@ -48,12 +47,15 @@ export function createDatabase(config: Config, logger: Logger): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: createTypeParsers(),
     pipeline: true,
+    keepAlive: true,
   });
   // Without both listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error) => logger.warn({ err: error }, 'database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  const writeQueues = new Map<string, LimitFunction>();
+  // Transactions queue per workspace before taking a connection, so that one workspace cannot exhaust the pool.
+  const limitReads = createKeyedLimit(Math.ceil(config.DATABASE_POOL_SIZE / 2));
+  const limitWrites = createKeyedLimit(1);
 
   async function runTransaction<T>(workspaceId: string, beginSql: string, body: TransactionBody<T>): Promise<T> {
     const client = await pool.connect();
@@ -85,18 +87,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
 
   return {
     pool,
-    read: (workspaceId, body) => runTransaction(workspaceId, BEGIN_READ_SQL, body),
-    async write(workspaceId, body) {
-      const enqueue = writeQueues.get(workspaceId) ?? pLimit(1);
-      writeQueues.set(workspaceId, enqueue);
-      return enqueue(async () => {
-        try {
-          return await runTransaction(workspaceId, BEGIN_WRITE_SQL, body);
-        } finally {
-          if (enqueue.pendingCount === 0) writeQueues.delete(workspaceId);
-        }
-      });
-    },
+    read: (workspaceId, body) => limitReads(workspaceId, () => runTransaction(workspaceId, BEGIN_READ_SQL, body)),
+    write: (workspaceId, body) => limitWrites(workspaceId, () => runTransaction(workspaceId, BEGIN_WRITE_SQL, body)),
   };
 }
 

@@ -15,7 +15,8 @@ export async function rotateEpoch(transaction: Transaction): Promise<void> {
   ]);
 }
 
-/** The deletion cascades to every tenant table. */
+/** The deletion cascades to every other tenant table. */
 export async function deleteWorkspaceRows(transaction: Transaction): Promise<void> {
+  await transaction.query('DELETE FROM operation_results WHERE workspace_id = $1', [transaction.workspaceId]);
   await transaction.query('DELETE FROM workspaces WHERE workspace_id = $1', [transaction.workspaceId]);
 }

@@ -12,6 +12,7 @@ import {
   type SyncHead,
 } from '@prepline/domain';
 import type { Transaction } from '../core/database';
+import { splitIntoChunks } from '../core/splitIntoChunks';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { listChangedClockEntries, listRecentClockEntries } from '../queries/clockEntries';
@@ -65,12 +66,8 @@ async function writeResponse(
     output.write(separator + documents.join());
     separator = ',';
   }
-  const chunkWrites = [];
-  for (let offset = 0; offset < vehicleIds.length; offset += VEHICLES_PER_CHUNK) {
-    chunkWrites.push(writeChunk(vehicleIds.slice(offset, offset + VEHICLES_PER_CHUNK)));
-  }
   output.write(opening);
-  await Promise.all(chunkWrites);
+  await Promise.all(splitIntoChunks(vehicleIds, VEHICLES_PER_CHUNK).map(writeChunk));
   output.end(']}');
 }
 

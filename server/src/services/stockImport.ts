@@ -13,6 +13,7 @@ import {
 } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
+import { splitIntoChunks } from '../core/splitIntoChunks';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { getSettings } from '../queries/settings';
@@ -23,6 +24,8 @@ import { parseStockFile } from './stockFile/parseStockFile';
 import { readAsMember, requireManager, writeAsMember } from './transactions';
 import { enqueueImportLookups, listVehiclesNeedingLookup } from './vehicleLookup';
 import { saveState } from './workspaceState';
+
+const VEHICLES_PER_CHUNK = 50;
 
 function markDuplicates(rows: ImportPreviewRow[], activeRegistrations: string[]): ImportPreviewRow[] {
   const duplicateMessages = new Map(activeRegistrations.map((registration) => [registration, rowMessages.checkedIn]));
@@ -95,10 +98,13 @@ export function importVehicles(
 
     // With the duplicates removed, no existing vehicle affects the result.
     const initialState: WorkspaceState = { workspace, settings, vehicles: new Map(), clockEntries: new Map() };
-    const state = applyAction(initialState, combineActions(...checkIns), identity.uid);
-
-    await saveState(transaction, initialState, state);
-    await enqueueImportLookups(transaction, listVehiclesNeedingLookup(initialState, state));
+    // PostgreSQL stores each chunk while the rules run on the next.
+    const saves = splitIntoChunks(checkIns, VEHICLES_PER_CHUNK).map(async (chunk) => {
+      const state = applyAction(initialState, combineActions(...chunk), identity.uid);
+      await saveState(transaction, initialState, state);
+      await enqueueImportLookups(transaction, listVehiclesNeedingLookup(initialState, state));
+    });
+    await Promise.all(saves);
     return { importedCount: checkIns.length, duplicateCount: vehicles.length - checkIns.length };
   });
 }

@@ -25,3 +25,18 @@ it('serves one workspace while another has more blocked writes than the pool has
   await lockClient.query('ROLLBACK');
   expect((await Promise.all(pushes)).flat()).toMatchObject(Array(PUSH_COUNT).fill({ status: 200 }));
 });
+
+it('serves one workspace while another has more slow reads than the pool has connections', async () => {
+  const [busy, other] = await Promise.all([createDealership(server), createDealership(server)]);
+  let finishReads;
+  const slowResult = new Promise((resolve) => (finishReads = resolve));
+  const reads = Array.from({ length: POOL_SIZE + 1 }, () =>
+    server.dependencies.database.read(busy.workspaceId, () => slowResult),
+  );
+  onTestFinished(async () => {
+    finishReads();
+    await Promise.all(reads);
+  });
+
+  expect((await other.checkIn()).registration).toBe('AB12CDE');
+});
