@@ -1,11 +1,53 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties, withInfoPlist, type ConfigPlugin } from 'expo/config-plugins';
 
 const BUNDLE_IDENTIFIER = 'uk.prepline.app';
 const BRAND_COLOUR = '#4f46e5';
 const STORAGE_SIZE_PROPERTY = 'AsyncStorage_db_size_in_MB';
 const MICROPHONE_PURPOSE = 'Prepline uses the microphone to record your description of damage to a vehicle.';
 const MAPS_KEYS = { android: process.env.GOOGLE_MAPS_ANDROID_API_KEY, ios: process.env.GOOGLE_MAPS_IOS_API_KEY };
+
+// Libraries declare these for features that the app does not use. WRITE_EXTERNAL_STORAGE is not blocked, because
+// expo-image-picker refuses to open the camera without it before Android 10.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Launcher badge counts, from expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** expo-notifications always adds the push entitlement, but every notification here is local. */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+
+/** expo-task-manager adds the `fetch` background mode, but background sync uses only `processing`. */
+const withoutFetchMode: ConfigPlugin = (config) =>
+  withInfoPlist(config, (plistConfig) => {
+    const { modResults: infoPlist } = plistConfig;
+    infoPlist.UIBackgroundModes = (infoPlist.UIBackgroundModes as string[]).filter((mode) => mode !== 'fetch');
+    return plistConfig;
+  });
 
 /** Android caps AsyncStorage at 6 MB by default; 2,000 vehicles need about 20 MB. */
 const withLargerStorage: ConfigPlugin = (config) =>
@@ -27,11 +69,18 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOUR,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: BUNDLE_IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: {
+    bundleIdentifier: BUNDLE_IDENTIFIER,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: BUNDLE_IDENTIFIER,
     allowBackup: false,
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -40,7 +89,7 @@ const config: ExpoConfig = {
   },
   extra: { hasMapsKey: { android: Boolean(MAPS_KEYS.android), ios: Boolean(MAPS_KEYS.ios) } },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-asset',
     'expo-font',
     'expo-image',
@@ -82,4 +131,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLargerStorage(config);
+export default withoutFetchMode(withoutPushEntitlement(withLargerStorage(config)));
