@@ -1,8 +1,6 @@
 import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import cors from 'cors';
 import express from 'express';
-import { parseConfig, SetupError } from '../../server/src/core/config';
 import { createLogger } from '../../server/src/core/logger';
 import { migrateDatabase } from '../../server/src/core/migrateDatabase';
 import { createApp } from '../../server/src/createApp';
@@ -11,19 +9,12 @@ import { MIGRATIONS_DIRECTORY } from '../../server/src/paths';
 import { startWorker } from '../../server/src/tasks/startWorker';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts';
 import { seedDemo } from '../demo/seedDemo';
-import { createDatabaseIfMissing } from './createDatabaseIfMissing';
 import { createDevProviders } from './createDevProviders';
-
-const DEV_DEFAULTS = {
-  DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/prepline_dev',
-  ACCESS_TOKEN_SECRET: 'development-only-secret-0123456789abcdef',
-  MEDIA_DIRECTORY: fileURLToPath(new URL('../../.data/media', import.meta.url)),
-  LOG_LEVEL: 'warn',
-};
+import { exitOnSetupError } from './exitOnSetupError';
+import { readDevConfig } from './readDevConfig';
 
 async function startDevApi(): Promise<void> {
-  const config = parseConfig({ ...DEV_DEFAULTS, ...process.env });
-  await createDatabaseIfMissing(config.DATABASE_URL);
+  const config = readDevConfig();
   await migrateDatabase(config.DATABASE_URL, MIGRATIONS_DIRECTORY, createLogger(config));
   const dependencies = await openDependencies(config, createDevProviders(config));
   await seedDemo(dependencies);
@@ -41,10 +32,4 @@ async function startDevApi(): Promise<void> {
     console.log(`  ${email.padEnd(32)}${role} ${processNames.join(', ')}`);
 }
 
-try {
-  await startDevApi();
-} catch (error) {
-  if (!(error instanceof SetupError)) throw error;
-  console.error(error.message);
-  process.exit(1);
-}
+await startDevApi().catch(exitOnSetupError);
