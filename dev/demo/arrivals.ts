@@ -45,13 +45,20 @@ export function createParkingAction({ getState, getVehicle, getRandomInteger }: 
   });
 }
 
-export function checkInRandomVehicle(simulator: Simulator, now: string): string {
-  const { pickRandom, getRandomInteger, getState, getUid, performActions } = simulator;
-  const vehicleId = randomUUID();
+function createUniqueRegistration(simulator: Simulator): string {
+  const { pickRandom, getState } = simulator;
   const registration =
     pickRandom(PLATE_PREFIXES) +
     pickRandom(PLATE_AGES) +
     Array.from({ length: 3 }, () => pickRandom(PLATE_LETTERS)).join('');
+  const isDuplicate = [...getState().vehicles.values()].some((vehicle) => vehicle.registration === registration);
+  return isDuplicate ? createUniqueRegistration(simulator) : registration;
+}
+
+export function checkInRandomVehicle(simulator: Simulator, now: string): string {
+  const { pickRandom, getRandomInteger, getState, getUid, performActions } = simulator;
+  const vehicleId = randomUUID();
+  const registration = createUniqueRegistration(simulator);
   const lookup = findSampleVehicle(registration);
   const uid = getUid(DEMO_ACCOUNTS.manager.email);
   const { settings, vehicles } = getState();

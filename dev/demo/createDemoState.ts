@@ -13,10 +13,13 @@ import { addCurrentEvents } from './addCurrentEvents';
 import { createSimulator } from './createSimulator';
 import { simulateShift } from './simulateShift';
 
-const HISTORY_DAYS = 56;
+// Reports show eight weeks. Only quick cars can finish in the first ten days, so those fall outside that range.
+const HISTORY_DAYS = 66;
+const CURRENT_QUEUE_HOURS = 7;
+const QUEUE_HOURS_SAVED_PER_DAY = 0.5;
 const SUNDAY = 0;
 
-/** Eight weeks of work through the real rules, ending part-way through a shift whatever the time of day. */
+/** Two months of work through the real rules, ending part-way through a shift whatever the time of day. */
 export function createDemoState(initialState: WorkspaceState, now: string): WorkspaceState {
   const simulator = createSimulator(initialState);
   const { timeZone } = initialState.workspace;
@@ -37,13 +40,13 @@ export function createDemoState(initialState: WorkspaceState, now: string): Work
     simulateShift(simulator, {
       start: getZonedTimestamp(date, '08:05', timeZone),
       end: getZonedTimestamp(date, '16:30', timeZone),
-      queueHours: 15 + daysAgo / 5,
+      queueHours: CURRENT_QUEUE_HOURS + daysAgo * QUEUE_HOURS_SAVED_PER_DAY,
     });
   }
   simulateShift(simulator, {
     start: addMs(now, -150 * millisecondsInMinute),
     end: addMs(now, -5 * millisecondsInMinute),
-    queueHours: 15,
+    queueHours: CURRENT_QUEUE_HOURS,
     isOngoing: true,
   });
   addCurrentEvents(simulator, addMs(now, -4 * millisecondsInMinute));

@@ -19,25 +19,30 @@ import { appraiseVehicle, checkInRandomVehicle, createParkingAction } from './ar
 import type { Simulator } from './createSimulator';
 
 const TICK_MS = 11 * millisecondsInMinute;
-const ARRIVAL_INTERVAL_MS = 8 * TICK_MS;
+const ARRIVAL_INTERVAL_MS = 10 * TICK_MS;
 
 interface Shift {
   start: string;
   end: string;
   /** How long a car waits in a process before anyone picks it up. */
   queueHours: number;
-  /** Leaves everyone clocked in, with their timers running. */
+  /** Leaves everyone clocked in, with their timers running and approvals waiting. */
   isOngoing?: boolean;
 }
 
-function manageVehicle({ getRandom, getUid, performActions }: Simulator, vehicle: Vehicle, now: string): void {
+function manageVehicle(
+  { getRandom, getUid, performActions }: Simulator,
+  vehicle: Vehicle,
+  shift: Shift,
+  now: string,
+): void {
   const uid = getUid(DEMO_ACCOUNTS.manager.email);
   const hold = findOpenHold(vehicle);
   const requestedJobs = vehicle.jobs.filter(
     (job) => job.state === 'requested' && getElapsedMs(job.updatedAt, now) > 20 * millisecondsInHour,
   );
 
-  if (requestedJobs.length > 0 && getRandom() < 0.15) {
+  if (!shift.isOngoing && requestedJobs.length > 0 && getRandom() < 0.15) {
     performActions(
       uid,
       now,
@@ -49,7 +54,7 @@ function manageVehicle({ getRandom, getUid, performActions }: Simulator, vehicle
     performActions(uid, now, actions.releaseHold(vehicle.id, hold.id));
   } else if (!hold && vehicle.status === 'in_prep' && getRandom() < 0.0005) {
     performActions(uid, now, actions.startHold(vehicle.id, { reason: 'parts', note: 'Parts on order' }));
-  } else if (vehicle.status === 'ready' && getElapsedMs(vehicle.updatedAt, now) > 2.5 * millisecondsInDay) {
+  } else if (vehicle.status === 'ready' && getElapsedMs(vehicle.updatedAt, now) > 4 * millisecondsInDay) {
     performActions(uid, now, actions.archiveVehicle(vehicle.id));
   } else {
     const idleAssignments = vehicle.processes.filter(
@@ -120,7 +125,7 @@ export function simulateShift(simulator: Simulator, shift: Shift): void {
   for (let now = shift.start; now < shift.end; now = addMs(now, TICK_MS)) {
     if (getElapsedMs(shift.start, now) % ARRIVAL_INTERVAL_MS === 0)
       appraiseVehicle(simulator, checkInRandomVehicle(simulator, now), now);
-    for (const vehicle of simulator.listActiveVehicles()) manageVehicle(simulator, vehicle, now);
+    for (const vehicle of simulator.listActiveVehicles()) manageVehicle(simulator, vehicle, shift, now);
     for (const member of staff.filter(({ role }) => role === 'process_user'))
       advanceWork(simulator, member, shift, now);
   }
