@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { Button, Row } from '@/components/ui';
@@ -36,7 +37,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         onPress={() => checkIn.submitCheckIn({ shouldAddAnother: true })}
       />
       {visibleNotice ? (
-        <Button isFlexible label={commonStrings.done} onPress={navigateBack} />
+        <Button style={styles.doneButton} label={commonStrings.done} onPress={navigateBack} />
       ) : (
         <Button
           isFlexible
@@ -74,3 +75,6 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
     </StackScreen>
   );
 }
+
+// Its one word cannot wrap, so it grows but does not shrink.
+const styles = StyleSheet.create({ doneButton: { flexGrow: 1 } });

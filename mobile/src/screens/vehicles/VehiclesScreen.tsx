@@ -5,7 +5,7 @@ import { LotMap } from '@/components/parking/LotMap';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { TrialBanner } from '@/components/shell/TrialBanner';
-import { Button, Column, Row } from '@/components/ui';
+import { Button, Column, Divider, Row } from '@/components/ui';
 import { StatusTiles } from '@/components/vehicles/StatusTiles';
 import { NoMatchingVehicles, NoVehicles, SearchArchiveButton } from '@/components/vehicles/VehicleEmptyStates';
 import { SortChip, VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
@@ -89,6 +89,7 @@ export function VehiclesScreen() {
           </Column>
         }
       />
+      {canCheckIn && vehicles.length === 0 && <Divider />}
       {canCheckIn && (
         <Button
           label={checkInStrings.title}
