@@ -7,6 +7,8 @@ export const USUAL_SHIFT_MS = 8 * millisecondsInHour;
 /** The period that the correction form starts with. Only a shift in progress may stay open. */
 export function suggestCorrectedPeriod(record: TimeRecord, now: string): Period {
   const { start, end } = record;
+  // A finish time that the member entered is what the manager checks, however long the shift.
+  if (record.kind === 'clock' && end !== null) return { start, end };
   if (isRecordFlagged(record, now) && exceedsShiftLimit(start, end ?? now))
     return { start, end: addMs(start, record.kind === 'clock' ? USUAL_SHIFT_MS : millisecondsInHour) };
   return { start, end: record.kind === 'job' ? (end ?? now) : end };
