@@ -151,3 +151,19 @@ describe('routing review', () => {
     expect(getJob(job)).toMatchObject({ needsRoutingReview: false, processId: dealership.getProcessId('Bodyshop') });
   });
 });
+
+it('assigns a job from its Assigned to row', async () => {
+  const { uid } = dealership.addMember('process_user', { processes: ['Valet'] });
+  await renderJob(valetJob);
+
+  await press('button', /^Assigned to/);
+  await press('radio', /Vicky Shaw/);
+
+  expect(getJob(valetJob).assigneeUid).toBe(uid);
+});
+
+it('names no requester for a job that needed no approval', async () => {
+  await renderJob(valetJob);
+
+  expect(screen.queryByText('Requested by')).toBeNull();
+});

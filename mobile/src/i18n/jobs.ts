@@ -10,7 +10,7 @@ export const jobStrings = {
   note: 'Note',
   process: 'Process',
   estimate: 'Estimate',
-  labourMinutes: 'Minutes',
+  labourMinutes: 'Labour minutes',
   labourTime: 'Time allowed',
   assignee: 'Assigned to',
   nobody: 'Nobody yet',

@@ -113,7 +113,6 @@ export const reportStrings = {
     carCount: 'Cars',
     formatUnpricedTotal: (count: number) => `Plus ${formatCount(count, 'unpriced job')}`,
     unpricedDetail: 'The real spend is higher than shown.',
-    formatUnpriced: (count: number) => `plus ${count} unpriced`,
     comparisonTitle: 'Estimate against actual',
     formatComparisonMeaning: (count: number) => `For the ${formatCount(count, 'job')} with an actual cost recorded`,
     noComparison: 'Record the actual cost on a job to compare it with its estimate here.',

@@ -93,7 +93,6 @@ export const priceStrings = {
   setPrice: 'Set price',
   noLabour: 'No time set',
   price: 'Price per panel',
-  labourMinutes: 'Labour minutes',
   panelCount: 'Usual number of panels',
   panelCountHint: 'Chosen for you when you record this damage.',
   editSubtitle: 'Existing jobs keep their estimates',

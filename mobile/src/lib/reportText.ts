@@ -1,5 +1,6 @@
 import type { ReportPeriod } from '@prepline/domain';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { jobStrings } from '@/i18n/jobs';
 import { reportStrings } from '@/i18n/reports';
 import type { Reports } from '@/types/reports';
 import { formatPence } from './money';
@@ -83,7 +84,7 @@ export function describeCosts(costs: Costs): string {
   return joinDetails(
     reportStrings.formatJobCount(costs.jobCount),
     describeCostVariance(costs),
-    costs.unpricedCount > 0 && reportStrings.costs.formatUnpriced(costs.unpricedCount),
+    costs.unpricedCount > 0 && jobStrings.formatUnpriced(costs.unpricedCount),
   );
 }
 

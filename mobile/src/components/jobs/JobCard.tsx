@@ -70,7 +70,9 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
           <Row style={styles.parking}>
             <ParkingLink vehicle={vehicle} />
           </Row>
-          <JobCardButton vehicle={vehicle} job={job} isInert={isInert} />
+          <Column style={styles.button}>
+            <JobCardButton vehicle={vehicle} job={job} isInert={isInert} />
+          </Column>
         </Column>
       </Row>
     </Card>
@@ -78,8 +80,9 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
 });
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: SPACING.xs + 2 },
-  controls: { alignSelf: 'stretch', alignItems: 'flex-end', justifyContent: 'space-between' },
+  summary: { flexGrow: 1, flexShrink: 1, flexBasis: '56%', gap: SPACING.xs + 2 },
+  controls: { alignSelf: 'stretch', alignItems: 'flex-end' },
+  button: { flexGrow: 1, justifyContent: 'center' },
   // Lines the link's text up with the plate; its touch target is taller than both.
-  parking: { marginTop: -SPACING.md, maxWidth: 130 },
+  parking: { marginTop: -SPACING.md, maxWidth: 150 },
 });

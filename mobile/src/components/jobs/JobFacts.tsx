@@ -1,4 +1,4 @@
-import { isJobApproved, isJobCommitted, type Job } from '@prepline/domain';
+import { isJobApproved, isJobCommitted, isJobOpen, type Job } from '@prepline/domain';
 import { DetailRow, ListGroup, ListRow } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
@@ -9,11 +9,15 @@ import { getMemberName } from '@/lib/settingNames';
 import { formatMinutes } from '@/lib/time';
 import { openSheet } from '@/stores/sheetStore';
 import { ActualCostSheet } from './ActualCostSheet';
+import { AssignJobSheet } from './AssignJobSheet';
 
 export function JobFacts({ job }: { job: Job }) {
   const settings = useSettings();
   const isReadOnly = useIsReadOnly();
-  const canRecordCost = useIsManager() && !isReadOnly && isJobCommitted(job);
+  const canManage = useIsManager() && !isReadOnly;
+  const canRecordCost = canManage && isJobCommitted(job);
+  const assigneeName = job.assigneeUid && getMemberName(settings, job.assigneeUid);
+  const neededApproval = job.state === 'requested' || job.decidedBy !== null;
   const editCost = canRecordCost ? () => openSheet(<ActualCostSheet job={job} />) : undefined;
 
   return (
@@ -30,11 +34,18 @@ export function JobFacts({ job }: { job: Job }) {
         />
       )}
       {job.labourMinutes > 0 && <DetailRow label={jobStrings.labourTime} value={formatMinutes(job.labourMinutes)} />}
-      <DetailRow
-        label={jobStrings.assignee}
-        value={job.assigneeUid ? getMemberName(settings, job.assigneeUid) : jobStrings.nobody}
-      />
-      {job.requestedBy && <DetailRow label={jobStrings.requestedBy} value={getMemberName(settings, job.requestedBy)} />}
+      {canManage && isJobOpen(job) ? (
+        <ListRow
+          title={jobStrings.assignee}
+          value={assigneeName ?? jobStrings.nobody}
+          onPress={() => openSheet(<AssignJobSheet job={job} />)}
+        />
+      ) : (
+        assigneeName && <DetailRow label={jobStrings.assignee} value={assigneeName} />
+      )}
+      {neededApproval && job.requestedBy && (
+        <DetailRow label={jobStrings.requestedBy} value={getMemberName(settings, job.requestedBy)} />
+      )}
       {job.decidedBy && isJobApproved(job) && (
         <DetailRow label={jobStrings.approvedBy} value={getMemberName(settings, job.decidedBy)} />
       )}

@@ -48,16 +48,14 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
   return (
     <Card style={[styles.card, { backgroundColor: theme.actionFill, borderColor: theme.actionFill }]}>
       <Column gap="none">
-        <Row>
+        <Row isWrapping style={styles.header}>
           <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.vehicleLink}>
             <NumberPlate registration={vehicle.registration} />
             <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
               {formatMakeAndModel(vehicle)}
             </AppText>
           </Touchable>
-          <Row style={styles.parking}>
-            <ParkingLink vehicle={vehicle} isOnFill />
-          </Row>
+          <ParkingLink vehicle={vehicle} isOnFill />
         </Row>
         <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.jobLink}>
           <Row>
@@ -95,14 +93,15 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
+  header: { rowGap: 0 },
   vehicleLink: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '62%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     minHeight: TARGET_SIZE.standard,
   },
-  parking: { maxWidth: '40%' },
   jobLink: {
     justifyContent: 'center',
     minHeight: TARGET_SIZE.standard,

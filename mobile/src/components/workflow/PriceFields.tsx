@@ -1,5 +1,5 @@
 import { MoneyField, Row, TextField, type TextFieldProps } from '@/components/ui';
-import { priceStrings } from '@/i18n/workflow';
+import { jobStrings } from '@/i18n/jobs';
 
 interface PriceFieldsProps {
   priceLabel: string;
@@ -13,7 +13,7 @@ export function PriceFields({ priceLabel, getTextProps }: PriceFieldsProps) {
       <TextField
         isFlexible
         selectTextOnFocus
-        label={priceStrings.labourMinutes}
+        label={jobStrings.labourMinutes}
         inputMode="numeric"
         returnKeyType="done"
         {...getTextProps('labourMinutes')}
