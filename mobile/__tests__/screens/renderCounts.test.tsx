@@ -93,3 +93,21 @@ it('re-renders only the timer on a tick', async () => {
     expect.stringMatching(/^of /),
   ]);
 });
+
+it('re-renders no remaining row after an approval', async () => {
+  const { replica } = await renderScreen('/approvals');
+
+  await runUpdate(() => replica.submit(actions.approveJob(dealership.getVehicle(vehicle.id).jobs[1])));
+
+  expect(screen.queryByText('AB12 CDE')).toBeNull();
+  expect(listRenderedRows()).toEqual([]);
+});
+
+it('re-renders no other row after a job starts', async () => {
+  dealership.perform(actions.clockIn(dealership.siteId), { member: valeter });
+  const { replica } = await renderScreen('/jobs');
+
+  await runUpdate(() => replica.submit(actions.startJob(vehicle.jobs[0])));
+
+  expect(listRenderedRows()).toEqual(['AB12CDE']);
+});

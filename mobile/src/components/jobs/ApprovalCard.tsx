@@ -2,7 +2,7 @@ import type { Vehicle } from '@prepline/domain';
 import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Column, Divider, Row } from '@/components/ui';
+import { Card, Column, Divider, Row } from '@/components/ui';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
 import { SPACING } from '@/constants/theme';
 import { useApprovalActions } from '@/hooks/useApprovalActions';
@@ -14,9 +14,9 @@ import { formatEstimateTotal } from '@/lib/jobText';
 import { toggleItem } from '@/lib/toggleItem';
 import { ApprovalJobRow } from './ApprovalJobRow';
 import { BudgetForecast } from './BudgetForecast';
+import { CardButton } from './CardButton';
 
-/** `isInert` is set while cards shift after a decision, so that a double tap cannot approve the next car. */
-export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { vehicle: Vehicle; isInert: boolean }) {
+export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: Vehicle }) {
   const isReadOnly = useIsReadOnly();
   const [excludedIds, setExcludedIds] = useRecyclingState<string[]>([], [vehicle.id]);
   const jobs = sortVehicleJobs(vehicle.jobs.filter(isAwaitingApproval), useSettings());
@@ -24,7 +24,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { v
   const selectedJobs = hasChoice ? jobs.filter((job) => !excludedIds.includes(job.id)) : jobs;
   const { approveJobs, askRejectReason } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
-  const buttonProps = { isFlexible: true, size: 'standard', isDisabled, isInert } as const;
+  const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
   const approveLabel =
     hasChoice && !isDisabled
       ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
@@ -49,8 +49,13 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle, isInert }: { v
       </Column>
       {!isReadOnly && (
         <Row isWrapping>
-          <Button {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={askRejectReason} />
-          <Button {...buttonProps} icon={hasChoice ? undefined : 'check'} label={approveLabel} onPress={approveJobs} />
+          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={askRejectReason} />
+          <CardButton
+            {...buttonProps}
+            icon={hasChoice ? undefined : 'check'}
+            label={approveLabel}
+            onPress={approveJobs}
+          />
         </Row>
       )}
     </Card>

@@ -79,5 +79,5 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.primary,
     paddingVertical: SPACING.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: '62%', minWidth: 132 },
+  description: { flexGrow: 1, flexBasis: '62%', minWidth: 132 },
 });

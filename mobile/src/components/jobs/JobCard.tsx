@@ -21,8 +21,7 @@ import { JobCardButton } from './JobCardButton';
 import { JobStateBadge } from './JobStateBadge';
 import { RoutingReviewBadge } from './RoutingReview';
 
-/** `isInert` is set while cards shift around the running job, so that a double tap cannot start the next one. */
-export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
+export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const member = useMember();
   const settings = useSettings();
   const priority = describePriority(vehicle, useWorkspace(), useToday());
@@ -71,7 +70,7 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
             <ParkingLink vehicle={vehicle} />
           </Row>
           <Column style={styles.button}>
-            <JobCardButton vehicle={vehicle} job={job} isInert={isInert} />
+            <JobCardButton vehicle={vehicle} job={job} />
           </Column>
         </Column>
       </Row>
@@ -80,7 +79,7 @@ export const JobCard = memo(function JobCard({ vehicle, job, isInert }: VehicleJ
 });
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: '56%', gap: SPACING.xs + 2 },
+  summary: { flexGrow: 1, flexBasis: '56%', gap: SPACING.xs + 2 },
   controls: { alignSelf: 'stretch', alignItems: 'flex-end' },
   button: { flexGrow: 1, justifyContent: 'center' },
   // Lines the link's text up with the plate; its touch target is taller than both.

@@ -1,5 +1,5 @@
 import { actions } from '@prepline/domain';
-import { Button, type ButtonProps } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui';
 import { useJobTimerActions } from '@/hooks/useJobTimerActions';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
@@ -7,9 +7,10 @@ import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { listJobCommands } from '@/lib/jobCommands';
 import { getJobStage, type VehicleJob } from '@/lib/jobLists';
+import { CardButton } from './CardButton';
 
 /** Start, Resume or Request, when one of them is the job's next step. */
-export function JobCardButton({ vehicle, job, isInert }: VehicleJob & { isInert: boolean }) {
+export function JobCardButton({ vehicle, job }: VehicleJob) {
   const member = useMember();
   const settings = useSettings();
   const submitAction = useSubmitAction();
@@ -19,7 +20,7 @@ export function JobCardButton({ vehicle, job, isInert }: VehicleJob & { isInert:
     { member, settings, now: useNow(null), isReadOnly: useIsReadOnly() },
   );
   const renderButton = (props: ButtonProps) => (
-    <Button variant="secondary" accessibilityLabel={`${props.label}: ${job.title}`} isInert={isInert} {...props} />
+    <CardButton variant="secondary" accessibilityLabel={`${props.label}: ${job.title}`} {...props} />
   );
 
   if (command === 'request')

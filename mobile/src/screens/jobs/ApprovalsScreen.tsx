@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { ApprovalCard } from '@/components/jobs/ApprovalCard';
+import { CardShiftContext } from '@/components/jobs/CardButton';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { CardList, EmptyState } from '@/components/ui';
@@ -24,19 +25,21 @@ function Approvals() {
       title={approvalStrings.title}
       overline={approvalStrings.formatSummary(jobs.length, formatEstimateTotal(jobs))}
     >
-      <CardList
-        data={vehicles}
-        renderItem={({ item }) => <ApprovalCard vehicle={item} isInert={isInert} />}
-        keyExtractor={(vehicle) => vehicle.id}
-        ListEmptyComponent={
-          <EmptyState
-            icon="approvals"
-            tone="success"
-            title={approvalStrings.emptyTitle}
-            message={approvalStrings.emptyMessage}
-          />
-        }
-      />
+      <CardShiftContext value={isInert}>
+        <CardList
+          data={vehicles}
+          renderItem={({ item }) => <ApprovalCard vehicle={item} />}
+          keyExtractor={(vehicle) => vehicle.id}
+          ListEmptyComponent={
+            <EmptyState
+              icon="approvals"
+              tone="success"
+              title={approvalStrings.emptyTitle}
+              message={approvalStrings.emptyMessage}
+            />
+          }
+        />
+      </CardShiftContext>
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { getDayStart } from '@prepline/domain';
 import { useMemo, useState } from 'react';
 import { Board } from '@/components/jobs/Board';
+import { CardShiftContext } from '@/components/jobs/CardButton';
 import { CurrentJob } from '@/components/jobs/CurrentJob';
 import { JobCard } from '@/components/jobs/JobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -54,21 +55,23 @@ export function JobsScreen() {
 
   return (
     <TabScreen isScrollable={false} isWide={isManager} {...heading}>
-      <CardList
-        data={view === 'board' ? [] : stages[view]}
-        renderItem={({ item }) => <JobCard {...item} isInert={isInert} />}
-        keyExtractor={({ job }) => job.id}
-        header={header}
-        ListEmptyComponent={
-          view === 'board' ? null : (
-            <EmptyState
-              icon="jobs"
-              title={runningJob && view === 'toDo' ? jobListStrings.noNextJob : jobListStrings.emptyTitles[view]}
-              message={jobListStrings.emptyMessages[view]}
-            />
-          )
-        }
-      />
+      <CardShiftContext value={isInert}>
+        <CardList
+          data={view === 'board' ? [] : stages[view]}
+          renderItem={({ item }) => <JobCard {...item} />}
+          keyExtractor={({ job }) => job.id}
+          header={header}
+          ListEmptyComponent={
+            view === 'board' ? null : (
+              <EmptyState
+                icon="jobs"
+                title={runningJob && view === 'toDo' ? jobListStrings.noNextJob : jobListStrings.emptyTitles[view]}
+                message={jobListStrings.emptyMessages[view]}
+              />
+            )
+          }
+        />
+      </CardShiftContext>
     </TabScreen>
   );
 }
