@@ -24,6 +24,11 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* Covered screens keep their size, as on a phone. At zero height a recycling list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A desktop window shows the app at phone size. */
       @media (min-width: 600px) and (pointer: fine) {
         body {

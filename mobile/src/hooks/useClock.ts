@@ -27,7 +27,7 @@ export function useRunningJob() {
 export function useShiftLabel(): string {
   const entry = useOpenClockEntry();
   const { timeZone } = useWorkspace();
-  const now = useNow(null);
+  const now = useNow();
   if (!entry) return clockStrings.clockedOut;
   return isClockEntryFlagged(entry, now)
     ? clockStrings.forgottenBanner

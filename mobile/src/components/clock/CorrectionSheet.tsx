@@ -25,7 +25,8 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
   const settings = useSettings();
   const { timeZone } = useWorkspace();
   const submitAction = useSubmitAction();
-  const [period, setPeriod] = useState(() => suggestCorrectedPeriod(record, now));
+  const [suggestedPeriod] = useState(() => suggestCorrectedPeriod(record, now));
+  const [period, setPeriod] = useState(suggestedPeriod);
   const problem = findPeriodProblem(record.kind, period, now);
   const canStayOpen = record.kind === 'clock' && record.end === null && !isRecordFlagged(record, now);
 
@@ -45,6 +46,7 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
       subtitle={joinDetails(getMemberName(settings, record.entry.uid), formatPeriod(record, timeZone))}
       confirmLabel={correctionStrings.submit}
       suggestions={correctionStrings.reasons[record.kind]}
+      hasUnsavedInput={period !== suggestedPeriod}
       onSubmit={saveCorrection}
     >
       <CorrectionHistory corrections={record.entry.corrections} />

@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText, Button, Column, Icon, IconButton, Row } from '@/components/ui';
 import { DARK_THEME, SPACING } from '@/constants/theme';
+import { useCloseSheetOnNavigation } from '@/hooks/useCloseSheetOnNavigation';
 import { useAdapters } from '@/hooks/useServices';
 import { commonStrings } from '@/i18n/common';
 import { mediaStrings } from '@/i18n/media';
@@ -20,6 +21,7 @@ interface MediaViewerFrameProps {
 export function MediaViewerFrame({ title, trailing, footer, children }: MediaViewerFrameProps) {
   const { lifecycle } = useAdapters();
   useEffect(() => lifecycle.subscribeToBackButton(closeSheet), [lifecycle]);
+  useCloseSheetOnNavigation(false);
   return (
     <SafeAreaView role="dialog" aria-modal aria-label={title} onAccessibilityEscape={closeSheet} style={styles.frame}>
       <StatusBar style="light" />

@@ -20,6 +20,8 @@ interface ReasonSheetProps {
   suggestions: readonly string[];
   isDestructive?: boolean;
   children?: ReactNode;
+  /** True when `children` hold edits that closing would discard. */
+  hasUnsavedInput?: boolean;
   /** The sheet closes when this resolves to true. */
   onSubmit: (reason: string) => Promise<boolean>;
 }
@@ -31,13 +33,16 @@ export function ReasonSheet({
   suggestions,
   isDestructive,
   children,
+  hasUnsavedInput,
   onSubmit,
 }: ReasonSheetProps) {
   const form = useForm({
     schema: reasonFormSchema,
     initialValues: { reason: '' },
     async onSubmit({ reason }) {
-      if (await onSubmit(reason)) closeSheet();
+      const isSaved = await onSubmit(reason);
+      if (isSaved) closeSheet();
+      return isSaved;
     },
   });
   const { reason } = form.values;
@@ -47,7 +52,7 @@ export function ReasonSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
-      hasUnsavedInput={form.isDirty && !suggestions.includes(reason)}
+      hasUnsavedInput={hasUnsavedInput || (form.isDirty && !suggestions.includes(reason))}
       footer={<Button label={confirmLabel} variant={isDestructive ? 'danger' : 'primary'} onPress={form.submit} />}
     >
       {children}

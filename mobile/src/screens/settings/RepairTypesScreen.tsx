@@ -1,5 +1,4 @@
 import { findRoutingRule } from '@prepline/domain';
-import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, EmptyState, ListGroup, ListRow } from '@/components/ui';
 import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
 import { RoutingBadge } from '@/components/workflow/RoutingBadge';
@@ -34,11 +33,7 @@ export function RepairTypesScreen() {
           <ListRow
             key={repairType.id}
             title={capitaliseFirst(repairType.name)}
-            trailing={
-              <View style={styles.badge}>
-                <RoutingBadge repairType={repairType.name} />
-              </View>
-            }
+            trailing={<RoutingBadge repairType={repairType.name} />}
             onPress={() => openSheet(<RepairTypeSheet repairType={repairType} />)}
           />
         ))}
@@ -46,5 +41,3 @@ export function RepairTypesScreen() {
     </WorkflowScreen>
   );
 }
-
-const styles = StyleSheet.create({ badge: { maxWidth: '55%' } });
