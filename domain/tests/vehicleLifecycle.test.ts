@@ -144,3 +144,10 @@ it('leaves a field that a user cleared empty after a look-up', () => {
 it('clears lookupPending when the registration is unknown', () => {
   expect(applyLookupResult(scenario.checkIn({ lookupPending: true }), null).lookupPending).toBe(false);
 });
+
+it('warns again when the look-up after a test pass finds a new recall', () => {
+  const vehicle = scenario.checkIn({ processes: ['MOT'], recallStatus: 'repaired', isRecallResolved: true });
+  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0], 'pass'));
+
+  expect(applyLookupResult(scenario.getVehicle(vehicle), { recallStatus: 'outstanding' }).isRecallResolved).toBe(false);
+});

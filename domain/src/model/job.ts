@@ -59,5 +59,4 @@ export const vehicleProcessSchema = z.object({
 });
 
 export type Job = z.infer<typeof jobSchema>;
-export type JobState = Job['state'];
 export type VehicleProcess = z.infer<typeof vehicleProcessSchema>;

@@ -23,8 +23,6 @@ export function buildOperation(op: string, path: string, payload: object = {}, c
   return { id: randomUUID(), op, path, payload, createdAt };
 }
 
-export type ApiClient = ReturnType<typeof createApiClient>;
-
 /** One signed-in member, speaking the wire format directly. */
 export function createApiClient(
   baseUrl: string,
