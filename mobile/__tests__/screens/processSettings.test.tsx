@@ -18,11 +18,14 @@ async function enableSwitch(label) {
   await advanceTime();
 }
 
-it.each(['processes', 'processes/any', 'repair-types', 'prices', 'prep-plans'])('refuses a manager /settings/%s', async (path) => {
-  await renderApp(dealership, { member: dealership.addMember('manager'), url: `/settings/${path}` });
+it.each(['processes', 'processes/any', 'repair-types', 'prices', 'prep-plans'])(
+  'refuses a manager /settings/%s',
+  async (path) => {
+    await renderApp(dealership, { member: dealership.addMember('manager'), url: `/settings/${path}` });
 
-  expect(screen.getByText('Only admins can open this screen.')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Only admins can open this screen.')).toBeOnTheScreen();
+  },
+);
 
 it('adds a process last, in the chosen colour', async () => {
   await renderProcessList();
@@ -74,7 +77,11 @@ it('adds a standard job that asks pass or fail', async () => {
   await enableSwitch('Asks pass or fail');
   await press('button', 'Save');
 
-  expect(getSettings().jobTemplates.at(-1)).toMatchObject({ title: 'Brake test', amountPence: 2500, asksTestResult: true });
+  expect(getSettings().jobTemplates.at(-1)).toMatchObject({
+    title: 'Brake test',
+    amountPence: 2500,
+    asksTestResult: true,
+  });
 });
 
 it('lists what must be moved before a process is archived', async () => {
