@@ -24,7 +24,7 @@ export function ClusterSheet({ vehicles }: { vehicles: readonly Vehicle[] }) {
             key={vehicle.id}
             title={formatMakeAndModel(vehicle) || getNamePlaceholder(vehicle.lookupPending)}
             subtitle={joinDetails(formatRecordText(vehicle.colour), findCurrentParkingFix(vehicle)?.bayNote)}
-            trailing={<NumberPlate registration={vehicle.registration} size="small" />}
+            leading={<NumberPlate registration={vehicle.registration} size="small" />}
             onPress={() => openVehicle(vehicle)}
           />
         ))}
