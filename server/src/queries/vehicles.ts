@@ -22,9 +22,9 @@ const DOCUMENTS_SQL = `
   SELECT row_to_json(document)::text AS json
     FROM (SELECT ${VEHICLES_TABLE.selectList},
                  ${Object.entries(unboundedTables)
-                   .map(([name, table]) => `${createJsonArraySql(table, OF_VEHICLE)} AS "${name}"`)
+                   .map(([name, table]) => `${createJsonArraySql(table, `${OF_VEHICLE} ORDER BY id`)} AS "${name}"`)
                    .join(', ')},
-                 ${createJsonArraySql(parkingFixes, `${OF_VEHICLE} ORDER BY recorded_at DESC LIMIT ${PULLED_PARKING_FIX_COUNT}`)} AS "parkingFixes",
+                 ${createJsonArraySql(parkingFixes, `${OF_VEHICLE} ORDER BY recorded_at DESC, id LIMIT ${PULLED_PARKING_FIX_COUNT}`)} AS "parkingFixes",
                  ${createJsonArraySql(activityEvents, `${OF_VEHICLE} ORDER BY sequence DESC LIMIT ${PULLED_ACTIVITY_EVENT_COUNT}`, 'ORDER BY sequence')} AS "activityEvents"
             FROM vehicles
            WHERE workspace_id = $1 AND id = ANY(ARRAY(SELECT unnest($2::uuid[])))) document`;
