@@ -1,6 +1,6 @@
 import type { CSSProperties } from 'react';
 import type { MapMarker } from '@/device/location/types';
-import type { Coordinate } from '@/lib/geodesy';
+import type { Coordinate } from '@/lib/parking/geodesy';
 import { usePointerDrag, type Point } from './usePointerDrag';
 
 interface DrawnMarkerProps {

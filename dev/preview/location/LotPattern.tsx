@@ -1,4 +1,4 @@
-import { projectCoordinate, type MapRegion, type MapSize } from '@/lib/mapRegion';
+import { projectCoordinate, type MapRegion, type MapSize } from '@/lib/parking/mapRegion';
 
 // The grid matches the positions of the demo dealership's bays.
 const BAY_LNG = 0.00005;

@@ -1,4 +1,4 @@
-import { describeActivityEvent, groupEventsByDay } from '@/lib/activityText';
+import { describeActivityEvent, groupEventsByDay } from '@/lib/activity/activityText';
 
 const SETTINGS = {
   members: [{ uid: 'marcus', displayName: 'Marcus Reid' }],

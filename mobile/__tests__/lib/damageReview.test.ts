@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { actions, damageAreaSchema } from '@prepline/domain';
 import { CAR_DIAGRAM_MARKERS } from '@/constants/carDiagram';
-import { applyReviewEdits, listSuggestedItems, planConfirmation } from '@/lib/damageReview';
+import { applyReviewEdits, listSuggestedItems, planConfirmation } from '@/lib/damage/damageReview';
 import { createTestDealership } from '../support/createTestDealership';
 
 const TRANSCRIPT = 'deep scratch rear bumper, small dent bonnet';

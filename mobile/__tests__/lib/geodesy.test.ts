@@ -1,5 +1,5 @@
-import { calculateBearing, calculateDistanceM, getShortestTurn } from '@/lib/geodesy';
-import { describeDirection, formatDistance } from '@/lib/parkingText';
+import { calculateBearing, calculateDistanceM, getShortestTurn } from '@/lib/parking/geodesy';
+import { describeDirection, formatDistance } from '@/lib/parking/parkingText';
 
 // Expected values are from GeographicLib 2.2.0 on the WGS 84 ellipsoid; the tolerances cover the spherical model.
 describe.each([

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { actions, getCalendarDate } from '@prepline/domain';
-import { createVehicleIndex } from '@/lib/createVehicleIndex';
+import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createInboxSelector } from '@/lib/inbox/createInboxSelector';
 import { createScenario } from '../../../domain/tests/support/createScenario';
 

@@ -1,5 +1,5 @@
 import { actions, findProcess } from '@prepline/domain';
-import { listHeldVehicles, summariseProcess } from '@/lib/jobBoard';
+import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
 import { createScenario } from '../../../domain/tests/support/createScenario';
 
 let scenario;

@@ -1,5 +1,5 @@
 import { actions } from '@prepline/domain';
-import { countRequestedJobs, groupJobsByStage, sortVehicleJobs } from '@/lib/jobLists';
+import { countRequestedJobs, groupJobsByStage, sortVehicleJobs } from '@/lib/jobs/jobLists';
 import { createScenario, START_TIME } from '../../../domain/tests/support/createScenario';
 
 let scenario, vehicle;

@@ -1,6 +1,6 @@
-import { listRecentBayNotes } from '@/lib/listRecentBayNotes';
-import { clusterPins, shouldZoomIntoCluster } from '@/lib/lotPins';
-import { fitRegion, shouldRefitRegion } from '@/lib/mapRegion';
+import { listRecentBayNotes } from '@/lib/parking/listRecentBayNotes';
+import { clusterPins, shouldZoomIntoCluster } from '@/lib/parking/lotPins';
+import { fitRegion, shouldRefitRegion } from '@/lib/parking/mapRegion';
 
 const SIZE = { width: 360, height: 480 };
 

@@ -1,4 +1,4 @@
-import { findMentionQuery, listMentionedUids, splitMentions, suggestMembers } from '@/lib/mentions';
+import { findMentionQuery, listMentionedUids, splitMentions, suggestMembers } from '@/lib/activity/mentions';
 
 const MEMBERS = [
   { uid: 'sam', displayName: 'Sam' },

@@ -1,4 +1,4 @@
-import { listSetupSteps } from '@/lib/setupSteps';
+import { listSetupSteps } from '@/lib/settings/setupSteps';
 
 const NEW_SETTINGS = { members: [{}], priceEntries: [{ isExample: true }], sites: [{ lat: null }] };
 

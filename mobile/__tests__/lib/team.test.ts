@@ -1,4 +1,4 @@
-import { getInitials, listTeamItems } from '@/lib/team';
+import { getInitials, listTeamItems } from '@/lib/settings/team';
 
 const vicky = { displayName: 'Vicky Shaw', email: 'valeter@example.com', active: true };
 const ben = { displayName: 'Ben Okafor', email: 'ben@example.com', active: true };

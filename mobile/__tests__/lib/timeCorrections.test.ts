@@ -1,5 +1,5 @@
-import { suggestCorrectedPeriod } from '@/lib/timeCorrections';
-import { createClockRecord } from '@/lib/timeRecords';
+import { suggestCorrectedPeriod } from '@/lib/clock/timeCorrections';
+import { createClockRecord } from '@/lib/clock/timeRecords';
 
 it('suggests the finish time that the member entered for a 15-hour shift', () => {
   const shift = createClockRecord({

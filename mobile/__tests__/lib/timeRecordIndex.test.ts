@@ -1,4 +1,4 @@
-import { createTimeRecordIndex } from '@/lib/createTimeRecordIndex';
+import { createTimeRecordIndex } from '@/lib/clock/createTimeRecordIndex';
 
 const START = '2027-01-09T08:00:00.000Z';
 const END = '2027-01-09T09:00:00.000Z';

@@ -1,6 +1,6 @@
-import { findPeriodProblem, suggestCorrectedPeriod } from '@/lib/timeCorrections';
-import { createClockRecord } from '@/lib/timeRecords';
-import { listMemberTimesheets, listWeekDays, listWeekStartDates, summariseWeek } from '@/lib/timesheets';
+import { findPeriodProblem, suggestCorrectedPeriod } from '@/lib/clock/timeCorrections';
+import { createClockRecord } from '@/lib/clock/timeRecords';
+import { listMemberTimesheets, listWeekDays, listWeekStartDates, summariseWeek } from '@/lib/clock/timesheets';
 
 const NOW = '2027-11-01T12:00:00.000Z';
 

@@ -4,7 +4,7 @@ import {
   getMileageWarning,
   listTestBadges,
   listWarningBadges,
-} from '@/lib/vehicleBadges';
+} from '@/lib/vehicles/vehicleBadges';
 
 const POLICY = { timeZone: 'Europe/London', targetDays: 5 };
 const TODAY = '2027-01-09';

@@ -1,6 +1,6 @@
 import { actions } from '@prepline/domain';
-import { createVehicleIndex } from '@/lib/createVehicleIndex';
-import { filterVehicles, NO_FILTERS, sortVehicles } from '@/lib/vehicleFilters';
+import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
+import { filterVehicles, NO_FILTERS, sortVehicles } from '@/lib/vehicles/vehicleFilters';
 import { createScenario } from '../../../domain/tests/support/createScenario';
 
 const TODAY = '2027-01-09';

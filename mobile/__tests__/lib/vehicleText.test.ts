@@ -1,6 +1,6 @@
-import { formatAdvisory } from '@/lib/vehicleAdvisories';
-import { describeChaseDate, listQuickDates } from '@/lib/vehicleDates';
-import { formatRecordText, formatRegistration, formatVehicleName } from '@/lib/vehicleText';
+import { formatAdvisory } from '@/lib/vehicles/vehicleAdvisories';
+import { describeChaseDate, listQuickDates } from '@/lib/vehicles/vehicleDates';
+import { formatRecordText, formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
 
 it.each([
   ['AB12CDE', 'AB12 CDE'],

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { actions } from '@prepline/domain';
-import { attachMedia, createCaptureTarget } from '@/lib/damageMedia';
+import { attachMedia, createCaptureTarget } from '@/lib/damage/damageMedia';
 import { logIn } from '@/services/api/auth';
 import { createServices } from '@/services/createServices';
 import { runBackgroundSync } from '@/services/runBackgroundSync';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, ListGroup, PasswordField, Screen } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { accountStrings } from '@/i18n/account';
 
 interface DeletionFormProps {

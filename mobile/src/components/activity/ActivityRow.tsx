@@ -5,8 +5,8 @@ import { AppText, Card, Column, Row } from '@/components/ui';
 import { ACTIVITY_ICONS } from '@/constants/activityIcons';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { describeActivityEvent } from '@/lib/activityText';
-import { splitMentions } from '@/lib/mentions';
+import { describeActivityEvent } from '@/lib/activity/activityText';
+import { splitMentions } from '@/lib/activity/mentions';
 import { formatTime } from '@/lib/time';
 import { EventIcon } from './EventIcon';
 

@@ -13,7 +13,7 @@ import {
   listMentionedUids,
   startMention,
   suggestMembers,
-} from '@/lib/mentions';
+} from '@/lib/activity/mentions';
 import { useCommentDraftStore } from '@/stores/commentDraftStore';
 
 /** The buttons are in the field and the suggestions above it, because the keyboard covers whatever is below. */

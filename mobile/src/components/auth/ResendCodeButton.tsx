@@ -1,7 +1,7 @@
 import { resetCodeRequestSchema } from '@prepline/domain';
 import { SubmitButton } from '@/components/forms/SubmitButton';
-import { useAuth } from '@/hooks/useAuth';
-import { useForm } from '@/hooks/useForm';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
 import { showToast } from '@/stores/showToast';
 

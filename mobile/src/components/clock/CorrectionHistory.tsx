@@ -5,7 +5,7 @@ import { correctionStrings } from '@/i18n/clock';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
-import { formatPeriod } from '@/lib/timeRecords';
+import { formatPeriod } from '@/lib/clock/timeRecords';
 
 export function CorrectionHistory({ corrections }: { corrections: TimeCorrection[] }) {
   const settings = useSettings();

@@ -4,8 +4,8 @@ import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
 import { getSiteName } from '@/lib/settingNames';
 import { formatTime } from '@/lib/time';
-import { describeRecord } from '@/lib/timeRecords';
-import type { MemberTimesheet } from '@/lib/timesheets';
+import { describeRecord } from '@/lib/clock/timeRecords';
+import type { MemberTimesheet } from '@/lib/clock/timesheets';
 
 interface CurrentShiftCardProps {
   timesheet: MemberTimesheet;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { CardList, EmptyState } from '@/components/ui';
 import { timesheetStrings } from '@/i18n/clock';
-import type { MemberTimesheet } from '@/lib/timesheets';
+import type { MemberTimesheet } from '@/lib/clock/timesheets';
 import { CurrentShiftCard } from './CurrentShiftCard';
 
 export function CurrentShiftList({ timesheets }: { timesheets: MemberTimesheet[] }) {

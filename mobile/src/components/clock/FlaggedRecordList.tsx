@@ -5,7 +5,7 @@ import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
-import { describeRecord, formatPeriod, type TimeRecord } from '@/lib/timeRecords';
+import { describeRecord, formatPeriod, type TimeRecord } from '@/lib/clock/timeRecords';
 import { TimeRecordRow } from './TimeRecordRow';
 
 const PAGE_SIZE = 5;

@@ -7,7 +7,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { formatDateTime } from '@/lib/time';
-import { USUAL_SHIFT_MS } from '@/lib/timeCorrections';
+import { USUAL_SHIFT_MS } from '@/lib/clock/timeCorrections';
 import { closeSheet } from '@/stores/sheetStore';
 
 export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; onClosed?: () => void }) {

@@ -1,13 +1,13 @@
 import { clipIntervals, createInterval, sumIntervalsMs } from '@prepline/domain';
 import { AppText, EmptyState, ListGroup, Row, StatTile } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
-import { useMemberTimeRecords, useWeekDays } from '@/hooks/useTimeRecords';
+import { useMemberTimeRecords, useWeekDays } from '@/hooks/clock/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
-import { formatRecordRegistration, getRecordTitle } from '@/lib/timeRecords';
-import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/timesheets';
+import { formatRecordRegistration, getRecordTitle } from '@/lib/clock/timeRecords';
+import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
 import { TimeRecordRow } from './TimeRecordRow';
 
 function DayRecords({ day, now }: { day: DaySummary; now: string }) {

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { clockStrings, timesheetStrings } from '@/i18n/clock';
 import { formatDate, formatDuration } from '@/lib/time';
-import { summariseWeek, type Day, type DaySummary, type MemberTimesheet } from '@/lib/timesheets';
+import { summariseWeek, type Day, type DaySummary, type MemberTimesheet } from '@/lib/clock/timesheets';
 import { FlaggedBadge } from './FlaggedBadge';
 
 function DayCell({ day, isFlagged }: { day: DaySummary; isFlagged: boolean }) {

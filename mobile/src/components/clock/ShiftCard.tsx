@@ -2,7 +2,7 @@ import { actions, createDaysInterval, isClockEntryFlagged } from '@prepline/doma
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Button, Card, Column } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useOpenClockEntry, useShiftLabel } from '@/hooks/useClock';
+import { useOpenClockEntry, useShiftLabel } from '@/hooks/clock/useClock';
 import { useIsReadOnly, useNow, useToday } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
@@ -10,7 +10,7 @@ import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
-import { sumRecordTimes, type TimeRecord } from '@/lib/timeRecords';
+import { sumRecordTimes, type TimeRecord } from '@/lib/clock/timeRecords';
 import { openSheet } from '@/stores/sheetStore';
 import { ForgottenShiftSheet } from './ForgottenShiftSheet';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { CardList, EmptyState, SearchField } from '@/components/ui';
-import { useWeekDays } from '@/hooks/useTimeRecords';
+import { useWeekDays } from '@/hooks/clock/useTimeRecords';
 import { timesheetStrings } from '@/i18n/clock';
-import type { MemberTimesheet } from '@/lib/timesheets';
+import type { MemberTimesheet } from '@/lib/clock/timesheets';
 import { FlaggedRecordList } from './FlaggedRecordList';
 import { MemberWeekCard } from './MemberWeekCard';
 import { WeekStepper } from './WeekStepper';

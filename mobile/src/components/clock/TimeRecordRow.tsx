@@ -5,7 +5,7 @@ import { useIsManager } from '@/hooks/useWorkspaceState';
 import { correctionStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
-import { isRecordFlagged, type TimeRecord } from '@/lib/timeRecords';
+import { isRecordFlagged, type TimeRecord } from '@/lib/clock/timeRecords';
 import { openSheet } from '@/stores/sheetStore';
 import { CorrectionHistorySheet } from './CorrectionHistory';
 import { CorrectionSheet } from './CorrectionSheet';

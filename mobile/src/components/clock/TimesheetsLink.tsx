@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { Icon, ListGroup, ListRow } from '@/components/ui';
-import { useMemberTimesheets } from '@/hooks/useTimeRecords';
+import { useMemberTimesheets } from '@/hooks/clock/useTimeRecords';
 import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 

@@ -3,7 +3,7 @@ import { AppText, Column, IconButton, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { clockStrings, timesheetStrings } from '@/i18n/clock';
 import { formatDate } from '@/lib/time';
-import { listWeekStartDates } from '@/lib/timesheets';
+import { listWeekStartDates } from '@/lib/clock/timesheets';
 
 const RECENT_WEEK_NAMES = [clockStrings.thisWeek, timesheetStrings.lastWeek];
 

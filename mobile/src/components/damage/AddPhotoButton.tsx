@@ -2,12 +2,12 @@ import type { DamageItem, Vehicle } from '@prepline/domain';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText, Button, ConfirmSheet, Icon, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useCameraCapture } from '@/hooks/useCameraCapture';
+import { useCameraCapture } from '@/hooks/damage/useCameraCapture';
 import { useAdapters } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { captureStrings } from '@/i18n/damage';
 import { mediaStrings } from '@/i18n/media';
-import { createCaptureTarget } from '@/lib/damageMedia';
+import { createCaptureTarget } from '@/lib/damage/damageMedia';
 import { openSheet } from '@/stores/sheetStore';
 
 export const PHOTO_TILE_SIZE = 104;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/ui';
 import type { CameraMode } from '@/device/capture/types';
-import { useCameraCapture } from '@/hooks/useCameraCapture';
+import { useCameraCapture } from '@/hooks/damage/useCameraCapture';
 import { useTheme } from '@/hooks/useTheme';
 import { captureStrings } from '@/i18n/damage';
 import type { CaptureTarget } from '@/types/media';

@@ -1,7 +1,7 @@
 import { isJobOpen, type DamageItem, type Vehicle } from '@prepline/domain';
 import { JobStateBadge } from '@/components/jobs/JobStateBadge';
-import { getDamageFields } from '@/lib/damageFields';
-import { findDamageJob } from '@/lib/damageItems';
+import { getDamageFields } from '@/lib/damage/damageFields';
+import { findDamageJob } from '@/lib/damage/damageItems';
 import { CarDiagram } from './CarDiagram';
 import { DamageItemCard } from './DamageItemCard';
 import { DamageThumbnail } from './DamageThumbnail';

@@ -2,7 +2,7 @@ import type { Vehicle } from '@prepline/domain';
 import { Badge } from '@/components/ui';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { damageStrings } from '@/i18n/damage';
-import { listDamageDrafts } from '@/lib/damageItems';
+import { listDamageDrafts } from '@/lib/damage/damageItems';
 
 export function DamageDraftBadge({ vehicle }: { vehicle: Vehicle }) {
   const isManager = useIsManager();

@@ -2,7 +2,7 @@ import type { Vehicle } from '@prepline/domain';
 import { Banner, Sheet } from '@/components/ui';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { damageStrings } from '@/i18n/damage';
-import { listDamageDrafts } from '@/lib/damageItems';
+import { listDamageDrafts } from '@/lib/damage/damageItems';
 import { openSheet } from '@/stores/sheetStore';
 import { DamageDraftList, openDamageItem } from './DamageDraftList';
 

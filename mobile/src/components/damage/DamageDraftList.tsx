@@ -1,12 +1,12 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { AppText, Badge, Card, Column, Icon, Row } from '@/components/ui';
-import { useDamageMedia } from '@/hooks/useMediaQueue';
+import { useDamageMedia } from '@/hooks/sync/useMediaQueue';
 import { useNow } from '@/hooks/useNow';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { damageStrings, getAreaLabel } from '@/i18n/damage';
-import { getDamagePath, listDamageDrafts } from '@/lib/damageItems';
-import { getDraftStatus } from '@/lib/damageMedia';
+import { getDamagePath, listDamageDrafts } from '@/lib/damage/damageItems';
+import { getDraftStatus } from '@/lib/damage/damageMedia';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';

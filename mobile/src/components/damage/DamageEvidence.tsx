@@ -1,4 +1,4 @@
-import { useDamageMedia } from '@/hooks/useMediaQueue';
+import { useDamageMedia } from '@/hooks/sync/useMediaQueue';
 import { PhotoStrip, type DamageMediaProps } from './PhotoStrip';
 import { TranscriptCard } from './TranscriptCard';
 

@@ -5,8 +5,8 @@ import { AppText, Badge, Card, ColourBadge, Column, Divider, Icon, Row } from '@
 import type { IconName } from '@/constants/icons';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { getAreaLabel, getSeverityLabel, reviewStrings } from '@/i18n/damage';
-import { describeDamage, type DamageFields, type RepairQuote } from '@/lib/damageFields';
-import { formatJobEstimate } from '@/lib/jobText';
+import { describeDamage, type DamageFields, type RepairQuote } from '@/lib/damage/damageFields';
+import { formatJobEstimate } from '@/lib/jobs/jobText';
 import { DamageNumber, SEVERITY_TONES } from './DamageNumber';
 
 export function DamageHeading({ fields }: { fields: DamageFields }) {

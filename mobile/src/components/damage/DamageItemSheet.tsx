@@ -1,10 +1,10 @@
 import { damageTypeSchema, isSameName, severitySchema, type DamageType } from '@prepline/domain';
 import { Button, ChipField, PickerField, Row, SelectField, Sheet } from '@/components/ui';
-import { useDamageItemForm } from '@/hooks/useDamageItemForm';
+import { useDamageItemForm } from '@/hooks/damage/useDamageItemForm';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { damageStrings, getAreaLabel, getDamageTypeLabel, getSeverityLabel, reviewStrings } from '@/i18n/damage';
-import { quoteRepair, type DamageFields } from '@/lib/damageFields';
+import { quoteRepair, type DamageFields } from '@/lib/damage/damageFields';
 import { sortByName } from '@/lib/settingNames';
 import { capitaliseFirst } from '@/lib/text';
 import { closeSheet, openSheet } from '@/stores/sheetStore';

@@ -1,7 +1,7 @@
 import type { DamageItem } from '@prepline/domain';
 import { Badge, Card, Row } from '@/components/ui';
 import { getSeverityLabel } from '@/i18n/damage';
-import { getDamageFields } from '@/lib/damageFields';
+import { getDamageFields } from '@/lib/damage/damageFields';
 import { CarDiagram } from './CarDiagram';
 import { DamageHeading } from './DamageItemCard';
 import { SEVERITY_TONES } from './DamageNumber';

@@ -1,7 +1,7 @@
 import { classifyTranscript, MAX_NOTE_LENGTH, noteSchema } from '@prepline/domain';
 import { z } from 'zod';
 import { Button, ListGroup, ListRow, Sheet, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { commonStrings } from '@/i18n/common';
 import { getAreaLabel, getDamageTypeLabel, getSeverityLabel, reviewStrings } from '@/i18n/damage';
 import { joinDetails } from '@/lib/text';

@@ -1,5 +1,5 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
-import { useDamageMedia } from '@/hooks/useMediaQueue';
+import { useDamageMedia } from '@/hooks/sync/useMediaQueue';
 import { MediaThumbnail } from './MediaThumbnail';
 
 /** An item's first photo, or else its recording. Renders nothing without media. */

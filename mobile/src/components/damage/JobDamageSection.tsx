@@ -1,7 +1,7 @@
 import type { Job, Vehicle } from '@prepline/domain';
 import { SectionHeader } from '@/components/ui';
 import { damageStrings } from '@/i18n/damage';
-import { findJobDamage } from '@/lib/damageItems';
+import { findJobDamage } from '@/lib/damage/damageItems';
 import { DamageEvidence } from './DamageEvidence';
 import { DamageLocationCard } from './DamageLocationCard';
 

@@ -1,5 +1,5 @@
 import type { Job, Vehicle } from '@prepline/domain';
-import { findJobDamage } from '@/lib/damageItems';
+import { findJobDamage } from '@/lib/damage/damageItems';
 import { DamageThumbnail } from './DamageThumbnail';
 
 export function JobDamageThumbnail({ vehicle, job }: { vehicle: Vehicle; job: Job }) {

@@ -2,10 +2,10 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { useMediaSource } from '@/hooks/useMediaSource';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useMediaSource } from '@/hooks/damage/useMediaSource';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useTheme } from '@/hooks/useTheme';
-import type { DamageMedia } from '@/lib/damageMedia';
+import type { DamageMedia } from '@/lib/damage/damageMedia';
 
 export const MEDIA_ICONS = { photo: 'photo', audio: 'microphone', video: 'video' } as const;
 

@@ -2,7 +2,7 @@ import { MAX_PHOTOS_PER_ITEM, type DamageItem, type Vehicle } from '@prepline/do
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText, ProgressBar, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
-import { useDamageMedia, useRemoveMedia, useUploadProgress } from '@/hooks/useMediaQueue';
+import { useDamageMedia, useRemoveMedia, useUploadProgress } from '@/hooks/sync/useMediaQueue';
 import { useTheme } from '@/hooks/useTheme';
 import { mediaStrings } from '@/i18n/media';
 import { openSheet } from '@/stores/sheetStore';

@@ -4,8 +4,8 @@ import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { reviewStrings } from '@/i18n/damage';
 import { jobStrings } from '@/i18n/jobs';
-import { quoteRepair } from '@/lib/damageFields';
-import type { ReviewItem } from '@/lib/damageReview';
+import { quoteRepair } from '@/lib/damage/damageFields';
+import type { ReviewItem } from '@/lib/damage/damageReview';
 import { formatPence } from '@/lib/money';
 import { openSheet } from '@/stores/sheetStore';
 

@@ -1,11 +1,11 @@
 import type { DamageArea, Vehicle } from '@prepline/domain';
 import { AppText, Badge, Button } from '@/components/ui';
-import type { DamageReview } from '@/hooks/useDamageReview';
+import type { DamageReview } from '@/hooks/damage/useDamageReview';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { reviewStrings } from '@/i18n/damage';
-import { quoteRepair } from '@/lib/damageFields';
-import { hasOpenRepair } from '@/lib/damageItems';
-import { DRAFT_FIELDS_KEY, type ReviewItem } from '@/lib/damageReview';
+import { quoteRepair } from '@/lib/damage/damageFields';
+import { hasOpenRepair } from '@/lib/damage/damageItems';
+import { DRAFT_FIELDS_KEY, type ReviewItem } from '@/lib/damage/damageReview';
 import { openSheet } from '@/stores/sheetStore';
 import { AreaSheet } from './AreaSheet';
 import { CarDiagram } from './CarDiagram';

@@ -4,7 +4,7 @@ import { AppText, Card, Column, IconButton, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { damageStrings, reviewStrings } from '@/i18n/damage';
 import { mediaStrings } from '@/i18n/media';
-import type { DamageMedia } from '@/lib/damageMedia';
+import type { DamageMedia } from '@/lib/damage/damageMedia';
 import { PlayRecordingButton } from './PlayRecordingButton';
 
 interface TranscriptCardProps {

@@ -1,8 +1,8 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
 import { EmptyState, Sheet } from '@/components/ui';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { damageStrings } from '@/i18n/damage';
-import { listConfirmedDamage, listDamageDrafts } from '@/lib/damageItems';
+import { listConfirmedDamage, listDamageDrafts } from '@/lib/damage/damageItems';
 import { openSheet } from '@/stores/sheetStore';
 import { ConfirmedDamageList } from './ConfirmedDamageList';
 import { DamageDraftList, openDamageItem } from './DamageDraftList';

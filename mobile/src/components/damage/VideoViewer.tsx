@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useMediaSource } from '@/hooks/useMediaSource';
+import { useMediaSource } from '@/hooks/damage/useMediaSource';
 import { useAdapters } from '@/hooks/useServices';
 import { mediaStrings } from '@/i18n/media';
-import type { DamageMedia } from '@/lib/damageMedia';
+import type { DamageMedia } from '@/lib/damage/damageMedia';
 import { MediaViewerFrame, MediaViewerStatus } from './MediaViewerFrame';
 
 function VideoContent({ video, onRetry }: { video: DamageMedia; onRetry: () => void }) {

@@ -1,5 +1,5 @@
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
-import type { VoiceCapture } from '@/hooks/useVoiceCapture';
+import type { VoiceCapture } from '@/hooks/damage/useVoiceCapture';
 import { captureStrings } from '@/i18n/damage';
 import { CaptureButton } from './CaptureButton';
 import { CaptureLayout } from './CaptureLayout';

@@ -2,7 +2,7 @@ import type { Action } from '@prepline/domain';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
 import { Button, ConfirmSheet, Sheet } from '@/components/ui';
-import { useForm, type Form } from '@/hooks/useForm';
+import { useForm, type Form } from '@/hooks/forms/useForm';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';

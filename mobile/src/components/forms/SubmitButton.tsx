@@ -1,5 +1,5 @@
 import { Banner, Button, type ButtonProps } from '@/components/ui';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 
 interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isLoading'> {
   form: Pick<Form<object>, 'submit' | 'submitError' | 'isSubmitting'>;

@@ -7,7 +7,7 @@ import { importStrings } from '@/i18n/imports';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { getDefaultSiteId, listSiteOptions, sortByName } from '@/lib/settingNames';
 import type { ImportOptions } from '@/lib/stockImport';
-import { listPlanProcesses } from '@/lib/vehiclePlans';
+import { listPlanProcesses } from '@/lib/vehicles/vehiclePlans';
 import { closeSheet } from '@/stores/sheetStore';
 
 type Preparation = Omit<ImportOptions, 'siteId'> & { id: string; title: string; subtitle: string };

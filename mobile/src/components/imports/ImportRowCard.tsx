@@ -4,7 +4,7 @@ import { importStrings } from '@/i18n/imports';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
 import type { ImportRow } from '@/lib/stockImport';
 import { joinDetails } from '@/lib/text';
-import { formatVehicleName } from '@/lib/vehicleText';
+import { formatVehicleName } from '@/lib/vehicles/vehicleText';
 
 export const ROW_STATUS_TONES = { new: 'success', duplicate: 'neutral', invalid: 'danger' } as const;
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { IconButton } from '@/components/ui';
-import { useInbox } from '@/hooks/useInbox';
+import { useInbox } from '@/hooks/inbox/useInbox';
 import { inboxStrings } from '@/i18n/inbox';
 
 export function InboxButton() {

@@ -4,7 +4,7 @@ import { AppText, Card, ColourDot, Column, Row } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
-import { useInboxActions } from '@/hooks/useInboxActions';
+import { useInboxActions } from '@/hooks/inbox/useInboxActions';
 import { useTheme } from '@/hooks/useTheme';
 import { inboxStrings } from '@/i18n/inbox';
 import { formatItemHeading } from '@/lib/inbox/createNotifications';

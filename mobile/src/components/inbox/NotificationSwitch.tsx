@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useStore } from 'zustand';
 import { Banner, ListGroup, SwitchRow } from '@/components/ui';
 import { useActiveEffect } from '@/hooks/useActiveEffect';
-import { useInboxActions } from '@/hooks/useInboxActions';
+import { useInboxActions } from '@/hooks/inbox/useInboxActions';
 import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { inboxStrings } from '@/i18n/inbox';
 import type { InboxItem } from '@/lib/inbox/types';

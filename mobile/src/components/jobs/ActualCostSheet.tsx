@@ -2,7 +2,7 @@ import { actions, type Job } from '@prepline/domain';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Chip, MoneyField, Row } from '@/components/ui';
 import { actualCostStrings } from '@/i18n/jobs';
-import { actualCostFormSchema } from '@/lib/jobForm';
+import { actualCostFormSchema } from '@/lib/jobs/jobForm';
 import { formatPence, formatPenceInput } from '@/lib/money';
 
 export function ActualCostSheet({ job }: { job: Job }) {

@@ -5,7 +5,7 @@ import { ChipField, SwitchRow } from '@/components/ui';
 import { useAdapters } from '@/hooks/useServices';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
-import { createJobFormValues, jobFormSchema } from '@/lib/jobForm';
+import { createJobFormValues, jobFormSchema } from '@/lib/jobs/jobForm';
 import { listProcessOptions } from '@/lib/processOptions';
 import { JobFormFields } from './JobFormFields';
 

@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { boardStrings } from '@/i18n/jobs';
-import { listHeldVehicles, summariseProcess } from '@/lib/jobBoard';
+import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
 import { BoardHoldsCard } from './BoardHoldsCard';
 import { BoardProcessCard } from './BoardProcessCard';
 

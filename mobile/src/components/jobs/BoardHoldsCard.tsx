@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, Divider, Icon, Row } from '@/components/ui';
 import { holdStrings } from '@/i18n/holds';
 import { boardStrings } from '@/i18n/jobs';
-import type { HeldVehicle } from '@/lib/jobBoard';
+import type { HeldVehicle } from '@/lib/jobs/jobBoard';
 import { HeldVehicleRow } from './HeldVehicleRow';
 
 const MAX_ROW_COUNT = 3;

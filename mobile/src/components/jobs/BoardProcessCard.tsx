@@ -6,11 +6,11 @@ import type { IconName } from '@/constants/icons';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { boardStrings } from '@/i18n/jobs';
-import type { ProcessSummary } from '@/lib/jobBoard';
+import type { ProcessSummary } from '@/lib/jobs/jobBoard';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 const MAX_PLATE_COUNT = 5;
 const MAX_TIMER_COUNT = 4;

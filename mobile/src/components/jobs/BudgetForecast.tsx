@@ -2,7 +2,7 @@ import type { Job, Vehicle } from '@prepline/domain';
 import { AppText, Column, ProgressBar } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { approvalStrings } from '@/i18n/jobs';
-import { describeBudget } from '@/lib/jobBudget';
+import { describeBudget } from '@/lib/jobs/jobBudget';
 
 export function BudgetForecast({ vehicle, selectedJobs }: { vehicle: Vehicle; selectedJobs: readonly Job[] }) {
   const theme = useTheme();

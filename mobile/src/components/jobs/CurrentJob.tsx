@@ -1,12 +1,12 @@
 import { isClockEntryFlagged } from '@prepline/domain';
 import { ForgottenShiftSheet } from '@/components/clock/ForgottenShiftSheet';
 import { Banner } from '@/components/ui';
-import { useOpenClockEntry } from '@/hooks/useClock';
+import { useOpenClockEntry } from '@/hooks/clock/useClock';
 import { useNow } from '@/hooks/useNow';
-import { useTimerInterruption } from '@/hooks/useTimerInterruption';
+import { useTimerInterruption } from '@/hooks/jobs/useTimerInterruption';
 import { clockStrings } from '@/i18n/clock';
 import { interruptionStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { openSheet } from '@/stores/sheetStore';
 import { RunningJobCard } from './RunningJobCard';
 

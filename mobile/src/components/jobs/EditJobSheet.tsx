@@ -1,7 +1,7 @@
 import { actions, type Job } from '@prepline/domain';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { jobStrings } from '@/i18n/jobs';
-import { createJobFormValues, jobFormSchema } from '@/lib/jobForm';
+import { createJobFormValues, jobFormSchema } from '@/lib/jobs/jobForm';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { JobFormFields } from './JobFormFields';
 

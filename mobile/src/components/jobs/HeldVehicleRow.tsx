@@ -5,8 +5,8 @@ import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
 import { holdStrings } from '@/i18n/holds';
-import type { HeldVehicle } from '@/lib/jobBoard';
-import { describeChaseDate } from '@/lib/vehicleDates';
+import type { HeldVehicle } from '@/lib/jobs/jobBoard';
+import { describeChaseDate } from '@/lib/vehicles/vehicleDates';
 
 export function HeldVehicleRow({ vehicle, hold: { reason, note, chaseDate } }: HeldVehicle) {
   const today = useToday();

@@ -1,12 +1,12 @@
 import { actions } from '@prepline/domain';
 import type { ButtonProps } from '@/components/ui';
-import { useJobTimerActions } from '@/hooks/useJobTimerActions';
+import { useJobTimerActions } from '@/hooks/jobs/useJobTimerActions';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
-import { listJobCommands } from '@/lib/jobCommands';
-import { getJobStage, type VehicleJob } from '@/lib/jobLists';
+import { listJobCommands } from '@/lib/jobs/jobCommands';
+import { getJobStage, type VehicleJob } from '@/lib/jobs/jobLists';
 import { CardButton } from './CardButton';
 
 /** Start, Resume or Request, when one of them is the job's next step. */

@@ -3,7 +3,7 @@ import { DetailRow, ListGroup, ListRow } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { actualCostStrings, jobStrings } from '@/i18n/jobs';
-import { describeCostVariance, formatJobEstimate } from '@/lib/jobText';
+import { describeCostVariance, formatJobEstimate } from '@/lib/jobs/jobText';
 import { formatPence } from '@/lib/money';
 import { getMemberName } from '@/lib/settingNames';
 import { formatMinutes } from '@/lib/time';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { MoneyField, Row, TextField } from '@/components/ui';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
-import type { JobFormValues } from '@/lib/jobForm';
+import type { JobFormValues } from '@/lib/jobs/jobForm';
 
 /** `children` appear after the title. */
 export function JobFormFields({ form, children }: { form: Form<JobFormValues>; children?: ReactNode }) {

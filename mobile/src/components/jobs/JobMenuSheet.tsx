@@ -1,10 +1,10 @@
 import { actions, isJobOpen } from '@prepline/domain';
 import { ConfirmSheet, MenuSheet } from '@/components/ui';
-import { useJobTimerActions } from '@/hooks/useJobTimerActions';
+import { useJobTimerActions } from '@/hooks/jobs/useJobTimerActions';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { openSheet } from '@/stores/sheetStore';
 import { EditJobSheet } from './EditJobSheet';
 import { MoveJobSheet } from './MoveJobSheet';

@@ -1,7 +1,7 @@
 import { AppText, Banner } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings, reworkStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getMemberName } from '@/lib/settingNames';
 
 /** Why the job was rejected or sent back, and its note. */

@@ -2,8 +2,8 @@ import { sumWorkedMs } from '@prepline/domain';
 import { Badge } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { jobStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
-import { getDisplayState, listJobTimeEntries } from '@/lib/jobText';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
+import { getDisplayState, listJobTimeEntries } from '@/lib/jobs/jobText';
 import { formatTimer } from '@/lib/time';
 
 const STATE_STYLES = {

@@ -1,7 +1,7 @@
 import type { Job } from '@prepline/domain';
 import { ListGroup } from '@/components/ui';
 import { reworkStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { JobRow } from './JobRow';
 
 /** The job that this one repeats, and its own rework or retest jobs. */

@@ -6,14 +6,14 @@ import { ParkingLink } from '@/components/parking/ParkingLink';
 import { AppText, Button, Card, Column, Icon, ProgressBar, Row, Touchable } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
-import { useJobTimerActions } from '@/hooks/useJobTimerActions';
+import { useJobTimerActions } from '@/hooks/jobs/useJobTimerActions';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { jobStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
-import { getJobPath, listJobTimeEntries } from '@/lib/jobText';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
+import { getJobPath, listJobTimeEntries } from '@/lib/jobs/jobText';
 import { formatMinutes, formatTimer } from '@/lib/time';
-import { formatMakeAndModel } from '@/lib/vehicleText';
+import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 
 function LiveTimer({ vehicle, job }: VehicleJob) {
   const theme = useTheme();

@@ -2,9 +2,9 @@ import type { Job } from '@prepline/domain';
 import { useEffect, useState } from 'react';
 import { AppText, Button, Row, Sheet } from '@/components/ui';
 import { testResultStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { joinDetails } from '@/lib/text';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 
 export type TestResult = NonNullable<Job['testResult']>;

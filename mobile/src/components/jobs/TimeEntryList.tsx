@@ -4,11 +4,11 @@ import { AppText, ListGroup } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
-import { listJobTimeEntries } from '@/lib/jobText';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
+import { listJobTimeEntries } from '@/lib/jobs/jobText';
 import { getMemberName } from '@/lib/settingNames';
 import { formatDuration } from '@/lib/time';
-import { createJobRecord, formatPeriod } from '@/lib/timeRecords';
+import { createJobRecord, formatPeriod } from '@/lib/clock/timeRecords';
 
 export function TimeEntryList({ vehicle, job }: VehicleJob) {
   const now = useNow();

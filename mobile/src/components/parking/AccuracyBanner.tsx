@@ -1,8 +1,8 @@
 import { Banner } from '@/components/ui';
 import { useAdapters } from '@/hooks/useServices';
 import { locationStrings, parkingStrings } from '@/i18n/parking';
-import { formatAccuracy } from '@/lib/parkingText';
-import { isAccuracyPoor } from '@/lib/positionFix';
+import { formatAccuracy } from '@/lib/parking/parkingText';
+import { isAccuracyPoor } from '@/lib/parking/positionFix';
 
 /** `accuracyM` is null for a pin that the user placed. */
 export function AccuracyBanner({ accuracyM }: { accuracyM: number | null }) {

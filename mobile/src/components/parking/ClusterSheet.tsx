@@ -4,7 +4,7 @@ import { AppText, ListGroup, ListRow, Sheet } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { lotMapStrings } from '@/i18n/parking';
 import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel, formatRecordText, getNamePlaceholder } from '@/lib/vehicleText';
+import { formatMakeAndModel, formatRecordText, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 
 const MAX_ROW_COUNT = 50;

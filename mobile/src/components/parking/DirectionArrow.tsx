@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
-import { getShortestTurn } from '@/lib/geodesy';
+import { getShortestTurn } from '@/lib/parking/geodesy';
 
 const TURN_DURATION_MS = 150;
 

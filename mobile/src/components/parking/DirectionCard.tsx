@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, Column, Icon, Row } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
-import { useHeading } from '@/hooks/useHeading';
+import { useHeading } from '@/hooks/parking/useHeading';
 import { useAdapters } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { findStrings, locationStrings } from '@/i18n/parking';
-import { calculateBearing, calculateDistanceM, type Coordinate } from '@/lib/geodesy';
-import { describeDirection, formatAccuracy, formatDistance, isWalkingDistance } from '@/lib/parkingText';
-import { hasArrived, isAccuracyPoor, type PositionFix } from '@/lib/positionFix';
+import { calculateBearing, calculateDistanceM, type Coordinate } from '@/lib/parking/geodesy';
+import { describeDirection, formatAccuracy, formatDistance, isWalkingDistance } from '@/lib/parking/parkingText';
+import { hasArrived, isAccuracyPoor, type PositionFix } from '@/lib/parking/positionFix';
 import { DirectionArrow } from './DirectionArrow';
 
 function Arrival() {

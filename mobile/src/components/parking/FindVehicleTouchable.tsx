@@ -2,7 +2,7 @@ import type { ParkingFix, Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { Touchable, type TouchableProps } from '@/components/ui';
 import { findStrings, parkingStrings } from '@/i18n/parking';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 export function FindVehicleTouchable({
   vehicle,

@@ -6,7 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { lotMapStrings } from '@/i18n/parking';
-import { listLotPins } from '@/lib/lotPins';
+import { listLotPins } from '@/lib/parking/lotPins';
 import { sortByName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { SiteMap } from './SiteMap';

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { MAP_COLOURS } from '@/constants/mapColours';
 import { PLATE, RADIUS, SPACING, TYPOGRAPHY } from '@/constants/theme';
-import { LOT_MARKER_SIZE } from '@/lib/lotPins';
+import { LOT_MARKER_SIZE } from '@/lib/parking/lotPins';
 
 export function PinMarker() {
   return (

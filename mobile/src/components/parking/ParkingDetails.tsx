@@ -4,12 +4,12 @@ import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { findStrings } from '@/i18n/parking';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
-import { formatAccuracy } from '@/lib/parkingText';
-import { isAccuracyPoor } from '@/lib/positionFix';
+import { formatAccuracy } from '@/lib/parking/parkingText';
+import { isAccuracyPoor } from '@/lib/parking/positionFix';
 import { getMemberName, getSiteName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';
-import { formatMakeAndModel, formatRecordText } from '@/lib/vehicleText';
+import { formatMakeAndModel, formatRecordText } from '@/lib/vehicles/vehicleText';
 
 /** What helps on arrival: the bay, the keys, what the vehicle looks like and who left it. */
 export function ParkingDetails({ vehicle, fix }: { vehicle: Vehicle; fix: ParkingFix | undefined }) {

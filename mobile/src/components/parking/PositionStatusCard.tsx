@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText, Button, Card, Column, Icon, Row } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
-import type { LocationProblem, Position } from '@/hooks/usePosition';
+import type { LocationProblem, Position } from '@/hooks/parking/usePosition';
 import { useTheme } from '@/hooks/useTheme';
 import { locationStrings } from '@/i18n/parking';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Chip, Row } from '@/components/ui';
 import { useVehicles } from '@/hooks/useWorkspaceState';
-import { listRecentBayNotes } from '@/lib/listRecentBayNotes';
+import { listRecentBayNotes } from '@/lib/parking/listRecentBayNotes';
 
 interface RecentBayNotesProps {
   siteId: string;

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Banner, Button, Column, Field } from '@/components/ui';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/parking/usePosition';
 import { sitePositionStrings } from '@/i18n/parking';
-import type { Coordinate } from '@/lib/geodesy';
-import { formatCoordinate } from '@/lib/parkingText';
-import { selectLatestFix } from '@/lib/positionFix';
+import type { Coordinate } from '@/lib/parking/geodesy';
+import { formatCoordinate } from '@/lib/parking/parkingText';
+import { selectLatestFix } from '@/lib/parking/positionFix';
 import { PositionStatusCard } from './PositionStatusCard';
 
 /** Runs the sensors while mounted. A site is far larger than the error of a fix, so the first fresh one is enough. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { MapMarker } from '@/device/location/types';
-import { useFittedRegion } from '@/hooks/useFittedRegion';
+import { useFittedRegion } from '@/hooks/parking/useFittedRegion';
 import { useAdapters } from '@/hooks/useServices';
 import { findStrings, parkingStrings } from '@/i18n/parking';
-import type { Coordinate } from '@/lib/geodesy';
+import type { Coordinate } from '@/lib/parking/geodesy';
 import { MapFrame } from './MapFrame';
 import { PinMarker, UserMarker } from './MapMarkers';
 

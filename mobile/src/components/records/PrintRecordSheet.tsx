@@ -3,15 +3,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Banner, Button, ListGroup, ListRow, Row, Sheet, SwitchRow } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import { useRecordPhotos } from '@/hooks/useRecordPhotos';
+import { useRecordPhotos } from '@/hooks/vehicles/useRecordPhotos';
 import { useAdapters } from '@/hooks/useServices';
 import { useSettings, useVehicle, useWorkspace } from '@/hooks/useWorkspaceState';
 import { recordStrings } from '@/i18n/records';
-import { listConfirmedDamage } from '@/lib/damageItems';
+import { listConfirmedDamage } from '@/lib/damage/damageItems';
 import { hasPendingUploads, listCompletedJobs } from '@/lib/preparationRecord/recordContents';
 import { renderPreparationRecord } from '@/lib/preparationRecord/renderPreparationRecord';
 import { joinDetails } from '@/lib/text';
-import { formatRegistration, formatVehicleName } from '@/lib/vehicleText';
+import { formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
 
 export function PrintRecordSheet({ vehicle: initialVehicle }: { vehicle: Vehicle }) {
   const vehicle = useVehicle(initialVehicle.id) ?? initialVehicle;

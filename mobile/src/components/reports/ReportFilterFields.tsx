@@ -1,7 +1,7 @@
 import { PERIOD_PRESETS, setPeriodEnd, setPeriodStart } from '@prepline/domain';
 import { StyleSheet } from 'react-native';
 import { ChipField, Column, DateTimeField, PickerField, Row } from '@/components/ui';
-import { useReportFilter } from '@/hooks/useReportFilter';
+import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { reportStrings } from '@/i18n/reports';
 

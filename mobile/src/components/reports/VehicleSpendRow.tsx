@@ -7,7 +7,7 @@ import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { formatPence } from '@/lib/money';
 import { describeCosts } from '@/lib/reportText';
 import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel } from '@/lib/vehicleText';
+import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import type { Reports } from '@/types/reports';
 
 /** Opens the vehicle, unless it is archived and so not on the phone. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { StackScreen } from '@/components/shell/StackScreen';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { commonStrings } from '@/i18n/common';
 

@@ -1,7 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { ListGroup, ListRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
-import { useTrial } from '@/hooks/useTrial';
+import { useTrial } from '@/hooks/account/useTrial';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { dealershipStrings, siteStrings } from '@/i18n/dealership';
 import { settingsHomeStrings as strings } from '@/i18n/settingsHome';

@@ -6,7 +6,7 @@ import { useIsReadOnly } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings, useWorkspace, useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { setupStrings } from '@/i18n/settingsHome';
-import { listSetupSteps } from '@/lib/setupSteps';
+import { listSetupSteps } from '@/lib/settings/setupSteps';
 import { joinDetails } from '@/lib/text';
 import { openSheet } from '@/stores/sheetStore';
 import { SetupStepsSheet } from './SetupStepsSheet';

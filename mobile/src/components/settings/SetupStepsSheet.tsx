@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ListGroup, ListRow, Sheet } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
 import { setupStrings } from '@/i18n/settingsHome';
-import type { SetupStep } from '@/lib/setupSteps';
+import type { SetupStep } from '@/lib/settings/setupSteps';
 import { closeSheet } from '@/stores/sheetStore';
 
 function SetupStepRow({ step }: { step: SetupStep }) {

@@ -1,6 +1,6 @@
 import { TRIAL_DAYS, type TrialPhase, type Workspace } from '@prepline/domain';
 import { AppText, Badge, Card, Column, ProgressBar, Row, type BadgeProps } from '@/components/ui';
-import { useTrial } from '@/hooks/useTrial';
+import { useTrial } from '@/hooks/account/useTrial';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { trialStrings } from '@/i18n/trial';
 import { formatTime, formatTimestampDate } from '@/lib/time';

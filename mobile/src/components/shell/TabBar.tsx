@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { useIsManager, useVehicles } from '@/hooks/useWorkspaceState';
 import { shellStrings } from '@/i18n/shell';
-import { countRequestedJobs } from '@/lib/jobLists';
+import { countRequestedJobs } from '@/lib/jobs/jobLists';
 
 const { tabs } = shellStrings;
 

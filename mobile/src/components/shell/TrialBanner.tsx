@@ -1,5 +1,5 @@
 import { Banner } from '@/components/ui';
-import { useTrial, useTrialNextStep } from '@/hooks/useTrial';
+import { useTrial, useTrialNextStep } from '@/hooks/account/useTrial';
 import { shellStrings } from '@/i18n/shell';
 
 export function TrialBanner() {

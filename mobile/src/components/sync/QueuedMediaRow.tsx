@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { MediaThumbnail } from '@/components/damage/MediaThumbnail';
 import { Badge, ListRow, ProgressBar } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useUploadProgress } from '@/hooks/useMediaQueue';
+import { useUploadProgress } from '@/hooks/sync/useMediaQueue';
 import { mediaStrings } from '@/i18n/media';
 import { joinDetails } from '@/lib/text';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import type { QueuedMedia } from '@/types/media';
 
 export function QueuedMediaRow({ entry }: { entry: QueuedMedia }) {

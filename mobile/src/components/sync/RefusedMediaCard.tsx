@@ -1,5 +1,5 @@
 import { Banner, Card } from '@/components/ui';
-import { useRemoveMedia } from '@/hooks/useMediaQueue';
+import { useRemoveMedia } from '@/hooks/sync/useMediaQueue';
 import { useMemberServices } from '@/hooks/useServices';
 import { useVehicle, useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { mediaStrings } from '@/i18n/media';

@@ -1,7 +1,7 @@
 import { ConfirmSheet, ListRow } from '@/components/ui';
-import { useQueuedMedia } from '@/hooks/useMediaQueue';
+import { useQueuedMedia } from '@/hooks/sync/useMediaQueue';
 import { useServices } from '@/hooks/useServices';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
 import { openSheet } from '@/stores/sheetStore';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { Banner } from '@/components/ui';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { useUnsentWork } from '@/hooks/useUnsentWork';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
 import { syncStrings } from '@/i18n/sync';
 
 const openSyncScreen = () => router.navigate('/settings/sync');

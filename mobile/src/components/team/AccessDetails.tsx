@@ -3,7 +3,7 @@ import { DetailRow, ListGroup } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { teamStrings } from '@/i18n/team';
-import { describeProcesses, describeSites } from '@/lib/team';
+import { describeProcesses, describeSites } from '@/lib/settings/team';
 
 export function AccessDetails({ access }: { access: MemberAccess }) {
   const settings = useSettings();

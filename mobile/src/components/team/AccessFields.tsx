@@ -1,6 +1,6 @@
 import { isManager, listAvailableProcesses, type MemberAccess, type Role } from '@prepline/domain';
 import { Chip, ChipField, Field, Row } from '@/components/ui';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { teamStrings } from '@/i18n/team';

@@ -10,12 +10,12 @@ import {
   SectionHeader,
   type BadgeProps,
 } from '@/components/ui';
-import { useInviteActions, useInvites } from '@/hooks/useInvites';
+import { useInviteActions, useInvites } from '@/hooks/account/useInvites';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { describeErrorCode } from '@/i18n/errors';
 import { teamStrings } from '@/i18n/team';
-import { describeAccess } from '@/lib/team';
+import { describeAccess } from '@/lib/settings/team';
 import { joinDetails } from '@/lib/text';
 import { formatTimestampDate } from '@/lib/time';
 import { getErrorCode } from '@/services/api/ApiError';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, Icon, Row } from '@/components/ui';
 import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { getInitials } from '@/lib/team';
+import { getInitials } from '@/lib/settings/team';
 
 interface MemberCardProps {
   member: Member;

@@ -4,7 +4,7 @@ import { useMemo, useState } from 'react';
 import { CardList, EmptyState, SearchField, SectionHeader } from '@/components/ui';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { teamStrings } from '@/i18n/team';
-import { describeAccess, listTeamItems, type TeamListItem } from '@/lib/team';
+import { describeAccess, listTeamItems, type TeamListItem } from '@/lib/settings/team';
 import { joinDetails } from '@/lib/text';
 import { InviteList } from './InviteList';
 import { MemberCard } from './MemberCard';

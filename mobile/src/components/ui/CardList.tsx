@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopif
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { ItemKeyContext } from './ChangePulse';
 import { Column } from './Stack';
 

@@ -1,7 +1,7 @@
 import { noteSchema } from '@prepline/domain';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { commonStrings } from '@/i18n/common';
 import { closeSheet } from '@/stores/sheetStore';
 import { Button } from './Button';

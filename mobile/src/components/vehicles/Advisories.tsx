@@ -4,11 +4,11 @@ import { JobStateBadge } from '@/components/jobs/JobStateBadge';
 import { AppText, Badge, Button, ChoiceRow, Field, ListGroup, Row } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { jobStrings } from '@/i18n/jobs';
 import { advisoryStrings } from '@/i18n/vehicles';
 import { toggleItem } from '@/lib/toggleItem';
-import { addAdvisoryJob, findAdvisoryJob, formatAdvisory } from '@/lib/vehicleAdvisories';
+import { addAdvisoryJob, findAdvisoryJob, formatAdvisory } from '@/lib/vehicles/vehicleAdvisories';
 
 function AdvisoryRow({ vehicle, advisory }: { vehicle: Vehicle; advisory: string }) {
   const submitAction = useSubmitAction();

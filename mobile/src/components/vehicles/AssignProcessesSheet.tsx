@@ -25,7 +25,7 @@ import { useSettings } from '@/hooks/useWorkspaceState';
 import { checkInStrings, processStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
 import { toggleItem } from '@/lib/toggleItem';
-import { listRemainingPlans } from '@/lib/vehiclePlans';
+import { listRemainingPlans } from '@/lib/vehicles/vehiclePlans';
 import { closeSheet } from '@/stores/sheetStore';
 
 const MODE_SEGMENTS = (['active', 'pending'] as const).map((value) => ({ value, label: processStrings.modes[value] }));

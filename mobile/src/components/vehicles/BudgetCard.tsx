@@ -1,7 +1,7 @@
 import { sumCommittedPence, type Vehicle } from '@prepline/domain';
 import { AppText, Badge, Card, Column, ProgressBar, Row } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { vehicleBudgetStrings as strings } from '@/i18n/vehicles';
 import { formatPence } from '@/lib/money';
 import { openSheet } from '@/stores/sheetStore';

@@ -1,13 +1,13 @@
 import { actions, sumCommittedPence, type Vehicle } from '@prepline/domain';
 import { z } from 'zod';
 import { Button, MoneyField, Sheet } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { vehicleBudgetStrings as strings } from '@/i18n/vehicles';
-import { moneyInputSchema } from '@/lib/inputSchemas';
+import { moneyInputSchema } from '@/lib/vehicles/inputSchemas';
 import { formatPence, formatPenceInput } from '@/lib/money';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 
 const budgetFormSchema = z.object({ budgetPence: moneyInputSchema });

@@ -1,11 +1,11 @@
 import { actions, findOpenHold, holdReasonSchema, holdSchema, type Vehicle } from '@prepline/domain';
 import { Button, ChipField, Sheet, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { holdStrings } from '@/i18n/holds';
 import { pickChangedFields } from '@/lib/pickChangedFields';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 import { QuickDateField } from './QuickDateField';
 

@@ -1,13 +1,13 @@
 import type { VehicleLookup } from '@prepline/domain';
 import { AppText, Badge, Banner, Button, Card, Column, Divider, Row, Skeleton } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import type { LookupStatus } from '@/hooks/useVehicleLookup';
+import type { LookupStatus } from '@/hooks/vehicles/useVehicleLookup';
 import { commonStrings } from '@/i18n/common';
 import { checkInStrings, lookupStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
-import { listHistoryBadges, listTestBadges } from '@/lib/vehicleBadges';
-import type { VehicleFormValues } from '@/lib/vehicleForm';
-import { formatVehicleName } from '@/lib/vehicleText';
+import { listHistoryBadges, listTestBadges } from '@/lib/vehicles/vehicleBadges';
+import type { VehicleFormValues } from '@/lib/vehicles/vehicleForm';
+import { formatVehicleName } from '@/lib/vehicles/vehicleText';
 import { VehicleThumbnail } from './VehicleThumbnail';
 
 const STATUS_BANNERS = {

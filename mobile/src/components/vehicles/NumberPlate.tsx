@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { PLATE } from '@/constants/theme';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 const FONT_SIZES = { small: 17, medium: 20, large: 26 };
 

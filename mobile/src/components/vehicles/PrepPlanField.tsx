@@ -6,7 +6,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { checkInStrings } from '@/i18n/vehicles';
 import { sortByName } from '@/lib/settingNames';
-import { listPlanProcesses } from '@/lib/vehiclePlans';
+import { listPlanProcesses } from '@/lib/vehicles/vehiclePlans';
 
 export function PrepPlanField({
   value,

@@ -1,13 +1,13 @@
 import { actions, getDueDate, vehicleFieldsSchema, type Vehicle } from '@prepline/domain';
 import { Button, ListGroup, Sheet, SwitchRow } from '@/components/ui';
-import { useForm } from '@/hooks/useForm';
+import { useForm } from '@/hooks/forms/useForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { priorityStrings, vehicleStrings } from '@/i18n/vehicles';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { formatDate } from '@/lib/time';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { closeSheet } from '@/stores/sheetStore';
 import { QuickDateField } from './QuickDateField';
 

@@ -5,7 +5,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processStrings } from '@/i18n/vehicles';
-import { listStepsByProgress } from '@/lib/listStepsByProgress';
+import { listStepsByProgress } from '@/lib/vehicles/listStepsByProgress';
 import { openSheet } from '@/stores/sheetStore';
 import { ProcessMenuSheet } from './ProcessMenuSheet';
 

@@ -1,6 +1,6 @@
 import { Chip, Column, DateTimeField, Row, type FieldProps } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import { listQuickDates } from '@/lib/vehicleDates';
+import { listQuickDates } from '@/lib/vehicles/vehicleDates';
 
 interface QuickDateFieldProps extends FieldProps {
   value: string | null;

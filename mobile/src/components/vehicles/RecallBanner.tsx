@@ -1,7 +1,7 @@
 import { actions, hasOutstandingRecall, type Vehicle } from '@prepline/domain';
 import { Banner, ConfirmSheet } from '@/components/ui';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { recallStrings } from '@/i18n/vehicles';
 import { openSheet } from '@/stores/sheetStore';
 

@@ -1,11 +1,11 @@
 import type { Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { Button, ConfirmSheet } from '@/components/ui';
-import { useRestoreVehicle } from '@/hooks/useArchive';
+import { useRestoreVehicle } from '@/hooks/vehicles/useArchive';
 import { archiveStrings } from '@/i18n/archive';
 import { describeErrorCode } from '@/i18n/errors';
 import { checkInStrings } from '@/i18n/vehicles';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { getErrorCode } from '@/services/api/ApiError';
 import { openSheet } from '@/stores/sheetStore';
 import { showToast } from '@/stores/showToast';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { Row, StatTile } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import { useSiteVehicles } from '@/hooks/useVehicleIndex';
+import { useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { vehicleStrings } from '@/i18n/vehicles';
-import { matchesStatus, type StatusFilter } from '@/lib/vehicleFilters';
+import { matchesStatus, type StatusFilter } from '@/lib/vehicles/vehicleFilters';
 
 const TILES = [
   { status: 'in_prep', tone: 'primary' },

@@ -1,14 +1,14 @@
 import { getDueDate, type Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import { Button, DetailRow, ListGroup, Row } from '@/components/ui';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { priorityStrings, recallStrings, vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { getSiteName } from '@/lib/settingNames';
 import { formatDate, formatDateTime } from '@/lib/time';
-import { describeRecall } from '@/lib/vehicleBadges';
-import { formatRecordText } from '@/lib/vehicleText';
+import { describeRecall } from '@/lib/vehicles/vehicleBadges';
+import { formatRecordText } from '@/lib/vehicles/vehicleText';
 import { RepeatLookupButton } from './RepeatLookupButton';
 
 export function VehicleDetailsTab({ vehicle }: { vehicle: Vehicle }) {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Button, EmptyState } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
-import { useIndexedVehicles } from '@/hooks/useVehicleIndex';
+import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { archiveStrings } from '@/i18n/archive';
 import { vehicleStrings as strings } from '@/i18n/vehicles';

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Column, IconButton, OptionSheet, Row, SearchField, type Option } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useIndexedVehicles } from '@/hooks/useVehicleIndex';
+import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { listProcessOptions } from '@/lib/processOptions';
-import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicleFilters';
+import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicles/vehicleFilters';
 import { openSheet } from '@/stores/sheetStore';
 
 /** Below this, the search field needs the whole row to show its placeholder. */

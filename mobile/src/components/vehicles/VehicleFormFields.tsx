@@ -1,13 +1,13 @@
 import { vehicleLookupSchema } from '@prepline/domain';
 import { Banner, DateTimeField, Row, SelectField, TextField } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import type { Form } from '@/hooks/useForm';
+import type { Form } from '@/hooks/forms/useForm';
 import { useToday } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { listSiteOptions } from '@/lib/settingNames';
-import { getMileageWarning } from '@/lib/vehicleBadges';
-import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicleForm';
+import { getMileageWarning } from '@/lib/vehicles/vehicleBadges';
+import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
 
 const MILEAGE_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus

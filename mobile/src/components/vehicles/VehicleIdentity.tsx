@@ -1,7 +1,7 @@
 import type { VehicleFields } from '@prepline/domain';
 import type { ReactNode } from 'react';
 import { AppText, Column, Row } from '@/components/ui';
-import { formatVehicleDescription, getNamePlaceholder } from '@/lib/vehicleText';
+import { formatVehicleDescription, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
 import { NumberPlate } from './NumberPlate';
 import { VehicleThumbnail } from './VehicleThumbnail';
 

@@ -5,11 +5,11 @@ import { JobRow } from '@/components/jobs/JobRow';
 import { AppText, Button, Icon, ListGroup, Row, Touchable } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings as strings } from '@/i18n/vehicles';
-import { sortVehicleJobs } from '@/lib/jobLists';
+import { sortVehicleJobs } from '@/lib/jobs/jobLists';
 import { joinDetails } from '@/lib/text';
 
 /** A rejected job is not collapsible, because someone may still need to reopen it. */

@@ -3,7 +3,7 @@ import { AddJobSheet } from '@/components/jobs/AddJobSheet';
 import { ParkingCard } from '@/components/parking/ParkingCard';
 import { AppText, Button, Card, Row } from '@/components/ui';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { processStrings } from '@/i18n/vehicles';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { AppText, Touchable } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
-import { formatMakeAndModel } from '@/lib/vehicleText';
+import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import { NumberPlate } from './NumberPlate';
 import { PriorityBadge } from './PriorityBadge';
 

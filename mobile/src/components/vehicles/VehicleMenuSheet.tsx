@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 import { PrintRecordSheet } from '@/components/records/PrintRecordSheet';
 import { MenuSheet, type MenuItem } from '@/components/ui';
-import { useVehicleClosingActions } from '@/hooks/useVehicleClosingActions';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehicleClosingActions } from '@/hooks/vehicles/useVehicleClosingActions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { holdStrings } from '@/i18n/holds';
 import { findStrings } from '@/i18n/parking';
@@ -14,7 +14,7 @@ import {
   vehicleBudgetStrings,
   vehicleDetailStrings as strings,
 } from '@/i18n/vehicles';
-import { formatRegistration, formatVehicleName } from '@/lib/vehicleText';
+import { formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
 import { AssignProcessesSheet } from './AssignProcessesSheet';
 import { BudgetSheet } from './BudgetSheet';

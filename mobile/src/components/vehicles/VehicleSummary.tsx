@@ -16,7 +16,7 @@ import { vehicleDetailStrings, vehicleFieldStrings, vehicleStrings } from '@/i18
 import { formatPence } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
-import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicleText';
+import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
 import { PriorityBadge } from './PriorityBadge';
 
 export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {

@@ -4,7 +4,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processArchiveStrings } from '@/i18n/workflow';
 import { sortByName } from '@/lib/settingNames';
-import { restoreProcess } from '@/lib/workflowActions';
+import { restoreProcess } from '@/lib/settings/workflowActions';
 
 export function ArchivedProcessList() {
   const isReadOnly = useIsReadOnly();

@@ -4,8 +4,8 @@ import { ChoiceRow, ColourDot, Field, ListGroup, TextField } from '@/components/
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { prepPlanSettingStrings } from '@/i18n/workflow';
 import { toggleItem } from '@/lib/toggleItem';
-import { saveSetting } from '@/lib/workflowActions';
-import { createPrepPlanFormSchema, listOtherNames } from '@/lib/workflowForms';
+import { saveSetting } from '@/lib/settings/workflowActions';
+import { createPrepPlanFormSchema, listOtherNames } from '@/lib/settings/workflowForms';
 
 export function PrepPlanSheet({ plan }: { plan?: PrepPlan }) {
   const settings = useSettings();

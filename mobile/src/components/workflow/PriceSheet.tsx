@@ -2,8 +2,8 @@ import { actions, MAX_PANEL_COUNT, type PriceEntry, type Severity } from '@prepl
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Banner, ChipField } from '@/components/ui';
 import { priceStrings } from '@/i18n/workflow';
-import { saveSetting } from '@/lib/workflowActions';
-import { createPriceValues, priceFormSchema } from '@/lib/workflowForms';
+import { saveSetting } from '@/lib/settings/workflowActions';
+import { createPriceValues, priceFormSchema } from '@/lib/settings/workflowForms';
 import { PriceFields } from './PriceFields';
 
 const PANEL_OPTIONS = Array.from({ length: MAX_PANEL_COUNT }, (_, index) => ({

@@ -10,7 +10,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { processSettingStrings } from '@/i18n/workflow';
-import { moveProcess } from '@/lib/workflowActions';
+import { moveProcess } from '@/lib/settings/workflowActions';
 import { ProcessOrderRow } from './ProcessOrderRow';
 
 /** Reorders by drag, or by buttons for a screen reader or a glove. */

@@ -4,8 +4,8 @@ import { TextField } from '@/components/ui';
 import { PROCESS_COLOURS } from '@/constants/processColours';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processSettingStrings } from '@/i18n/workflow';
-import { saveProcess } from '@/lib/workflowActions';
-import { createProcessFormSchema, listOtherNames } from '@/lib/workflowForms';
+import { saveProcess } from '@/lib/settings/workflowActions';
+import { createProcessFormSchema, listOtherNames } from '@/lib/settings/workflowForms';
 import { ColourField } from './ColourField';
 
 function suggestColour(processes: readonly Process[]): string {

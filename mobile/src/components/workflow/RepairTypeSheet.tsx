@@ -4,8 +4,8 @@ import { SelectField, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { repairTypeStrings } from '@/i18n/workflow';
 import { listProcessOptions } from '@/lib/processOptions';
-import { saveRepairType } from '@/lib/workflowActions';
-import { createRepairTypeFormSchema, listOtherNames } from '@/lib/workflowForms';
+import { saveRepairType } from '@/lib/settings/workflowActions';
+import { createRepairTypeFormSchema, listOtherNames } from '@/lib/settings/workflowForms';
 
 export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
   const settings = useSettings();

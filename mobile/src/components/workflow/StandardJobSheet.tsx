@@ -4,8 +4,8 @@ import { SwitchRow, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { standardJobStrings } from '@/i18n/workflow';
-import { saveSetting } from '@/lib/workflowActions';
-import { createPriceValues, createStandardJobFormSchema } from '@/lib/workflowForms';
+import { saveSetting } from '@/lib/settings/workflowActions';
+import { createPriceValues, createStandardJobFormSchema } from '@/lib/settings/workflowForms';
 import { PriceFields } from './PriceFields';
 
 export function StandardJobSheet({ process, template }: { process: Process; template?: JobTemplate }) {

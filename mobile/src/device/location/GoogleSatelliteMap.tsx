@@ -3,8 +3,8 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MAP_COLOURS } from '@/constants/mapColours';
-import type { Coordinate } from '@/lib/geodesy';
-import type { MapRegion } from '@/lib/mapRegion';
+import type { Coordinate } from '@/lib/parking/geodesy';
+import type { MapRegion } from '@/lib/parking/mapRegion';
 import type { MapMarker, SatelliteMapProps } from './types';
 
 const CAMERA_ANIMATION_MS = 300;

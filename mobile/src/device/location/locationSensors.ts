@@ -13,7 +13,7 @@ import {
   type LocationSubscription,
 } from 'expo-location';
 import { Platform } from 'react-native';
-import { normaliseDegrees } from '@/lib/geodesy';
+import { normaliseDegrees } from '@/lib/parking/geodesy';
 import type { LocationAccess, LocationSensors } from './types';
 
 const UNKNOWN_HEADING = -1;

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
-import type { Coordinate } from '@/lib/geodesy';
-import type { MapRegion } from '@/lib/mapRegion';
-import type { PositionFix } from '@/lib/positionFix';
+import type { Coordinate } from '@/lib/parking/geodesy';
+import type { MapRegion } from '@/lib/parking/mapRegion';
+import type { PositionFix } from '@/lib/parking/positionFix';
 
 export type LocationAccess = 'undetermined' | 'denied' | 'services_off' | 'approximate' | 'granted';
 

@@ -1,6 +1,6 @@
 import { addCalendarDays, compareStrings, getDayStart, type Settings, type WorkspaceState } from '@prepline/domain';
 import { startOfMinute } from 'date-fns';
-import type { IndexedVehicle } from '../createVehicleIndex';
+import type { IndexedVehicle } from '@/lib/vehicles/createVehicleIndex';
 import { memoiseByIdentity, memoiseByKey, memoiseLast } from '../memoise';
 import { formatDate } from '../time';
 import { listClockItems } from './listClockItems';

@@ -1,7 +1,7 @@
 import type { LocalNotification } from '@/device/notifications/types';
 import { inboxStrings } from '@/i18n/inbox';
 import { joinDetails } from '../text';
-import { formatRegistration } from '../vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import type { InboxItem } from './types';
 
 const MAX_SEPARATE_NOTIFICATIONS = 3;

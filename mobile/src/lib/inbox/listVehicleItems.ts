@@ -1,13 +1,13 @@
 import { addCalendarDays, findOpenHold, getLater, isJobOpen, isVehicleOverdue } from '@prepline/domain';
 import { activityStrings } from '@/i18n/activity';
 import { inboxItemStrings as strings } from '@/i18n/inbox';
-import type { IndexedVehicle } from '../createVehicleIndex';
-import { isDamageDraft } from '../damageItems';
-import { isAwaitingApproval, sortVehicleJobs } from '../jobLists';
-import { formatJobEstimate, getJobPath } from '../jobText';
+import type { IndexedVehicle } from '@/lib/vehicles/createVehicleIndex';
+import { isDamageDraft } from '@/lib/damage/damageItems';
+import { isAwaitingApproval, sortVehicleJobs } from '@/lib/jobs/jobLists';
+import { formatJobEstimate, getJobPath } from '@/lib/jobs/jobText';
 import { getMemberName, getProcessName } from '../settingNames';
 import { joinDetails } from '../text';
-import { formatMakeAndModel } from '../vehicleText';
+import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import { managesSite } from './managesSite';
 import type { InboxContext, InboxItem } from './types';
 

@@ -1,5 +1,5 @@
 import { compareStrings, type Job, type Vehicle } from '@prepline/domain';
-import { listConfirmedDamage } from '../damageItems';
+import { listConfirmedDamage } from '@/lib/damage/damageItems';
 
 export function listCompletedJobs(vehicle: Vehicle): Job[] {
   return vehicle.jobs

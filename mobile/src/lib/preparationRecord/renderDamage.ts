@@ -7,7 +7,7 @@ import {
 } from '@/constants/carDiagram';
 import { getAreaLabel, getDamageTypeLabel, getSeverityLabel } from '@/i18n/damage';
 import { recordStrings } from '@/i18n/records';
-import { listConfirmedDamage } from '../damageItems';
+import { listConfirmedDamage } from '@/lib/damage/damageItems';
 import { joinDetails } from '../text';
 import { markup, type Markup } from './markup';
 import { listUploadedPhotoIds } from './recordContents';

@@ -3,7 +3,7 @@ import { vehicleFieldStrings as labels } from '@/i18n/vehicles';
 import { getSiteName } from '../settingNames';
 import { joinDetails } from '../text';
 import { formatDate, formatTimestampDate } from '../time';
-import { formatRecordText, formatRegistration, formatVehicleName } from '../vehicleText';
+import { formatRecordText, formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
 import { markup, type Markup } from './markup';
 import { renderDamage, type PhotoUris } from './renderDamage';
 import { renderCompletedWork, renderOutstandingWork, type WorkSource } from './renderWork';

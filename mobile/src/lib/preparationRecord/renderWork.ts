@@ -9,7 +9,7 @@ import {
 } from '@prepline/domain';
 import { jobStrings } from '@/i18n/jobs';
 import { recordStrings } from '@/i18n/records';
-import { listJobTimeEntries } from '../jobText';
+import { listJobTimeEntries } from '@/lib/jobs/jobText';
 import { formatPence } from '../money';
 import { getMemberName, getProcessName } from '../settingNames';
 import { joinDetails } from '../text';

@@ -3,9 +3,9 @@ import { NewPasswordField } from '@/components/auth/NewPasswordField';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, EmailField, Screen, SectionHeader, TextField } from '@/components/ui';
-import { useAuth } from '@/hooks/useAuth';
-import { useFocusOrder } from '@/hooks/useFocusOrder';
-import { useForm } from '@/hooks/useForm';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
+import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
 
 const INITIAL_VALUES = { workspaceName: '', siteName: '', displayName: '', email: '', password: '' };

@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, Button, EmailField, Screen } from '@/components/ui';
-import { useAuth } from '@/hooks/useAuth';
-import { useForm } from '@/hooks/useForm';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
 
 function openResetScreen(email: string): void {

@@ -6,9 +6,9 @@ import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, Banner, Screen } from '@/components/ui';
-import { useAuth } from '@/hooks/useAuth';
-import { useFocusOrder } from '@/hooks/useFocusOrder';
-import { useForm } from '@/hooks/useForm';
+import { useAuth } from '@/hooks/account/useAuth';
+import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
+import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
 
 function ResetPasswordForm({ email }: { email: string }) {

@@ -7,10 +7,10 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { useToday } from '@/hooks/useNow';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
-import { listWeekStartDates } from '@/lib/timesheets';
+import { listWeekStartDates } from '@/lib/clock/timesheets';
 
 function MemberTimesheet() {
   const { uid, week } = useLocalSearchParams<{ uid: string; week?: string }>();

@@ -8,7 +8,7 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { SegmentedControl } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import { useMemberTimesheets } from '@/hooks/useTimeRecords';
+import { useMemberTimesheets } from '@/hooks/clock/useTimeRecords';
 import { timesheetStrings } from '@/i18n/clock';
 
 function Timesheets() {

@@ -9,13 +9,13 @@ import { ReviewItemList } from '@/components/damage/ReviewItemList';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { Banner, Button, ConfirmSheet, Row } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
-import { useDamageReview } from '@/hooks/useDamageReview';
-import { useDamageMedia } from '@/hooks/useMediaQueue';
+import { useDamageReview } from '@/hooks/damage/useDamageReview';
+import { useDamageMedia } from '@/hooks/sync/useMediaQueue';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { damageStrings, reviewStrings } from '@/i18n/damage';
-import { getDraftStatus } from '@/lib/damageMedia';
+import { getDraftStatus } from '@/lib/damage/damageMedia';
 import { openSheet } from '@/stores/sheetStore';
 
 interface CheckDamageScreenProps {

@@ -6,10 +6,10 @@ import { DamageReporter } from '@/components/damage/DamageReporter';
 import { JobRow } from '@/components/jobs/JobRow';
 import { ListGroup, Row } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
-import { useDamageMedia } from '@/hooks/useMediaQueue';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useDamageMedia } from '@/hooks/sync/useMediaQueue';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { damageStrings } from '@/i18n/damage';
-import { findDamageJob } from '@/lib/damageItems';
+import { findDamageJob } from '@/lib/damage/damageItems';
 
 export function ConfirmedDamageScreen({
   vehicle,

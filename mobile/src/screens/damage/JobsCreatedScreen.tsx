@@ -6,7 +6,7 @@ import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { reviewStrings } from '@/i18n/damage';
-import { formatEstimateTotal } from '@/lib/jobText';
+import { formatEstimateTotal } from '@/lib/jobs/jobText';
 import { showToast } from '@/stores/showToast';
 
 /** `isInert` is set at first, so that a double tap on "Create jobs" does not also request them. */

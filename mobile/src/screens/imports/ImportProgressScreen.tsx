@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { AppText, Button, EmptyState, ProgressBar } from '@/components/ui';
-import type { StockImport } from '@/hooks/useStockImport';
+import type { StockImport } from '@/hooks/imports/useStockImport';
 import { importStrings } from '@/i18n/imports';
 
 export function ImportProgressScreen({ stockImport }: { stockImport: StockImport }) {

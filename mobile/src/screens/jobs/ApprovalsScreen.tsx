@@ -5,10 +5,10 @@ import { RoleGate } from '@/components/shell/RoleGate';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { CardList, EmptyState } from '@/components/ui';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
-import { useIndexedVehicles } from '@/hooks/useVehicleIndex';
+import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { approvalStrings } from '@/i18n/jobs';
-import { isAwaitingApproval } from '@/lib/jobLists';
-import { formatEstimateTotal } from '@/lib/jobText';
+import { isAwaitingApproval } from '@/lib/jobs/jobLists';
+import { formatEstimateTotal } from '@/lib/jobs/jobText';
 
 function Approvals() {
   const entries = useIndexedVehicles();

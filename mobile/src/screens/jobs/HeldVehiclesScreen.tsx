@@ -4,10 +4,10 @@ import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { Card, CardList, EmptyState } from '@/components/ui';
-import { useJobVehicles } from '@/hooks/useJobVehicles';
+import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { holdStrings } from '@/i18n/holds';
 import { boardStrings } from '@/i18n/jobs';
-import { listHeldVehicles } from '@/lib/jobBoard';
+import { listHeldVehicles } from '@/lib/jobs/jobBoard';
 
 export function HeldVehiclesScreen() {
   const vehicles = useJobVehicles();

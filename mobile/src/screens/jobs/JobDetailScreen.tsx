@@ -17,13 +17,13 @@ import { AppText, Button, Card, ColourBadge, IconButton, Row } from '@/component
 import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
 import { SPACING } from '@/constants/theme';
-import { useJobControls } from '@/hooks/useJobControls';
+import { useJobControls } from '@/hooks/jobs/useJobControls';
 import { useIsReadOnly } from '@/hooks/useNow';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { jobStrings } from '@/i18n/jobs';
-import type { VehicleJob } from '@/lib/jobLists';
+import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { openSheet } from '@/stores/sheetStore';
 
 function JobDetail({ vehicle, job }: VehicleJob) {

@@ -6,14 +6,14 @@ import { CurrentJob } from '@/components/jobs/CurrentJob';
 import { JobCard } from '@/components/jobs/JobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
-import { useRunningJob, useShiftLabel } from '@/hooks/useClock';
-import { useJobVehicles } from '@/hooks/useJobVehicles';
+import { useRunningJob, useShiftLabel } from '@/hooks/clock/useClock';
+import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { useToday } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { useIsManager, useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { boardStrings, jobListStrings } from '@/i18n/jobs';
-import { groupJobsByStage, JOB_STAGES, type JobStage } from '@/lib/jobLists';
+import { groupJobsByStage, JOB_STAGES, type JobStage } from '@/lib/jobs/jobLists';
 
 const BOARD_SEGMENT = { value: 'board', label: boardStrings.title } as const;
 

@@ -6,9 +6,9 @@ import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
 import { ProcessGate } from '@/components/workflow/ProcessGate';
-import { useJobVehicles } from '@/hooks/useJobVehicles';
+import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { boardStrings } from '@/i18n/jobs';
-import { QUEUE_STATES, summariseProcess, type QueueState } from '@/lib/jobBoard';
+import { QUEUE_STATES, summariseProcess, type QueueState } from '@/lib/jobs/jobBoard';
 
 function ProcessQueue({ process }: { process: Process }) {
   const vehicles = useJobVehicles();

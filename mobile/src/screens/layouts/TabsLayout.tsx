@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { TabBar } from '@/components/shell/TabBar';
-import { useNotificationNavigation } from '@/hooks/useNotificationNavigation';
+import { useNotificationNavigation } from '@/hooks/inbox/useNotificationNavigation';
 
 export function TabsLayout() {
   useNotificationNavigation();

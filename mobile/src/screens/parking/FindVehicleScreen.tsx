@@ -8,10 +8,10 @@ import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, EmptyState } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useIsReadOnly } from '@/hooks/useNow';
-import { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/parking/usePosition';
 import { findStrings, parkingStrings } from '@/i18n/parking';
-import type { Coordinate } from '@/lib/geodesy';
-import { getParkingCoordinate, selectLatestFix } from '@/lib/positionFix';
+import type { Coordinate } from '@/lib/parking/geodesy';
+import { getParkingCoordinate, selectLatestFix } from '@/lib/parking/positionFix';
 
 function Guidance({ destination, accuracyM }: { destination: Coordinate; accuracyM: number | null }) {
   const position = usePosition(selectLatestFix);

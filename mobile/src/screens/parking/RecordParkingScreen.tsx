@@ -8,10 +8,10 @@ import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, IconButton, TextField } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { SPACING } from '@/constants/theme';
-import { useParkingForm } from '@/hooks/useParkingForm';
-import { usePosition } from '@/hooks/usePosition';
+import { useParkingForm } from '@/hooks/parking/useParkingForm';
+import { usePosition } from '@/hooks/parking/usePosition';
 import { parkingStrings } from '@/i18n/parking';
-import { selectBestFix } from '@/lib/positionFix';
+import { selectBestFix } from '@/lib/parking/positionFix';
 
 function RecordParking({ vehicle }: { vehicle: Vehicle }) {
   const position = usePosition(selectBestFix);

@@ -5,7 +5,7 @@ import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { AppText, ListGroup } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
-import { useReportFilter } from '@/hooks/useReportFilter';
+import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { useMember } from '@/hooks/useWorkspaceState';
 import { exportStrings } from '@/i18n/exports';
 import { createCsvExportRequest, createWorkspaceExportRequest } from '@/services/api/exports';

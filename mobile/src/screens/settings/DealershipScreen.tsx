@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { SelectField, TextField } from '@/components/ui';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useSettingsForm } from '@/hooks/forms/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { dealershipStrings } from '@/i18n/dealership';
-import { createDealershipFormValues, dealershipFormSchema, listTimeZoneOptions } from '@/lib/dealershipForm';
+import { createDealershipFormValues, dealershipFormSchema, listTimeZoneOptions } from '@/lib/settings/dealershipForm';
 
 function DealershipForm() {
   const workspace = useWorkspace();

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { DeletionForm } from '@/components/account/DeletionForm';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { Button, EmptyState, ListRow } from '@/components/ui';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { accountStrings } from '@/i18n/account';
-import { isLastAdmin } from '@/lib/team';
+import { isLastAdmin } from '@/lib/settings/team';
 
 function LastAdminNotice() {
   return (

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { DeletionForm } from '@/components/account/DeletionForm';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { ListRow } from '@/components/ui';
-import { useAccount } from '@/hooks/useAccount';
+import { useAccount } from '@/hooks/account/useAccount';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { accountStrings } from '@/i18n/account';
-import { listAccountHolders } from '@/lib/team';
+import { listAccountHolders } from '@/lib/settings/team';
 
 export function DeleteWorkspaceScreen() {
   const { name } = useWorkspace();

@@ -3,11 +3,11 @@ import { SettingsFormScreen } from '@/components/settings/SettingsFormScreen';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { AccessFields } from '@/components/team/AccessFields';
 import { EmailField } from '@/components/ui';
-import { useInviteActions } from '@/hooks/useInvites';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useInviteActions } from '@/hooks/account/useInvites';
+import { useSettingsForm } from '@/hooks/forms/useSettingsForm';
 import { authStrings } from '@/i18n/auth';
 import { teamStrings } from '@/i18n/team';
-import { inviteFormSchema } from '@/lib/memberForm';
+import { inviteFormSchema } from '@/lib/settings/memberForm';
 
 const INITIAL_VALUES: NewInviteInput = { email: '', role: 'process_user', siteIds: [], processIds: [] };
 

@@ -11,12 +11,12 @@ import { DeactivateRow } from '@/components/team/DeactivateRow';
 import { MemberCard } from '@/components/team/MemberCard';
 import { Banner, Button, TextField } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useSettingsForm } from '@/hooks/forms/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { teamStrings } from '@/i18n/team';
-import { memberFormSchema } from '@/lib/memberForm';
-import { listAccountHolders } from '@/lib/team';
+import { memberFormSchema } from '@/lib/settings/memberForm';
+import { listAccountHolders } from '@/lib/settings/team';
 
 function MemberForm({ member }: { member: Member }) {
   const isCurrentMember = useMember().uid === member.uid;

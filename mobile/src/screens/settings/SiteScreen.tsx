@@ -6,7 +6,7 @@ import { RoleGate } from '@/components/shell/RoleGate';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { TextField } from '@/components/ui';
 import { useAdapters } from '@/hooks/useServices';
-import { useSettingsForm } from '@/hooks/useSettingsForm';
+import { useSettingsForm } from '@/hooks/forms/useSettingsForm';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { siteStrings } from '@/i18n/dealership';

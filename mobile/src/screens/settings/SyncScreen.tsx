@@ -4,16 +4,16 @@ import { RefusedMediaCard } from '@/components/sync/RefusedMediaCard';
 import { RejectedGroupCard } from '@/components/sync/RejectedGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
-import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useMemberServices } from '@/hooks/useServices';
-import { useUnsentWork } from '@/hooks/useUnsentWork';
+import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { mediaStrings } from '@/i18n/media';
 import { syncStrings } from '@/i18n/sync';
 import { describeOperation } from '@/lib/describeOperation';
 import { joinDetails } from '@/lib/text';
 import { formatDateTime } from '@/lib/time';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 const MAX_LISTED_ENTRIES = 50;
 

@@ -6,7 +6,7 @@ import { CardList, EmptyState, SearchField, Skeleton } from '@/components/ui';
 import { ArchivedVehicleCard } from '@/components/vehicles/ArchivedVehicleCard';
 import { ArchiveError } from '@/components/vehicles/ArchiveError';
 import { SPACING } from '@/constants/theme';
-import { useArchiveSearch } from '@/hooks/useArchive';
+import { useArchiveSearch } from '@/hooks/vehicles/useArchive';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { archiveStrings as strings } from '@/i18n/archive';
 import { vehicleStrings } from '@/i18n/vehicles';

@@ -5,7 +5,7 @@ import { Skeleton } from '@/components/ui';
 import { ArchiveError } from '@/components/vehicles/ArchiveError';
 import { RestoreVehicleButton } from '@/components/vehicles/RestoreVehicleButton';
 import { VehicleDetail } from '@/components/vehicles/VehicleDetail';
-import { useArchivedVehicle } from '@/hooks/useArchive';
+import { useArchivedVehicle } from '@/hooks/vehicles/useArchive';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useIsManager, useVehicle } from '@/hooks/useWorkspaceState';
 import { archiveStrings } from '@/i18n/archive';

@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { Banner } from '@/components/ui';
 import { CheckInForm } from '@/components/vehicles/CheckInForm';
-import type { CheckInResult } from '@/hooks/useCheckInForm';
+import type { CheckInResult } from '@/hooks/vehicles/useCheckInForm';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { checkInStrings } from '@/i18n/vehicles';
 import { getDefaultSiteId } from '@/lib/settingNames';
-import { formatRegistration } from '@/lib/vehicleText';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 export function CheckInScreen() {
   const siteId = getDefaultSiteId(useSettings(), useSiteFilter().siteIds);

@@ -5,11 +5,11 @@ import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Banner, Button, ListGroup, SwitchRow, TextField } from '@/components/ui';
 import { ExistingVehicleBanner } from '@/components/vehicles/ExistingVehicleBanner';
 import { DescriptionFields, StockFields } from '@/components/vehicles/VehicleFormFields';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useEditVehicleForm } from '@/hooks/useEditVehicleForm';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useEditVehicleForm } from '@/hooks/vehicles/useEditVehicleForm';
 import { commonStrings } from '@/i18n/common';
 import { lookupStrings, vehicleDetailStrings, vehicleFieldStrings } from '@/i18n/vehicles';
-import { formatVehicleDescription } from '@/lib/vehicleText';
+import { formatVehicleDescription } from '@/lib/vehicles/vehicleText';
 
 function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
   const { form, lookup, lookupStatus, existingVehicle, isDuplicate, ...editor } = useEditVehicleForm(vehicle);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, Row } from '@/components/ui';
 import { VehicleDetail } from '@/components/vehicles/VehicleDetail';
-import { useVehiclePermissions } from '@/hooks/useVehiclePermissions';
+import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { damageStrings } from '@/i18n/damage';
 import { parkingStrings } from '@/i18n/parking';
 

@@ -13,11 +13,11 @@ import { VehicleList } from '@/components/vehicles/VehicleList';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsReadOnly, useToday } from '@/hooks/useNow';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
-import { useIndexedVehicles, useSiteVehicles } from '@/hooks/useVehicleIndex';
+import { useIndexedVehicles, useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useIsManager, useWorkspace } from '@/hooks/useWorkspaceState';
 import { checkInStrings, vehicleStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
-import { filterVehicles, hasFilters, NO_FILTERS, sortVehicles, type SortOrder } from '@/lib/vehicleFilters';
+import { filterVehicles, hasFilters, NO_FILTERS, sortVehicles, type SortOrder } from '@/lib/vehicles/vehicleFilters';
 
 export function VehiclesScreen() {
   const workspace = useWorkspace();

@@ -1,6 +1,6 @@
 import { getCalendarDate } from '@prepline/domain';
 import type { Notifications } from '@/device/notifications/types';
-import { createVehicleIndex } from '@/lib/createVehicleIndex';
+import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createNotifications } from '@/lib/inbox/createNotifications';
 import type { MemberServices } from '../openMemberServices';
 import { getInbox } from './getInbox';

@@ -1,6 +1,6 @@
 import type { UploadRequest } from '@/device/capture/types';
 import type { Adapters } from '@/device/types';
-import { isDamageDraft } from '@/lib/damageItems';
+import { isDamageDraft } from '@/lib/damage/damageItems';
 import type { QueuedMedia } from '@/types/media';
 import { ApiError } from '../api/ApiError';
 import { analyseDamage } from '../api/damage';

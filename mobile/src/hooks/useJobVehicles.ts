@@ -1,9 +1,0 @@
-import type { Vehicle } from '@prepline/domain';
-import { useMemo } from 'react';
-import { useSiteVehicles } from './useVehicleIndex';
-
-/** The vehicles whose jobs are listed: those that pass the site filter, most urgent first. */
-export function useJobVehicles(): readonly Vehicle[] {
-  const entries = useSiteVehicles();
-  return useMemo(() => entries.map((entry) => entry.vehicle), [entries]);
-}

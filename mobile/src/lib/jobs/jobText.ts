@@ -1,0 +1,81 @@
+import {
+  listProcessSteps,
+  sumEstimates,
+  type EstimateTotal,
+  type Job,
+  type Settings,
+  type StartBlocker,
+  type TimeEntry,
+  type Vehicle,
+} from '@prepline/domain';
+import { actualCostStrings, jobStrings } from '@/i18n/jobs';
+import { formatPence } from '@/lib/money';
+
+export function listJobTimeEntries(vehicle: Vehicle, job: Job): TimeEntry[] {
+  return vehicle.timeEntries.filter((entry) => entry.jobId === job.id);
+}
+
+/** The members whose timer is running on the job. */
+export function listWorkingUids(vehicle: Vehicle, job: Job): string[] {
+  return listJobTimeEntries(vehicle, job)
+    .filter((entry) => entry.end === null)
+    .map((entry) => entry.uid);
+}
+
+/** The job's state as users see it, which adds Paused, Cancelled and a test's result. */
+export function getDisplayState(vehicle: Vehicle, job: Job): keyof typeof jobStrings.states {
+  if (job.cancelledAt !== null) return 'cancelled';
+  if (job.testResult !== null) return job.testResult === 'pass' ? 'passed' : 'failed';
+  const isPaused = job.state === 'in_progress' && listWorkingUids(vehicle, job).length === 0;
+  return isPaused ? 'paused' : job.state;
+}
+
+export function formatJobEstimate(job: Pick<Job, 'isPriceMissing' | 'estimatePence'>): string {
+  return job.isPriceMissing ? jobStrings.noPrice : formatPence(job.estimatePence);
+}
+
+/** The actual cost once it is recorded, otherwise the estimate. */
+export function formatJobCost(job: Job): string {
+  return job.actualPence === null
+    ? formatJobEstimate(job)
+    : actualCostStrings.formatActual(formatPence(job.actualPence));
+}
+
+/** "£245.00" or "£245.00 plus 1 unpriced" */
+export function formatTotal({ totalPence, unpricedCount }: EstimateTotal): string {
+  return unpricedCount > 0
+    ? `${formatPence(totalPence)} ${jobStrings.formatUnpriced(unpricedCount)}`
+    : formatPence(totalPence);
+}
+
+export function formatEstimateTotal(jobs: readonly Job[]): string {
+  return formatTotal(sumEstimates(jobs));
+}
+
+/** "£20.00 over the estimate", or undefined when there is no difference to state. */
+export function describeCostVariance({ actualPence, estimatePence, isPriceMissing }: Job): string | undefined {
+  if (actualPence === null || actualPence === estimatePence || isPriceMissing) return undefined;
+  const difference = formatPence(Math.abs(actualPence - estimatePence));
+  return actualPence > estimatePence
+    ? actualCostStrings.formatOver(difference)
+    : actualCostStrings.formatUnder(difference);
+}
+
+/** "Waiting for Workshop, MOT" */
+export function describeProcessWait(vehicle: Vehicle, settings: Settings): string {
+  const activeNames = listProcessSteps(vehicle, settings)
+    .filter(({ assignment }) => assignment.state === 'active')
+    .map(({ process }) => process.name);
+  return activeNames.length > 0
+    ? jobStrings.formatWaitingFor(activeNames.join(', '))
+    : jobStrings.blockers.process_not_active;
+}
+
+export function describeStartBlocker(blocker: StartBlocker, vehicle: Vehicle, job: Job, settings: Settings): string {
+  if (blocker === 'approval_required' && job.state === 'planned') return jobStrings.notRequested;
+  return blocker === 'process_not_active' ? describeProcessWait(vehicle, settings) : jobStrings.blockers[blocker];
+}
+
+export function getJobPath(job: Pick<Job, 'id' | 'vehicleId'>): string {
+  return `/vehicles/${job.vehicleId}/jobs/${job.id}`;
+}
