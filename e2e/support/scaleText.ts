@@ -22,7 +22,9 @@ export function scaleText(page: Page, fontScale: number) {
       return requestedScale;
     }
 
-    const scaledStyles = [...document.querySelectorAll<HTMLElement>('#root [dir], input, textarea')].map((element) => {
+    const scaledStyles = [
+      ...document.querySelectorAll<HTMLElement>('#root [dir], #root [dir] span, input, textarea'),
+    ].map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const scaleLength = (length: string) => `${parseFloat(length) * getScale(element)}px`;
       return { element, style: { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) } };

@@ -10,12 +10,23 @@ import { signIn } from './steps';
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 const SETTLE_MS = 250;
 
-// The first variant runs last, so that the test continues at the default size.
-const VARIANTS = [
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 1 },
-  { name: 'dark-small', colorScheme: 'dark', viewport: { width: 320, height: 568 }, fontScale: 1 },
-  { name: 'large-text', colorScheme: 'light', viewport: { width: 390, height: 844 }, fontScale: 2 },
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+
+// The default variant is last, so that the test continues in it.
+const PHONE_VARIANTS = [
+  { name: 'large-text', colorScheme: 'light', viewport: PHONE, fontScale: 2 },
+  { name: 'light-small', colorScheme: 'light', viewport: SMALL_PHONE, fontScale: 1 },
+  { name: 'dark-small', colorScheme: 'dark', viewport: SMALL_PHONE, fontScale: 1 },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE, fontScale: 1 },
+  { name: 'light', colorScheme: 'light', viewport: PHONE, fontScale: 1 },
 ] as const;
+const TABLET_VARIANT = {
+  name: 'tablet',
+  colorScheme: 'light',
+  viewport: { width: 1024, height: 768 },
+  fontScale: 1,
+} as const;
 
 /** Adds `signInToDemo`. The tests of one worker share the demo dealership, so they should not change it much. */
 export const test = base.extend<{ signInToDemo: (account: keyof typeof DEMO_ACCOUNTS) => Promise<void> }>({
@@ -37,14 +48,16 @@ async function checkAccessibility(page: Page, screenName: string) {
   expect.soft(problems, `accessibility of ${screenName}`).toEqual([]);
 }
 
-/** Saves the screen in each variant and checks its accessibility. */
-export async function captureScreen(page: Page, screenName: string) {
-  for (const { name, colorScheme, viewport, fontScale } of [...VARIANTS].reverse()) {
+/** Saves the screen in each variant and checks its accessibility in light and in dark. */
+export async function captureScreen(page: Page, screenName: string, { includesTablet = false } = {}) {
+  const variants = includesTablet ? [TABLET_VARIANT, ...PHONE_VARIANTS] : PHONE_VARIANTS;
+  for (const { name, colorScheme, viewport, fontScale } of variants) {
+    await scaleText(page, 1);
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    await scaleText(page, fontScale);
+    if (fontScale !== 1) await scaleText(page, fontScale);
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${screenName}.png` });
+    if (name === colorScheme) await checkAccessibility(page, `${screenName} (${name})`);
   }
-  await checkAccessibility(page, screenName);
 }
