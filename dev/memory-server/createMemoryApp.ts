@@ -7,7 +7,7 @@ export function createMemoryApp(server: MemoryServer): Express {
   const app = express();
 
   app.get('/events', (request, response, next) => {
-    const caller = server.authenticate(request.headers.authorization);
+    const caller = server.authenticateCaller(request.headers.authorization);
     if (!caller) return next();
     response.writeHead(200, { 'Content-Type': 'text/event-stream' });
     const sendEvent = (name: string) => response.write(`event: ${name}\ndata: {}\n\n`);

@@ -49,7 +49,7 @@ export function createMemoryServer({
     return workspace && member && { workspace, member };
   }
 
-  function authenticate(authorization = '') {
+  function authenticateCaller(authorization = '') {
     return findCaller(accessTokens.get(authorization.replace('Bearer ', '')));
   }
 
@@ -83,7 +83,7 @@ export function createMemoryServer({
   }
 
   function handleMemberRequest({ route, authorization, query, body }: MemoryRequest): MemoryResponse {
-    const caller = authenticate(authorization);
+    const caller = authenticateCaller(authorization);
     if (!caller) return createError(401, 'unauthenticated');
     const { workspace, member } = caller;
     if (route === 'POST /sync/push')
@@ -98,7 +98,7 @@ export function createMemoryServer({
     workspaces,
     accessTokens,
     refreshTokens,
-    authenticate,
+    authenticateCaller,
 
     handleRequest(request: MemoryRequest): MemoryResponse {
       try {

@@ -143,7 +143,7 @@ it.for([{ isStartSynced: false }, { isStartSynced: true }])(
     if (isStartSynced) await valeterPhone.sync();
 
     advanceMinutes(10);
-    await dealership.admin.perform(actions.cancelJob(jobs[0]));
+    await dealership.admin.performAction(actions.cancelJob(jobs[0]));
     advanceMinutes(20);
     await valeterPhone.submit(actions.completeJob(jobs[0]));
     advanceMinutes(45);
@@ -157,9 +157,9 @@ it('sends a rejected operation again on retry', async ({ dealership, phone }) =>
   const { id } = await dealership.checkIn();
   await phone.sync();
   await phone.submit(actions.updateVehicle(id, { stockNo: 'U1' }));
-  await dealership.admin.perform(actions.archiveVehicle(id));
+  await dealership.admin.performAction(actions.archiveVehicle(id));
   await phone.sync();
-  await dealership.admin.perform(actions.restoreVehicle(id));
+  await dealership.admin.performAction(actions.restoreVehicle(id));
 
   await phone.getMemberServices().replica.resend(phone.getState().outbox);
   await phone.sync();

@@ -52,7 +52,7 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
     const existingVehicle = await dealership.checkIn();
     const duplicate = buildCheckIn('ab12 cde');
     await admin.push(duplicate);
-    await admin.perform(actions.archiveVehicle(existingVehicle.id));
+    await admin.performAction(actions.archiveVehicle(existingVehicle.id));
 
     expect(await admin.push(duplicate)).toMatchObject([
       { status: 409, code: 'duplicate_registration', existingId: existingVehicle.id },
@@ -68,7 +68,7 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
   it('leaves an existing record unchanged by a second set', async () => {
     const { id } = await dealership.checkIn();
 
-    await admin.perform(actions.checkInVehicle(id, { registration: 'YK71RTO', siteId: dealership.siteId }));
+    await admin.performAction(actions.checkInVehicle(id, { registration: 'YK71RTO', siteId: dealership.siteId }));
 
     expect((await admin.getVehicle(id)).registration).toBe('AB12CDE');
   });
@@ -109,10 +109,10 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
 
   it('refuses to restore a vehicle whose registration is active again', async () => {
     const { id } = await dealership.checkIn();
-    await admin.perform(actions.archiveVehicle(id));
+    await admin.performAction(actions.archiveVehicle(id));
     await dealership.checkIn();
 
-    expect(await admin.attempt(actions.restoreVehicle(id))).toMatchObject([{ code: 'duplicate_registration' }]);
+    expect(await admin.attemptAction(actions.restoreVehicle(id))).toMatchObject([{ code: 'duplicate_registration' }]);
   });
 
   it('delivers three changes of one version across pages of two, and a write between the pages', async () => {
@@ -149,7 +149,7 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
     const { id } = await dealership.checkIn();
     const { cursor } = await admin.pull();
 
-    await admin.perform(actions.archiveVehicle(id));
+    await admin.performAction(actions.archiveVehicle(id));
 
     expect(await admin.pull(cursor)).toMatchObject({ vehicles: [], removedVehicleIds: [id] });
   });
@@ -161,7 +161,7 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
   it('returns the latest 30 activity events and 5 parking fixes', async () => {
     const { id } = await dealership.checkIn();
 
-    await admin.perform(combineActions(...Array(40).fill(actions.recordParking(id, { bayNote: 'Row C' }))));
+    await admin.performAction(combineActions(...Array(40).fill(actions.recordParking(id, { bayNote: 'Row C' }))));
 
     const { activityEvents, parkingFixes } = await admin.getVehicle(id);
     expect([activityEvents[0].sequence, activityEvents.at(-1).sequence, parkingFixes.length]).toEqual([12, 41, 5]);
@@ -170,7 +170,9 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
   it('pauses a timer on a vehicle that the push does not address', async () => {
     const firstVehicle = await dealership.checkIn({ processes: ['Valet'] });
     const secondVehicle = await dealership.checkIn({ registration: 'YK71RTO', processes: ['Valet'] });
-    await admin.perform(combineActions(actions.clockIn(dealership.siteId), actions.startJob(firstVehicle.jobs[0])));
+    await admin.performAction(
+      combineActions(actions.clockIn(dealership.siteId), actions.startJob(firstVehicle.jobs[0])),
+    );
     const start = new Date().toISOString();
 
     await admin.push(
@@ -190,7 +192,7 @@ describe.each(BACKENDS)('the sync contract on $name', ({ start }) => {
   });
 
   it("withholds colleagues' clock entries from a process user", async () => {
-    await admin.perform(actions.clockIn(dealership.siteId));
+    await admin.performAction(actions.clockIn(dealership.siteId));
 
     expect((await (await dealership.addMember('process_user')).pull()).clockEntries).toEqual([]);
   });

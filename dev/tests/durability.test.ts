@@ -112,7 +112,7 @@ it('loses and doubles nothing when killed between any two storage writes', async
     phone.remainingWriteCount = writeCount;
     for (const [index, serverChange] of serverChanges.entries()) {
       await dealership.checkIn({ registration: `LM2${index}HWP`, processes: ['Valet'] });
-      await dealership.admin.perform(serverChange);
+      await dealership.admin.performAction(serverChange);
       if ((await phone.submit(actions.addComment(id, { text: `Comment ${index}` }))).ok)
         acknowledgedTexts.push(`Comment ${index}`);
       await phone.sync();

@@ -41,7 +41,7 @@ async function startScheduler({ failure = null, isStreamAvailable = true } = {})
     await vi.advanceTimersByTimeAsync(0);
   }
 
-  const stop = startForegroundSync({ network, lifecycle }, { authorise: (send) => send({}) }, replica, engine);
+  const stop = startForegroundSync({ network, lifecycle }, { authoriseRequest: (send) => send({}) }, replica, engine);
   await vi.advanceTimersByTimeAsync(0);
   if (isStreamAvailable) await sendEvent('heartbeat');
   syncSeconds.length = 0;

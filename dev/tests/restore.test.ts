@@ -67,7 +67,7 @@ it('resynchronises a phone and sends its unsent work', async () => {
 
   const admin = await restoreBackup();
   // Reuses the version of the phone's cursor, so that only the epoch can reveal the restore.
-  await admin.perform(actions.checkInVehicle(randomUUID(), { registration: 'PE20XUL', siteId: scenario.siteId }));
+  await admin.performAction(actions.checkInVehicle(randomUUID(), { registration: 'PE20XUL', siteId: scenario.siteId }));
   await phone.sync();
 
   expect(listPhoneRegistrations()).toEqual(['AB12CDE', 'PE20XUL', 'WR68NDA']);

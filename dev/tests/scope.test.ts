@@ -6,7 +6,7 @@ import { it } from './support/fixtures';
 
 async function addSite(dealership) {
   const siteId = randomUUID();
-  await dealership.admin.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+  await dealership.admin.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
   return siteId;
 }
 
@@ -14,7 +14,7 @@ async function addSite(dealership) {
 async function changeScope(backend, dealership, initialScope, changedFields) {
   const member = await dealership.addMember('process_user', initialScope);
   const phone = await createPhone(backend, member);
-  await dealership.admin.perform(actions.updateMember(member.uid, changedFields));
+  await dealership.admin.performAction(actions.updateMember(member.uid, changedFields));
   await phone.sync();
   await phone.restart();
   return [...phone.getState().view.vehicles.values()];

@@ -16,7 +16,7 @@ it('counts an approved job at its estimate', () => {
 });
 
 it.each([7500, 0])('counts an actual cost of %i pence in place of the estimate', (actualPence) => {
-  scenario.perform(scenario.manager, actions.editJob(valetJob, { actualPence }));
+  scenario.performAction(scenario.manager, actions.editJob(valetJob, { actualPence }));
 
   expect(getCommittedPence()).toBe(actualPence);
 });
@@ -28,7 +28,7 @@ it.each(['planned', 'requested'])('leaves out a %s job', (state) => {
 });
 
 it('leaves out a cancelled job', () => {
-  scenario.perform(scenario.manager, actions.cancelJob(valetJob));
+  scenario.performAction(scenario.manager, actions.cancelJob(valetJob));
 
   expect(getCommittedPence()).toBe(0);
 });
@@ -49,7 +49,7 @@ it.each([
 });
 
 it('records who changed an actual cost', () => {
-  scenario.perform(scenario.manager, actions.editJob(valetJob, { actualPence: 7500 }));
+  scenario.performAction(scenario.manager, actions.editJob(valetJob, { actualPence: 7500 }));
 
   expect(scenario.getVehicle(vehicle).activityEvents.at(-1)).toMatchObject({
     type: 'actual_cost_changed',
@@ -59,5 +59,7 @@ it('records who changed an actual cost', () => {
 });
 
 it('refuses an actual cost from a process user', () => {
-  expect(scenario.attempt(scenario.valeter, actions.editJob(valetJob, { actualPence: 1 })).code).toBe('forbidden');
+  expect(scenario.attemptAction(scenario.valeter, actions.editJob(valetJob, { actualPence: 1 })).code).toBe(
+    'forbidden',
+  );
 });

@@ -10,7 +10,7 @@ beforeEach(() => {
 });
 
 const addComment = (input, member = scenario.valeter) =>
-  scenario.attempt(member, actions.addComment(vehicle.id, input));
+  scenario.attemptAction(member, actions.addComment(vehicle.id, input));
 const listComments = () => scenario.getVehicle(vehicle).activityEvents.filter((event) => event.type === 'comment');
 
 it('appends a comment with its author and mentions', () => {
@@ -37,7 +37,7 @@ it('rejects a comment from a member who cannot see the vehicle', () => {
 });
 
 it('rejects a comment on an archived vehicle', () => {
-  scenario.perform(scenario.admin, actions.archiveVehicle(vehicle.id));
+  scenario.performAction(scenario.admin, actions.archiveVehicle(vehicle.id));
 
   expect(addComment({ text: 'Hello' })).toMatchObject({ ok: false, code: 'vehicle_archived' });
 });
@@ -45,7 +45,7 @@ it('rejects a comment on an archived vehicle', () => {
 it.each(['set', 'update', 'delete'])('leaves an existing comment unchanged by a later %s', (op) => {
   addComment({ text: 'Original' });
 
-  scenario.attempt(
+  scenario.attemptAction(
     scenario.admin,
     buildRawAction(op, `vehicles/${vehicle.id}/comments/${listComments()[0].id}`, { text: 'Edited' }),
   );

@@ -27,25 +27,25 @@ describe('reporting', () => {
     ['photo', 'done'],
     ['manual', 'done'],
   ])('gives a %s draft the aiStatus %s', (source, expectedStatus) => {
-    scenario.perform(scenario.manager, reportDraft({ source }));
+    scenario.performAction(scenario.manager, reportDraft({ source }));
 
     expect(getItem().aiStatus).toBe(expectedStatus);
   });
 
   it("creates no job for a process user's report", () => {
-    scenario.perform(scenario.valeter, reportDraft(SCRATCH));
+    scenario.performAction(scenario.valeter, reportDraft(SCRATCH));
 
     expect(listDamageJobs()).toEqual([]);
   });
 
   it('creates the job at once for an item that is reported as confirmed', () => {
-    scenario.perform(scenario.manager, reportDraft({ ...SCRATCH, isConfirmed: true }));
+    scenario.performAction(scenario.manager, reportDraft({ ...SCRATCH, isConfirmed: true }));
 
     expect(listDamageJobs()).toMatchObject([{ id: ITEM_ID, state: 'planned' }]);
   });
 
   it('ignores a second report with the same id', () => {
-    scenario.perform(
+    scenario.performAction(
       scenario.manager,
       combineActions(reportDraft({ transcript: 'first' }), reportDraft({ transcript: 'second' })),
     );
@@ -54,7 +54,7 @@ describe('reporting', () => {
   });
 
   it("rejects a report on a vehicle outside the member's scope", () => {
-    expect(scenario.attempt(scenario.bodyTechnician, reportDraft())).toMatchObject({ code: 'forbidden' });
+    expect(scenario.attemptAction(scenario.bodyTechnician, reportDraft())).toMatchObject({ code: 'forbidden' });
   });
 
   it.each([
@@ -63,15 +63,15 @@ describe('reporting', () => {
     ['12 media ids', { mediaIds: Array.from({ length: 12 }, () => randomUUID()) }],
     ['a client-supplied aiStatus', { aiStatus: 'done' }],
   ])('rejects %s', (_description, fields) => {
-    expect(scenario.attempt(scenario.manager, reportDraft(fields))).toMatchObject({ code: 'invalid_operation' });
+    expect(scenario.attemptAction(scenario.manager, reportDraft(fields))).toMatchObject({ code: 'invalid_operation' });
   });
 });
 
 describe("a process user's draft", () => {
-  beforeEach(() => scenario.perform(scenario.valeter, reportDraft()));
+  beforeEach(() => scenario.performAction(scenario.valeter, reportDraft()));
 
   it("becomes a planned job with the item's id in the routed process", () => {
-    scenario.perform(scenario.manager, confirmDraft());
+    scenario.performAction(scenario.manager, confirmDraft());
 
     expect(listDamageJobs()).toMatchObject([
       { id: ITEM_ID, title: 'Rear bumper scratch', state: 'planned', processId: scenario.getProcessId('Smart repair') },
@@ -79,13 +79,13 @@ describe("a process user's draft", () => {
   });
 
   it('is priced per panel', () => {
-    scenario.perform(scenario.manager, confirmDraft({ panelCount: 2 }));
+    scenario.performAction(scenario.manager, confirmDraft({ panelCount: 2 }));
 
     expect(listDamageJobs()).toMatchObject([{ estimatePence: 9000, labourMinutes: 60 }]);
   });
 
   it('goes to the first process, flagged, when its repair type has no routing rule', () => {
-    scenario.perform(scenario.manager, confirmDraft({ repairType: 'vinyl wrap' }));
+    scenario.performAction(scenario.manager, confirmDraft({ repairType: 'vinyl wrap' }));
 
     expect(listDamageJobs()).toMatchObject([
       { processId: scenario.getProcessId('Workshop'), needsRoutingReview: true },
@@ -93,49 +93,49 @@ describe("a process user's draft", () => {
   });
 
   it('is marked unpriced when its repair type has no price', () => {
-    scenario.perform(scenario.manager, confirmDraft({ repairType: 'vinyl wrap' }));
+    scenario.performAction(scenario.manager, confirmDraft({ repairType: 'vinyl wrap' }));
 
     expect(listDamageJobs()).toMatchObject([{ estimatePence: 0, isPriceMissing: true }]);
   });
 
   it('cannot be confirmed by its author', () => {
-    expect(scenario.attempt(scenario.valeter, confirmDraft())).toMatchObject({ code: 'forbidden' });
+    expect(scenario.attemptAction(scenario.valeter, confirmDraft())).toMatchObject({ code: 'forbidden' });
   });
 
   it('cannot be confirmed without a severity', () => {
-    expect(scenario.attempt(scenario.manager, confirmDraft({ severity: null }))).toMatchObject({
+    expect(scenario.attemptAction(scenario.manager, confirmDraft({ severity: null }))).toMatchObject({
       code: 'invalid_operation',
     });
   });
 
   it('cannot be edited by another process user', () => {
-    expect(scenario.attempt(scenario.secondValeter, updateItem({ transcript: 'dent' }))).toMatchObject({
+    expect(scenario.attemptAction(scenario.secondValeter, updateItem({ transcript: 'dent' }))).toMatchObject({
       code: 'forbidden',
     });
   });
 
   it('keeps the later of two edits that arrive out of order', () => {
     scenario.advanceMinutes(5);
-    scenario.perform(scenario.manager, updateItem({ transcript: 'later' }));
+    scenario.performAction(scenario.manager, updateItem({ transcript: 'later' }));
 
-    scenario.perform(scenario.valeter, updateItem({ transcript: 'earlier' }), START_TIME);
+    scenario.performAction(scenario.valeter, updateItem({ transcript: 'earlier' }), START_TIME);
 
     expect(getItem().transcript).toBe('later');
   });
 
   it('keeps the first job when two managers confirm it', () => {
-    scenario.perform(scenario.manager, confirmDraft());
+    scenario.performAction(scenario.manager, confirmDraft());
 
-    scenario.perform(scenario.admin, confirmDraft({ panelCount: 3 }));
+    scenario.performAction(scenario.admin, confirmDraft({ panelCount: 3 }));
 
     expect(listDamageJobs()).toMatchObject([{ estimatePence: 4500 }]);
   });
 
   it('accepts only media changes once confirmed', () => {
     const addedMediaId = randomUUID();
-    scenario.perform(scenario.manager, confirmDraft());
+    scenario.performAction(scenario.manager, confirmDraft());
 
-    scenario.perform(scenario.manager, updateItem({ area: 'roof', addedMediaId }));
+    scenario.performAction(scenario.manager, updateItem({ area: 'roof', addedMediaId }));
 
     expect(getItem()).toMatchObject({ area: 'rear_bumper', mediaIds: [addedMediaId] });
   });
@@ -143,38 +143,38 @@ describe("a process user's draft", () => {
   it('keeps a photo that was added offline before a later one', () => {
     const [laterId, earlierId] = [randomUUID(), randomUUID()];
     scenario.advanceMinutes(5);
-    scenario.perform(scenario.manager, updateItem({ addedMediaId: laterId }));
+    scenario.performAction(scenario.manager, updateItem({ addedMediaId: laterId }));
 
-    scenario.perform(scenario.valeter, updateItem({ addedMediaId: earlierId }), START_TIME);
+    scenario.performAction(scenario.valeter, updateItem({ addedMediaId: earlierId }), START_TIME);
 
     expect(getItem().mediaIds).toEqual([laterId, earlierId]);
   });
 
   it('rejects a twelfth media id', () => {
     const outcomes = Array.from({ length: 12 }, () =>
-      scenario.attempt(scenario.valeter, updateItem({ addedMediaId: randomUUID() })),
+      scenario.attemptAction(scenario.valeter, updateItem({ addedMediaId: randomUUID() })),
     );
 
     expect(outcomes.slice(-2)).toMatchObject([{ ok: true }, { code: 'invalid_operation' }]);
   });
 
   it('can be discarded by its author', () => {
-    scenario.perform(scenario.valeter, discardDraft());
+    scenario.performAction(scenario.valeter, discardDraft());
 
     expect(getItem().discardedAt).toBe(START_TIME);
   });
 
   it('is confirmed even when a discard arrives first', () => {
-    scenario.perform(scenario.valeter, discardDraft());
+    scenario.performAction(scenario.valeter, discardDraft());
 
-    scenario.perform(scenario.manager, confirmDraft());
+    scenario.performAction(scenario.manager, confirmDraft());
 
     expect(getItem()).toMatchObject({ confirmedAt: START_TIME, discardedAt: null });
   });
 
   it('cannot be discarded once confirmed', () => {
-    scenario.perform(scenario.manager, confirmDraft());
+    scenario.performAction(scenario.manager, confirmDraft());
 
-    expect(scenario.attempt(scenario.valeter, discardDraft())).toMatchObject({ code: 'superseded' });
+    expect(scenario.attemptAction(scenario.valeter, discardDraft())).toMatchObject({ code: 'superseded' });
   });
 });

@@ -8,7 +8,7 @@ const getOpenHold = () => findOpenHold(scenario.getVehicle(vehicle));
 beforeEach(() => {
   scenario = createScenario();
   vehicle = scenario.checkIn({ processes: ['Valet'] });
-  scenario.perform(
+  scenario.performAction(
     scenario.manager,
     actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror on order', chaseDate: '2027-01-06' }),
   );
@@ -27,41 +27,41 @@ it('records the reason, note, chase date and author', () => {
 });
 
 it('rejects a second open hold', () => {
-  expect(scenario.attempt(scenario.admin, actions.startHold(vehicle.id, { reason: 'decision' }))).toMatchObject({
+  expect(scenario.attemptAction(scenario.admin, actions.startHold(vehicle.id, { reason: 'decision' }))).toMatchObject({
     code: 'already_on_hold',
     existingId: hold.id,
   });
 });
 
 it('edits only the given fields', () => {
-  scenario.perform(scenario.manager, actions.updateHold(vehicle.id, hold.id, { chaseDate: '2027-01-08' }));
+  scenario.performAction(scenario.manager, actions.updateHold(vehicle.id, hold.id, { chaseDate: '2027-01-08' }));
 
   expect(getOpenHold()).toMatchObject({ note: 'Mirror on order', chaseDate: '2027-01-08' });
 });
 
 it('records the end time on release', () => {
-  scenario.perform(scenario.manager, actions.releaseHold(vehicle.id, hold.id));
+  scenario.performAction(scenario.manager, actions.releaseHold(vehicle.id, hold.id));
 
   expect(scenario.getVehicle(vehicle).holds).toMatchObject([{ endedAt: '2027-01-04T08:30:00.000Z' }]);
 });
 
 it('keeps a newer hold open when an old release arrives again', () => {
-  scenario.perform(scenario.manager, actions.releaseHold(vehicle.id, hold.id));
-  scenario.perform(scenario.manager, actions.startHold(vehicle.id, { reason: 'decision' }));
+  scenario.performAction(scenario.manager, actions.releaseHold(vehicle.id, hold.id));
+  scenario.performAction(scenario.manager, actions.startHold(vehicle.id, { reason: 'decision' }));
 
-  scenario.perform(scenario.admin, actions.releaseHold(vehicle.id, hold.id));
+  scenario.performAction(scenario.admin, actions.releaseHold(vehicle.id, hold.id));
 
   expect(getOpenHold().reason).toBe('decision');
 });
 
 it('ends the hold when the vehicle becomes ready', () => {
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
   expect(getOpenHold()).toBeUndefined();
 });
 
 it('ends the hold when the vehicle is archived', () => {
-  scenario.perform(scenario.manager, actions.archiveVehicle(vehicle.id));
+  scenario.performAction(scenario.manager, actions.archiveVehicle(vehicle.id));
 
   expect(getOpenHold()).toBeUndefined();
 });
@@ -71,5 +71,5 @@ it.each([
   ['edit', () => actions.updateHold(vehicle.id, hold.id, { note: null })],
   ['release', () => actions.releaseHold(vehicle.id, hold.id)],
 ])('forbids a process user to %s a hold', (_verb, createAction) => {
-  expect(scenario.attempt(scenario.valeter, createAction()).code).toBe('forbidden');
+  expect(scenario.attemptAction(scenario.valeter, createAction()).code).toBe('forbidden');
 });

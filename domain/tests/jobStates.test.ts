@@ -11,9 +11,9 @@ beforeEach(() => {
 });
 
 function completeAsTechnician() {
-  scenario.perform(manager, actions.approveJob(job));
-  scenario.perform(bodyTechnician, combineActions(actions.clockIn(scenario.siteId), actions.startJob(job)));
-  scenario.perform(bodyTechnician, actions.completeJob(job));
+  scenario.performAction(manager, actions.approveJob(job));
+  scenario.performAction(bodyTechnician, combineActions(actions.clockIn(scenario.siteId), actions.startJob(job)));
+  scenario.performAction(bodyTechnician, actions.completeJob(job));
 }
 
 it('holds a requested job for approval when its process requires it', () => {
@@ -28,36 +28,38 @@ it('approves a requested job at once when its process needs no approval', () => 
 });
 
 it('requires a reason to reject', () => {
-  expect(scenario.attempt(manager, actions.rejectJob(job, ' '))).toMatchObject({ code: 'reason_required' });
+  expect(scenario.attemptAction(manager, actions.rejectJob(job, ' '))).toMatchObject({ code: 'reason_required' });
 });
 
 it('reopens a rejected job as planned in a new revision', () => {
-  scenario.perform(manager, actions.rejectJob(job, 'Too expensive'));
+  scenario.performAction(manager, actions.rejectJob(job, 'Too expensive'));
 
-  scenario.perform(bodyTechnician, actions.reopenJob(job));
+  scenario.performAction(bodyTechnician, actions.reopenJob(job));
 
   expect(scenario.getJob(job)).toMatchObject({ state: 'planned', revision: 1, rejectReason: null });
 });
 
 it('lets an approval win over a concurrent rejection', () => {
-  scenario.perform(scenario.admin, actions.rejectJob(job, 'Too expensive'));
+  scenario.performAction(scenario.admin, actions.rejectJob(job, 'Too expensive'));
 
-  scenario.perform(manager, actions.approveJob(job));
+  scenario.performAction(manager, actions.approveJob(job));
 
   expect(scenario.getJob(job)).toMatchObject({ state: 'approved', rejectReason: null });
 });
 
 it('supersedes a rejection that arrives after an approval', () => {
-  scenario.perform(scenario.admin, actions.approveJob(job));
+  scenario.performAction(scenario.admin, actions.approveJob(job));
 
-  expect(scenario.attempt(manager, actions.rejectJob(job, 'Too expensive'))).toMatchObject({ code: 'superseded' });
+  expect(scenario.attemptAction(manager, actions.rejectJob(job, 'Too expensive'))).toMatchObject({
+    code: 'superseded',
+  });
 });
 
 it('supersedes an approval made against an older revision', () => {
-  scenario.perform(manager, combineActions(actions.rejectJob(job, 'Too expensive'), actions.reopenJob(job)));
-  scenario.perform(manager, actions.requestJob(scenario.getJob(job)));
+  scenario.performAction(manager, combineActions(actions.rejectJob(job, 'Too expensive'), actions.reopenJob(job)));
+  scenario.performAction(manager, actions.requestJob(scenario.getJob(job)));
 
-  expect(scenario.attempt(scenario.admin, actions.approveJob(job))).toMatchObject({ code: 'superseded' });
+  expect(scenario.attemptAction(scenario.admin, actions.approveJob(job))).toMatchObject({ code: 'superseded' });
 });
 
 it('supersedes in_progress on a completed job', () => {
@@ -68,20 +70,22 @@ it('supersedes in_progress on a completed job', () => {
     revision: 0,
   });
 
-  expect(scenario.attempt(manager, staleChange)).toMatchObject({ code: 'superseded' });
+  expect(scenario.attemptAction(manager, staleChange)).toMatchObject({ code: 'superseded' });
 });
 
 it('refuses a process user completing a job that was never started', () => {
-  scenario.perform(manager, actions.approveJob(job));
+  scenario.performAction(manager, actions.approveJob(job));
 
-  expect(scenario.attempt(bodyTechnician, actions.completeJob(job))).toMatchObject({ code: 'invalid_transition' });
+  expect(scenario.attemptAction(bodyTechnician, actions.completeJob(job))).toMatchObject({
+    code: 'invalid_transition',
+  });
 });
 
 it('lets the author undo a completion for 10 minutes', () => {
   completeAsTechnician();
   scenario.advanceMinutes(10);
 
-  scenario.perform(bodyTechnician, actions.undoCompletion(job));
+  scenario.performAction(bodyTechnician, actions.undoCompletion(job));
 
   expect(scenario.getJob(job)).toMatchObject({ state: 'in_progress', revision: 1, completedAt: null });
 });
@@ -90,32 +94,32 @@ it('refuses the author an undo after 10 minutes', () => {
   completeAsTechnician();
   scenario.advanceMinutes(11);
 
-  expect(scenario.attempt(bodyTechnician, actions.undoCompletion(job))).toMatchObject({ code: 'forbidden' });
+  expect(scenario.attemptAction(bodyTechnician, actions.undoCompletion(job))).toMatchObject({ code: 'forbidden' });
 });
 
 it('lets a manager undo a completion at any time', () => {
   completeAsTechnician();
   scenario.advanceMinutes(3000);
 
-  expect(scenario.attempt(manager, actions.undoCompletion(job))).toEqual({ ok: true });
+  expect(scenario.attemptAction(manager, actions.undoCompletion(job))).toEqual({ ok: true });
 });
 
 it('keeps the state of a cancelled job', () => {
-  scenario.perform(manager, actions.cancelJob(job));
+  scenario.performAction(manager, actions.cancelJob(job));
 
   expect(scenario.getJob(job)).toMatchObject({ state: 'requested', cancelledAt: scenario.getNow() });
 });
 
 it('refuses to approve a cancelled job', () => {
-  scenario.perform(manager, actions.cancelJob(job));
+  scenario.performAction(manager, actions.cancelJob(job));
 
-  expect(scenario.attempt(manager, actions.approveJob(job))).toMatchObject({ code: 'job_cancelled' });
+  expect(scenario.attemptAction(manager, actions.approveJob(job))).toMatchObject({ code: 'job_cancelled' });
 });
 
 it('requests approval when an automatically approved job moves to a process that requires it', () => {
   const valetJob = scenario.addJob(vehicle, 'Valet', { state: 'requested' });
 
-  scenario.perform(manager, actions.editJob(valetJob, { processId: job.processId }));
+  scenario.performAction(manager, actions.editJob(valetJob, { processId: job.processId }));
 
   expect(scenario.getJob(valetJob).state).toBe('requested');
 });

@@ -10,7 +10,8 @@ beforeEach(() => {
 });
 
 const getMember = ({ uid }) => scenario.getState().settings.members.find((member) => member.uid === uid);
-const updateMember = (author, member, fields) => scenario.attempt(author, actions.updateMember(member.uid, fields));
+const updateMember = (author, member, fields) =>
+  scenario.attemptAction(author, actions.updateMember(member.uid, fields));
 
 it("lets an admin change a member's role, sites and processes", () => {
   const fields = { role: 'manager', siteIds: [scenario.siteId], processIds: [scenario.getProcessId('MOT')] };
@@ -60,8 +61,8 @@ it('lets an admin demote themselves once there is another', () => {
 
 it('closes the clock entry and timer of a deactivated member', () => {
   const vehicle = scenario.checkIn({ processes: ['Valet'] });
-  scenario.perform(valeter, actions.clockIn(scenario.siteId));
-  scenario.perform(valeter, actions.startJob(vehicle.jobs[0]));
+  scenario.performAction(valeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(valeter, actions.startJob(vehicle.jobs[0]));
   scenario.advanceMinutes(30);
 
   updateMember(admin, valeter, { active: false });
@@ -73,7 +74,7 @@ it('closes the clock entry and timer of a deactivated member', () => {
 it('refuses operations from a deactivated member', () => {
   updateMember(admin, valeter, { active: false });
 
-  expect(scenario.attempt(valeter, actions.clockIn(scenario.siteId))).toMatchObject({ code: 'forbidden' });
+  expect(scenario.attemptAction(valeter, actions.clockIn(scenario.siteId))).toMatchObject({ code: 'forbidden' });
 });
 
 it('refuses to reactivate a deleted account', () => {

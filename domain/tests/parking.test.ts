@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 const recordParking = (input, createdAt?) =>
-  scenario.attempt(scenario.valeter, actions.recordParking(vehicle.id, input), createdAt);
+  scenario.attemptAction(scenario.valeter, actions.recordParking(vehicle.id, input), createdAt);
 const getCurrentFix = () => findCurrentParkingFix(scenario.getVehicle(vehicle));
 
 it('records who parked the vehicle, where and when', () => {
@@ -60,8 +60,8 @@ it('keeps the later fix when an earlier one syncs after it', () => {
 it('stores a replayed fix once', () => {
   const action = buildRawAction('set', `vehicles/${vehicle.id}/parking-fixes/${randomUUID()}`, POSITION);
 
-  scenario.perform(scenario.valeter, action);
-  scenario.perform(scenario.valeter, action);
+  scenario.performAction(scenario.valeter, action);
+  scenario.performAction(scenario.valeter, action);
 
   expect(scenario.getVehicle(vehicle).parkingFixes).toHaveLength(1);
 });
@@ -69,21 +69,24 @@ it('stores a replayed fix once', () => {
 it('has no current fix after a move to another site', () => {
   const siteId = randomUUID();
   recordParking(POSITION);
-  scenario.perform(scenario.admin, actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+  scenario.performAction(
+    scenario.admin,
+    actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }),
+  );
 
-  scenario.perform(scenario.admin, actions.updateVehicle(vehicle.id, { siteId }));
+  scenario.performAction(scenario.admin, actions.updateVehicle(vehicle.id, { siteId }));
 
   expect(getCurrentFix()).toBeUndefined();
 });
 
 it('rejects a fix from a member who cannot see the vehicle', () => {
-  const result = scenario.attempt(scenario.bodyTechnician, actions.recordParking(vehicle.id, POSITION));
+  const result = scenario.attemptAction(scenario.bodyTechnician, actions.recordParking(vehicle.id, POSITION));
 
   expect(result).toMatchObject({ ok: false, code: 'forbidden' });
 });
 
 it('rejects a fix for an archived vehicle', () => {
-  scenario.perform(scenario.admin, actions.archiveVehicle(vehicle.id));
+  scenario.performAction(scenario.admin, actions.archiveVehicle(vehicle.id));
 
   expect(recordParking(POSITION)).toMatchObject({ ok: false, code: 'vehicle_archived' });
 });

@@ -16,7 +16,7 @@ it('starts only the lowest-order process of a queue', () => {
 it('activates the next pending process when the last job completes', () => {
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'MOT', 'Valet'], mode: 'pending' });
 
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'done', MOT: 'active', Valet: 'pending' });
 });
@@ -39,14 +39,14 @@ it('creates and requests the standard jobs of an assigned process', () => {
 });
 
 it('keeps a process that waits for earlier ones pending while one is unfinished', () => {
-  scenario.perform(
+  scenario.performAction(
     scenario.admin,
     actions.updateSetting('processes', scenario.getProcessId('Valet'), { waitsForEarlierProcesses: true }),
   );
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'Bodyshop'] });
   scenario.addJob(vehicle, 'Valet');
 
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'done', Bodyshop: 'active', Valet: 'pending' });
 });
@@ -54,7 +54,7 @@ it('keeps a process that waits for earlier ones pending while one is unfinished'
 it('lets a manager start any pending process', () => {
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'MOT', 'Valet'], mode: 'pending' });
 
-  scenario.perform(scenario.manager, actions.startProcess(vehicle.id, scenario.getProcessId('Valet')));
+  scenario.performAction(scenario.manager, actions.startProcess(vehicle.id, scenario.getProcessId('Valet')));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'active', MOT: 'pending', Valet: 'active' });
 });
@@ -62,9 +62,9 @@ it('lets a manager start any pending process', () => {
 it('finishes a process when its last open job is cancelled after another completed', () => {
   const vehicle = scenario.checkIn({ processes: ['Valet'] });
   const extraJob = scenario.addJob(vehicle, 'Valet');
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
-  scenario.perform(scenario.manager, actions.cancelJob(extraJob));
+  scenario.performAction(scenario.manager, actions.cancelJob(extraJob));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Valet: 'done' });
 });
@@ -72,7 +72,7 @@ it('finishes a process when its last open job is cancelled after another complet
 it('keeps a process active when it has no completed and no open job', () => {
   const vehicle = scenario.checkIn({ processes: ['Valet'] });
 
-  scenario.perform(scenario.manager, actions.cancelJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.cancelJob(vehicle.jobs[0]));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Valet: 'active' });
 });
@@ -81,15 +81,18 @@ it('refuses to mark a process done while it has an open job', () => {
   const vehicle = scenario.checkIn({ processes: ['Valet'] });
 
   expect(
-    scenario.attempt(scenario.manager, actions.markProcessDone(vehicle.id, scenario.getProcessId('Valet'))),
+    scenario.attemptAction(scenario.manager, actions.markProcessDone(vehicle.id, scenario.getProcessId('Valet'))),
   ).toMatchObject({ code: 'process_in_use' });
 });
 
 it('adds new standard jobs when a finished process is repeated', () => {
   const vehicle = scenario.checkIn({ processes: ['Valet'] });
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
-  scenario.perform(scenario.manager, actions.assignProcesses(vehicle.id, [scenario.getProcessId('Valet')], 'active'));
+  scenario.performAction(
+    scenario.manager,
+    actions.assignProcesses(vehicle.id, [scenario.getProcessId('Valet')], 'active'),
+  );
 
   expect(scenario.getVehicle(vehicle)).toMatchObject({
     status: 'in_prep',
@@ -100,27 +103,27 @@ it('adds new standard jobs when a finished process is repeated', () => {
 it('starts the next process when the active one is removed', () => {
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'Valet'], mode: 'pending' });
 
-  scenario.perform(scenario.manager, actions.unassignProcess(vehicle.id, scenario.getProcessId('Workshop')));
+  scenario.performAction(scenario.manager, actions.unassignProcess(vehicle.id, scenario.getProcessId('Workshop')));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Valet: 'active' });
 });
 
 it('returns the next process to pending when a completion is undone', () => {
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'Valet'], mode: 'pending' });
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
 
-  scenario.perform(scenario.manager, actions.undoCompletion(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.undoCompletion(vehicle.jobs[0]));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'active', Valet: 'pending' });
 });
 
 it('keeps the next process active after an undo when work has begun there', () => {
   const vehicle = scenario.checkIn({ processes: ['Workshop', 'Valet'], mode: 'pending' });
-  scenario.perform(scenario.manager, actions.completeJob(vehicle.jobs[0]));
-  scenario.perform(scenario.valeter, actions.clockIn(scenario.siteId));
-  scenario.perform(scenario.valeter, actions.startJob(vehicle.jobs[1]));
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+  scenario.performAction(scenario.valeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(scenario.valeter, actions.startJob(vehicle.jobs[1]));
 
-  scenario.perform(scenario.manager, actions.undoCompletion(vehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.undoCompletion(vehicle.jobs[0]));
 
   expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'active', Valet: 'active' });
 });

@@ -15,7 +15,7 @@ function checkIn(processes) {
 const findRepeatJob = (sourceJob = job) =>
   scenario.getVehicle(vehicle).jobs.find(({ sourceJobId }) => sourceJobId === sourceJob.id);
 const completeJob = (openJob, testResult = undefined) =>
-  scenario.perform(scenario.manager, actions.completeJob(openJob, testResult));
+  scenario.performAction(scenario.manager, actions.completeJob(openJob, testResult));
 
 describe('send back', () => {
   beforeEach(() => {
@@ -24,7 +24,7 @@ describe('send back', () => {
   });
 
   it('adds an approved rework job at no cost, with the reason', () => {
-    scenario.perform(scenario.manager, actions.sendJobBack(job, 'Smears'));
+    scenario.performAction(scenario.manager, actions.sendJobBack(job, 'Smears'));
 
     expect(findRepeatJob()).toMatchObject({
       title: 'Rework: Full valet',
@@ -35,23 +35,25 @@ describe('send back', () => {
   });
 
   it('returns a ready vehicle to prep', () => {
-    scenario.perform(scenario.manager, actions.sendJobBack(job, 'Smears'));
+    scenario.performAction(scenario.manager, actions.sendJobBack(job, 'Smears'));
 
     expect(scenario.getVehicle(vehicle).status).toBe('in_prep');
   });
 
   it('requires a reason', () => {
-    expect(scenario.attempt(scenario.manager, actions.sendJobBack(job, ' ')).code).toBe('invalid_operation');
+    expect(scenario.attemptAction(scenario.manager, actions.sendJobBack(job, ' ')).code).toBe('invalid_operation');
   });
 
   it('requires a manager', () => {
-    expect(scenario.attempt(scenario.valeter, actions.sendJobBack(job, 'Smears')).code).toBe('forbidden');
+    expect(scenario.attemptAction(scenario.valeter, actions.sendJobBack(job, 'Smears')).code).toBe('forbidden');
   });
 
   it('requires a completed job', () => {
     const openJob = scenario.addJob(vehicle, 'Valet');
 
-    expect(scenario.attempt(scenario.manager, actions.sendJobBack(openJob, 'Smears')).code).toBe('invalid_transition');
+    expect(scenario.attemptAction(scenario.manager, actions.sendJobBack(openJob, 'Smears')).code).toBe(
+      'invalid_transition',
+    );
   });
 });
 
@@ -95,7 +97,7 @@ describe('test result', () => {
 
   it('cancels the retest when the fail is undone', () => {
     completeJob(job, 'fail');
-    scenario.perform(scenario.manager, actions.undoCompletion(job));
+    scenario.performAction(scenario.manager, actions.undoCompletion(job));
 
     expect(findRepeatJob().cancelledAt).toBe('2027-01-04T08:00:00.000Z');
   });
@@ -110,7 +112,7 @@ it.each([
     const template = scenario
       .getState()
       .settings.jobTemplates.find(({ processId }) => processId === scenario.getProcessId(processName));
-    scenario.perform(scenario.admin, actions.updateSetting('jobTemplates', template.id, { asksTestResult }));
+    scenario.performAction(scenario.admin, actions.updateSetting('jobTemplates', template.id, { asksTestResult }));
     checkIn([processName]);
 
     completeJob(job, 'fail');

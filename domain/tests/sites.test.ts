@@ -8,9 +8,10 @@ beforeEach(() => {
   scenario = createScenario();
 });
 
-const addSite = (member, name) => scenario.attempt(member, buildRawAction('set', `sites/${randomUUID()}`, { name }));
+const addSite = (member, name) =>
+  scenario.attemptAction(member, buildRawAction('set', `sites/${randomUUID()}`, { name }));
 const updateSite = (fields) =>
-  scenario.attempt(scenario.admin, actions.updateSetting('sites', scenario.siteId, fields));
+  scenario.attemptAction(scenario.admin, actions.updateSetting('sites', scenario.siteId, fields));
 
 it('adds a site without a position', () => {
   addSite(scenario.admin, 'York');
@@ -37,7 +38,7 @@ it('refuses a latitude above 90', () => {
 });
 
 it('refuses to delete a site', () => {
-  const outcome = scenario.attempt(scenario.admin, buildRawAction('delete', `sites/${scenario.siteId}`));
+  const outcome = scenario.attemptAction(scenario.admin, buildRawAction('delete', `sites/${scenario.siteId}`));
 
   expect(outcome).toMatchObject({ code: 'invalid_operation' });
 });

@@ -8,37 +8,39 @@ beforeEach(() => {
   valeter = scenario.valeter;
   vehicle = scenario.checkIn({ processes: ['Valet'] });
   [job] = vehicle.jobs;
-  scenario.perform(valeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(valeter, actions.clockIn(scenario.siteId));
 });
 
 const getShift = () => [...scenario.getState().clockEntries.values()][0];
 const getEntries = () => scenario.getVehicle(vehicle).timeEntries;
 
 function startAndWait(minuteCount) {
-  scenario.perform(valeter, actions.startJob(job));
+  scenario.performAction(valeter, actions.startJob(job));
   return scenario.advanceMinutes(minuteCount);
 }
 
 it('rejects a start when the member is not clocked in', () => {
-  expect(scenario.attempt(scenario.secondValeter, actions.startJob(job))).toMatchObject({ code: 'not_clocked_in' });
+  expect(scenario.attemptAction(scenario.secondValeter, actions.startJob(job))).toMatchObject({
+    code: 'not_clocked_in',
+  });
 });
 
 it('rejects a start when the open clock entry is older than 14 hours', () => {
   scenario.advanceMinutes(14 * 60 + 1);
 
-  expect(scenario.attempt(valeter, actions.startJob(job))).toMatchObject({ code: 'not_clocked_in' });
+  expect(scenario.attemptAction(valeter, actions.startJob(job))).toMatchObject({ code: 'not_clocked_in' });
 });
 
 it('rejects a start in a pending process', () => {
   const { jobs } = scenario.checkIn({ registration: 'YK71RTO', processes: ['Workshop', 'Valet'], mode: 'pending' });
 
-  expect(scenario.attempt(valeter, actions.startJob(jobs[1]))).toMatchObject({ code: 'process_not_active' });
+  expect(scenario.attemptAction(valeter, actions.startJob(jobs[1]))).toMatchObject({ code: 'process_not_active' });
 });
 
 it('requests a planned job on start when no approval is required', () => {
   const plannedJob = scenario.addJob(vehicle, 'Valet');
 
-  scenario.perform(valeter, actions.startJob(plannedJob));
+  scenario.performAction(valeter, actions.startJob(plannedJob));
 
   expect(scenario.getJob(plannedJob)).toMatchObject({
     state: 'in_progress',
@@ -49,7 +51,7 @@ it('requests a planned job on start when no approval is required', () => {
 
 it('sums the entries of a job without its pauses', () => {
   startAndWait(20);
-  scenario.perform(valeter, actions.pauseTimer());
+  scenario.performAction(valeter, actions.pauseTimer());
   scenario.advanceMinutes(30);
   startAndWait(5);
 
@@ -60,17 +62,17 @@ it('pauses the running job when another starts', () => {
   const secondJob = scenario.addJob(vehicle, 'Valet');
   const now = startAndWait(10);
 
-  scenario.perform(valeter, actions.startJob(secondJob));
+  scenario.performAction(valeter, actions.startJob(secondJob));
 
   expect(getEntries()).toMatchObject([{ end: now }, { start: now, end: null }]);
 });
 
 it("closes every member's timer on completion", () => {
-  scenario.perform(scenario.secondValeter, actions.clockIn(scenario.siteId));
-  scenario.perform(scenario.secondValeter, actions.startJob(job));
+  scenario.performAction(scenario.secondValeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(scenario.secondValeter, actions.startJob(job));
   const now = startAndWait(10);
 
-  scenario.perform(valeter, actions.completeJob(job));
+  scenario.performAction(valeter, actions.completeJob(job));
 
   expect(getEntries()).toMatchObject([{ end: now }, { end: now }]);
 });
@@ -78,7 +80,7 @@ it("closes every member's timer on completion", () => {
 it('pauses the running job on clock-out', () => {
   const now = startAndWait(10);
 
-  scenario.perform(valeter, actions.clockOut(getShift().id));
+  scenario.performAction(valeter, actions.clockOut(getShift().id));
 
   expect(getEntries()).toMatchObject([{ end: now }]);
 });
@@ -86,16 +88,16 @@ it('pauses the running job on clock-out', () => {
 it('never ends a timer before its start', () => {
   startAndWait(10);
 
-  scenario.perform(valeter, actions.pauseTimer(job.id, addMs(START_TIME, -60_000)));
+  scenario.performAction(valeter, actions.pauseTimer(job.id, addMs(START_TIME, -60_000)));
 
   expect(getEntries()).toMatchObject([{ end: START_TIME }]);
 });
 
 it('stores offline time on an archived vehicle without changing the job', () => {
   const now = scenario.advanceMinutes(30);
-  scenario.perform(scenario.manager, actions.archiveVehicle(vehicle.id));
+  scenario.performAction(scenario.manager, actions.archiveVehicle(vehicle.id));
 
-  scenario.perform(valeter, actions.startJob(job), START_TIME);
+  scenario.performAction(valeter, actions.startJob(job), START_TIME);
 
   expect(scenario.getVehicle(vehicle)).toMatchObject({
     status: 'archived',
@@ -105,7 +107,7 @@ it('stores offline time on an archived vehicle without changing the job', () => 
 });
 
 it('rejects a second clock-in with the id of the open entry', () => {
-  expect(scenario.attempt(valeter, actions.clockIn(scenario.siteId))).toMatchObject({
+  expect(scenario.attemptAction(valeter, actions.clockIn(scenario.siteId))).toMatchObject({
     code: 'already_clocked_in',
     existingId: getShift().id,
   });
@@ -114,7 +116,7 @@ it('rejects a second clock-in with the id of the open entry', () => {
 it('keeps a forgotten entry flagged after its owner gives a finish time', () => {
   scenario.advanceMinutes(72 * 60);
 
-  scenario.perform(valeter, actions.clockOut(getShift().id, '2027-01-04T16:00:00.000Z'));
+  scenario.performAction(valeter, actions.clockOut(getShift().id, '2027-01-04T16:00:00.000Z'));
 
   expect(getShift()).toMatchObject({ outAt: '2027-01-04T16:00:00.000Z', needsCorrection: true });
 });
@@ -122,7 +124,7 @@ it('keeps a forgotten entry flagged after its owner gives a finish time', () => 
 it('keeps the original values, author and reason of a correction', () => {
   scenario.advanceMinutes(72 * 60);
 
-  scenario.perform(
+  scenario.performAction(
     scenario.manager,
     actions.correctClockEntry(getShift().id, {
       inAt: '2027-01-04T08:30:00Z',
@@ -141,5 +143,5 @@ it('rejects a correction that ends before it starts', () => {
 
   const correction = actions.correctTimeEntry(getEntries()[0], { start: now, end: START_TIME, reason: 'Typo' });
 
-  expect(scenario.attempt(scenario.manager, correction)).toMatchObject({ code: 'invalid_operation' });
+  expect(scenario.attemptAction(scenario.manager, correction)).toMatchObject({ code: 'invalid_operation' });
 });

@@ -41,7 +41,7 @@ it('rejects an edit made after expiry', () => {
 
   scenario.advanceMinutes(TRIAL_MINUTES);
 
-  expect(scenario.attempt(scenario.admin, actions.updateVehicle(vehicle.id, { stockNo: 'U1' }))).toMatchObject({
+  expect(scenario.attemptAction(scenario.admin, actions.updateVehicle(vehicle.id, { stockNo: 'U1' }))).toMatchObject({
     code: 'read_only',
   });
 });
@@ -49,11 +49,11 @@ it('rejects an edit made after expiry', () => {
 it('lets a member stop a timer and clock out after expiry', () => {
   const scenario = createScenario();
   scenario.advanceMinutes(TRIAL_MINUTES - 30);
-  scenario.perform(scenario.valeter, actions.clockIn(scenario.siteId));
-  scenario.perform(scenario.valeter, actions.startJob(scenario.checkIn({ processes: ['Valet'] }).jobs[0]));
+  scenario.performAction(scenario.valeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(scenario.valeter, actions.startJob(scenario.checkIn({ processes: ['Valet'] }).jobs[0]));
   const [entryId] = scenario.getState().clockEntries.keys();
 
   scenario.advanceMinutes(60);
 
-  expect(scenario.attempt(scenario.valeter, actions.clockOut(entryId))).toEqual({ ok: true });
+  expect(scenario.attemptAction(scenario.valeter, actions.clockOut(entryId))).toEqual({ ok: true });
 });

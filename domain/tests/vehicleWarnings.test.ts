@@ -24,7 +24,7 @@ it('keeps a recall outstanding when the vehicle becomes ready', () => {
   const scenario = createScenario();
   const vehicle = scenario.checkIn({ recallStatus: 'outstanding' });
 
-  scenario.perform(scenario.manager, actions.markVehicleComplete(vehicle.id));
+  scenario.performAction(scenario.manager, actions.markVehicleComplete(vehicle.id));
 
   expect(hasOutstandingRecall(scenario.getVehicle(vehicle))).toBe(true);
 });
@@ -36,7 +36,7 @@ it.each([
   const scenario = createScenario();
   const vehicle = scenario.checkIn({ recallStatus: 'outstanding', processes: ['Valet'] });
 
-  scenario.attempt(scenario[memberName], actions.updateVehicle(vehicle.id, { isRecallResolved: true }));
+  scenario.attemptAction(scenario[memberName], actions.updateVehicle(vehicle.id, { isRecallResolved: true }));
 
   expect(hasOutstandingRecall(scenario.getVehicle(vehicle))).toBe(expected);
 });

@@ -10,8 +10,8 @@ beforeEach(() => {
 
 const getSettings = () => scenario.getState().settings;
 const getId = (collection, name) => getSettings()[collection].find((record) => record.name === name).id;
-const attempt = (action) => scenario.attempt(scenario.admin, action);
-const perform = (action) => scenario.perform(scenario.admin, action);
+const attemptAction = (action) => scenario.attemptAction(scenario.admin, action);
+const performAction = (action) => scenario.performAction(scenario.admin, action);
 const updateProcess = (name, fields) => actions.updateSetting('processes', scenario.getProcessId(name), fields);
 
 function copyFirstRecord(collection, overrides = {}) {
@@ -23,7 +23,7 @@ const DELETABLE_COLLECTIONS = ['jobTemplates', 'repairTypes', 'routingRules', 'p
 const COLLECTIONS = ['sites', 'processes', ...DELETABLE_COLLECTIONS];
 
 describe('a manager', () => {
-  const getCode = (action) => scenario.attempt(scenario.manager, action).code;
+  const getCode = (action) => scenario.attemptAction(scenario.manager, action).code;
 
   it.each(COLLECTIONS)('cannot create %s', (collection) => {
     expect(getCode(copyFirstRecord(collection))).toBe('forbidden');
@@ -47,27 +47,27 @@ describe('a manager', () => {
 });
 
 it.each(COLLECTIONS)('refuses a duplicate in %s', (collection) => {
-  expect(attempt(copyFirstRecord(collection)).code).toBe('duplicate_setting');
+  expect(attemptAction(copyFirstRecord(collection)).code).toBe('duplicate_setting');
 });
 
 describe('archiving a process', () => {
   const archiveProcess = (name) => updateProcess(name, { archived: true });
 
   it('is refused while it has routing rules', () => {
-    expect(attempt(archiveProcess('Valet')).code).toBe('process_in_use');
+    expect(attemptAction(archiveProcess('Valet')).code).toBe('process_in_use');
   });
 
   it('is refused while it has an open job', () => {
     scenario.checkIn({ processes: ['MOT'] });
 
-    expect(attempt(archiveProcess('MOT')).code).toBe('process_in_use');
+    expect(attemptAction(archiveProcess('MOT')).code).toBe('process_in_use');
   });
 
   it('is refused for the last process', () => {
-    for (const rule of getSettings().routingRules) perform(actions.deleteSetting('routingRules', rule.id));
-    for (const name of ['Workshop', 'MOT', 'Bodyshop', 'Smart repair']) perform(archiveProcess(name));
+    for (const rule of getSettings().routingRules) performAction(actions.deleteSetting('routingRules', rule.id));
+    for (const name of ['Workshop', 'MOT', 'Bodyshop', 'Smart repair']) performAction(archiveProcess(name));
 
-    expect(attempt(archiveProcess('Valet')).code).toBe('last_process');
+    expect(attemptAction(archiveProcess('Valet')).code).toBe('last_process');
   });
 
   it('lists its blockers', () => {
@@ -82,25 +82,26 @@ describe('archiving a process', () => {
 
   it('advances the vehicles that were in it', () => {
     const vehicle = scenario.checkIn({ processes: ['MOT', 'Valet'], mode: 'pending' });
-    perform(actions.cancelJob(vehicle.jobs[0]));
+    performAction(actions.cancelJob(vehicle.jobs[0]));
 
-    perform(archiveProcess('MOT'));
+    performAction(archiveProcess('MOT'));
 
     expect(scenario.getProcessStates(vehicle)).toEqual({ Valet: 'active' });
   });
 
   it('cannot be reversed while another process has its name', () => {
-    perform(archiveProcess('MOT'));
-    perform(copyFirstRecord('processes', { name: 'mot' }));
+    performAction(archiveProcess('MOT'));
+    performAction(copyFirstRecord('processes', { name: 'mot' }));
 
-    expect(attempt(updateProcess('MOT', { archived: false })).code).toBe('duplicate_setting');
+    expect(attemptAction(updateProcess('MOT', { archived: false })).code).toBe('duplicate_setting');
   });
 
   it('stops new routing rules to it', () => {
-    perform(archiveProcess('MOT'));
+    performAction(archiveProcess('MOT'));
 
     expect(
-      attempt(copyFirstRecord('routingRules', { repairType: 'brakes', processId: scenario.getProcessId('MOT') })).code,
+      attemptAction(copyFirstRecord('routingRules', { repairType: 'brakes', processId: scenario.getProcessId('MOT') }))
+        .code,
     ).toBe('not_found');
   });
 });
@@ -109,32 +110,32 @@ describe('prices', () => {
   const findScratchPrice = () => findPriceEntry(getSettings(), 'scratch', 'minor');
 
   it('clears isExample on an update', () => {
-    perform(actions.updateSetting('priceEntries', findScratchPrice().id, { amountPence: 5000 }));
+    performAction(actions.updateSetting('priceEntries', findScratchPrice().id, { amountPence: 5000 }));
 
     expect(findScratchPrice()).toMatchObject({ amountPence: 5000, isExample: false });
   });
 
   it.each([{ amountPence: -1 }, { amountPence: 45.5 }, { panelCount: 7 }])('refuses %o', (fields) => {
-    expect(attempt(actions.updateSetting('priceEntries', findScratchPrice().id, fields)).code).toBe(
+    expect(attemptAction(actions.updateSetting('priceEntries', findScratchPrice().id, fields)).code).toBe(
       'invalid_operation',
     );
   });
 
   it('counts three missing prices for a new repair type', () => {
-    perform(copyFirstRecord('repairTypes', { name: 'wrap removal' }));
+    performAction(copyFirstRecord('repairTypes', { name: 'wrap removal' }));
 
     expect(countMissingPrices(getSettings())).toBe(3);
   });
 
   it('keeps the prices and routing of a renamed repair type', () => {
-    perform(actions.updateSetting('repairTypes', getId('repairTypes', 'scratch'), { name: 'Polish' }));
+    performAction(actions.updateSetting('repairTypes', getId('repairTypes', 'scratch'), { name: 'Polish' }));
 
     expect(findPriceEntry(getSettings(), 'polish', 'minor').amountPence).toBe(4500);
     expect(routeRepair(getSettings(), 'polish').process.name).toBe('Smart repair');
   });
 
   it('deletes the prices and routing of a deleted repair type', () => {
-    perform(actions.deleteSetting('repairTypes', getId('repairTypes', 'scratch')));
+    performAction(actions.deleteSetting('repairTypes', getId('repairTypes', 'scratch')));
 
     expect(findScratchPrice()).toBeUndefined();
     expect(findRoutingRule(getSettings(), 'scratch')).toBeUndefined();
@@ -143,15 +144,15 @@ describe('prices', () => {
 
 describe('prep plans', () => {
   it('clears the default when that plan is deleted', () => {
-    perform(actions.updateWorkspace({ defaultPrepPlanId: getId('prepPlans', 'Trade') }));
+    performAction(actions.updateWorkspace({ defaultPrepPlanId: getId('prepPlans', 'Trade') }));
 
-    perform(actions.deleteSetting('prepPlans', getId('prepPlans', 'Trade')));
+    performAction(actions.deleteSetting('prepPlans', getId('prepPlans', 'Trade')));
 
     expect(scenario.getState().workspace.defaultPrepPlanId).toBeNull();
   });
 
   it('refuses an unknown process', () => {
-    expect(attempt(copyFirstRecord('prepPlans', { name: 'Auction', processIds: [randomUUID()] })).code).toBe(
+    expect(attemptAction(copyFirstRecord('prepPlans', { name: 'Auction', processIds: [randomUUID()] })).code).toBe(
       'not_found',
     );
   });

@@ -8,7 +8,7 @@ beforeEach(() => {
 });
 
 const updateWorkspace = (fields, createdAt?) =>
-  scenario.attempt(scenario.admin, actions.updateWorkspace(fields), createdAt);
+  scenario.attemptAction(scenario.admin, actions.updateWorkspace(fields), createdAt);
 
 it('lets an admin edit the workspace', () => {
   const fields = { name: 'South Motors', timeZone: 'Europe/Dublin', targetDays: 7, autoArchiveDays: 30 };
@@ -19,7 +19,7 @@ it('lets an admin edit the workspace', () => {
 });
 
 it('refuses a manager', () => {
-  expect(scenario.attempt(scenario.manager, actions.updateWorkspace({ targetDays: 7 }))).toMatchObject({
+  expect(scenario.attemptAction(scenario.manager, actions.updateWorkspace({ targetDays: 7 }))).toMatchObject({
     code: 'forbidden',
   });
 });

@@ -33,7 +33,7 @@ test("a request passes through the manager's inbox and back to the requester's",
   const { id } = await dealership.checkIn();
   const job = await dealership.addJob(id, 'Bodyshop', { estimatePence: 90_000 });
   const technician = await dealership.addMember('process_user', { processes: ['Bodyshop'] });
-  await technician.perform(actions.requestJob(job));
+  await technician.performAction(actions.requestJob(job));
   await signIn(page, dealership.admin);
   await signIn(secondPage, technician);
 
@@ -52,9 +52,9 @@ test('the history says who approved £900 after the event has left the phone', a
   const { admin } = dealership;
   const { id } = await dealership.checkIn();
   const job = await dealership.addJob(id, 'Bodyshop', { estimatePence: 90_000 });
-  await admin.perform(actions.requestJob(job));
-  await admin.perform(actions.approveJob(job));
-  await admin.perform(combineActions(...Array(30).fill(actions.addComment(id, { text: 'Chased the paint' }))));
+  await admin.performAction(actions.requestJob(job));
+  await admin.performAction(actions.approveJob(job));
+  await admin.performAction(combineActions(...Array(30).fill(actions.addComment(id, { text: 'Chased the paint' }))));
   await signIn(page, admin);
   await openVehicle(page);
   await selectTab(page, 'Activity');

@@ -8,8 +8,8 @@ test('the board shows who is working on what, and opens their job', async ({ pag
   await signIn(page, dealership.admin);
   await selectTab(page, /^Jobs/);
 
-  await valeter.perform(actions.clockIn(dealership.siteId));
-  await valeter.perform(actions.startJob(vehicle.jobs[0]));
+  await valeter.performAction(actions.clockIn(dealership.siteId));
+  await valeter.performAction(actions.startJob(vehicle.jobs[0]));
 
   await pressButton(page, /^Valet 1 car.*Vicky Shaw · AB12 CDE · Full valet/);
   await pressButton(page, /^Full valet/);
@@ -18,7 +18,7 @@ test('the board shows who is working on what, and opens their job', async ({ pag
 
 test('one tap shows what is on hold, and why', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ processes: ['Workshop'] });
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.startHold(vehicle.id, { reason: 'parts', note: 'Wing mirror', chaseDate: null }),
   );
   await signIn(page, dealership.admin);
@@ -40,7 +40,7 @@ test('the board has columns on a tablet', async ({ page, dealership }) => {
 
 test('an actual cost counts against the budget in Approvals', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ processes: ['Valet'] });
-  await dealership.admin.perform(actions.updateVehicle(vehicle.id, { budgetPence: 25_000 }));
+  await dealership.admin.performAction(actions.updateVehicle(vehicle.id, { budgetPence: 25_000 }));
   await dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
   await signIn(page, dealership.admin);
   await openVehicle(page);
@@ -58,7 +58,7 @@ test('an actual cost counts against the budget in Approvals', async ({ page, dea
 
 test('work that is sent back reaches the valeter with its reason', async ({ page, secondPage, dealership }) => {
   const vehicle = await dealership.checkIn({ processes: ['Valet'] });
-  await dealership.admin.perform(actions.completeJob(vehicle.jobs[0]));
+  await dealership.admin.performAction(actions.completeJob(vehicle.jobs[0]));
   await signIn(secondPage, await dealership.addMember('process_user', { processes: ['Valet'] }));
   await signIn(page, dealership.admin);
   await openVehicle(page);
@@ -99,7 +99,7 @@ test('a failed MOT keeps the car in MOT until its retest passes', async ({ page,
 
 test('two taps on the first Start, 200 ms apart, start one job', async ({ page, dealership }) => {
   await dealership.checkIn({ processes: ['Workshop', 'Valet'] });
-  await dealership.admin.perform(actions.clockIn(dealership.siteId));
+  await dealership.admin.performAction(actions.clockIn(dealership.siteId));
   await signIn(page, dealership.admin);
   await selectTab(page, /^Jobs/);
   await selectTab(page, 'To do 2');

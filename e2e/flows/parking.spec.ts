@@ -48,7 +48,7 @@ test('a pin dragged up and right is saved north-east of the fix', async ({ page,
 
 test('the bay on a card guides the user to the vehicle offline', async ({ page, dealership }) => {
   const { id } = await dealership.checkIn();
-  await dealership.admin.perform(actions.recordParking(id, PARKING));
+  await dealership.admin.performAction(actions.recordParking(id, PARKING));
   await setPosition(page);
   await signIn(page, dealership.admin);
   await page.context().setOffline(true);
@@ -69,12 +69,12 @@ test.describe('a lot map of 500 vehicles', () => {
       lat: 53.78 + Math.floor(index / 50) * 0.00014,
       lng: -1.57 + (index % 50) * 0.00005,
     });
-    await admin.perform(
+    await admin.performAction(
       combineActions(
         ...ids.map((id, index) => actions.checkInVehicle(id, { registration: `LOT${100 + index}`, siteId })),
       ),
     );
-    await admin.perform(combineActions(...ids.map((id, index) => actions.recordParking(id, getPosition(index)))));
+    await admin.performAction(combineActions(...ids.map((id, index) => actions.recordParking(id, getPosition(index)))));
     await signIn(page, admin);
     await pressButton(page, 'Show map');
   });

@@ -16,7 +16,7 @@ test('the preparation record embeds the damage photos', async ({ page, dealershi
 
 test('the preparation record shows markup in user text as text', async ({ page, dealership }) => {
   const vehicleId = await createPreparedVehicle(dealership);
-  await dealership.admin.perform(actions.updateVehicle(vehicleId, { stockNo: '<b>A&amp;B</b>' }));
+  await dealership.admin.performAction(actions.updateVehicle(vehicleId, { stockNo: '<b>A&amp;B</b>' }));
   await signIn(page, dealership.admin);
   await openRecordSheet(page);
 

@@ -5,8 +5,8 @@ import { getButton, getText, pressButton, selectTab, signIn } from '../support/s
 
 test.beforeEach(async ({ page, dealership }) => {
   const { jobs } = await dealership.checkIn({ processes: ['Valet'] });
-  await dealership.admin.perform(actions.completeJob(jobs[0]));
-  await dealership.admin.perform(actions.editJob(jobs[0], { actualPence: 7500 }));
+  await dealership.admin.performAction(actions.completeJob(jobs[0]));
+  await dealership.admin.performAction(actions.editJob(jobs[0], { actualPence: 7500 }));
   await signIn(page, dealership.admin);
 });
 

@@ -8,7 +8,7 @@ test('a correction made offline closes the forgotten shift on its owner’s phon
   dealership,
 }) => {
   const valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
-  await valeter.perform(actions.clockIn(dealership.siteId), addMs(new Date().toISOString(), -20 * 3_600_000));
+  await valeter.performAction(actions.clockIn(dealership.siteId), addMs(new Date().toISOString(), -20 * 3_600_000));
   await signIn(secondPage, valeter);
   await selectTab(secondPage, 'Clock');
   await expect(getText(secondPage, 'You did not clock out')).toBeVisible();

@@ -90,7 +90,7 @@ test('a looked-up advisory becomes a job in one tap', async ({ page, dealership 
 
 test('a ready vehicle shows its recall until a manager records it as dealt with', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ recallStatus: 'outstanding' });
-  await dealership.admin.perform(actions.markVehicleComplete(vehicle.id));
+  await dealership.admin.performAction(actions.markVehicleComplete(vehicle.id));
   await signIn(page, dealership.admin);
   await getText(page, 'Recall outstanding').click();
 
@@ -117,7 +117,7 @@ test('a manager sees who has the keys until they are returned', async ({ page, s
 
 test('a vehicle moves to another site', async ({ page, dealership }) => {
   const siteId = randomUUID();
-  await dealership.admin.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+  await dealership.admin.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
   const vehicle = await dealership.checkIn();
   await signIn(page, dealership.admin);
   await openVehicle(page);

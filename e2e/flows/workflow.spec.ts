@@ -79,9 +79,11 @@ test('acceptance check 5: only a manager approves, and the approval appears live
 });
 
 test('acceptance check 6: completing the only Valet job activates Bodyshop', async ({ page, dealership }) => {
-  await dealership.admin.perform(actions.updateSetting('processes', dealership.getProcessId('Bodyshop'), { order: 9 }));
+  await dealership.admin.performAction(
+    actions.updateSetting('processes', dealership.getProcessId('Bodyshop'), { order: 9 }),
+  );
   await dealership.checkIn({ processes: ['Valet', 'Bodyshop'], mode: 'pending' });
-  await dealership.admin.perform(actions.clockIn(dealership.siteId));
+  await dealership.admin.performAction(actions.clockIn(dealership.siteId));
   await signIn(page, dealership.admin);
   await openVehicle(page);
   await expect(getButton(page, 'Bodyshop: Next')).toBeVisible();

@@ -10,7 +10,10 @@ test('clock screen', async ({ page, signInToDemo }) => {
 });
 
 test('forgotten shift screens', async ({ page, dealership }) => {
-  await dealership.admin.perform(actions.clockIn(dealership.siteId), addMs(new Date().toISOString(), -38 * 3_600_000));
+  await dealership.admin.performAction(
+    actions.clockIn(dealership.siteId),
+    addMs(new Date().toISOString(), -38 * 3_600_000),
+  );
   await signIn(page, dealership.admin);
   await selectTab(page, 'Clock');
   await captureScreen(page, 'clock-forgotten');

@@ -100,7 +100,7 @@ test('empty tab, unpriced repair and duplicate', async ({ page, dealership }) =>
   await selectTab(page, 'Damage');
   await captureScreen(page, 'damage-view-empty');
   const fields = { area: 'roof', damageType: 'tear', severity: 'moderate', repairType: 'soft top' } as const;
-  await dealership.admin.perform(actions.reportDamage(vehicle.id, randomUUID(), { ...fields, source: 'manual' }));
+  await dealership.admin.performAction(actions.reportDamage(vehicle.id, randomUUID(), { ...fields, source: 'manual' }));
   await pressButton(page, '1 damage report to check');
   await captureScreen(page, 'damage-check-unpriced');
   await pressButton(page, 'Create 1 job');

@@ -32,7 +32,7 @@ test('an empty inbox', async ({ page, dealership }) => {
 
 test('earlier activity while offline', async ({ page, dealership }) => {
   const { id } = await dealership.checkIn();
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     combineActions(...Array(30).fill(actions.addComment(id, { text: 'Chased the paint' }))),
   );
   await signIn(page, dealership.admin);

@@ -63,12 +63,12 @@ test('interrupted timers', async ({ page, dealership, advanceClocks }) => {
   const [job] = (await dealership.checkIn({ ...FOCUS, processes: ['Valet'] })).jobs;
   await dealership.checkIn({ ...FOCUS, registration: 'LM22HWP', processes: ['Valet'] });
   const valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
-  await valeter.perform(actions.clockIn(dealership.siteId));
-  await valeter.perform(actions.startJob(job));
+  await valeter.performAction(actions.clockIn(dealership.siteId));
+  await valeter.performAction(actions.startJob(job));
   await signIn(page, valeter);
   await selectTab(page, 'My jobs');
   await getButton(page, 'Pause').waitFor();
-  await dealership.admin.perform(actions.cancelJob(job));
+  await dealership.admin.performAction(actions.cancelJob(job));
   await getText(page, /^You can stop work/).waitFor();
   await captureScreen(page, 'jobs-cancelled-while-running');
   await advanceClocks(20 * 3_600_000);
@@ -78,7 +78,7 @@ test('interrupted timers', async ({ page, dealership, advanceClocks }) => {
 
 test('a running job with a long title, and a failed test', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ ...FOCUS, processes: ['MOT'] });
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.recordParking(vehicle.id, { lat: null, lng: null, accuracyM: null, bayNote: 'Row C, 14' }),
   );
   await dealership.addJob(vehicle.id, 'MOT', { title: LONG_TITLE, labourMinutes: 90, state: 'requested' });
@@ -98,7 +98,7 @@ test('a running job with a long title, and a failed test', async ({ page, dealer
 
 test('approvals over budget', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ ...FOCUS, processes: ['Workshop'] });
-  await dealership.admin.perform(actions.updateVehicle(vehicle.id, { budgetPence: 60_000 }));
+  await dealership.admin.performAction(actions.updateVehicle(vehicle.id, { budgetPence: 60_000 }));
   for (const title of [LONG_TITLE, 'Bonnet stone chips', 'Tailgate dent'])
     await dealership.addJob(vehicle.id, 'Bodyshop', { title, state: 'requested' });
   await signIn(page, dealership.admin);
@@ -114,7 +114,7 @@ test('approvals over budget', async ({ page, dealership }) => {
 
 test('actual cost and send back', async ({ page, dealership }) => {
   const [job] = (await dealership.checkIn({ ...FOCUS, processes: ['Valet'] })).jobs;
-  await dealership.admin.perform(actions.completeJob(job));
+  await dealership.admin.performAction(actions.completeJob(job));
   await openJob(page, dealership.admin, job);
   await pressButton(page, 'Record actual cost');
   await fillField(page, 'Actual cost', '75');
@@ -135,7 +135,7 @@ test('actual cost and send back', async ({ page, dealership }) => {
 
 test('routing review', async ({ page, dealership }) => {
   const job = { id: randomUUID(), vehicleId: (await dealership.checkIn(FOCUS)).id };
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.reportDamage(job.vehicleId, job.id, {
       source: 'manual',
       area: 'roof',
@@ -151,8 +151,8 @@ test('routing review', async ({ page, dealership }) => {
 
 test('a read-only workspace', async ({ page, server, dealership }) => {
   const { jobs } = await dealership.checkIn({ ...FOCUS, processes: ['Workshop', 'Valet'] });
-  await dealership.admin.perform(actions.clockIn(dealership.siteId));
-  await dealership.admin.perform(actions.startJob(jobs[0]));
+  await dealership.admin.performAction(actions.clockIn(dealership.siteId));
+  await dealership.admin.performAction(actions.startJob(jobs[0]));
   await runOperatorCommand(server, 'set-trial-end', dealership.admin.email, '2020-01-01');
   await signIn(page, dealership.admin);
   await selectTab(page, /^Jobs/);

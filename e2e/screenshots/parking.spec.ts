@@ -17,7 +17,7 @@ async function signInWithVehicle(
     keyTag: '117',
     processes: ['Valet'],
   });
-  for (const parking of parkings) await dealership.admin.perform(actions.recordParking(id, parking));
+  for (const parking of parkings) await dealership.admin.performAction(actions.recordParking(id, parking));
   await signIn(page, dealership.admin);
   return id;
 }
@@ -88,7 +88,7 @@ test('a vehicle without a position', async ({ page, dealership }) => {
   await captureState(page, 'No positions to show', 'lot-empty');
   await page.goto(`/vehicles/${vehicleId}/find`);
   await captureState(page, 'No parking recorded', 'find-unparked');
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     combineActions(actions.recordParking(vehicleId, { bayNote: 'Showroom' }), actions.takeKeys(vehicleId)),
   );
   await captureState(page, 'Showroom', 'find-bay-only');

@@ -125,11 +125,11 @@ test('vehicle with every warning and a 120-character name', async ({ page, deale
     processes: ['Workshop', 'MOT', 'Valet'],
   });
   await dealership.addJob(id, 'Bodyshop');
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.startHold(id, { reason: 'supplier', note: 'Ramp away for repair', chaseDate: '2026-03-14' }),
   );
-  await dealership.admin.perform(actions.recordParking(id, { bayNote: LONG_NAME }));
-  await dealership.admin.perform(actions.takeKeys(id));
+  await dealership.admin.performAction(actions.recordParking(id, { bayNote: LONG_NAME }));
+  await dealership.admin.performAction(actions.takeKeys(id));
   await signIn(page, dealership.admin);
   await captureScreen(page, 'vehicles-long-name');
   await openVehicle(page);
@@ -144,7 +144,7 @@ test('vehicle with every warning and a 120-character name', async ({ page, deale
 
 test('restore conflict and read-only workspace', async ({ page, server, dealership }) => {
   const archivedVehicle = await dealership.checkIn(findSampleVehicle('AB12CDE'));
-  await dealership.admin.perform(actions.archiveVehicle(archivedVehicle.id));
+  await dealership.admin.performAction(actions.archiveVehicle(archivedVehicle.id));
   await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['Workshop', 'Valet'] });
   await signIn(page, dealership.admin);
   await page.goto(`/archive/${archivedVehicle.id}`);

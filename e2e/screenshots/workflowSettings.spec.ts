@@ -32,10 +32,10 @@ test('process settings', async ({ page, dealership }) => {
 
 test('price and repair type settings', async ({ page, dealership }) => {
   const { settings } = await dealership.admin.getState();
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.deleteSetting('priceEntries', findPriceEntry(settings, 'deep clean', 'major').id),
   );
-  await dealership.admin.perform(
+  await dealership.admin.performAction(
     actions.deleteSetting('routingRules', settings.routingRules.find((rule) => rule.repairType === 'dent removal').id),
   );
   await openSettings(page, dealership, 'prices');
@@ -63,7 +63,8 @@ test('prep plan settings', async ({ page, dealership }) => {
 test('empty settings lists', async ({ page, dealership }) => {
   const { settings } = await dealership.admin.getState();
   for (const collection of ['prepPlans', 'repairTypes'] as const)
-    for (const { id } of settings[collection]) await dealership.admin.perform(actions.deleteSetting(collection, id));
+    for (const { id } of settings[collection])
+      await dealership.admin.performAction(actions.deleteSetting(collection, id));
   await signIn(page, dealership.admin);
   for (const path of ['prep-plans', 'repair-types', 'prices']) {
     await page.goto(`/settings/${path}`);

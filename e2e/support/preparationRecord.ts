@@ -29,7 +29,7 @@ export async function createPreparedVehicle({ admin, siteId, checkIn, addMember 
   } = await checkIn({ ...VEHICLE_DETAILS, processes: ['Valet'] });
   for (const damage of DAMAGE_ITEMS) {
     const mediaId = randomUUID();
-    await admin.perform(
+    await admin.performAction(
       actions.reportDamage(vehicleId, randomUUID(), {
         ...damage,
         source: 'photo',
@@ -46,10 +46,10 @@ export async function createPreparedVehicle({ admin, siteId, checkIn, addMember 
 
   const valeter = await addMember('process_user', { processes: ['Valet'] });
   for (const action of [actions.clockIn(siteId), actions.startJob(valetJob), actions.completeJob(valetJob)])
-    await valeter.perform(action);
+    await valeter.performAction(action);
   const repairJob = (await admin.getVehicle(vehicleId)).jobs.find((job) => job.title === 'Rear bumper scratch');
   for (const createAction of [actions.requestJob, actions.approveJob, actions.completeJob])
-    await admin.perform(createAction(repairJob));
+    await admin.performAction(createAction(repairJob));
   return vehicleId;
 }
 

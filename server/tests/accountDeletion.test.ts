@@ -14,8 +14,8 @@ beforeEach(async () => {
   dealership = await createDealership(server);
   valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
   const vehicle = await dealership.checkIn({ processes: ['Valet'] });
-  await valeter.perform(actions.clockIn(dealership.siteId));
-  await valeter.perform(actions.startJob(vehicle.jobs[0]));
+  await valeter.performAction(actions.clockIn(dealership.siteId));
+  await valeter.performAction(actions.startJob(vehicle.jobs[0]));
   await sendResetMail(server.dependencies, valeter.email);
 });
 afterAll(() => server.stop());

@@ -10,7 +10,7 @@ beforeAll(async () => {
   dealership = await createDealership(server);
   const { id } = await dealership.checkIn({ processes: ['Valet'] });
   const comments = Array.from({ length: 100 }, (_, index) => actions.addComment(id, { text: `Comment ${index}` }));
-  await dealership.admin.perform(combineActions(...comments));
+  await dealership.admin.performAction(combineActions(...comments));
   vehicle = await dealership.admin.getVehicle(id);
 });
 afterAll(() => server.stop());
@@ -55,7 +55,7 @@ it("answers 404 for another workspace's vehicle", async () => {
 
 it('serves the history of an archived vehicle', async () => {
   const { id } = await dealership.checkIn({ registration: 'YK71RTO' });
-  await dealership.admin.perform(actions.archiveVehicle(id));
+  await dealership.admin.performAction(actions.archiveVehicle(id));
 
   const { body } = await requestPage(dealership.admin, 10, id);
 

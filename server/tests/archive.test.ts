@@ -17,7 +17,7 @@ afterAll(() => server.stop());
 
 async function addArchivedVehicle(fields = {}) {
   const vehicle = await dealership.checkIn(fields);
-  await dealership.admin.perform(actions.archiveVehicle(vehicle.id));
+  await dealership.admin.performAction(actions.archiveVehicle(vehicle.id));
   return vehicle;
 }
 
@@ -28,7 +28,7 @@ function addVehicles(count, createAction) {
     const input = { registration: `AB${index}`, siteId: dealership.siteId };
     return combineActions(actions.checkInVehicle(vehicleId, input), createAction(vehicleId));
   });
-  return dealership.admin.perform(combineActions(...vehicleActions));
+  return dealership.admin.performAction(combineActions(...vehicleActions));
 }
 
 function requestPage(query = {}, client = dealership.admin) {
@@ -144,7 +144,7 @@ describe('one vehicle', () => {
   it('returns to the pull when restored', async () => {
     const vehicle = await addArchivedVehicle({ processes: ['Valet'] });
 
-    await dealership.admin.perform(actions.restoreVehicle(vehicle.id));
+    await dealership.admin.performAction(actions.restoreVehicle(vehicle.id));
 
     expect((await dealership.admin.getVehicle(vehicle.id)).status).toBe('in_prep');
   });
@@ -153,7 +153,7 @@ describe('one vehicle', () => {
     const vehicle = await addArchivedVehicle();
     const activeVehicle = await dealership.checkIn();
 
-    const results = await dealership.admin.attempt(actions.restoreVehicle(vehicle.id));
+    const results = await dealership.admin.attemptAction(actions.restoreVehicle(vehicle.id));
 
     expect(results).toMatchObject([{ code: 'duplicate_registration', existingId: activeVehicle.id }]);
   });
@@ -163,7 +163,7 @@ describe('automatic archiving', () => {
   const runAfterDays = (dayCount) =>
     archiveIdleVehicles(server.dependencies, addMs(new Date().toISOString(), dayCount * 86_400_000));
 
-  beforeEach(() => dealership.admin.perform(actions.updateWorkspace({ autoArchiveDays: 7 })));
+  beforeEach(() => dealership.admin.performAction(actions.updateWorkspace({ autoArchiveDays: 7 })));
 
   it('archives a vehicle that has been ready for autoArchiveDays', async () => {
     await addVehicles(1, actions.markVehicleComplete);

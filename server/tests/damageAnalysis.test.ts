@@ -33,7 +33,7 @@ function blockTranscriber() {
 
 const waitForAttemptCount = (count) => expect.poll(() => transcribeFile.mock.calls.length).toBe(count);
 const updateDraft = (draftId, fields) =>
-  scenario.admin.perform(actions.updateDamage(scenario.vehicleId, draftId, fields));
+  scenario.admin.performAction(actions.updateDamage(scenario.vehicleId, draftId, fields));
 
 describe('with a worker', () => {
   useServer({ hasWorker: true, providers: { transcriber } });
@@ -71,7 +71,7 @@ describe('with a worker', () => {
     await scenario.analyseMedia(body.id);
     const draftId = randomUUID();
     const report = { source: 'voice', mediaIds: [body.id] };
-    await scenario.admin.perform(actions.reportDamage(scenario.vehicleId, draftId, report));
+    await scenario.admin.performAction(actions.reportDamage(scenario.vehicleId, draftId, report));
 
     await scenario.analyseMedia(body.id);
 

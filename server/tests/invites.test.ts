@@ -181,7 +181,7 @@ it.each(['siteIds', 'processIds'])('refuses an unknown id in %s', async (field) 
 });
 
 it('adds no mail header for a line break in the dealership name', async () => {
-  await dealership.admin.perform(actions.updateWorkspace({ name: 'North\r\nBcc: other@example.com' }));
+  await dealership.admin.performAction(actions.updateWorkspace({ name: 'North\r\nBcc: other@example.com' }));
 
   await createInvite();
 

@@ -45,7 +45,7 @@ it('keeps a more recent upload and its thumbnail', async () => {
 it("prunes a discarded draft's recording and keeps an open draft's", async () => {
   const discarded = await scenario.addVoiceDraft();
   const open = await scenario.addVoiceDraft();
-  await scenario.admin.perform(actions.discardDamageDraft(scenario.vehicleId, discarded.draftId));
+  await scenario.admin.performAction(actions.discardDamageDraft(scenario.vehicleId, discarded.draftId));
 
   await pruneAfterDays(31);
 

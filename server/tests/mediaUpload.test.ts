@@ -173,7 +173,7 @@ describe('after the trial ends', () => {
   it('accepts the photo of damage that was reported before', async () => {
     const id = randomUUID();
     const report = { source: 'photo', mediaIds: [id] };
-    await scenario.admin.perform(actions.reportDamage(scenario.vehicleId, randomUUID(), report));
+    await scenario.admin.performAction(actions.reportDamage(scenario.vehicleId, randomUUID(), report));
     await endTrial();
 
     expect((await scenario.uploadFile('photo', photo, id)).status).toBe(200);

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.stop());
 
-const setManagerActive = (active) => dealership.admin.perform(actions.updateMember(manager.uid, { active }));
+const setManagerActive = (active) => dealership.admin.performAction(actions.updateMember(manager.uid, { active }));
 
 it('refuses the next request of a deactivated member', async () => {
   await setManagerActive(false);
@@ -66,7 +66,7 @@ it.each([
   ['editing the workspace', () => actions.updateWorkspace({ name: 'South Motors' })],
   ['adding a site', () => actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null })],
 ])('refuses a manager %s', async (_description, buildAction) => {
-  expect(await manager.attempt(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
+  expect(await manager.attemptAction(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
 });
 
 it.each(['/invites', '/auth/forgot-password'])('refuses POST %s when SMTP is unconfigured', async (path) => {

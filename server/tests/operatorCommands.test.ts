@@ -16,7 +16,7 @@ beforeEach(async () => {
 afterAll(() => server.stop());
 
 const runCommand = (name, ...commandArguments) => COMMANDS.get(name)(server.dependencies, commandArguments);
-const attemptWrite = () => dealership.admin.attempt(actions.updateWorkspace({ targetDays: 7 }));
+const attemptWrite = () => dealership.admin.attemptAction(actions.updateWorkspace({ targetDays: 7 }));
 const getWorkspace = async () => (await dealership.admin.pull()).workspace;
 
 it('blocks writes after the trial end moves to the past', async () => {

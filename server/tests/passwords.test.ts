@@ -29,7 +29,7 @@ const resetPassword = (code, email = member.email) =>
   sendRequest(server.url, 'POST', '/auth/reset-password', { email, code, password: NEW_PASSWORD });
 const changePassword = (currentPassword = member.password) =>
   member.request('POST', '/account/password', { currentPassword, newPassword: NEW_PASSWORD });
-const deactivateMember = () => dealership.admin.perform(actions.updateMember(member.uid, { active: false }));
+const deactivateMember = () => dealership.admin.performAction(actions.updateMember(member.uid, { active: false }));
 
 async function receiveResetCode() {
   await requestCode(member.email);

@@ -16,8 +16,8 @@ beforeAll(async () => {
   [valetJob] = vehicle.jobs;
   plannedJob = await dealership.addJob(vehicle.id, 'Bodyshop');
   requestedJob = await dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
-  await technician.perform(actions.clockIn(dealership.siteId));
-  await manager.perform(combineActions(actions.clockIn(dealership.siteId), actions.startJob(valetJob)));
+  await technician.performAction(actions.clockIn(dealership.siteId));
+  await manager.performAction(combineActions(actions.clockIn(dealership.siteId), actions.startJob(valetJob)));
   state = await manager.getState();
 });
 afterAll(() => server.stop());
@@ -56,26 +56,26 @@ const MANAGER_ACTIONS = Object.entries({
 });
 
 it.for(ADMIN_ACTIONS)('refuses a manager %s', async ([, buildAction]) => {
-  expect(await manager.attempt(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
+  expect(await manager.attemptAction(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
 });
 
 it.for([...ADMIN_ACTIONS, ...MANAGER_ACTIONS])('refuses a process user %s', async ([, buildAction]) => {
-  expect(await technician.attempt(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
+  expect(await technician.attemptAction(buildAction())).toMatchObject([{ status: 403, code: 'forbidden' }]);
 });
 
 it('refuses the only admin their own demotion', async () => {
   const { admin } = dealership;
 
-  expect(await admin.attempt(actions.updateMember(admin.uid, { role: 'manager' }))).toMatchObject([
+  expect(await admin.attemptAction(actions.updateMember(admin.uid, { role: 'manager' }))).toMatchObject([
     { status: 409, code: 'last_admin' },
   ]);
 });
 
 it('applies a demotion to a token issued before it', async () => {
   const demotedManager = await dealership.addMember('manager');
-  await dealership.admin.perform(actions.updateMember(demotedManager.uid, { role: 'process_user' }));
+  await dealership.admin.performAction(actions.updateMember(demotedManager.uid, { role: 'process_user' }));
 
-  expect(await demotedManager.attempt(actions.updateVehicle(vehicle.id, { stockNo: 'U1' }))).toMatchObject([
+  expect(await demotedManager.attemptAction(actions.updateVehicle(vehicle.id, { stockNo: 'U1' }))).toMatchObject([
     { status: 403 },
   ]);
 });

@@ -4,7 +4,7 @@ import { disambiguateTokens } from './disambiguateTokens';
 import { findAreaMentions } from './findAreaMentions';
 import { findDefectMentions, type DefectMention } from './findDefectMentions';
 import { splitClauses, type Mention } from './splitClauses';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenizeText';
 
 const ASSUMED_SEVERITY = 'moderate';
 
@@ -28,7 +28,7 @@ function classifyClause(clause: Mention[]): ClassifiedDamage[] {
 
 /** Lists the damage that a note describes, in order, with one item for each area and damage type. */
 export function classifyTranscript(text: string): ClassifiedDamage[] {
-  const tokens = disambiguateTokens(tokenize(text));
+  const tokens = disambiguateTokens(tokenizeText(text));
   const mentions = [...findAreaMentions(tokens), ...findDefectMentions(tokens)];
   mentions.sort((left, right) => left.startIndex - right.startIndex);
 

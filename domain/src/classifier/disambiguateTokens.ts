@@ -1,5 +1,5 @@
 import type { Severity } from '../model';
-import type { Token } from './tokenize';
+import type { Token } from './tokenizeText';
 import { LAMP } from './vocabulary/areas';
 
 const MAX_MINOR_MILLIMETRES = 50;

@@ -1,6 +1,6 @@
 import { CENTRE_AREAS, VEHICLE_SIDES, type DamageArea } from '../model';
 import { findLocations, type Location, type Position } from './findLocations';
-import type { Token } from './tokenize';
+import type { Token } from './tokenizeText';
 import type { End, Part, Side } from './vocabulary/areas';
 
 export interface AreaMention {

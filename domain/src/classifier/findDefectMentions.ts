@@ -1,5 +1,5 @@
 import type { Severity } from '../model';
-import type { Token } from './tokenize';
+import type { Token } from './tokenizeText';
 import type { Defect } from './vocabulary/damage';
 
 export interface DefectMention {

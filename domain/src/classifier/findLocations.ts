@@ -1,5 +1,5 @@
 import { SIDE_PARTS } from '../model';
-import type { Token } from './tokenize';
+import type { Token } from './tokenizeText';
 import type { End, Part, Side } from './vocabulary/areas';
 
 export interface Position {

@@ -1,6 +1,6 @@
 import type { AreaMention } from './findAreaMentions';
 import type { DefectMention } from './findDefectMentions';
-import type { Token } from './tokenize';
+import type { Token } from './tokenizeText';
 
 export type Mention = AreaMention | DefectMention;
 

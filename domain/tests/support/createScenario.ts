@@ -42,15 +42,15 @@ export function createScenario() {
   }
 
   /** Returns the first rejection, or `{ok: true}`. `createdAt` backdates the operations, as an offline phone would. */
-  function attempt(member, action, createdAt = now) {
+  function attemptAction(member, action, createdAt = now) {
     const operations = createOperations(action, { state, uid: member.uid, now: createdAt, createId: randomUUID });
     const result = applyOperations(state, operations, { uid: member.uid, now });
     state = result.state;
     return result.outcomes.find((outcome) => !outcome.ok) ?? { ok: true };
   }
 
-  function perform(member, action, createdAt = now) {
-    const outcome = attempt(member, action, createdAt);
+  function performAction(member, action, createdAt = now) {
+    const outcome = attemptAction(member, action, createdAt);
     if (!outcome.ok) throw new Error(`operation was rejected with ${outcome.code}: ${outcome.message}`);
   }
 
@@ -67,8 +67,8 @@ export function createScenario() {
     getProcessId,
     getVehicle,
     getJob,
-    attempt,
-    perform,
+    attemptAction,
+    performAction,
     getState: () => state,
     getNow: () => now,
     advanceMinutes: (minuteCount) => (now = addMs(now, minuteCount * 60_000)),
@@ -82,14 +82,14 @@ export function createScenario() {
 
     checkIn({ processes = [], mode = 'active', ...fields } = {}) {
       const id = randomUUID();
-      perform(admin, actions.checkInVehicle(id, { registration: 'AB12CDE', siteId, ...fields }));
-      perform(admin, actions.assignProcesses(id, processes.map(getProcessId), mode));
+      performAction(admin, actions.checkInVehicle(id, { registration: 'AB12CDE', siteId, ...fields }));
+      performAction(admin, actions.assignProcesses(id, processes.map(getProcessId), mode));
       return getVehicle({ id });
     },
 
     addJob(vehicle, processName, fields = {}) {
       const id = randomUUID();
-      perform(
+      performAction(
         admin,
         actions.addJob(vehicle.id, id, {
           processId: getProcessId(processName),

@@ -10,7 +10,9 @@ const ROOF_DENT = { area: 'roof', damageType: 'dent', severity: 'major', repairT
 function createDraft(fields = {}) {
   const dealership = createTestDealership();
   const { id } = dealership.checkIn();
-  dealership.perform(actions.reportDamage(id, randomUUID(), { source: 'manual', transcript: TRANSCRIPT, ...fields }));
+  dealership.performAction(
+    actions.reportDamage(id, randomUUID(), { source: 'manual', transcript: TRANSCRIPT, ...fields }),
+  );
   const [draft] = dealership.getVehicle(id).damageItems;
   const { settings } = dealership.getState();
   return { dealership, draft, settings, items: listSuggestedItems(draft, settings) };
@@ -53,8 +55,8 @@ it('omits removed items and appends added ones', () => {
 it('creates each job once when two phones confirm the same draft', () => {
   const { dealership, draft, items } = createDraft();
 
-  dealership.perform(planConfirmation(draft, listFields(items)).action);
-  dealership.perform(planConfirmation(draft, listFields(items)).action);
+  dealership.performAction(planConfirmation(draft, listFields(items)).action);
+  dealership.performAction(planConfirmation(draft, listFields(items)).action);
 
   expect(dealership.getVehicle(draft.vehicleId).jobs.map((job) => job.title)).toEqual([
     'Rear bumper scratch',
@@ -65,7 +67,7 @@ it('creates each job once when two phones confirm the same draft', () => {
 it('creates a job for each of several identical items', () => {
   const { dealership, draft } = createDraft();
 
-  dealership.perform(planConfirmation(draft, [ROOF_DENT, ROOF_DENT, ROOF_DENT]).action);
+  dealership.performAction(planConfirmation(draft, [ROOF_DENT, ROOF_DENT, ROOF_DENT]).action);
 
   expect(dealership.getVehicle(draft.vehicleId).jobs).toHaveLength(3);
 });
@@ -74,7 +76,7 @@ it("shares the draft's media and transcript with the other items", () => {
   const mediaIds = [randomUUID()];
   const { dealership, draft, items } = createDraft({ mediaIds });
 
-  dealership.perform(planConfirmation(draft, listFields(items)).action);
+  dealership.performAction(planConfirmation(draft, listFields(items)).action);
 
   expect(dealership.getVehicle(draft.vehicleId).damageItems[1]).toMatchObject({ mediaIds, transcript: TRANSCRIPT });
 });

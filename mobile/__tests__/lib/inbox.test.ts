@@ -25,7 +25,7 @@ const listItems = (member, kind) => createInboxSelector(member.uid)(buildSource(
 
 function requestJob(member = bodyTechnician) {
   const job = scenario.addJob(vehicle, 'Bodyshop');
-  scenario.perform(member, actions.requestJob(job));
+  scenario.performAction(member, actions.requestJob(job));
   return scenario.getJob(job);
 }
 
@@ -52,7 +52,7 @@ describe('approvals', () => {
   });
 
   it('drops the item once a colleague decides', () => {
-    scenario.perform(scenario.admin, actions.approveJob(requestJob()));
+    scenario.performAction(scenario.admin, actions.approveJob(requestJob()));
 
     expect(listItems(manager, 'approval_needed')).toEqual([]);
   });
@@ -61,7 +61,7 @@ describe('approvals', () => {
 describe('decisions', () => {
   it('tells the requester of an approval', () => {
     const job = requestJob();
-    scenario.perform(manager, actions.approveJob(job));
+    scenario.performAction(manager, actions.approveJob(job));
 
     expect(listItems(bodyTechnician, 'request_approved')).toMatchObject([
       { path: `/vehicles/${vehicle.id}/jobs/${job.id}` },
@@ -69,7 +69,7 @@ describe('decisions', () => {
   });
 
   it('gives the reason for a rejection', () => {
-    scenario.perform(manager, actions.rejectJob(requestJob(), 'Going to auction'));
+    scenario.performAction(manager, actions.rejectJob(requestJob(), 'Going to auction'));
 
     expect(listItems(bodyTechnician, 'request_rejected')).toMatchObject([
       { detail: 'Rear bumper scratch · Going to auction' },
@@ -77,13 +77,13 @@ describe('decisions', () => {
   });
 
   it("omits a manager's decision on their own request", () => {
-    scenario.perform(manager, actions.approveJob(requestJob(manager)));
+    scenario.performAction(manager, actions.approveJob(requestJob(manager)));
 
     expect(listItems(manager, 'request_approved')).toEqual([]);
   });
 
   it('expires a decision after 14 days', () => {
-    scenario.perform(manager, actions.approveJob(requestJob()));
+    scenario.performAction(manager, actions.approveJob(requestJob()));
     scenario.advanceMinutes(15 * MINUTES_PER_DAY);
 
     expect(listItems(bodyTechnician, 'request_approved')).toEqual([]);
@@ -106,7 +106,10 @@ it('omits work that is queued behind another process', () => {
 });
 
 it('lists a mention for the mentioned member only', () => {
-  scenario.perform(scenario.admin, actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }));
+  scenario.performAction(
+    scenario.admin,
+    actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }),
+  );
 
   expect(listItems(manager, 'mention')).toMatchObject([
     { detail: 'Keys?', path: `/vehicles/${vehicle.id}?tab=activity` },
@@ -116,13 +119,13 @@ it('lists a mention for the mentioned member only', () => {
 
 it('lists a damage draft that a manager can review', () => {
   const itemId = randomUUID();
-  scenario.perform(scenario.admin, actions.reportDamage(vehicle.id, itemId, { source: 'photo' }));
+  scenario.performAction(scenario.admin, actions.reportDamage(vehicle.id, itemId, { source: 'photo' }));
 
   expect(listItems(manager, 'damage_ready')).toMatchObject([{ path: `/vehicles/${vehicle.id}/damage/${itemId}` }]);
 });
 
 it('omits a damage draft that awaits transcription', () => {
-  scenario.perform(
+  scenario.performAction(
     manager,
     actions.reportDamage(vehicle.id, randomUUID(), { source: 'voice', mediaIds: [randomUUID()] }),
   );
@@ -143,7 +146,7 @@ it.each([
   ['2027-01-05', []],
   ['2027-01-04', ['Waiting for parts · Mirror']],
 ])('on 4 January lists a chase date of %s as %j', (chaseDate, expected) => {
-  scenario.perform(manager, actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror', chaseDate }));
+  scenario.performAction(manager, actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror', chaseDate }));
 
   expect(listItems(manager, 'chase_due').map((item) => item.detail)).toEqual(expected);
 });
@@ -154,7 +157,7 @@ it.each([
   ['bodyTechnician', 15, []],
   ['manager', 13, []],
 ])("leads the %s from a valeter's %i-hour open shift to %j", (memberName, hourCount, expected) => {
-  scenario.perform(valeter, actions.clockIn(scenario.siteId));
+  scenario.performAction(valeter, actions.clockIn(scenario.siteId));
   scenario.advanceMinutes(hourCount * 60);
 
   expect(listItems(scenario[memberName], 'clock_flagged').map((item) => item.path)).toEqual(expected);
@@ -173,7 +176,10 @@ it("reuses a vehicle's items when another vehicle changes", () => {
 it('lists the newest item first', () => {
   requestJob();
   scenario.advanceMinutes(1);
-  scenario.perform(scenario.admin, actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }));
+  scenario.performAction(
+    scenario.admin,
+    actions.addComment(vehicle.id, { text: 'Keys?', mentionedUids: [manager.uid] }),
+  );
   scenario.advanceMinutes(1);
   requestJob();
 

@@ -14,7 +14,7 @@ const getSummary = (name) =>
 it('separates active vehicles from queued ones and omits finished ones', () => {
   scenario.checkIn({ registration: 'ACTIVE', processes: ['Valet'] });
   scenario.checkIn({ registration: 'QUEUED', processes: ['MOT', 'Valet'], mode: 'pending' });
-  scenario.perform(scenario.manager, actions.completeJob(scenario.checkIn({ processes: ['Valet'] }).jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(scenario.checkIn({ processes: ['Valet'] }).jobs[0]));
 
   expect(getSummary('Valet').queues).toMatchObject({
     active: [{ registration: 'ACTIVE' }],
@@ -27,7 +27,7 @@ it('finds the oldest vehicle by process start, not by check-in', () => {
   scenario.advanceMinutes(10);
   scenario.checkIn({ registration: 'OLDEST', processes: ['Valet'] });
   scenario.advanceMinutes(10);
-  scenario.perform(scenario.manager, actions.completeJob(firstVehicle.jobs[0]));
+  scenario.performAction(scenario.manager, actions.completeJob(firstVehicle.jobs[0]));
 
   expect(getSummary('Valet').oldest.vehicle.registration).toBe('OLDEST');
 });
@@ -35,8 +35,8 @@ it('finds the oldest vehicle by process start, not by check-in', () => {
 it('lists each member who is timing one job', () => {
   const [job] = scenario.checkIn({ processes: ['Valet'] }).jobs;
   for (const member of [scenario.valeter, scenario.secondValeter]) {
-    scenario.perform(member, actions.clockIn(scenario.siteId));
-    scenario.perform(member, actions.startJob(job));
+    scenario.performAction(member, actions.clockIn(scenario.siteId));
+    scenario.performAction(member, actions.startJob(job));
   }
 
   expect(getSummary('Valet').timers).toMatchObject([
@@ -56,7 +56,7 @@ it('counts only the process’s own requests', () => {
 it('orders holds by chase date, undated ones last', () => {
   [null, '2027-01-09', '2027-01-05'].forEach((chaseDate, index) => {
     const { id } = scenario.checkIn({ registration: `CAR${index}` });
-    scenario.perform(scenario.manager, actions.startHold(id, { reason: 'parts', note: null, chaseDate }));
+    scenario.performAction(scenario.manager, actions.startHold(id, { reason: 'parts', note: null, chaseDate }));
   });
 
   expect(listHeldVehicles(listVehicles()).map(({ hold }) => hold.chaseDate)).toEqual([

@@ -13,7 +13,7 @@ function listTitles(stage, { member = scenario.manager, doneSince = START_TIME }
   return stages[stage].map(({ job }) => job.title);
 }
 
-const perform = (action) => scenario.perform(scenario.manager, action);
+const performAction = (action) => scenario.performAction(scenario.manager, action);
 
 it('lists the job of an active process in To do', () => {
   expect(listTitles('toDo')).toEqual(['MOT test']);
@@ -24,7 +24,7 @@ it('lists the job of a queued process in Waiting', () => {
 });
 
 it('moves the jobs of a held vehicle to Waiting', () => {
-  perform(actions.startHold(vehicle.id, { reason: 'parts', note: null, chaseDate: null }));
+  performAction(actions.startHold(vehicle.id, { reason: 'parts', note: null, chaseDate: null }));
 
   expect(listTitles('waiting')).toEqual(['MOT test', 'Full valet']);
 });
@@ -34,28 +34,28 @@ it('omits jobs outside the member’s processes', () => {
 });
 
 it('omits the job that the member is timing', () => {
-  perform(actions.clockIn(scenario.siteId));
-  perform(actions.startJob(vehicle.jobs[0]));
+  performAction(actions.clockIn(scenario.siteId));
+  performAction(actions.startJob(vehicle.jobs[0]));
 
   expect(listTitles('toDo')).toEqual([]);
 });
 
 it('lists the latest completion first', () => {
-  perform(actions.completeJob(vehicle.jobs[0], 'pass'));
+  performAction(actions.completeJob(vehicle.jobs[0], 'pass'));
   scenario.advanceMinutes(5);
-  perform(actions.completeJob(vehicle.jobs[1]));
+  performAction(actions.completeJob(vehicle.jobs[1]));
 
   expect(listTitles('done')).toEqual(['Full valet', 'MOT test']);
 });
 
 it('omits jobs completed before doneSince', () => {
-  perform(actions.completeJob(vehicle.jobs[0], 'pass'));
+  performAction(actions.completeJob(vehicle.jobs[0], 'pass'));
 
   expect(listTitles('done', { doneSince: scenario.advanceMinutes(1) })).toEqual([]);
 });
 
 it('sorts a vehicle’s open jobs before its closed ones', () => {
-  perform(actions.cancelJob(vehicle.jobs[0]));
+  performAction(actions.cancelJob(vehicle.jobs[0]));
 
   expect(sortVehicleJobs(scenario.getVehicle(vehicle).jobs, scenario.getState().settings)).toMatchObject([
     { title: 'Full valet' },
@@ -65,7 +65,7 @@ it('sorts a vehicle’s open jobs before its closed ones', () => {
 
 it('does not count a cancelled request', () => {
   scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' });
-  perform(actions.cancelJob(scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' })));
+  performAction(actions.cancelJob(scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' })));
 
   expect(countRequestedJobs([scenario.getVehicle(vehicle)])).toBe(1);
 });

@@ -29,14 +29,14 @@ function completeValet() {
   const member = dealership.addMember('process_user', { processes: ['Valet'] });
   const job = dealership.addJob(vehicleId, 'Valet', { title: 'Deep clean' });
   for (const action of [actions.clockIn(dealership.siteId), actions.startJob(job), actions.completeJob(job)])
-    dealership.perform(action, { member });
+    dealership.performAction(action, { member });
 }
 
 function repairScratch() {
-  dealership.perform(actions.reportDamage(vehicleId, randomUUID(), { ...SCRATCH, isConfirmed: true }));
+  dealership.performAction(actions.reportDamage(vehicleId, randomUUID(), { ...SCRATCH, isConfirmed: true }));
   const [job] = dealership.getVehicle(vehicleId).jobs;
   for (const createAction of [actions.requestJob, actions.approveJob, actions.completeJob])
-    dealership.perform(createAction(job));
+    dealership.performAction(createAction(job));
   return job;
 }
 
@@ -67,11 +67,11 @@ it('marks damage as repaired once its job is completed', () => {
 });
 
 it('does not mark damage as repaired after its job is sent back', () => {
-  dealership.perform(actions.sendJobBack(repairScratch(), 'Still visible'));
+  dealership.performAction(actions.sendJobBack(repairScratch(), 'Still visible'));
   expect(renderRecord()).toContain('Not repaired');
 });
 
 it('omits unconfirmed damage', () => {
-  dealership.perform(actions.reportDamage(vehicleId, randomUUID(), SCRATCH));
+  dealership.performAction(actions.reportDamage(vehicleId, randomUUID(), SCRATCH));
   expect(renderRecord()).toContain('No damage was recorded.');
 });

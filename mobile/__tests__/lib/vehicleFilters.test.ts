@@ -15,12 +15,12 @@ beforeEach(() => {
   scenario = createScenario();
   listIndexedVehicles = createVehicleIndex(scenario.getState().workspace);
   heldVehicle = scenario.checkIn({ make: 'FORD', model: 'FOCUS', stockNo: 'U10482', processes: ['Workshop'] });
-  scenario.perform(scenario.admin, actions.startHold(heldVehicle.id, { reason: 'parts' }));
+  scenario.performAction(scenario.admin, actions.startHold(heldVehicle.id, { reason: 'parts' }));
   scenario.advanceMinutes(1);
   scenario.checkIn({ registration: 'YK71RTO', isSold: true, dueDate: TODAY, processes: ['Valet'] });
   scenario.advanceMinutes(1);
   const readyVehicle = scenario.checkIn({ registration: 'LM22HWP', processes: ['Valet'] });
-  scenario.perform(scenario.admin, actions.completeJob(readyVehicle.jobs[0]));
+  scenario.performAction(scenario.admin, actions.completeJob(readyVehicle.jobs[0]));
 });
 
 describe('filterVehicles', () => {
@@ -65,7 +65,7 @@ describe('createVehicleIndex', () => {
   it('reuses the entry of an unchanged vehicle', () => {
     const [soldEntry] = listEntries();
 
-    scenario.perform(scenario.admin, actions.takeKeys(heldVehicle.id));
+    scenario.performAction(scenario.admin, actions.takeKeys(heldVehicle.id));
 
     expect(listEntries()[0]).toBe(soldEntry);
   });
@@ -73,7 +73,7 @@ describe('createVehicleIndex', () => {
   it('reorders a vehicle whose priority changes', () => {
     listEntries();
 
-    scenario.perform(scenario.admin, actions.updateVehicle(heldVehicle.id, { isSold: true }));
+    scenario.performAction(scenario.admin, actions.updateVehicle(heldVehicle.id, { isSold: true }));
 
     expect(listRegistrations(listEntries())).toEqual(['AB12CDE', 'YK71RTO', 'LM22HWP']);
   });
@@ -81,7 +81,7 @@ describe('createVehicleIndex', () => {
   it('removes an archived vehicle', () => {
     listEntries();
 
-    scenario.perform(scenario.admin, actions.archiveVehicle(heldVehicle.id));
+    scenario.performAction(scenario.admin, actions.archiveVehicle(heldVehicle.id));
 
     expect(listRegistrations(listEntries())).toEqual(['YK71RTO', 'LM22HWP']);
   });

@@ -16,7 +16,7 @@ const openActivity = (routes = {}) => renderApp(dealership, { url: `/vehicles/${
 function openLongHistory() {
   const earlierEvents = listEvents().toReversed();
   for (let index = 0; index < 30; index++)
-    dealership.perform(actions.addComment(vehicle.id, { text: `Note ${index}` }));
+    dealership.performAction(actions.addComment(vehicle.id, { text: `Note ${index}` }));
   return openActivity({
     [`GET /vehicles/${vehicle.id}/activity`]: () => ({ status: 200, body: { events: earlierEvents, hasMore: false } }),
   });
@@ -24,8 +24,8 @@ function openLongHistory() {
 
 it('says who approved an amount', async () => {
   const job = dealership.addJob(vehicle.id, 'Bodyshop', { estimatePence: 90_000 });
-  dealership.perform(actions.requestJob(job));
-  dealership.perform(actions.approveJob(dealership.getVehicle(vehicle.id).jobs.at(-1)));
+  dealership.performAction(actions.requestJob(job));
+  dealership.performAction(actions.approveJob(dealership.getVehicle(vehicle.id).jobs.at(-1)));
 
   await openActivity();
 

@@ -14,7 +14,7 @@ beforeEach(() => {
 
 const renderApprovals = () => renderApp(dealership, { url: '/approvals' });
 const listBodyshopJobs = () => dealership.getVehicle(vehicle.id).jobs.slice(1);
-const setBudget = (budgetPence) => dealership.perform(actions.updateVehicle(vehicle.id, { budgetPence }));
+const setBudget = (budgetPence) => dealership.performAction(actions.updateVehicle(vehicle.id, { budgetPence }));
 
 it('approves only the selected jobs', async () => {
   await renderApprovals();

@@ -18,7 +18,7 @@ beforeEach(() => {
 
 function openItem(fields = {}, options = {}) {
   const transcript = 'deep scratch rear bumper, small dent nearside front door';
-  dealership.perform(actions.reportDamage(vehicle.id, ITEM_ID, { source: 'manual', transcript, ...fields }));
+  dealership.performAction(actions.reportDamage(vehicle.id, ITEM_ID, { source: 'manual', transcript, ...fields }));
   return renderApp(dealership, { url: `/vehicles/${vehicle.id}/damage/${ITEM_ID}`, ...options });
 }
 
@@ -37,7 +37,7 @@ describe('a draft', () => {
   });
 
   it('marks damage that already has an open job', async () => {
-    dealership.perform(
+    dealership.performAction(
       actions.reportDamage(vehicle.id, randomUUID(), { ...ROOF_DENT, source: 'manual', isConfirmed: true }),
     );
 

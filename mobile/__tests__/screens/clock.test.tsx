@@ -72,7 +72,9 @@ it('explains why a flagged shift adds no hours', async () => {
 
 it('shows a member who corrected their shift and why', async () => {
   const { id, inAt } = recordShift(dealership, valeter, '05T08:00', '05T18:00')();
-  dealership.perform(actions.correctClockEntry(id, { inAt, outAt: createTimestamp('05T16:00'), reason: 'Left early' }));
+  dealership.performAction(
+    actions.correctClockEntry(id, { inAt, outAt: createTimestamp('05T16:00'), reason: 'Left early' }),
+  );
   await renderClock();
 
   await press('button', /Corrected/);

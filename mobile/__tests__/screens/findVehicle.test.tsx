@@ -12,7 +12,7 @@ const PARKING = { lat: 53.77996, lng: -1.57212, accuracyM: 4, bayNote: 'Row C, 1
 async function openScreen({ parking = PARKING, adapters = {} } = {}) {
   const dealership = createTestDealership();
   const { id } = dealership.checkIn();
-  if (parking) dealership.perform(actions.recordParking(id, parking));
+  if (parking) dealership.performAction(actions.recordParking(id, parking));
   const { services } = await renderApp(dealership, { url: `/vehicles/${id}/find`, adapters });
   return services.adapters.location;
 }

@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 const requestJob = (title = 'Respray') =>
-  dealership.perform(actions.requestJob(dealership.addJob(vehicle.id, 'Bodyshop', { title })));
+  dealership.performAction(actions.requestJob(dealership.addJob(vehicle.id, 'Bodyshop', { title })));
 const openInbox = () => renderApp(dealership, { url: '/inbox', adapters: { notifications } });
 
 /** A new process without views, on the same phone. */

@@ -31,7 +31,7 @@ it('compares a recorded actual cost with the estimate', async () => {
 });
 
 it('clears an actual cost that is saved blank', async () => {
-  dealership.perform(actions.editJob(valetJob, { actualPence: 7500 }));
+  dealership.performAction(actions.editJob(valetJob, { actualPence: 7500 }));
   await renderJob(valetJob);
 
   await press('button', /^Actual cost/);
@@ -42,7 +42,7 @@ it('clears an actual cost that is saved blank', async () => {
 });
 
 it('offers a process user neither actual cost nor send back', async () => {
-  dealership.perform(actions.completeJob(valetJob));
+  dealership.performAction(actions.completeJob(valetJob));
   await renderJob(valetJob, dealership.addMember('process_user', { processes: ['Valet'] }));
 
   expect(screen.getByText('Completed')).toBeOnTheScreen();
@@ -51,7 +51,7 @@ it('offers a process user neither actual cost nor send back', async () => {
 
 describe('after a send back', () => {
   beforeEach(async () => {
-    dealership.perform(actions.completeJob(valetJob));
+    dealership.performAction(actions.completeJob(valetJob));
     await renderJob(valetJob);
     await press('button', 'Send back');
     await press('radio', 'Poor finish');
@@ -86,7 +86,7 @@ it('asks pass or fail when a test is completed without a timer', async () => {
 });
 
 it('undoes a completion', async () => {
-  dealership.perform(actions.completeJob(valetJob));
+  dealership.performAction(actions.completeJob(valetJob));
   await renderJob(valetJob);
 
   await press('button', 'Undo completion');
@@ -96,7 +96,7 @@ it('undoes a completion', async () => {
 
 it('reopens a rejected job as planned', async () => {
   const job = dealership.addJob(vehicle.id, 'Bodyshop', { state: 'requested' });
-  dealership.perform(actions.rejectJob(job, 'Too expensive'));
+  dealership.performAction(actions.rejectJob(job, 'Too expensive'));
   await renderJob(job);
 
   await press('button', 'Reopen');
@@ -134,7 +134,7 @@ describe('routing review', () => {
   beforeEach(async () => {
     job = { id: randomUUID(), vehicleId: vehicle.id };
     const damage = { source: 'manual', area: 'roof', damageType: 'tear', severity: 'minor', repairType: 'hood repair' };
-    dealership.perform(actions.reportDamage(vehicle.id, job.id, { ...damage, isConfirmed: true }));
+    dealership.performAction(actions.reportDamage(vehicle.id, job.id, { ...damage, isConfirmed: true }));
     await renderJob(job);
   });
 

@@ -8,14 +8,14 @@ beforeEach(() => {
   dealership = createTestDealership();
   vehicle = dealership.checkIn({ processes: ['MOT', 'Valet'] });
   member = dealership.addMember('process_user', { processes: ['MOT', 'Valet'] });
-  dealership.perform(actions.clockIn(dealership.siteId), { member });
+  dealership.performAction(actions.clockIn(dealership.siteId), { member });
 });
 
 const getToday = () => getCalendarDate(new Date().toISOString(), 'Europe/London');
 const findJob = (title) => dealership.getVehicle(vehicle.id).jobs.find((job) => job.title === title);
-const startJob = (title) => dealership.perform(actions.startJob(findJob(title)), { member });
+const startJob = (title) => dealership.performAction(actions.startJob(findJob(title)), { member });
 const holdVehicle = ({ id }) =>
-  dealership.perform(actions.startHold(id, { reason: 'parts', note: 'Wing mirror', chaseDate: getToday() }));
+  dealership.performAction(actions.startHold(id, { reason: 'parts', note: 'Wing mirror', chaseDate: getToday() }));
 
 describe('My jobs', () => {
   const renderMyJobs = () => renderApp(dealership, { member, url: '/jobs' });
@@ -90,7 +90,7 @@ describe('My jobs', () => {
   });
 
   it('marks the jobs of a sold vehicle', async () => {
-    dealership.perform(actions.updateVehicle(vehicle.id, { isSold: true, dueDate: getToday() }));
+    dealership.performAction(actions.updateVehicle(vehicle.id, { isSold: true, dueDate: getToday() }));
     await renderMyJobs();
 
     expect(screen.getAllByText('Sold · due today')).toHaveLength(2);
@@ -103,12 +103,12 @@ describe('My jobs', () => {
   });
 
   it('shows that the member’s own request was approved', async () => {
-    dealership.perform(
+    dealership.performAction(
       actions.updateSetting('processes', dealership.getProcessId('Valet'), { requiresApproval: true }),
     );
     const job = dealership.addJob(vehicle.id, 'Valet', { state: 'planned' });
-    dealership.perform(actions.requestJob(job), { member });
-    dealership.perform(actions.approveJob(job));
+    dealership.performAction(actions.requestJob(job), { member });
+    dealership.performAction(actions.approveJob(job));
     await renderMyJobs();
 
     expect(screen.getByText('Approved')).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('My jobs', () => {
     startJob('Full valet');
     const { returnToForeground } = await renderMyJobs();
 
-    dealership.perform(createAction());
+    dealership.performAction(createAction());
     await returnToForeground();
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('My jobs', () => {
     const { returnToForeground } = await renderMyJobs();
     await press('button', 'Complete');
 
-    dealership.perform(actions.archiveVehicle(vehicle.id));
+    dealership.performAction(actions.archiveVehicle(vehicle.id));
     await returnToForeground();
 
     expect(screen.queryByText(/no longer in your list/)).toBeNull();

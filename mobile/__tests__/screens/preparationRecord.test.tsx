@@ -9,7 +9,7 @@ import { advanceTime, press, renderApp } from '../support/renderApp';
 function addDamagePhoto(dealership, vehicleId) {
   const photo = { id: randomUUID(), vehicleId, kind: 'photo', uploaded: true };
   const damage = { source: 'photo', area: 'bonnet', damageType: 'dent', severity: 'minor', repairType: 'dent' };
-  dealership.perform(
+  dealership.performAction(
     actions.reportDamage(vehicleId, randomUUID(), { ...damage, mediaIds: [photo.id], isConfirmed: true }),
   );
   const state = dealership.getState();
@@ -20,7 +20,7 @@ function addDamagePhoto(dealership, vehicleId) {
 async function openRecordOffline({ hasPhoto = false } = {}) {
   const dealership = createTestDealership();
   const vehicle = dealership.checkIn({ processes: ['Valet'] });
-  dealership.perform(actions.completeJob(vehicle.jobs[0]));
+  dealership.performAction(actions.completeJob(vehicle.jobs[0]));
   if (hasPhoto) addDamagePhoto(dealership, vehicle.id);
   const { services, connection } = await renderApp(dealership, { url: '/clock' });
   connection.isOnline = false;

@@ -12,7 +12,7 @@ const getSettings = () => dealership.getState().settings;
 
 describe('prices', () => {
   const getEntry = () => findPriceEntry(getSettings(), 'alloy refurb', 'minor');
-  const deleteEntry = () => dealership.perform(actions.deleteSetting('priceEntries', getEntry().id));
+  const deleteEntry = () => dealership.performAction(actions.deleteSetting('priceEntries', getEntry().id));
 
   async function openPrice() {
     await renderApp(dealership, { url: '/settings/prices' });

@@ -104,7 +104,7 @@ it('archives an unused process after a confirmation', async () => {
 });
 
 it('restores an archived process at the end of the order', async () => {
-  dealership.perform(actions.updateSetting('processes', dealership.getProcessId('MOT'), { archived: true }));
+  dealership.performAction(actions.updateSetting('processes', dealership.getProcessId('MOT'), { archived: true }));
   await renderProcessList();
 
   await press('button', 'Restore MOT');

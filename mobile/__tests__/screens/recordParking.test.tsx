@@ -180,7 +180,7 @@ describe('fix', () => {
 
 describe('bay note', () => {
   it("saves one of the site's recent notes without a position", async () => {
-    dealership.perform(
+    dealership.performAction(
       actions.recordParking(dealership.checkIn({ registration: 'YK71RTO' }).id, { bayNote: 'Showroom' }),
     );
     await openScreen();

@@ -56,7 +56,7 @@ describe.each([
 
   it('re-renders only the row of a pulled vehicle', async () => {
     const { syncOnce } = await renderScreen(url);
-    dealership.perform(actions.updateVehicle(vehicle.id, { make: 'Ford' }));
+    dealership.performAction(actions.updateVehicle(vehicle.id, { make: 'Ford' }));
 
     await runUpdate(syncOnce);
 
@@ -82,8 +82,8 @@ it('re-renders no remaining row after a search keystroke', async () => {
 });
 
 it('re-renders only the timer on a tick', async () => {
-  dealership.perform(actions.clockIn(dealership.siteId), { member: valeter });
-  dealership.perform(actions.startJob(vehicle.jobs[0]), { member: valeter });
+  dealership.performAction(actions.clockIn(dealership.siteId), { member: valeter });
+  dealership.performAction(actions.startJob(vehicle.jobs[0]), { member: valeter });
   await renderScreen('/jobs');
 
   await advanceTime(1000);
@@ -104,7 +104,7 @@ it('re-renders no remaining row after an approval', async () => {
 });
 
 it('re-renders no other row after a job starts', async () => {
-  dealership.perform(actions.clockIn(dealership.siteId), { member: valeter });
+  dealership.performAction(actions.clockIn(dealership.siteId), { member: valeter });
   const { replica } = await renderScreen('/jobs');
 
   await runUpdate(() => replica.submit(actions.startJob(vehicle.jobs[0])));

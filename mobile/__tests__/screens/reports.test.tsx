@@ -103,7 +103,7 @@ describe('filter', () => {
   it('requests the selected site', async () => {
     const dealership = createTestDealership();
     const siteId = randomUUID();
-    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    dealership.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
     const { routes } = await openReports({ dealership });
     await press('button', 'All sites · last 8 weeks');
 

@@ -19,7 +19,7 @@ async function editOffline() {
 
 async function rejectOfflineEdit() {
   const { dealership, vehicle, connection } = await editOffline();
-  dealership.perform(actions.archiveVehicle(vehicle.id));
+  dealership.performAction(actions.archiveVehicle(vehicle.id));
   connection.isOnline = true;
   await press('button', 'Sync now');
 }

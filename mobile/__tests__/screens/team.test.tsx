@@ -147,7 +147,7 @@ it('deactivates a member after confirmation', async () => {
 });
 
 it('reactivates a member', async () => {
-  dealership.perform(actions.updateMember(valeter.uid, { active: false }));
+  dealership.performAction(actions.updateMember(valeter.uid, { active: false }));
   await renderTeam();
 
   await press('button', /Vicky Shaw/);
@@ -159,7 +159,7 @@ it('reactivates a member', async () => {
 it('signs a deactivated member out at the next sync', async () => {
   const { returnToForeground } = await renderApp(dealership, { member: valeter });
 
-  dealership.perform(actions.updateMember(valeter.uid, { active: false }));
+  dealership.performAction(actions.updateMember(valeter.uid, { active: false }));
   await returnToForeground();
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

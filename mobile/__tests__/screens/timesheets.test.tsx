@@ -17,7 +17,7 @@ function startValet(start) {
   const now = createTimestamp(start);
   const [job] = dealership.checkIn({ processes: ['Valet'], now }).jobs;
   recordShift(dealership, valeter, start);
-  dealership.perform(actions.startJob(job), { member: valeter, now });
+  dealership.performAction(actions.startJob(job), { member: valeter, now });
   return { vehicleId: job.vehicleId, url: `/vehicles/${job.vehicleId}/jobs/${job.id}` };
 }
 

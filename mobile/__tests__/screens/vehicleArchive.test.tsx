@@ -7,7 +7,7 @@ let dealership, vehicle, handleSearch;
 beforeEach(() => {
   dealership = createTestDealership();
   const { id } = dealership.checkIn({ processes: ['Valet'] });
-  dealership.perform(actions.archiveVehicle(id));
+  dealership.performAction(actions.archiveVehicle(id));
   vehicle = dealership.getVehicle(id);
   handleSearch = jest.fn(() => buildPage([vehicle]));
 });

@@ -33,7 +33,7 @@ it('preselects no prep plan without a workspace default', async () => {
 
 it('preselects the default prep plan', async () => {
   const plan = dealership.getState().settings.prepPlans.find(({ name }) => name === 'Trade');
-  dealership.perform(actions.updateWorkspace({ defaultPrepPlanId: plan.id }));
+  dealership.performAction(actions.updateWorkspace({ defaultPrepPlanId: plan.id }));
 
   await startCheckIn();
 
@@ -69,7 +69,7 @@ it('offers Done after the last vehicle of a batch', async () => {
 });
 
 it('keeps the site for the next vehicle', async () => {
-  dealership.perform(actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null }));
+  dealership.performAction(actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null }));
   await startCheckIn();
   await press('button', 'Site: Leeds');
   await press('radio', 'York');

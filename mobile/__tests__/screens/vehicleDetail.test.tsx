@@ -11,7 +11,7 @@ beforeEach(() => {
 });
 
 const getSavedVehicle = () => dealership.getVehicle(vehicle.id);
-const updateVehicle = (fields) => dealership.perform(actions.updateVehicle(vehicle.id, fields));
+const updateVehicle = (fields) => dealership.performAction(actions.updateVehicle(vehicle.id, fields));
 const addValeter = () => dealership.addMember('process_user', { processes: ['Valet'] });
 
 function renderVehicle({ tab = 'jobs', ...options } = {}) {
@@ -63,7 +63,7 @@ describe('jobs', () => {
 
   it('collapses completed jobs until their summary is pressed', async () => {
     dealership.addJob(vehicle.id, 'Bodyshop');
-    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+    dealership.performAction(actions.completeJob(vehicle.jobs[0]));
     await renderVehicle();
     expect(screen.queryByText('Full valet')).toBeNull();
 
@@ -103,7 +103,7 @@ describe('menu', () => {
 
   it('moves a vehicle to another site', async () => {
     const siteId = randomUUID();
-    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    dealership.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
     await renderVehicle();
 
     await selectMenuItem('Move to site');
@@ -173,7 +173,7 @@ describe('menu', () => {
 });
 
 describe('holds', () => {
-  const startHold = () => dealership.perform(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror' }));
+  const startHold = () => dealership.performAction(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror' }));
 
   it('starts a hold', async () => {
     await renderVehicle();
@@ -219,7 +219,7 @@ describe('keys', () => {
   });
 
   it('lets a process user record the return of a colleague’s keys', async () => {
-    dealership.perform(actions.takeKeys(vehicle.id));
+    dealership.performAction(actions.takeKeys(vehicle.id));
     await renderVehicle({ member: addValeter() });
 
     await press('button', 'Keys returned');

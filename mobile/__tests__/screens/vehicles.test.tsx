@@ -61,7 +61,7 @@ describe('with vehicles', () => {
   });
 
   it('filters with the Ready tile', async () => {
-    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+    dealership.performAction(actions.completeJob(vehicle.jobs[0]));
     await renderApp(dealership);
 
     await press('checkbox', 'Ready: 1');
@@ -71,7 +71,7 @@ describe('with vehicles', () => {
 
   it('shows what must leave today in two taps', async () => {
     const dueDate = getCalendarDate(new Date().toISOString(), 'Europe/London');
-    dealership.perform(actions.updateVehicle(vehicle.id, { isSold: true, dueDate }));
+    dealership.performAction(actions.updateVehicle(vehicle.id, { isSold: true, dueDate }));
     await renderApp(dealership);
 
     await press('button', 'Status: All');
@@ -81,7 +81,7 @@ describe('with vehicles', () => {
   });
 
   it('shows the reason and note of a hold on the card', async () => {
-    dealership.perform(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror on order' }));
+    dealership.performAction(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror on order' }));
 
     await renderApp(dealership);
 
@@ -89,8 +89,8 @@ describe('with vehicles', () => {
   });
 
   it('shows an outstanding recall on the card of a ready vehicle', async () => {
-    dealership.perform(actions.updateVehicle(vehicle.id, { recallStatus: 'outstanding' }));
-    dealership.perform(actions.completeJob(vehicle.jobs[0]));
+    dealership.performAction(actions.updateVehicle(vehicle.id, { recallStatus: 'outstanding' }));
+    dealership.performAction(actions.completeJob(vehicle.jobs[0]));
 
     await renderApp(dealership);
 
@@ -98,7 +98,7 @@ describe('with vehicles', () => {
   });
 
   it('shows the key holder on the card', async () => {
-    dealership.perform(actions.takeKeys(vehicle.id), { member: dealership.addMember('manager') });
+    dealership.performAction(actions.takeKeys(vehicle.id), { member: dealership.addMember('manager') });
 
     await renderApp(dealership);
 
@@ -125,7 +125,7 @@ describe('with vehicles', () => {
 
   it('names the site of a vehicle that a search finds elsewhere', async () => {
     const siteId = randomUUID();
-    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    dealership.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
     await renderApp(dealership, { member: dealership.addMember('manager', { siteIds: [siteId] }) });
 
     await fillField('Registration or stock number', 'AB12');
@@ -135,7 +135,7 @@ describe('with vehicles', () => {
 
   it('explains an empty site when other sites have vehicles', async () => {
     const siteId = randomUUID();
-    dealership.perform(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
+    dealership.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
 
     await renderApp(dealership, { member: dealership.addMember('manager', { siteIds: [siteId] }) });
 

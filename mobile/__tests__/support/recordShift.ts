@@ -8,9 +8,9 @@ export const createTimestamp = (dayAndTime) => `2027-01-${dayAndTime}:00.000Z`;
 
 /** Leaves the shift open without `end`. Returns a function that reads the server's current entry. */
 export function recordShift(dealership, member, start, end = undefined) {
-  dealership.perform(actions.clockIn(dealership.siteId), { member, now: createTimestamp(start) });
+  dealership.performAction(actions.clockIn(dealership.siteId), { member, now: createTimestamp(start) });
   const { id } = findOpenClockEntry(dealership.getState().clockEntries.values(), member.uid);
-  if (end) dealership.perform(actions.clockOut(id), { member, now: createTimestamp(end) });
+  if (end) dealership.performAction(actions.clockOut(id), { member, now: createTimestamp(end) });
   return () => dealership.getState().clockEntries.get(id);
 }
 

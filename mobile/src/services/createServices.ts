@@ -26,10 +26,10 @@ export function createServices(adapters: Adapters) {
   const http = createHttpClient(adapters.network);
   const storage = createJsonStorage(adapters.keyValueStorage, STORAGE_PREFIX);
   const sessionStore = createStore<SessionState>(() => ({ status: 'restoring' }));
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   async function openSession(identity: Identity): Promise<void> {
-    const api = createAuthorisedClient(http, secureStorage, () => void enqueue(() => closeSession(true)));
+    const api = createAuthorisedClient(http, secureStorage, () => void enqueueTask(() => closeSession(true)));
     const memberServices = await openMemberServices(adapters, api, createMemberStorage(storage, identity), identity);
     sessionStore.setState({ status: 'signed_in', memberServices }, true);
   }
@@ -72,8 +72,8 @@ export function createServices(adapters: Adapters) {
     adapters,
     http,
     sessionStore,
-    restoreSession: () => enqueue(restoreSession),
-    startSession: (session: Session) => enqueue(() => startSession(session)),
-    signOut: () => enqueue(signOut),
+    restoreSession: () => enqueueTask(restoreSession),
+    startSession: (session: Session) => enqueueTask(() => startSession(session)),
+    signOut: () => enqueueTask(signOut),
   };
 }

@@ -3,7 +3,7 @@ import { actions } from '@prepline/domain';
 import { getOctoberTimestamp } from './setUpReportServer';
 
 function performAt(dayAndTime, member, action) {
-  return member.perform(action, getOctoberTimestamp(dayAndTime));
+  return member.performAction(action, getOctoberTimestamp(dayAndTime));
 }
 
 /** Leeds, 2 days. A £60 valet takes 2 hours of an 8-hour shift and costs £75. Archived afterwards. */
@@ -62,7 +62,9 @@ async function addUnfinishedVehicle({ admin, checkInAt, getProcessId }) {
 export async function seedOctober(dealership) {
   const yorkSiteId = randomUUID();
   const valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
-  await dealership.admin.perform(actions.createSetting('sites', yorkSiteId, { name: 'York', lat: null, lng: null }));
+  await dealership.admin.performAction(
+    actions.createSetting('sites', yorkSiteId, { name: 'York', lat: null, lng: null }),
+  );
   await addArchivedVehicle(dealership, valeter);
   await addHeldVehicle(dealership, valeter, yorkSiteId);
   await addUnfinishedVehicle(dealership);

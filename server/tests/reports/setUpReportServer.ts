@@ -49,14 +49,14 @@ async function createReportDealership(server) {
         actions.checkInVehicle(vehicleId, { registration: 'AB12CDE', siteId, ...fields }),
         actions.assignProcesses(vehicleId, processes.map(getProcessId), 'active'),
       );
-      await admin.perform(action, getOctoberTimestamp(dayAndTime));
+      await admin.performAction(action, getOctoberTimestamp(dayAndTime));
       return admin.getVehicle(vehicleId);
     },
 
     async addShift(member, inAt, outAt, shiftSiteId = siteId) {
       const entryId = randomUUID();
       await member.push(buildOperation('set', `clock-entries/${entryId}`, { siteId: shiftSiteId, inAt }, inAt));
-      if (outAt) await member.perform(actions.clockOut(entryId), outAt);
+      if (outAt) await member.performAction(actions.clockOut(entryId), outAt);
       return entryId;
     },
   };

@@ -65,7 +65,7 @@ describe('clock entries', () => {
 
   it("counts Monday's open entry up to the present after Friday's flagged entry", async () => {
     const entryId = await dealership.addShift(admin, '2027-11-05T08:00:00Z');
-    await admin.perform(actions.clockOut(entryId, '2027-11-05T16:00:00Z'), '2027-11-08T08:00:00Z');
+    await admin.performAction(actions.clockOut(entryId, '2027-11-05T16:00:00Z'), '2027-11-08T08:00:00Z');
     await dealership.addShift(admin, '2027-11-08T08:00:00Z');
 
     expect(await listTimesheetRows()).toEqual(['2027-11-05,0.00,0.00,1', '2027-11-08,4.00,0.00,0']);
@@ -75,7 +75,9 @@ describe('clock entries', () => {
     const inAt = '2027-11-05T08:00:00Z';
     const entryId = await dealership.addShift(admin, inAt);
 
-    await admin.perform(actions.correctClockEntry(entryId, { inAt, outAt: '2027-11-05T16:20:00Z', reason: 'Forgot' }));
+    await admin.performAction(
+      actions.correctClockEntry(entryId, { inAt, outAt: '2027-11-05T16:20:00Z', reason: 'Forgot' }),
+    );
 
     expect(await listTimesheetRows()).toEqual(['2027-11-05,8.33,0.00,0']);
   });
@@ -89,17 +91,17 @@ describe('job timers', () => {
   beforeEach(async () => {
     [job] = (await dealership.checkInAt('04 08:00', { processes: ['Valet'] })).jobs;
     await dealership.addShift(admin, start);
-    await admin.perform(actions.startJob(job), start);
+    await admin.performAction(actions.startJob(job), start);
   });
 
   it('counts a timer of exactly MAX_SHIFT_MS', async () => {
-    await admin.perform(actions.completeJob(job), addMs(start, MAX_SHIFT_MS));
+    await admin.performAction(actions.completeJob(job), addMs(start, MAX_SHIFT_MS));
 
     expect(await getJobsTotal()).toMatchObject({ workedMs: 14 * HOUR_MS, flaggedEntryCount: 0 });
   });
 
   it('flags a timer longer than MAX_SHIFT_MS', async () => {
-    await admin.perform(actions.completeJob(job), addMs(start, MAX_SHIFT_MS + 1));
+    await admin.performAction(actions.completeJob(job), addMs(start, MAX_SHIFT_MS + 1));
 
     expect(await getJobsTotal()).toMatchObject({ workedMs: 0, flaggedEntryCount: 1 });
   });
@@ -111,27 +113,27 @@ describe('job timers', () => {
   it("adds two members' simultaneous time", async () => {
     const manager = await dealership.addMember('manager');
     await dealership.addShift(manager, start);
-    await manager.perform(actions.startJob(job), getOctoberTimestamp('04 10:00'));
+    await manager.performAction(actions.startJob(job), getOctoberTimestamp('04 10:00'));
 
-    await admin.perform(actions.completeJob(job), getOctoberTimestamp('04 11:00'));
+    await admin.performAction(actions.completeJob(job), getOctoberTimestamp('04 11:00'));
 
     expect((await getJobsTotal()).workedMs).toBe(3 * HOUR_MS);
   });
 
   it("counts one member's overlapping time once", async () => {
     const [firstEntry] = (await admin.getVehicle(job.vehicleId)).timeEntries;
-    await admin.perform(actions.startJob(job), getOctoberTimestamp('04 10:00'));
-    await admin.perform(actions.completeJob(job), getOctoberTimestamp('04 12:00'));
+    await admin.performAction(actions.startJob(job), getOctoberTimestamp('04 10:00'));
+    await admin.performAction(actions.completeJob(job), getOctoberTimestamp('04 12:00'));
 
     const correction = { start: getOctoberTimestamp('04 08:00'), end: getOctoberTimestamp('04 11:00') };
-    await admin.perform(actions.correctTimeEntry(firstEntry, { ...correction, reason: 'Started earlier' }));
+    await admin.performAction(actions.correctTimeEntry(firstEntry, { ...correction, reason: 'Started earlier' }));
 
     expect((await getJobsTotal()).workedMs).toBe(4 * HOUR_MS);
   });
 
   it('includes time worked before the period in which the job was completed', async () => {
-    await admin.perform(actions.pauseTimer(), getOctoberTimestamp('04 10:00'));
-    await admin.perform(actions.completeJob(job), getOctoberTimestamp('20 10:00'));
+    await admin.performAction(actions.pauseTimer(), getOctoberTimestamp('04 10:00'));
+    await admin.performAction(actions.completeJob(job), getOctoberTimestamp('20 10:00'));
 
     expect((await getJobsTotal({ startDate: '2027-10-20', endDate: '2027-10-20' })).workedMs).toBe(HOUR_MS);
   });

@@ -17,7 +17,7 @@ async function exportRecords() {
 }
 
 function repeatAction(length, createAction) {
-  return dealership.admin.perform(combineActions(...Array.from({ length }, (_, index) => createAction(index))));
+  return dealership.admin.performAction(combineActions(...Array.from({ length }, (_, index) => createAction(index))));
 }
 
 it('contains exactly the documented fields', async () => {
@@ -30,7 +30,7 @@ it('contains exactly the documented fields', async () => {
 
 it('includes archived vehicles', async () => {
   const vehicle = await dealership.checkIn();
-  await dealership.admin.perform(actions.archiveVehicle(vehicle.id));
+  await dealership.admin.performAction(actions.archiveVehicle(vehicle.id));
 
   expect((await exportRecords()).vehicles).toMatchObject([{ registration: 'AB12CDE', status: 'archived' }]);
 });

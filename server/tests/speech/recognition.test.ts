@@ -31,7 +31,7 @@ it.each([
   const draft = await analyseRecording(await encodeSamples(speech, extension, trackArguments), kind);
   const [{ area, damageType, severity, repairType }] = draft.suggestions;
 
-  await scenario.admin.perform(
+  await scenario.admin.performAction(
     actions.updateDamage(scenario.vehicleId, draft.id, { area, damageType, severity, repairType, isConfirmed: true }),
   );
 

@@ -48,7 +48,7 @@ export function createApiClient(
   }
 
   /** Returns the results without checking them. */
-  async function attempt(action: Action, now = new Date().toISOString()) {
+  async function attemptAction(action: Action, now = new Date().toISOString()) {
     return push(...createOperations(action, { state: await getState(), uid: session.uid, now, createId: randomUUID }));
   }
 
@@ -58,11 +58,11 @@ export function createApiClient(
     push,
     pull,
     getState,
-    attempt,
+    attemptAction,
     getVehicle: async (vehicleId: string) => (await getState()).vehicles.get(vehicleId) as Vehicle,
     /** Throws when any operation is rejected. */
-    async perform(action: Action, now?: string) {
-      const rejection = (await attempt(action, now)).find((result) => result.status !== 200);
+    async performAction(action: Action, now?: string) {
+      const rejection = (await attemptAction(action, now)).find((result) => result.status !== 200);
       if (rejection) throw new Error(`operation was rejected with ${rejection.code}: ${rejection.message}`);
     },
   };

@@ -66,7 +66,7 @@ export async function createMediaScenario(server) {
     async addVoiceDraft(file = buildRecording(), kind = 'audio') {
       const [draftId, mediaId] = [randomUUID(), randomUUID()];
       const source = kind === 'audio' ? 'voice' : 'video';
-      await admin.perform(actions.reportDamage(vehicleId, draftId, { source, mediaIds: [mediaId] }));
+      await admin.performAction(actions.reportDamage(vehicleId, draftId, { source, mediaIds: [mediaId] }));
       await uploadFile(kind, file, mediaId);
       return { draftId, mediaId };
     },

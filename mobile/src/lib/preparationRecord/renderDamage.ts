@@ -9,7 +9,7 @@ import { getAreaLabel, getDamageTypeLabel, getSeverityLabel } from '@/i18n/damag
 import { recordStrings } from '@/i18n/records';
 import { listConfirmedDamage } from '@/lib/damage/damageItems';
 import { joinDetails } from '../text';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './createMarkup';
 import { listUploadedPhotoIds } from './recordContents';
 
 /** Maps a media id to its data URI. */
@@ -23,16 +23,16 @@ function renderMarker({ area, severity }: DamageItem, index: number, items: Dama
   // Further markers on one area step towards the middle of the car, so that none is hidden.
   const earlierCount = items.slice(0, index).filter((item) => item.area === area).length;
   const x = point.x + earlierCount * 2 * MARKER_RADIUS * (point.x < CAR_DIAGRAM_SIZE.width / 2 ? 1 : -1);
-  return markup`
+  return createMarkup`
     <circle cx="${x}" cy="${point.y}" r="${MARKER_RADIUS}" fill="${SEVERITY_MARKER_COLOURS[severity ?? 'minor']}"/>
     <text x="${x}" y="${point.y}" dy="0.35em">${index + 1}</text>`;
 }
 
 function renderDiagram(items: DamageItem[]): Markup {
-  return markup`
+  return createMarkup`
     <figure>
       <svg role="img" aria-label="${recordStrings.diagram}" viewBox="0 0 ${CAR_DIAGRAM_SIZE.width} ${CAR_DIAGRAM_SIZE.height}">
-        ${CAR_DIAGRAM_SHAPES.map(({ material, path }) => markup`<path class="${material}" d="${path}"/>`)}
+        ${CAR_DIAGRAM_SHAPES.map(({ material, path }) => createMarkup`<path class="${material}" d="${path}"/>`)}
         ${items.map(renderMarker)}
       </svg>
       <figcaption>${recordStrings.diagramCaption}</figcaption>
@@ -48,22 +48,22 @@ function renderItem(vehicle: Vehicle, item: DamageItem, itemNumber: number, phot
   // A job that was sent back stays completed, so its rework must be completed too.
   const jobs = vehicle.jobs.filter((job) => job.damageItemId === item.id && job.cancelledAt === null);
   const isRepaired = jobs.length > 0 && jobs.every((job) => job.state === 'completed');
-  return markup`
+  return createMarkup`
     <div class="damage">
       <p>
         <span><b>${itemNumber}. ${areaLabel}</b> <span class="secondary">${details}</span></span>
-        ${isRepaired ? markup`<b class="repaired">${recordStrings.repaired}</b>` : markup`<b>${recordStrings.notRepaired}</b>`}
+        ${isRepaired ? createMarkup`<b class="repaired">${recordStrings.repaired}</b>` : createMarkup`<b>${recordStrings.notRepaired}</b>`}
       </p>
-      ${item.mediaIds.map((id) => photoUris[id] && markup`<img alt="${areaLabel}" src="${photoUris[id]}">`)}
+      ${item.mediaIds.map((id) => photoUris[id] && createMarkup`<img alt="${areaLabel}" src="${photoUris[id]}">`)}
     </div>`;
 }
 
 export function renderDamage(vehicle: Vehicle, photoUris: PhotoUris): Markup {
   const items = listConfirmedDamage(vehicle);
-  if (items.length === 0) return markup`<p class="secondary">${recordStrings.noDamage}</p>`;
+  if (items.length === 0) return createMarkup`<p class="secondary">${recordStrings.noDamage}</p>`;
   const missingCount = listUploadedPhotoIds(vehicle).filter((id) => !photoUris[id]).length;
-  return markup`
+  return createMarkup`
     ${renderDiagram(items)}
     ${items.map((item, index) => renderItem(vehicle, item, index + 1, photoUris))}
-    ${missingCount > 0 && markup`<p class="notice">${recordStrings.formatMissingPhotos(missingCount)}</p>`}`;
+    ${missingCount > 0 && createMarkup`<p class="notice">${recordStrings.formatMissingPhotos(missingCount)}</p>`}`;
 }

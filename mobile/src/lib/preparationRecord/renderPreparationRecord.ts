@@ -4,7 +4,7 @@ import { getSiteName } from '../settingNames';
 import { joinDetails } from '../text';
 import { formatDate, formatTimestampDate } from '../time';
 import { formatRecordText, formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './createMarkup';
 import { renderDamage, type PhotoUris } from './renderDamage';
 import { renderCompletedWork, renderOutstandingWork, type WorkSource } from './renderWork';
 import { RECORD_STYLES } from './styles';
@@ -21,14 +21,14 @@ function renderDetails({ vehicle, workspace: { timeZone } }: WorkSource): Markup
     [labels.checkedInAt, formatTimestampDate(vehicle.checkedInAt, timeZone)],
     [labels.completedAt, vehicle.completedAt && formatTimestampDate(vehicle.completedAt, timeZone)],
   ];
-  return markup`<dl>${details.map(([label, value]) => value && markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+  return createMarkup`<dl>${details.map(([label, value]) => value && createMarkup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
 /** A self-contained HTML document for A4. */
 export function renderPreparationRecord(source: WorkSource & { photoUris: PhotoUris; today: string }): string {
   const { vehicle, workspace, settings, photoUris, today } = source;
   const registration = formatRegistration(vehicle.registration);
-  return markup`<!doctype html>
+  return createMarkup`<!doctype html>
     <html lang="en-GB">
       <head>
         <meta charset="utf-8">

@@ -14,7 +14,7 @@ import { formatPence } from '../money';
 import { getMemberName, getProcessName } from '../settingNames';
 import { joinDetails } from '../text';
 import { formatTime, formatTimestampDate } from '../time';
-import { markup, type Markup } from './markup';
+import { createMarkup, type Markup } from './createMarkup';
 import { listCompletedJobs } from './recordContents';
 
 export interface WorkSource {
@@ -50,29 +50,29 @@ function formatWorkerNames({ vehicle, settings }: WorkSource, job: Job): string 
 function renderJobRow(source: WorkSource, job: Job): Markup {
   const { timeZone } = source.workspace;
   const completedAt = job.completedAt ?? job.updatedAt;
-  return markup`
+  return createMarkup`
     <tr>
       <td><b>${joinDetails(job.title, job.testResult && recordStrings.testResults[job.testResult])}</b></td>
       <td>${getProcessName(source.settings, job.processId)}</td>
       <td>${formatWorkerNames(source, job)}</td>
       <td class="date">${formatTimestampDate(completedAt, timeZone)}, ${formatTime(completedAt, timeZone)}</td>
-      ${source.hasCosts && markup`<td class="cost">${formatCost(job)}</td>`}
+      ${source.hasCosts && createMarkup`<td class="cost">${formatCost(job)}</td>`}
     </tr>`;
 }
 
 export function renderCompletedWork(source: WorkSource): Markup {
   const jobs = listCompletedJobs(source.vehicle);
-  if (jobs.length === 0) return markup`<p class="secondary">${recordStrings.noWork}</p>`;
+  if (jobs.length === 0) return createMarkup`<p class="secondary">${recordStrings.noWork}</p>`;
   const headings = [recordStrings.job, recordStrings.process, recordStrings.doneBy, recordStrings.completedAt];
-  const totalRow = markup`<tr><td colspan="4">${recordStrings.total}</td><td class="cost">${formatTotalCost(jobs)}</td></tr>`;
-  return markup`
+  const totalRow = createMarkup`<tr><td colspan="4">${recordStrings.total}</td><td class="cost">${formatTotalCost(jobs)}</td></tr>`;
+  return createMarkup`
     <table>
       <thead><tr>
-        ${headings.map((heading) => markup`<th>${heading}</th>`)}
-        ${source.hasCosts && markup`<th class="cost">${recordStrings.cost}</th>`}
+        ${headings.map((heading) => createMarkup`<th>${heading}</th>`)}
+        ${source.hasCosts && createMarkup`<th class="cost">${recordStrings.cost}</th>`}
       </tr></thead>
       <tbody>${jobs.map((job) => renderJobRow(source, job))}</tbody>
-      ${source.hasCosts && markup`<tfoot>${totalRow}</tfoot>`}
+      ${source.hasCosts && createMarkup`<tfoot>${totalRow}</tfoot>`}
     </table>`;
 }
 
@@ -81,7 +81,7 @@ export function renderOutstandingWork({ vehicle, settings }: WorkSource): Markup
     .filter(isJobOpen)
     .map(
       (job) =>
-        markup`<p><b>${job.title}</b> <span class="secondary">${getProcessName(settings, job.processId)}</span></p>`,
+        createMarkup`<p><b>${job.title}</b> <span class="secondary">${getProcessName(settings, job.processId)}</span></p>`,
     );
-  return lines.length === 0 ? null : markup`<h2>${recordStrings.outstandingWork}</h2>${lines}`;
+  return lines.length === 0 ? null : createMarkup`<h2>${recordStrings.outstandingWork}</h2>${lines}`;
 }

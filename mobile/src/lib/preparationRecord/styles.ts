@@ -1,7 +1,7 @@
 import { LIGHT_THEME as theme, PLATE } from '@/constants/theme';
-import { markup } from './markup';
+import { createMarkup } from './createMarkup';
 
-export const RECORD_STYLES = markup`
+export const RECORD_STYLES = createMarkup`
   @page { size: A4; margin: 36pt; }
   * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { margin: 0; color: ${theme.text}; font: 13px/1.4 -apple-system, Roboto, Helvetica, Arial, sans-serif; overflow-wrap: anywhere; }

@@ -31,7 +31,7 @@ export async function shareExport(
   api: AuthorisedClient,
   { path, fileName, mimeType }: ExportRequest,
 ): Promise<void> {
-  const file = await api.authorise(async (headers) => {
+  const file = await api.authoriseRequest(async (headers) => {
     const result = await sharing.downloadFile({ url: network.apiUrl + path, headers, fileName });
     if (result.ok) return result.file;
     const { status } = result;

@@ -15,7 +15,7 @@ export function uploadMedia(
   { id, vehicleId, kind, fileName, contentType }: QueuedMedia,
   options: Pick<UploadRequest, 'signal' | 'onProgress'>,
 ): Promise<void> {
-  return api.authorise(async (headers) => {
+  return api.authoriseRequest(async (headers) => {
     const request = {
       ...options,
       url: `${network.apiUrl}/media`,
@@ -47,5 +47,5 @@ export function getRemoteSource(
   isThumbnail: boolean,
 ): Promise<MediaSource> {
   const uri = `${apiUrl}/media/${mediaId}${isThumbnail ? '/thumbnail' : ''}`;
-  return api.authorise((headers) => Promise.resolve({ uri, headers }));
+  return api.authoriseRequest((headers) => Promise.resolve({ uri, headers }));
 }

@@ -18,13 +18,13 @@ const DEFAULT_STATE: InboxState = { readIds: [], notifiedIds: [], areNotificatio
 function createInbox({ storage, identity }: MemberServices) {
   const inboxStorage = storage.durable.createScope('inbox');
   const store = createStore(() => ({ ...DEFAULT_STATE, isLoaded: false }));
-  const enqueue = createSerialQueue();
-  const loading = enqueue(async () =>
+  const enqueueTask = createSerialQueue();
+  const loading = enqueueTask(async () =>
     store.setState({ ...Object.fromEntries(await inboxStorage.readAll()), isLoaded: true }),
   );
 
   function updateState(getChanges: (state: InboxState) => Partial<InboxState>): Promise<void> {
-    return enqueue(() => {
+    return enqueueTask(() => {
       const changes = getChanges(store.getState());
       store.setState(changes);
       return inboxStorage.write(Object.entries(changes));

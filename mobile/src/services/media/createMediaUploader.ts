@@ -16,7 +16,7 @@ export function createMediaUploader(dependencies: UploadDependencies) {
   const { mediaQueue, replica } = dependencies;
   /** The sent fraction of each running upload, by media id. */
   const progressStore = createStore<Partial<Record<string, number>>>(() => ({}));
-  const kindQueues = mediaKindSchema.options.map((kind) => ({ kind, enqueue: createSerialQueue() }));
+  const kindQueues = mediaKindSchema.options.map((kind) => ({ kind, enqueueTask: createSerialQueue() }));
   const failureCounts = new Map<string, number>();
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   const abortControllers = new Set<AbortController>();
@@ -74,7 +74,7 @@ export function createMediaUploader(dependencies: UploadDependencies) {
   }
 
   async function uploadDue(): Promise<void> {
-    await Promise.all(kindQueues.map(({ kind, enqueue }) => enqueue(() => uploadKind(kind))));
+    await Promise.all(kindQueues.map(({ kind, enqueueTask }) => enqueueTask(() => uploadKind(kind))));
   }
 
   return {

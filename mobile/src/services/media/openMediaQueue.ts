@@ -40,7 +40,7 @@ export async function openMediaQueue(adapters: Adapters, durableStorage: JsonSto
   const store = createStore<{ entries: readonly QueuedMedia[] }>(() => ({
     entries: storedEntries.sort((first, second) => first.createdAt.localeCompare(second.createdAt)),
   }));
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   const findEntry = (mediaId: string) => store.getState().entries.find((entry) => entry.id === mediaId);
 
   // The file goes first: an interruption then leaves an entry that the user can see, not a hidden file.
@@ -83,7 +83,7 @@ export async function openMediaQueue(adapters: Adapters, durableStorage: JsonSto
 
     /** Does nothing when the entry has been removed meanwhile. */
     update: (mediaId: string, fields: Partial<Pick<QueuedMedia, 'isUploaded' | 'refusalCode'>>) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         const entry = findEntry(mediaId);
         if (!entry) return;
         const updatedEntry = { ...entry, ...fields };
@@ -95,7 +95,7 @@ export async function openMediaQueue(adapters: Adapters, durableStorage: JsonSto
 
     /** Deletes the files and their entries. Ids that are not queued are ignored. */
     remove: (mediaIds: readonly string[]) =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         await Promise.all(
           store
             .getState()

@@ -8,7 +8,7 @@ export type AuthHeaders = { Authorization: string };
 
 export interface AuthorisedClient extends HttpClient {
   /** Calls `send` with the bearer header. If it rejects with a 401 `ApiError`, refreshes once and calls it again. */
-  authorise<T>(send: (headers: AuthHeaders) => Promise<T>): Promise<T>;
+  authoriseRequest<T>(send: (headers: AuthHeaders) => Promise<T>): Promise<T>;
   /** Makes every later call fail, so that this member's work is never sent with the next member's tokens. */
   close(): void;
 }
@@ -47,7 +47,7 @@ export function createAuthorisedClient(
     }
   }
 
-  async function authorise<T>(send: (headers: AuthHeaders) => Promise<T>): Promise<T> {
+  async function authoriseRequest<T>(send: (headers: AuthHeaders) => Promise<T>): Promise<T> {
     const sendWith = ({ accessToken }: Tokens) => send({ Authorization: `Bearer ${accessToken}` });
     const usedTokens = await getTokens();
     try {
@@ -60,9 +60,9 @@ export function createAuthorisedClient(
   }
 
   return {
-    authorise,
+    authoriseRequest,
     request: (config) =>
-      authorise((headers) => http.request({ ...config, headers: { ...config.headers, ...headers } })),
+      authoriseRequest((headers) => http.request({ ...config, headers: { ...config.headers, ...headers } })),
     close() {
       isClosed = true;
     },

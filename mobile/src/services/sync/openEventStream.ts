@@ -37,7 +37,7 @@ export function openEventStream(network: Network, api: AuthorisedClient, listene
   }
 
   async function readEvents(signal: AbortSignal): Promise<void> {
-    const reader = await api.authorise(async (headers) => {
+    const reader = await api.authoriseRequest(async (headers) => {
       const { status, body } = await network.openStream(`${network.apiUrl}/events`, {
         headers: { ...headers, Accept: 'text/event-stream' },
         signal,

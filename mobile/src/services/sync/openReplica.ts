@@ -52,7 +52,7 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
   const confirmedStorage = storage.cache.createScope('confirmed');
   const outboxStorage = storage.durable.createScope('outbox');
   const store = createStore<ReplicaState>(() => ({ confirmed: null, outbox: [], view: null }));
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   // Neither set is stored: after a restart, an accepted operation is resent and answered from the server's record.
   const acceptedIds = new Set<string>();
   const unstoredEntries = new Set<OutboxEntry>();
@@ -91,7 +91,7 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
   }
 
   function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    return isClosed ? Promise.reject(new Error('the replica is closed')) : enqueue(write);
+    return isClosed ? Promise.reject(new Error('the replica is closed')) : enqueueTask(write);
   }
 
   async function storeNewEntries(entries: OutboxEntry[]): Promise<SubmitResult> {
@@ -145,7 +145,7 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
 
     /** Waits for queued writes, because an operation is sent only after it is stored. */
     getNextBatch: (): Promise<Operation[]> =>
-      enqueue(async () => {
+      enqueueTask(async () => {
         const storedEntries = store
           .getState()
           .outbox.filter((entry) => isWaiting(entry) && !unstoredEntries.has(entry));
@@ -208,7 +208,7 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
     /** Resolves when queued writes have finished; later ones are refused. */
     close(): Promise<void> {
       isClosed = true;
-      return enqueue(() => Promise.resolve());
+      return enqueueTask(() => Promise.resolve());
     },
   };
 }

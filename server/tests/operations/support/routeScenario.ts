@@ -25,7 +25,7 @@ export async function createRouteScenario(server) {
   const { admin, siteId, vehicleId } = scenario;
   const mediaId = (await scenario.uploadFile('photo', photo)).body.id;
   const archivedVehicleId = (await scenario.checkIn({ registration: 'YK71RTO' })).id;
-  await admin.perform(actions.archiveVehicle(archivedVehicleId));
+  await admin.performAction(actions.archiveVehicle(archivedVehicleId));
   await inviteManager(admin);
   const [invite] = (await admin.request('GET', '/invites')).body.invites;
 

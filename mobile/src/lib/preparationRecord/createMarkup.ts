@@ -13,6 +13,6 @@ function renderContent(content: Content): string {
 }
 
 /** A template tag that escapes every value except nested `Markup`. */
-export function markup(strings: TemplateStringsArray, ...values: Content[]): Markup {
+export function createMarkup(strings: TemplateStringsArray, ...values: Content[]): Markup {
   return { html: strings.map((text, index) => text + renderContent(values[index])).join('') };
 }

@@ -74,7 +74,7 @@ function getUnlistedMeaning(word: string): Meaning {
 }
 
 /** Takes the longest known phrase at each word, so that "wing mirror" is not a wing. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const words = splitWords(expandContractions(text));
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
