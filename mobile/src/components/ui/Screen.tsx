@@ -1,6 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -17,9 +21,10 @@ export interface ScreenProps {
   /** Uses a tablet's full width. */
   isWide?: boolean;
   refresh?: { refreshing: boolean; onRefresh: () => void };
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
-export function Screen({ header, children, footer, isScrollable = true, isWide, refresh }: ScreenProps) {
+export function Screen({ header, children, footer, isScrollable = true, isWide, refresh, scrollRef }: ScreenProps) {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
@@ -46,6 +51,7 @@ export function Screen({ header, children, footer, isScrollable = true, isWide, 
       ) : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refresh && <RefreshControl {...refresh} tintColor={theme.textSecondary} />}

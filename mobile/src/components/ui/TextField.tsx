@@ -89,19 +89,18 @@ export function MoneyField(props: TextFieldProps) {
   );
 }
 
-export function SearchField({
-  label,
-  value,
-  onChangeText,
-}: {
+interface SearchFieldProps {
   label: string;
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
-}) {
+}
+
+export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   return (
     <TextControl
       label={label}
-      placeholder={label}
+      placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
       autoCapitalize="characters"
