@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { actions, damageAreaSchema } from '@prepline/domain';
 import { CAR_DIAGRAM_MARKERS } from '@/constants/carDiagram';
-import { applyReviewEdits, listSuggestedItems, planConfirmation } from '@/lib/damage/damageReview';
+import { listConfirmedDamage } from '@/lib/damage/damageItems';
+import { applyReviewEdits, listSuggestedItems, NO_EDITS, planConfirmation } from '@/lib/damage/damageReview';
 import { createTestDealership } from '../support/createTestDealership';
 
 const TRANSCRIPT = 'deep scratch rear bumper, small dent bonnet';
@@ -45,7 +46,7 @@ it('keeps an edit on its item when a correction removes an earlier item', () => 
   expect(listFields(applyReviewEdits(correctedItems, edits))).toMatchObject([{ area: 'bonnet', panelCount: 2 }]);
 });
 
-it('omits removed items and appends added ones', () => {
+it('omits removed items and includes added ones', () => {
   const { items } = createDraft();
   const edits = { fieldsByKey: { [items[0].key]: null, added: ROOF_DENT }, addedKeys: ['added'] };
 
@@ -62,6 +63,17 @@ it('creates each job once when two phones confirm the same draft', () => {
     'Rear bumper scratch',
     'Bonnet dent',
   ]);
+});
+
+it('keeps the order of the review after confirmation', () => {
+  const { dealership, draft, items } = createDraft({ transcript: 'dent tailgate, dent roof, dent grille, dent bonnet' });
+  const reviewItems = applyReviewEdits(items, NO_EDITS);
+
+  dealership.performAction(planConfirmation(draft, listFields(reviewItems)).action);
+
+  const confirmedAreas = listConfirmedDamage(dealership.getVehicle(draft.vehicleId)).map((item) => item.area);
+  expect(confirmedAreas).toEqual(['grille', 'bonnet', 'roof', 'tailgate']);
+  expect(listAreas(reviewItems)).toEqual(confirmedAreas);
 });
 
 it('creates a job for each of several identical items', () => {

@@ -97,7 +97,7 @@ describe('voice', () => {
     await recordVoiceNote();
     backend.transcription.status = 'done';
 
-    await press('button', 'Retry');
+    await press('button', 'Try again');
 
     expect(screen.getByRole('button', { name: 'Create 2 jobs' })).toBeOnTheScreen();
   });

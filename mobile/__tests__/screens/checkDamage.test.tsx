@@ -22,6 +22,12 @@ function openItem(fields = {}, options = {}) {
   return renderApp(dealership, { url: `/vehicles/${vehicle.id}/damage/${ITEM_ID}`, ...options });
 }
 
+function confirmRoofDent() {
+  dealership.performAction(
+    actions.reportDamage(vehicle.id, randomUUID(), { ...ROOF_DENT, source: 'manual', isConfirmed: true }),
+  );
+}
+
 const listDamageJobs = () => dealership.getVehicle(vehicle.id).jobs.filter((job) => job.damageItemId);
 
 describe('a draft', () => {
@@ -37,13 +43,19 @@ describe('a draft', () => {
   });
 
   it('marks damage that already has an open job', async () => {
-    dealership.performAction(
-      actions.reportDamage(vehicle.id, randomUUID(), { ...ROOF_DENT, source: 'manual', isConfirmed: true }),
-    );
+    confirmRoofDent();
 
     await openItem({ transcript: 'dent on the roof, dent on the bonnet' });
 
     expect(screen.getByRole('button', { name: /Already has a job/ })).toHaveTextContent(/Roof/);
+  });
+
+  it('numbers its items after the confirmed ones', async () => {
+    confirmRoofDent();
+
+    await openItem({ transcript: 'dent on the bonnet' });
+
+    expect(screen.getByRole('button', { name: /Bonnet/ })).toHaveTextContent(/^2Bonnet/);
   });
 
   it('offers to request its jobs', async () => {
@@ -192,6 +204,14 @@ describe('a confirmed item', () => {
     await press('button', 'Next photo');
 
     expect(screen.getByRole('heading', { name: 'Photo 2 of 2' })).toBeOnTheScreen();
+  });
+
+  it('shows the number that it has in the list', async () => {
+    confirmRoofDent();
+
+    await openItem({ ...ROOF_DENT, area: 'tailgate', isConfirmed: true });
+
+    expect(screen.getByText('2')).toBeOnTheScreen();
   });
 
   it('is shown on its job', async () => {

@@ -172,6 +172,37 @@ describe('menu', () => {
   });
 });
 
+describe('becoming ready', () => {
+  async function markReady() {
+    const { services } = await renderVehicle();
+    await selectMenuItem('Mark complete');
+    await press('radio', 'Sold as seen');
+    await press('button', 'Mark complete');
+    return services.adapters;
+  }
+
+  it('pulses the status badge and the last process', async () => {
+    await markReady();
+
+    expect(screen.getAllByTestId('change-pulse').length).toBeGreaterThanOrEqual(2);
+  });
+
+  it('plays the success haptic', async () => {
+    const { playHaptic } = await markReady();
+
+    expect(playHaptic).toHaveBeenLastCalledWith('success');
+  });
+
+  it("is announced when a colleague's completion arrives", async () => {
+    const { returnToForeground } = await renderVehicle();
+    dealership.performAction(actions.completeJob(vehicle.jobs[0]));
+
+    await returnToForeground();
+
+    expect(screen.getByText('AB12 CDE is ready')).toBeOnTheScreen();
+  });
+});
+
 describe('holds', () => {
   const startHold = () => dealership.performAction(actions.startHold(vehicle.id, { reason: 'parts', note: 'Mirror' }));
 

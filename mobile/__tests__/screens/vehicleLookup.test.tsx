@@ -88,6 +88,34 @@ describe('correcting a registration', () => {
   });
 });
 
+describe('a job from an advisory of the wrong registration', () => {
+  beforeEach(async () => {
+    await renderDetails({ registration: 'AB12CDF', ...WRONG_DETAILS });
+    await press('tab', 'Jobs');
+    await press('button', 'Add job: Oil leak');
+  });
+
+  async function correctRegistration() {
+    await press('tab', 'Details');
+    await press('button', 'Edit');
+    await fillField('Registration', 'AB12 CDE');
+    await press('button', 'Save');
+  }
+
+  it('is not flagged before the correction', () => {
+    expect(screen.queryByText('1 job may not be needed')).toBeNull();
+  });
+
+  it('can be cancelled from the warning that follows the correction', async () => {
+    await correctRegistration();
+
+    await press('button', /^1 job may not be needed/);
+    await press('button', 'Cancel 1 job');
+
+    expect(getSavedVehicle().jobs).toMatchObject([{ title: 'Oil leak', cancelledAt: expect.any(String) }]);
+  });
+});
+
 describe('Look up again', () => {
   it('repeats an unavailable recall check', async () => {
     await renderDetails({ recallStatus: 'unavailable' });

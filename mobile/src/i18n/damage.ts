@@ -102,7 +102,6 @@ export const reviewStrings = {
   transcribing: 'This takes a few seconds. You can leave, or add the damage by hand.',
   onAnotherPhone: 'The recording has not arrived from the phone that made it.',
   transcriptionFailedDetail: 'Try again, or play it back and add the damage by hand.',
-  retryTranscription: 'Retry',
   retryFailed: 'It still could not be transcribed. Add the damage by hand.',
   nothingHeard: 'No speech was heard',
   nothingRecognised: 'No damage recognised',
@@ -147,7 +146,6 @@ export const reviewStrings = {
   createdTitle: 'Damage saved',
   formatJobsCreated: (count: number) => `${formatCount(count, 'job')} created`,
   formatCreatedMessage: (estimate: string) => `Estimate ${estimate}. Work can start once it is requested and approved.`,
-  requestAll: 'Request all',
   notNow: 'Not now',
   formatJobsRequested: (count: number) => `${formatCount(count, 'job')} requested`,
 };

@@ -3,6 +3,7 @@ import { formatCount } from './common';
 export const vehicleStrings = {
   title: 'Vehicles',
   search: 'Registration or stock number',
+  searchPlaceholder: 'Reg or stock no.',
   allSites: 'All sites',
   ownSites: 'My sites',
   allProcesses: 'All processes',
@@ -90,7 +91,10 @@ export const advisoryStrings = {
   formatCount: (count: number) => formatCount(count, 'advisory', 'advisories'),
   selectionLabel: 'MOT advisories to add as jobs',
   added: 'Job added',
-  formatJobNote: (advisory: string) => `MOT advisory: ${advisory}`,
+  jobNotePrefix: 'MOT advisory: ',
+  formatObsoleteJobs: (count: number) => `${formatCount(count, 'job')} may not be needed`,
+  obsoleteJobsDetail: 'From MOT advisories that are no longer on this car’s record.',
+  formatCancelJobs: (count: number) => `Cancel ${formatCount(count, 'job')}`,
 };
 
 export const recallStrings = {

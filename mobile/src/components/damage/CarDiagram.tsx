@@ -15,8 +15,7 @@ import { damageStrings } from '@/i18n/damage';
 import { DAMAGE_NUMBER_SIZE, DamageNumber, SEVERITY_TONES } from './DamageNumber';
 
 interface CarDiagramProps {
-  /** Numbered in list order. */
-  markers?: readonly { area: DamageArea; severity: Severity }[];
+  markers?: readonly { itemNumber: number; area: DamageArea; severity: Severity }[];
   selectedArea?: DamageArea;
   /** A shortcut for sighted users; the caller also offers the areas as a list. */
   onPressArea?: (area: DamageArea) => void;
@@ -85,10 +84,10 @@ export function CarDiagram({ markers = [], selectedArea, onPressArea }: CarDiagr
               ]}
             />
           ))}
-        {markers.map(({ area, severity }, index) => (
+        {markers.map(({ itemNumber, area, severity }, index) => (
           <DamageNumber
-            key={index}
-            index={index}
+            key={itemNumber}
+            itemNumber={itemNumber}
             severity={severity}
             style={[styles.marker, { borderColor: theme.background }, getMarkerPosition(area, markers.slice(0, index))]}
           />

@@ -1,32 +1,31 @@
 import { isJobOpen, type DamageItem, type Vehicle } from '@prepline/domain';
 import { JobStateBadge } from '@/components/jobs/JobStateBadge';
 import { getDamageFields } from '@/lib/damage/damageFields';
-import { findDamageJob } from '@/lib/damage/damageItems';
+import { findDamageJob, listConfirmedDamage } from '@/lib/damage/damageItems';
 import { CarDiagram } from './CarDiagram';
 import { DamageItemCard } from './DamageItemCard';
 import { DamageThumbnail } from './DamageThumbnail';
 
 interface ConfirmedDamageListProps {
   vehicle: Vehicle;
-  items: readonly DamageItem[];
   onPressItem: (item: DamageItem) => void;
 }
 
 /** The diagram and its numbered items, each with the current price and process of its job. */
-export function ConfirmedDamageList({ vehicle, items, onPressItem }: ConfirmedDamageListProps) {
-  const rows = items.flatMap((item) => {
+export function ConfirmedDamageList({ vehicle, onPressItem }: ConfirmedDamageListProps) {
+  const rows = listConfirmedDamage(vehicle).flatMap((item, index) => {
     const fields = getDamageFields(item);
     const job = findDamageJob(vehicle, item);
-    return fields && job ? [{ item, fields, job }] : [];
+    return fields && job ? [{ item, itemNumber: index + 1, fields, job }] : [];
   });
   if (rows.length === 0) return null;
   return (
     <>
-      <CarDiagram markers={rows.map(({ fields }) => fields)} />
-      {rows.map(({ item, fields, job }, index) => (
+      <CarDiagram markers={rows.map(({ fields, itemNumber }) => ({ ...fields, itemNumber }))} />
+      {rows.map(({ item, itemNumber, fields, job }) => (
         <DamageItemCard
           key={item.id}
-          index={index}
+          itemNumber={itemNumber}
           fields={fields}
           quote={job}
           jobBadge={!isJobOpen(job) && <JobStateBadge vehicle={vehicle} job={job} />}

@@ -40,7 +40,7 @@ export function RepairQuoteRow({ quote, children }: { quote: RepairQuote; childr
 }
 
 interface DamageItemCardProps {
-  index: number;
+  itemNumber: number;
   fields: DamageFields;
   quote: RepairQuote;
   isSeverityAssumed?: boolean;
@@ -54,7 +54,7 @@ interface DamageItemCardProps {
 }
 
 export function DamageItemCard({
-  index,
+  itemNumber,
   fields,
   quote,
   isSeverityAssumed,
@@ -67,7 +67,7 @@ export function DamageItemCard({
   return (
     <Card onPress={onPress}>
       <Row gap="md">
-        <DamageNumber index={index} severity={fields.severity} />
+        <DamageNumber itemNumber={itemNumber} severity={fields.severity} />
         <DamageHeading fields={fields} />
         {trailing}
         {onPress && <Icon name={icon} size={22} tone="action" />}

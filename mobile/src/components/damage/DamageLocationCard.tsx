@@ -1,22 +1,25 @@
-import type { DamageItem } from '@prepline/domain';
+import type { DamageItem, Vehicle } from '@prepline/domain';
 import { Badge, Card, Row } from '@/components/ui';
 import { getSeverityLabel } from '@/i18n/damage';
 import { getDamageFields } from '@/lib/damage/damageFields';
+import { getDamageNumber } from '@/lib/damage/damageItems';
 import { CarDiagram } from './CarDiagram';
 import { DamageHeading } from './DamageItemCard';
-import { SEVERITY_TONES } from './DamageNumber';
+import { DamageNumber, SEVERITY_TONES } from './DamageNumber';
 
 /** What one confirmed item is and where it is on the car. */
-export function DamageLocationCard({ item }: { item: DamageItem }) {
+export function DamageLocationCard({ vehicle, item }: { vehicle: Vehicle; item: DamageItem }) {
   const fields = getDamageFields(item);
   if (!fields) return null;
+  const itemNumber = getDamageNumber(vehicle, item);
   return (
     <Card>
-      <Row>
+      <Row gap="md">
+<DamageNumber itemNumber={itemNumber} severity={fields.severity} />
         <DamageHeading fields={fields} />
         <Badge tone={SEVERITY_TONES[fields.severity]} label={getSeverityLabel(fields.severity)} />
       </Row>
-      <CarDiagram markers={[fields]} />
+      <CarDiagram markers={[{ ...fields, itemNumber }]} />
     </Card>
   );
 }

@@ -6,7 +6,6 @@ import { commonStrings } from '@/i18n/common';
 import { getAreaLabel, getDamageTypeLabel, getSeverityLabel, reviewStrings } from '@/i18n/damage';
 import { joinDetails } from '@/lib/text';
 import { closeSheet } from '@/stores/sheetStore';
-import { DamageNumber } from './DamageNumber';
 
 const noteFormSchema = z.object({ transcript: noteSchema });
 
@@ -49,7 +48,7 @@ export function DamageNoteSheet({ transcript, subtitle, onSave }: DamageNoteShee
         {findings.map(({ area, damageType, severity, isSeverityAssumed }, index) => (
           <ListRow
             key={index}
-            leading={<DamageNumber index={index} severity={severity} />}
+            icon="damage"
             title={getAreaLabel(area)}
             subtitle={joinDetails(getDamageTypeLabel(damageType), !isSeverityAssumed && getSeverityLabel(severity))}
           />

@@ -9,18 +9,18 @@ export const SEVERITY_TONES = { minor: 'warning', moderate: 'warning', major: 'd
 
 /** Links an item in a list to its marker on the diagram. */
 export function DamageNumber({
-  index,
+  itemNumber,
   severity,
   style,
 }: {
-  index: number;
+  itemNumber: number;
   severity: Severity;
   style?: StyleProp<ViewStyle>;
 }) {
   return (
     <View style={[styles.circle, { backgroundColor: SEVERITY_MARKER_COLOURS[severity] }, style]}>
       <AppText variant="label" tone="onFill" allowFontScaling={false}>
-        {index + 1}
+        {itemNumber}
       </AppText>
     </View>
   );

@@ -5,6 +5,7 @@ import { AppText, Banner, Button, ProgressBar } from '@/components/ui';
 import { useUploadProgress } from '@/hooks/sync/useMediaQueue';
 import { useMemberServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { commonStrings } from '@/i18n/common';
 import { damageStrings, reviewStrings } from '@/i18n/damage';
 import { describeErrorCode } from '@/i18n/errors';
 import { mediaStrings } from '@/i18n/media';
@@ -56,7 +57,7 @@ function TranscriptionRetry({ mediaId }: { mediaId: string }) {
         variant="secondary"
         size="standard"
         icon="retry"
-        label={reviewStrings.retryTranscription}
+        label={commonStrings.retry}
         isLoading={isPending}
         onPress={mutate}
       />

@@ -12,7 +12,7 @@ export function JobDamageSection({ vehicle, job }: { vehicle: Vehicle; job: Job 
     <>
       <SectionHeader title={damageStrings.title} />
       <DamageEvidence vehicle={vehicle} item={item} />
-      <DamageLocationCard item={item} />
+      <DamageLocationCard vehicle={vehicle} item={item} />
     </>
   );
 }

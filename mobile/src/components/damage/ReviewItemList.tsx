@@ -4,7 +4,7 @@ import type { DamageReview } from '@/hooks/damage/useDamageReview';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { reviewStrings } from '@/i18n/damage';
 import { quoteRepair } from '@/lib/damage/damageFields';
-import { hasOpenRepair } from '@/lib/damage/damageItems';
+import { hasOpenRepair, listConfirmedDamage } from '@/lib/damage/damageItems';
 import { DRAFT_FIELDS_KEY, type ReviewItem } from '@/lib/damage/damageReview';
 import { openSheet } from '@/stores/sheetStore';
 import { AreaSheet } from './AreaSheet';
@@ -23,6 +23,7 @@ export function ReviewItemList({ vehicle, review, isEditable }: ReviewItemListPr
   const settings = useSettings();
   const isManager = useIsManager();
   const { items, saveItem, removeItem } = review;
+  const firstItemNumber = listConfirmedDamage(vehicle).length + 1;
   const canEditItem = ({ key }: ReviewItem) => isEditable && (isManager || key === DRAFT_FIELDS_KEY);
   const canAddItem = isEditable && (isManager || !items.some(canEditItem));
 
@@ -49,7 +50,7 @@ export function ReviewItemList({ vehicle, review, isEditable }: ReviewItemListPr
 
   return (
     <>
-      <CarDiagram markers={items.map(({ fields }) => fields)} onPressArea={canAddItem ? handleAreaPress : undefined} />
+      <CarDiagram markers={items.map(({ fields }, index) => ({ ...fields, itemNumber: firstItemNumber + index }))} onPressArea={canAddItem ? handleAreaPress : undefined} />
       {canAddItem && items.length === 0 && (
         <AppText tone="secondary" isCentred>
           {reviewStrings.pickHint}
@@ -58,7 +59,7 @@ export function ReviewItemList({ vehicle, review, isEditable }: ReviewItemListPr
       {items.map((item, index) => (
         <DamageItemCard
           key={item.key}
-          index={index}
+          itemNumber={firstItemNumber + index}
           fields={item.fields}
           quote={quoteRepair(settings, item.fields)}
           isSeverityAssumed={item.isSeverityAssumed}

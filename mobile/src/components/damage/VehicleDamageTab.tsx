@@ -2,7 +2,7 @@ import type { DamageItem, Vehicle } from '@prepline/domain';
 import { EmptyState, Sheet } from '@/components/ui';
 import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { damageStrings } from '@/i18n/damage';
-import { listConfirmedDamage, listDamageDrafts } from '@/lib/damage/damageItems';
+import { countDamageItems } from '@/lib/damage/damageItems';
 import { openSheet } from '@/stores/sheetStore';
 import { ConfirmedDamageList } from './ConfirmedDamageList';
 import { DamageDraftList, openDamageItem } from './DamageDraftList';
@@ -13,20 +13,19 @@ import { DamageReporter } from './DamageReporter';
 export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
   const { canWrite } = useVehiclePermissions(vehicle);
   const isArchived = vehicle.status === 'archived';
-  const confirmedItems = listConfirmedDamage(vehicle);
 
   // An archived vehicle is not on the phone, so the item's own screen would not find it.
   function openItemSheet(item: DamageItem): void {
     openSheet(
       <Sheet title={damageStrings.title}>
         <DamageEvidence vehicle={vehicle} item={item} />
-        <DamageLocationCard item={item} />
+        <DamageLocationCard vehicle={vehicle} item={item} />
         <DamageReporter item={item} />
       </Sheet>,
     );
   }
 
-  if (confirmedItems.length === 0 && listDamageDrafts(vehicle).length === 0)
+  if (countDamageItems(vehicle) === 0)
     return (
       <EmptyState
         icon="damage"
@@ -39,7 +38,6 @@ export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
       <DamageDraftList vehicle={vehicle} />
       <ConfirmedDamageList
         vehicle={vehicle}
-        items={confirmedItems}
         onPressItem={isArchived ? openItemSheet : openDamageItem}
       />
     </>

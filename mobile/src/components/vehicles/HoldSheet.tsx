@@ -1,12 +1,9 @@
 import { actions, findOpenHold, holdReasonSchema, holdSchema, type Vehicle } from '@prepline/domain';
-import { Button, ChipField, Sheet, TextField } from '@/components/ui';
-import { useForm } from '@/hooks/forms/useForm';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { commonStrings } from '@/i18n/common';
+import { FormSheet } from '@/components/forms/FormSheet';
+import { ChipField, TextField } from '@/components/ui';
 import { holdStrings } from '@/i18n/holds';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
-import { closeSheet } from '@/stores/sheetStore';
 import { QuickDateField } from './QuickDateField';
 
 const holdFormSchema = holdSchema.pick({ reason: true, note: true, chaseDate: true });
@@ -14,29 +11,23 @@ const REASON_OPTIONS = holdReasonSchema.options.map((value) => ({ value, label: 
 
 /** Edits the vehicle's open hold, or starts one. */
 export function HoldSheet({ vehicle }: { vehicle: Vehicle }) {
-  const submitAction = useSubmitAction();
   const hold = findOpenHold(vehicle);
   const initialValues = { reason: hold?.reason ?? 'parts', note: hold?.note ?? '', chaseDate: hold?.chaseDate ?? null };
-  const form = useForm({
-    schema: holdFormSchema,
-    initialValues,
-    async onSubmit(fields, { values }) {
-      const action = hold
-        ? actions.updateHold(vehicle.id, hold.id, pickChangedFields(fields, values, initialValues))
-        : actions.startHold(vehicle.id, fields);
-      const isSaved = await submitAction(action);
-      if (isSaved) closeSheet();
-      return isSaved;
-    },
-  });
 
   return (
-    <Sheet
+    <FormSheet
       title={hold ? holdStrings.edit : holdStrings.start}
       subtitle={formatRegistration(vehicle.registration)}
-      hasUnsavedInput={form.isDirty}
-      footer={<Button label={hold ? commonStrings.save : holdStrings.start} onPress={form.submit} />}
+      submitLabel={hold ? undefined : holdStrings.start}
+      schema={holdFormSchema}
+      initialValues={initialValues}
+      createSaveAction={(fields, values) =>
+        hold
+          ? actions.updateHold(vehicle.id, hold.id, pickChangedFields(fields, values, initialValues))
+          : actions.startHold(vehicle.id, fields)
+      }
     >
+    {(form) => (<>
       <ChipField
         label={holdStrings.reason}
         options={REASON_OPTIONS}
@@ -55,6 +46,6 @@ export function HoldSheet({ vehicle }: { vehicle: Vehicle }) {
         value={form.values.chaseDate}
         onChange={(date) => form.setValue('chaseDate', date)}
       />
-    </Sheet>
+    </>)}</FormSheet>
   );
 }

@@ -1,6 +1,7 @@
-import { findNextProcess, type Vehicle } from '@prepline/domain';
+import { findNextProcess, type ProcessStep, type Vehicle } from '@prepline/domain';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Icon, Touchable } from '@/components/ui';
+import { ChangePulse, useChangeCount } from '@/components/ui/ChangePulse';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -19,8 +20,20 @@ function getMinStepWidth(stepCount: number, windowWidth: number): `${number}%` {
   return `${Math.floor(100 / (columnCount + 1)) + 1}%`;
 }
 
-export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEditable: boolean }) {
+function StepMarker({ step: { process, assignment } }: { step: ProcessStep }) {
   const theme = useTheme();
+  const { state } = assignment;
+  const changeCount = useChangeCount(state);
+  const backgroundColor = { done: theme.successFill, active: process.colour, pending: theme.borderStrong }[state];
+  return (
+    <View style={[styles.marker, { backgroundColor }]}>
+      {changeCount > 0 && <ChangePulse key={changeCount} colour={backgroundColor} />}
+      <Icon name={STATE_ICONS[state]} size={18} tone={state === 'pending' ? 'neutral' : 'onFill'} />
+    </View>
+  );
+}
+
+export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEditable: boolean }) {
   const settings = useSettings();
   const nextProcess = findNextProcess(vehicle, settings);
   const steps = listStepsByProgress(vehicle, settings);
@@ -28,9 +41,9 @@ export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEdit
 
   return (
     <Card style={styles.card}>
-      {steps.map(({ process, assignment: { state } }) => {
-        const stateLabel = process === nextProcess ? processStrings.next : processStrings.states[state];
-        const backgroundColor = { done: theme.successFill, active: process.colour, pending: theme.borderStrong }[state];
+      {steps.map((step) => {
+        const { process, assignment } = step;
+        const stateLabel = process === nextProcess ? processStrings.next : processStrings.states[assignment.state];
         return (
           <Touchable
             key={process.id}
@@ -39,9 +52,7 @@ export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEdit
             onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} />)}
             style={[styles.step, { minWidth }]}
           >
-            <View style={[styles.marker, { backgroundColor }]}>
-              <Icon name={STATE_ICONS[state]} size={18} tone={state === 'pending' ? 'neutral' : 'onFill'} />
-            </View>
+<StepMarker step={step} />
             <AppText variant="micro" isCentred numberOfLines={2}>
               {process.name}
             </AppText>

@@ -11,6 +11,7 @@ import { formatTimestampDate } from '@/lib/time';
 import { listWarningBadges } from '@/lib/vehicles/vehicleBadges';
 import { HoldCard } from './HoldCard';
 import { KeyHolderBadge } from './KeyHolder';
+import { ObsoleteAdvisoryBanner } from './ObsoleteAdvisoryBanner';
 import { RecallBanner } from './RecallBanner';
 
 /** What needs attention on a vehicle, shown above its tabs. */
@@ -42,6 +43,7 @@ export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
         />
       )}
       <RecallBanner vehicle={vehicle} />
+      <ObsoleteAdvisoryBanner vehicle={vehicle} />
       <HoldCard vehicle={vehicle} />
       <DamageDraftBanner vehicle={vehicle} />
     </>

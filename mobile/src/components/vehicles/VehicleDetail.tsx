@@ -9,6 +9,7 @@ import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { commonStrings } from '@/i18n/common';
 import { processStrings, vehicleDetailStrings as strings } from '@/i18n/vehicles';
+import { countDamageItems } from '@/lib/damage/damageItems';
 import { openSheet } from '@/stores/sheetStore';
 import { AssignProcessesSheet } from './AssignProcessesSheet';
 import { NumberPlate } from './NumberPlate';
@@ -19,11 +20,10 @@ import { VehicleJobsTab } from './VehicleJobsTab';
 import { VehicleMenuSheet } from './VehicleMenuSheet';
 import { VehicleHeading, VehicleStats } from './VehicleSummary';
 
-function listTabs({ jobs, damageItems }: Vehicle) {
-  const damageCount = damageItems.filter((item) => item.discardedAt === null).length;
+function listTabs(vehicle: Vehicle) {
   return [
-    { value: 'jobs', label: strings.formatJobsTab(jobs.filter(isJobCosted).length) },
-    { value: 'damage', label: strings.formatDamageTab(damageCount) },
+    { value: 'jobs', label: strings.formatJobsTab(vehicle.jobs.filter(isJobCosted).length) },
+    { value: 'damage', label: strings.formatDamageTab(countDamageItems(vehicle)) },
     { value: 'activity', label: strings.activityTab },
     { value: 'details', label: strings.detailsTab },
   ] as const;

@@ -1,5 +1,5 @@
 import { vehicleLookupSchema } from '@prepline/domain';
-import { Banner, DateTimeField, Row, SelectField, TextField } from '@/components/ui';
+import { Banner, DateTimeField, SelectField, TextField } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Form } from '@/hooks/forms/useForm';
 import { useToday } from '@/hooks/useNow';
@@ -8,16 +8,15 @@ import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { listSiteOptions } from '@/lib/settingNames';
 import { getMileageWarning } from '@/lib/vehicles/vehicleBadges';
 import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
+import { FieldPair } from './FieldPair';
 
 const MILEAGE_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus
   .unwrap()
   .options.map((value) => ({ value, label: labels.testStatuses[value] }));
-const CODE_INPUT = {
-  autoCapitalize: 'characters',
+const CODE_INPUT = {  autoCapitalize: 'characters',
   autoCorrect: false,
   returnKeyType: 'done',
-  isFlexible: true,
 } as const;
 const NAME_INPUT = { ...CODE_INPUT, autoCapitalize: 'words' } as const;
 const NUMBER_INPUT = { ...CODE_INPUT, inputMode: 'numeric' } as const;
@@ -39,20 +38,19 @@ export function StockFields({
   });
   return (
     <>
-      <Row align="flex-start">
+      <FieldPair>
         <SelectField
-          isFlexible
           label={vehicleStrings.site}
           options={siteOptions}
           value={form.values.siteId}
           onChange={(siteId) => form.setValue('siteId', siteId)}
         />
         <TextField label={labels.stockNo} {...CODE_INPUT} {...form.getTextProps('stockNo')} />
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <FieldPair>
         <TextField label={labels.mileage} {...NUMBER_INPUT} {...form.getTextProps('mileage')} />
         <TextField label={labels.keyTag} {...CODE_INPUT} {...form.getTextProps('keyTag')} />
-      </Row>
+      </FieldPair>
       {mileageWarning ? <Banner tone="warning" message={mileageWarning} /> : null}
     </>
   );
@@ -63,21 +61,18 @@ export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
   const today = useToday();
   return (
     <>
-      <Row align="flex-start">
+      <FieldPair>
         <TextField label={labels.make} {...NAME_INPUT} {...form.getTextProps('make')} />
-        <TextField label={labels.model} {...NAME_INPUT} {...form.getTextProps('model')} />
-      </Row>
-      <Row align="flex-start">
+        <TextField label={labels.year} maxLength={4} {...NUMBER_INPUT} {...form.getTextProps('year')} />
+      </FieldPair>
+      <TextField label={labels.model} {...NAME_INPUT} {...form.getTextProps('model')} />
+      <FieldPair>
         <TextField label={labels.colour} {...NAME_INPUT} {...form.getTextProps('colour')} />
         <TextField label={labels.fuelType} {...NAME_INPUT} {...form.getTextProps('fuelType')} />
-      </Row>
-      <Row align="flex-start">
-        <TextField label={labels.year} maxLength={4} {...NUMBER_INPUT} {...form.getTextProps('year')} />
-        <TextField label={labels.vin} {...CODE_INPUT} {...form.getTextProps('vin')} />
-      </Row>
-      <Row align="flex-start">
+      </FieldPair>
+      <TextField label={labels.vin} {...CODE_INPUT} {...form.getTextProps('vin')} />
+      <FieldPair>
         <DateTimeField
-          isFlexible
           mode="date"
           label={labels.testExpiry}
           value={form.values.testExpiry}
@@ -86,13 +81,12 @@ export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
           onClear={() => form.setValue('testExpiry', null)}
         />
         <SelectField
-          isFlexible
           label={labels.testStatus}
           options={TEST_STATUS_OPTIONS}
           value={form.values.testStatus}
           onChange={(status) => form.setValue('testStatus', status)}
         />
-      </Row>
+      </FieldPair>
     </>
   );
 }

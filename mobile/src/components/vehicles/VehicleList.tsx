@@ -28,7 +28,7 @@ interface VehicleListProps {
   selectedSiteId: string | undefined;
   header: ReactNode;
   emptyState: ReactElement;
-  footer: ReactElement;
+  footer: ReactElement | null;
 }
 
 /** One column on a phone, and two or three on a tablet. */

@@ -8,6 +8,7 @@ import {
   type Settings,
 } from '@prepline/domain';
 import { getDamageFields, getDefaultPanelCount, type DamageFields } from './damageFields';
+import { compareDamageContent } from './damageItems';
 
 /** The key of the item that was entered with the pickers and is stored in the draft's own fields. */
 export const DRAFT_FIELDS_KEY = 'draft';
@@ -54,6 +55,7 @@ export function listSuggestedItems(draft: DamageItem, settings: Settings): Revie
   return [{ key: DRAFT_FIELDS_KEY, fields: draftFields, isSeverityAssumed: false }, ...suggestedItems];
 }
 
+/** The edited items, in the order in which they are numbered once confirmed. */
 export function applyReviewEdits(
   suggestedItems: readonly ReviewItem[],
   { fieldsByKey, addedKeys }: ReviewEdits,
@@ -65,7 +67,7 @@ export function applyReviewEdits(
   return [
     ...suggestedItems.flatMap((item) => (item.key in fieldsByKey ? listEditedItem(item.key) : [item])),
     ...addedKeys.flatMap(listEditedItem),
-  ];
+  ].sort((first, second) => compareDamageContent(first.fields, second.fields));
 }
 
 /**

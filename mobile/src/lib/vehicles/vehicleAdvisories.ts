@@ -1,6 +1,7 @@
 import {
   actions,
   deriveId,
+  isJobOpen,
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
   routeRepair,
@@ -31,12 +32,20 @@ export function findAdvisoryJob(vehicle: Vehicle, advisory: string): Job | undef
   return vehicle.jobs.find((job) => job.id === jobId);
 }
 
+/** The open jobs whose advisory is no longer on the vehicle's record, as after a corrected registration. */
+export function listObsoleteAdvisoryJobs(vehicle: Vehicle): Job[] {
+  const currentJobIds = vehicle.advisories.map((advisory) => getAdvisoryJobId(vehicle.id, advisory));
+  return vehicle.jobs.filter(
+    (job) => isJobOpen(job) && job.note?.startsWith(advisoryStrings.jobNotePrefix) && !currentJobIds.includes(job.id),
+  );
+}
+
 /** Adds a planned, unpriced job. */
 export function addAdvisoryJob(vehicleId: string, advisory: string): Action {
   return (context) =>
     actions.addJob(vehicleId, getAdvisoryJobId(vehicleId, advisory), {
       processId: routeRepair(context.state.settings, ADVISORY_REPAIR_TYPE).process.id,
       title: formatAdvisory(advisory).slice(0, MAX_NAME_LENGTH),
-      note: advisoryStrings.formatJobNote(advisory).slice(0, MAX_NOTE_LENGTH),
+      note: `${advisoryStrings.jobNotePrefix}${advisory}`.slice(0, MAX_NOTE_LENGTH),
     })(context);
 }

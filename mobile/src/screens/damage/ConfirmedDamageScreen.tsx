@@ -38,7 +38,7 @@ export function ConfirmedDamageScreen({
       }
     >
       <DamageEvidence vehicle={vehicle} item={item} isEditable={isEditable} />
-      <DamageLocationCard item={item} />
+      <DamageLocationCard vehicle={vehicle} item={item} />
       <ListGroup title={damageStrings.repairJob}>{job && <JobRow vehicle={vehicle} job={job} />}</ListGroup>
       <DamageReporter item={item} />
     </VehicleScreenFrame>

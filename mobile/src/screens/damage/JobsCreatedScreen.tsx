@@ -6,6 +6,7 @@ import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { reviewStrings } from '@/i18n/damage';
+import { vehicleDetailStrings } from '@/i18n/vehicles';
 import { formatEstimateTotal } from '@/lib/jobs/jobText';
 import { showToast } from '@/stores/showToast';
 
@@ -35,7 +36,7 @@ export function JobsCreatedScreen({
     ) : (
       <Row isWrapping>
         <Button isFlexible variant="secondary" label={reviewStrings.notNow} isInert={isInert} onPress={navigateBack} />
-        <Button isFlexible icon="send" label={reviewStrings.requestAll} isInert={isInert} onPress={requestJobs} />
+        <Button isFlexible icon="send" label={vehicleDetailStrings.requestAll} isInert={isInert} onPress={requestJobs} />
       </Row>
     );
 

@@ -3,12 +3,14 @@ import { router } from 'expo-router';
 import { VehicleGate } from '@/components/shell/VehicleGate';
 import { Button, Row } from '@/components/ui';
 import { VehicleDetail } from '@/components/vehicles/VehicleDetail';
+import { useReadyToast } from '@/hooks/vehicles/useReadyToast';
 import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { damageStrings } from '@/i18n/damage';
 import { parkingStrings } from '@/i18n/parking';
 
 function SyncedVehicleDetail({ vehicle }: { vehicle: Vehicle }) {
-  const { canWrite } = useVehiclePermissions(vehicle);
+  const { canWrite, canManage } = useVehiclePermissions(vehicle);
+  useReadyToast(vehicle);
   const footer = canWrite && (
     <Row align="stretch">
       <Button
@@ -20,7 +22,7 @@ function SyncedVehicleDetail({ vehicle }: { vehicle: Vehicle }) {
       <Button
         isFlexible
         icon="camera"
-        label={damageStrings.add}
+        label={canManage ? damageStrings.add : damageStrings.report}
         onPress={() => router.navigate(`/vehicles/${vehicle.id}/damage/new`)}
       />
     </Row>

@@ -69,8 +69,9 @@ export function VehiclesScreen() {
         selectedSiteId={siteFilter.siteIds.length === 1 ? siteFilter.siteIds[0] : undefined}
         header={
           <>
-            {/* Both are hidden during a search, so that the first result is above the keyboard. */}
+            {/* These are hidden during a search, so that the first result is above the keyboard. */}
             {!isSearching && <TrialBanner />}
+            {!isSearching && <SetupChecklist />}
             {!isSearching && allEntries.length > 0 && (
               <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />
             )}
@@ -78,16 +79,7 @@ export function VehiclesScreen() {
           </>
         }
         emptyState={noResults || <NoVehicles />}
-        footer={
-          <Column>
-            {!hasFilters(filters) && <SetupChecklist />}
-            {vehicles.length > 0 && (
-              <Row>
-                <SearchArchiveButton searchText={filters.searchText} />
-              </Row>
-            )}
-          </Column>
-        }
+        footer={vehicles.length > 0 ? <Row><SearchArchiveButton searchText={filters.searchText} /></Row> : null}
       />
       {canCheckIn && vehicles.length === 0 && <Divider />}
       {canCheckIn && (
