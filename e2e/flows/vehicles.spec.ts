@@ -144,3 +144,13 @@ test('an archived vehicle is found online and restored', async ({ page, dealersh
   await expect(getButton(page, 'Add damage')).toBeVisible();
   expect((await dealership.admin.pull()).vehicles).toMatchObject([{ status: 'in_prep' }]);
 });
+
+test('a link to the activity scrolls to it', async ({ page, dealership }) => {
+  const vehicle = await dealership.checkIn({ recallStatus: 'outstanding', processes: ['Workshop', 'Valet'] });
+  await dealership.admin.performAction(actions.startHold(vehicle.id, { reason: 'parts' }));
+  await signIn(page, dealership.admin);
+
+  await page.goto(`/vehicles/${vehicle.id}?tab=activity`);
+
+  await expect(getText(page, 'Olivia Hart put it on hold')).toBeInViewport();
+});

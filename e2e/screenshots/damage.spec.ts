@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { actions } from '@prepline/domain';
+import { actions, MAX_AMOUNT_PENCE } from '@prepline/domain';
 import { fixedTranscriber } from '../../dev/stand-ins/fixedTranscriber';
 import { openAddDamage, recordVideo, recordVoiceNote, selectOption, takePhoto } from '../support/damage';
 import { captureScreen, test } from '../support/screenshots';
 import { fillField, getButton, getText, openVehicle, pressButton, selectTab, signIn } from '../support/steps';
+import { captureWithText, expireWorkspace, LONG_NAME } from '../support/vehicles';
 
 test.use({ permissions: ['microphone', 'camera'] });
 
@@ -124,12 +125,46 @@ test("a process user's report", async ({ page, dealership }) => {
   await captureScreen(page, 'damage-view-report');
 });
 
-test.describe('without the microphone', () => {
-  test.use({ permissions: ['camera'] });
+test('a long repair name at the largest price, then read-only', async ({ page, server, dealership }) => {
+  const vehicle = await dealership.checkIn();
+  const itemId = randomUUID();
+  const repair = { repairType: LONG_NAME, severity: 'major', panelCount: 1 } as const;
+  for (const action of [
+    actions.createSetting('repairTypes', randomUUID(), { name: LONG_NAME }),
+    actions.createSetting('priceEntries', randomUUID(), {
+      ...repair,
+      amountPence: MAX_AMOUNT_PENCE,
+      labourMinutes: 60,
+    }),
+    actions.reportDamage(vehicle.id, itemId, {
+      ...repair,
+      area: 'nearside_rear_quarter',
+      damageType: 'paint_damage',
+      source: 'manual',
+    }),
+  ])
+    await dealership.admin.performAction(action);
+  await signIn(page, dealership.admin);
+  await page.goto(`/vehicles/${vehicle.id}/damage/${itemId}`);
+  await captureWithText(page, 'damage-check-long-name', 'Create 1 job');
+  await pressButton(page, /Nearside rear quarter/);
+  await captureScreen(page, 'damage-check-item-long-name');
+
+  await expireWorkspace(server, dealership);
+  await page.reload();
+  await captureWithText(page, 'damage-check-read-only', /read-only/);
+  await page.goto(`/vehicles/${vehicle.id}/damage/new`);
+  await captureWithText(page, 'damage-add-read-only', 'Damage cannot be added');
+});
+
+test.describe('without the camera and microphone', () => {
+  test.use({ permissions: ['geolocation'] });
 
   test('permission notice', async ({ page, dealership }) => {
     await openAddDamage(page, dealership);
     await getButton(page, 'Open Settings').waitFor();
     await captureScreen(page, 'damage-add-denied');
+    await selectTab(page, 'Photo');
+    await captureWithText(page, 'damage-add-camera-denied', 'Camera permission needed');
   });
 });

@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { createPreparedVehicle, openRecordSheet, shareRecord } from '../support/preparationRecord';
 import { captureScreen, test } from '../support/screenshots';
 import { getText, pressButton, signIn } from '../support/steps';
+import { LONG_NAME } from '../support/vehicles';
 
 const A4_VIEWPORT = { width: 794, height: 1123 };
 const DOCUMENT_PATH = fileURLToPath(new URL('../../screenshots/light/record-document.png', import.meta.url));
@@ -22,4 +23,11 @@ test('preparation record', async ({ page, dealership }) => {
   const recordPage = await shareRecord(page);
   await recordPage.setViewportSize(A4_VIEWPORT);
   await recordPage.screenshot({ path: DOCUMENT_PATH, fullPage: true });
+});
+
+test('preparation record without work or damage', async ({ page, dealership }) => {
+  await dealership.checkIn({ make: 'Ford', model: LONG_NAME });
+  await signIn(page, dealership.admin);
+  await openRecordSheet(page);
+  await captureScreen(page, 'record-empty');
 });

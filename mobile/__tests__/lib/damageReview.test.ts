@@ -66,7 +66,9 @@ it('creates each job once when two phones confirm the same draft', () => {
 });
 
 it('keeps the order of the review after confirmation', () => {
-  const { dealership, draft, items } = createDraft({ transcript: 'dent tailgate, dent roof, dent grille, dent bonnet' });
+  const { dealership, draft, items } = createDraft({
+    transcript: 'dent tailgate, dent roof, dent grille, dent bonnet',
+  });
   const reviewItems = applyReviewEdits(items, NO_EDITS);
 
   dealership.performAction(planConfirmation(draft, listFields(reviewItems)).action);

@@ -64,7 +64,7 @@ export function AddPhotoTile(props: AddPhotoProps) {
       ) : (
         <Icon name="camera" size={28} tone="action" />
       )}
-      <AppText variant="label" tone="action" isCentred maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" tone="action" isCentred maxFontSizeMultiplier={1.3}>
         {mediaStrings.addPhoto}
       </AppText>
     </Touchable>

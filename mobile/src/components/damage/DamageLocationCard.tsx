@@ -15,7 +15,7 @@ export function DamageLocationCard({ vehicle, item }: { vehicle: Vehicle; item: 
   return (
     <Card>
       <Row gap="md">
-<DamageNumber itemNumber={itemNumber} severity={fields.severity} />
+        <DamageNumber itemNumber={itemNumber} severity={fields.severity} />
         <DamageHeading fields={fields} />
         <Badge tone={SEVERITY_TONES[fields.severity]} label={getSeverityLabel(fields.severity)} />
       </Row>

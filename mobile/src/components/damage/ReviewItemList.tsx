@@ -50,7 +50,10 @@ export function ReviewItemList({ vehicle, review, isEditable }: ReviewItemListPr
 
   return (
     <>
-      <CarDiagram markers={items.map(({ fields }, index) => ({ ...fields, itemNumber: firstItemNumber + index }))} onPressArea={canAddItem ? handleAreaPress : undefined} />
+      <CarDiagram
+        markers={items.map(({ fields }, index) => ({ ...fields, itemNumber: firstItemNumber + index }))}
+        onPressArea={canAddItem ? handleAreaPress : undefined}
+      />
       {canAddItem && items.length === 0 && (
         <AppText tone="secondary" isCentred>
           {reviewStrings.pickHint}

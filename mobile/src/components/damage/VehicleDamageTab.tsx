@@ -36,10 +36,7 @@ export function VehicleDamageTab({ vehicle }: { vehicle: Vehicle }) {
   return (
     <>
       <DamageDraftList vehicle={vehicle} />
-      <ConfirmedDamageList
-        vehicle={vehicle}
-        onPressItem={isArchived ? openItemSheet : openDamageItem}
-      />
+      <ConfirmedDamageList vehicle={vehicle} onPressItem={isArchived ? openItemSheet : openDamageItem} />
     </>
   );
 }

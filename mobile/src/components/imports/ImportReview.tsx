@@ -1,5 +1,6 @@
 import type { ColumnMapping } from '@prepline/domain';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText, Banner, Button, CardList, EmptyState, Icon, Row, SegmentedControl, StatTile } from '@/components/ui';
 import { importStrings } from '@/i18n/imports';
 import type { ImportPreview, ImportRow } from '@/lib/stockImport';
@@ -42,11 +43,11 @@ export function ImportReview({
 
   const header = (
     <>
-      <Row>
-        <Icon name="document" tone="secondary" />
-        <AppText variant="bodyStrong" isFlexible numberOfLines={1}>
-          {fileName}
-        </AppText>
+      <Row gap="none" justify="space-between" isWrapping>
+        <Row style={styles.fileName}>
+          <Icon name="document" tone="secondary" />
+          <AppText variant="bodyStrong">{fileName}</AppText>
+        </Row>
         <Button variant="text" label={importStrings.changeFile} isInert={isBusy} onPress={onChangeFile} />
       </Row>
       {errorMessage && <Banner tone="danger" message={importStrings.unreadableTitle} detail={errorMessage} />}
@@ -84,3 +85,5 @@ export function ImportReview({
     />
   );
 }
+
+const styles = StyleSheet.create({ fileName: { maxWidth: '100%' } });

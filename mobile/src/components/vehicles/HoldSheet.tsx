@@ -27,25 +27,28 @@ export function HoldSheet({ vehicle }: { vehicle: Vehicle }) {
           : actions.startHold(vehicle.id, fields)
       }
     >
-    {(form) => (<>
-      <ChipField
-        label={holdStrings.reason}
-        options={REASON_OPTIONS}
-        value={form.values.reason}
-        onChange={(reason) => form.setValue('reason', reason)}
-      />
-      <TextField
-        label={holdStrings.note}
-        placeholder={holdStrings.notePlaceholder}
-        multiline
-        {...form.getTextProps('note')}
-      />
-      <QuickDateField
-        label={holdStrings.chaseDate}
-        error={form.getError('chaseDate')}
-        value={form.values.chaseDate}
-        onChange={(date) => form.setValue('chaseDate', date)}
-      />
-    </>)}</FormSheet>
+      {(form) => (
+        <>
+          <ChipField
+            label={holdStrings.reason}
+            options={REASON_OPTIONS}
+            value={form.values.reason}
+            onChange={(reason) => form.setValue('reason', reason)}
+          />
+          <TextField
+            label={holdStrings.note}
+            placeholder={holdStrings.notePlaceholder}
+            multiline
+            {...form.getTextProps('note')}
+          />
+          <QuickDateField
+            label={holdStrings.chaseDate}
+            error={form.getError('chaseDate')}
+            value={form.values.chaseDate}
+            onChange={(date) => form.setValue('chaseDate', date)}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

@@ -22,25 +22,30 @@ export function PrioritySheet({ vehicle }: { vehicle: Vehicle }) {
       subtitle={formatRegistration(vehicle.registration)}
       schema={priorityFormSchema}
       initialValues={initialValues}
-      createSaveAction={(fields, values) => actions.updateVehicle(vehicle.id, pickChangedFields(fields, values, initialValues))}
+      createSaveAction={(fields, values) =>
+        actions.updateVehicle(vehicle.id, pickChangedFields(fields, values, initialValues))
+      }
     >
-    {(form) => (<>
-      <ListGroup>
-        <SwitchRow
-          icon="flag"
-          title={vehicleStrings.sold}
-          subtitle={priorityStrings.soldDescription}
-          isOn={form.values.isSold}
-          onChange={(isSold) => form.setValue('isSold', isSold)}
-        />
-      </ListGroup>
-      <QuickDateField
-        label={priorityStrings.dueDate}
-        hint={form.values.dueDate === null ? defaultDateHint : undefined}
-        error={form.getError('dueDate')}
-        value={form.values.dueDate}
-        onChange={(date) => form.setValue('dueDate', date)}
-      />
-    </>)}</FormSheet>
+      {(form) => (
+        <>
+          <ListGroup>
+            <SwitchRow
+              icon="flag"
+              title={vehicleStrings.sold}
+              subtitle={priorityStrings.soldDescription}
+              isOn={form.values.isSold}
+              onChange={(isSold) => form.setValue('isSold', isSold)}
+            />
+          </ListGroup>
+          <QuickDateField
+            label={priorityStrings.dueDate}
+            hint={form.values.dueDate === null ? defaultDateHint : undefined}
+            error={form.getError('dueDate')}
+            value={form.values.dueDate}
+            onChange={(date) => form.setValue('dueDate', date)}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

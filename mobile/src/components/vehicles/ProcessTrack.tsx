@@ -1,6 +1,6 @@
 import { findNextProcess, type ProcessStep, type Vehicle } from '@prepline/domain';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Card, Icon, Touchable } from '@/components/ui';
+import { AppText, Card, Icon, Row, Touchable } from '@/components/ui';
 import { ChangePulse, useChangeCount } from '@/components/ui/ChangePulse';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -33,6 +33,13 @@ function StepMarker({ step: { process, assignment } }: { step: ProcessStep }) {
   );
 }
 
+/** Half of the line that leads on from `previousStep`; invisible at either end of the track. */
+function Connector({ previousStep }: { previousStep: ProcessStep | undefined }) {
+  const theme = useTheme();
+  const backgroundColor = previousStep?.assignment.state === 'done' ? theme.successFill : theme.borderStrong;
+  return <View style={[styles.connector, previousStep && { backgroundColor }]} />;
+}
+
 export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEditable: boolean }) {
   const settings = useSettings();
   const nextProcess = findNextProcess(vehicle, settings);
@@ -41,7 +48,7 @@ export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEdit
 
   return (
     <Card style={styles.card}>
-      {steps.map((step) => {
+      {steps.map((step, index) => {
         const { process, assignment } = step;
         const stateLabel = process === nextProcess ? processStrings.next : processStrings.states[assignment.state];
         return (
@@ -52,7 +59,11 @@ export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEdit
             onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} />)}
             style={[styles.step, { minWidth }]}
           >
-<StepMarker step={step} />
+            <Row gap="xs" style={styles.rail}>
+              <Connector previousStep={steps[index - 1]} />
+              <StepMarker step={step} />
+              <Connector previousStep={index < steps.length - 1 ? step : undefined} />
+            </Row>
             <AppText variant="micro" isCentred numberOfLines={2}>
               {process.name}
             </AppText>
@@ -75,10 +86,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  rail: { alignSelf: 'stretch', marginHorizontal: -SPACING.xs, marginBottom: SPACING.xs },
+  connector: { flex: 1, height: 3 },
   marker: {
     width: 34,
     height: 34,
-    marginBottom: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -1,11 +1,14 @@
 import { isJobCosted, type Vehicle } from '@prepline/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { VehicleActivityTab } from '@/components/activity/VehicleActivityTab';
 import { VehicleDamageTab } from '@/components/damage/VehicleDamageTab';
 import { StackScreen } from '@/components/shell/StackScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText, Button, Card, IconButton, SegmentedControl } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
+import { useInitialScroll } from '@/hooks/vehicles/useInitialScroll';
 import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
 import { commonStrings } from '@/i18n/common';
 import { processStrings, vehicleDetailStrings as strings } from '@/i18n/vehicles';
@@ -29,16 +32,18 @@ function listTabs(vehicle: Vehicle) {
   ] as const;
 }
 
-/** The page of an active or archived vehicle. The route's `tab` parameter selects the tab. */
+/** The page of an active or archived vehicle. The route's `tab` parameter selects the tab, and a link to it scrolls there. */
 export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: ReactNode }) {
   const refresh = usePullToRefresh();
   const { canManage } = useVehiclePermissions(vehicle);
   const params = useLocalSearchParams<{ tab?: string }>();
   const tabs = listTabs(vehicle);
   const selectedTab = tabs.find(({ value }) => value === params.tab)?.value ?? 'jobs';
+  const { scrollRef, onTargetLayout } = useInitialScroll(params.tab !== undefined);
 
   return (
     <StackScreen
+      scrollRef={scrollRef}
       refresh={refresh}
       title={<NumberPlate registration={vehicle.registration} size="large" />}
       trailing={
@@ -50,6 +55,7 @@ export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: R
       }
       footer={footer}
     >
+      <SyncBanner />
       <VehicleHeading vehicle={vehicle} />
       <VehicleAlerts vehicle={vehicle} />
       {vehicle.processes.length > 0 && <ProcessTrack vehicle={vehicle} isEditable={canManage} />}
@@ -64,7 +70,9 @@ export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: R
         </Card>
       )}
       <VehicleStats vehicle={vehicle} />
-      <SegmentedControl segments={tabs} value={selectedTab} onChange={(tab) => router.setParams({ tab })} />
+      <View onLayout={onTargetLayout}>
+        <SegmentedControl segments={tabs} value={selectedTab} onChange={(tab) => router.setParams({ tab })} />
+      </View>
       {selectedTab === 'jobs' && <VehicleJobsTab vehicle={vehicle} />}
       {selectedTab === 'damage' && <VehicleDamageTab vehicle={vehicle} />}
       {selectedTab === 'activity' && <VehicleActivityTab vehicle={vehicle} />}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Chip, Column, IconButton, OptionSheet, Row, SearchField, type Option } from '@/components/ui';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, Column, IconButton, OptionSheet, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
@@ -8,41 +8,11 @@ import { vehicleStrings } from '@/i18n/vehicles';
 import { listProcessOptions } from '@/lib/processOptions';
 import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicles/vehicleFilters';
 import { openSheet } from '@/stores/sheetStore';
+import { FilterChip } from './FilterChip';
+import { VehicleSearchField } from './VehicleSearchField';
 
-/** Below this, the search field needs the whole row to show its placeholder. */
-const NARROW_WINDOW_WIDTH = 360;
 const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({ value, label: vehicleStrings.statuses[value] }));
 const SORT_OPTIONS = SORT_ORDERS.map((value) => ({ value, label: vehicleStrings.sortOrders[value] }));
-
-interface FilterChipProps<Value> {
-  title: string;
-  anyLabel: string;
-  options: Option<Value>[];
-  value: Value | null;
-  onChange: (value: Value | null) => void;
-}
-
-export function FilterChip<Value>({ title, anyLabel, options, value, onChange }: FilterChipProps<Value>) {
-  const label = options.find((option) => option.value === value)?.label ?? anyLabel;
-  const openOptions = () =>
-    openSheet(
-      <OptionSheet<Value | null>
-        title={title}
-        options={[{ value: null, label: anyLabel }, ...options]}
-        value={value}
-        onSelect={onChange}
-      />,
-    );
-  return (
-    <Chip
-      kind="menu"
-      label={label}
-      accessibilityLabel={`${title}: ${label}`}
-      isSelected={value !== null}
-      onPress={openOptions}
-    />
-  );
-}
 
 export function SortChip({ value, onChange }: { value: SortOrder; onChange: (order: SortOrder) => void }) {
   const label = vehicleStrings.sortOrders[value];
@@ -71,11 +41,8 @@ interface VehicleFilterBarProps {
 export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap, children }: VehicleFilterBarProps) {
   const processOptions = listProcessOptions(useSettings());
   const hasVehicles = useIndexedVehicles().length > 0;
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WINDOW_WIDTH;
   const searchField = (
-    <SearchField
-      label={vehicleStrings.search}
+    <VehicleSearchField
       value={filters.searchText}
       onChangeText={(searchText) => onChange({ ...filters, searchText })}
     />
@@ -83,18 +50,15 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
   // Search stays available without vehicles, because it also leads to the archive.
   if (!hasVehicles && !isMapVisible) return searchField;
 
-  const mapToggle = (
-    <IconButton
-      icon={isMapVisible ? 'list' : 'map'}
-      label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
-      onPress={onToggleMap}
-    />
-  );
   return (
     <>
       <Row>
         <Column isFlexible>{searchField}</Column>
-        {!isNarrow && mapToggle}
+        <IconButton
+          icon={isMapVisible ? 'list' : 'map'}
+          label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
+          onPress={onToggleMap}
+        />
       </Row>
       <ScrollView
         horizontal
@@ -103,7 +67,6 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
         style={styles.scroll}
         contentContainerStyle={styles.chips}
       >
-        {isNarrow && mapToggle}
         <FilterChip
           title={vehicleStrings.status}
           anyLabel={vehicleStrings.allStatuses}

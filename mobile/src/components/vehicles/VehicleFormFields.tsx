@@ -14,10 +14,7 @@ const MILEAGE_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus
   .unwrap()
   .options.map((value) => ({ value, label: labels.testStatuses[value] }));
-const CODE_INPUT = {  autoCapitalize: 'characters',
-  autoCorrect: false,
-  returnKeyType: 'done',
-} as const;
+const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false, returnKeyType: 'done' } as const;
 const NAME_INPUT = { ...CODE_INPUT, autoCapitalize: 'words' } as const;
 const NUMBER_INPUT = { ...CODE_INPUT, inputMode: 'numeric' } as const;
 

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { CameraMode, CapturePermission } from '@/device/capture/types';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { openCamera } from '@/services/media/pendingCapture';
 import { StorageWriteError } from '@/services/storage/createJsonStorage';
 import { showStorageFailure } from '@/stores/showStorageFailure';
 import type { CaptureTarget } from '@/types/media';
 import { useCapturePermissions } from './useCapturePermissions';
 import { showCaptureFailure, useSaveCapture } from './useSaveCapture';
-import { useAdapters, useMemberServices } from '@/hooks/useServices';
 
 interface CaptureCallbacks {
   onSaved?: () => void;

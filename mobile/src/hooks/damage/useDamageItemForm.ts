@@ -1,9 +1,9 @@
 import { suggestRepairType } from '@prepline/domain';
 import { useState } from 'react';
-import { reviewStrings } from '@/i18n/damage';
-import { damageFieldsSchema, getDefaultPanelCount, type DamageFields } from '@/lib/damage/damageFields';
 import { useForm } from '@/hooks/forms/useForm';
 import { useSettings } from '@/hooks/useWorkspaceState';
+import { reviewStrings } from '@/i18n/damage';
+import { damageFieldsSchema, getDefaultPanelCount, type DamageFields } from '@/lib/damage/damageFields';
 
 const formSchema = damageFieldsSchema.partial({ repairType: true, panelCount: true });
 type FormOutput = ReturnType<typeof formSchema.parse>;

@@ -1,5 +1,8 @@
 import { actions, type DamageItem } from '@prepline/domain';
 import { useEffect, useMemo, useState } from 'react';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
+import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import type { DamageFields } from '@/lib/damage/damageFields';
 import {
   applyReviewEdits,
@@ -9,9 +12,6 @@ import {
   type ReviewEdits,
 } from '@/lib/damage/damageReview';
 import { showStorageFailure } from '@/stores/showStorageFailure';
-import { useAdapters, useMemberServices } from '@/hooks/useServices';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 
 export type DamageReview = ReturnType<typeof useDamageReview>;
 

@@ -1,9 +1,9 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
 import type { MediaSource } from '@/device/capture/types';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import type { DamageMedia } from '@/lib/damage/damageMedia';
 import { checkMediaAccess, getRemoteSource } from '@/services/api/media';
-import { useAdapters, useMemberServices } from '@/hooks/useServices';
 
 /** Where an image view or a player finds a file: on this phone while it is queued, otherwise on the server. */
 export function useMediaSource({ id, kind, queuedEntry, isAvailable }: DamageMedia, isThumbnail = false) {

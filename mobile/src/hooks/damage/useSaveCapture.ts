@@ -1,12 +1,12 @@
 import type { CapturedFile } from '@/device/capture/types';
+import { useMemberServices } from '@/hooks/useServices';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { captureStrings } from '@/i18n/damage';
 import { attachMedia } from '@/lib/damage/damageMedia';
 import { CaptureLimitError } from '@/services/media/openMediaQueue';
 import { showStorageFailure } from '@/stores/showStorageFailure';
 import { showToast } from '@/stores/showToast';
 import type { CaptureTarget } from '@/types/media';
-import { useMemberServices } from '@/hooks/useServices';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 
 export function showCaptureFailure(reason: keyof typeof captureStrings.failures): void {
   showToast({ tone: 'danger', message: captureStrings.failures[reason] });

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { CapturedFile } from '@/device/capture/types';
+import { useAdapters } from '@/hooks/useServices';
 import type { CaptureTarget } from '@/types/media';
 import { useCapturePermissions } from './useCapturePermissions';
 import { showCaptureFailure, useSaveCapture } from './useSaveCapture';
-import { useAdapters } from '@/hooks/useServices';
 
 export type VoiceCapture = ReturnType<typeof useVoiceCapture>;
 

@@ -1,11 +1,11 @@
 import { STOCK_BATCH_SIZE } from '@prepline/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { describeErrorCode } from '@/i18n/errors';
 import { getErrorCode } from '@/services/api/ApiError';
 import { importVehicles } from '@/services/api/imports';
 import type { ApiSchemas } from '@/types/api';
-import { useAdapters, useMemberServices } from '@/hooks/useServices';
 
 export type StockImport = ReturnType<typeof useStockImport>;
 

@@ -2,12 +2,12 @@ import { MAX_STOCK_FILE_BYTES, type ColumnMapping } from '@prepline/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PickedDocument } from '@/device/documents/types';
+import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { describeErrorCode } from '@/i18n/errors';
 import { importStrings } from '@/i18n/imports';
 import type { ImportPreview } from '@/lib/stockImport';
 import { ApiError, getErrorCode } from '@/services/api/ApiError';
 import { previewStockFile } from '@/services/api/imports';
-import { useAdapters, useMemberServices } from '@/hooks/useServices';
 
 /** The one error whose message the server words for users, because it names the row at fault. */
 const FILE_ERROR_CODE = 'invalid_stock_file';

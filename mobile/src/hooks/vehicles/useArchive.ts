@@ -1,11 +1,11 @@
 import { actions, createOperations, MAX_NAME_LENGTH } from '@prepline/domain';
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { getArchivedVehicle, searchArchive } from '@/services/api/archive';
-import { pushOperations } from '@/services/api/sync';
-import type { PushResult } from '@/types/api';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { getArchivedVehicle, searchArchive } from '@/services/api/archive';
+import { pushOperations } from '@/services/api/sync';
+import type { PushResult } from '@/types/api';
 
 const SEARCH_DEBOUNCE_MS = 250;
 const SEARCH_QUERY_KEY = 'archive-search';

@@ -1,5 +1,8 @@
 import { actions, combineActions, registrationSchema } from '@prepline/domain';
 import { useRef, useState } from 'react';
+import { useForm } from '@/hooks/forms/useForm';
+import { useAdapters } from '@/hooks/useServices';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { addAdvisoryJob } from '@/lib/vehicles/vehicleAdvisories';
 import {
@@ -9,11 +12,8 @@ import {
   vehicleFormSchema,
 } from '@/lib/vehicles/vehicleForm';
 import { applyPrepPlan } from '@/lib/vehicles/vehiclePlans';
-import { useForm } from '@/hooks/forms/useForm';
 import { useLookupFill } from './useLookupFill';
 import { useRegistrationCheck } from './useRegistrationCheck';
-import { useAdapters } from '@/hooks/useServices';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { isLookupPending } from './useVehicleLookup';
 
 /** The choices that carry over from one check-in to the next. */

@@ -1,6 +1,8 @@
 import { actions, registrationSchema, type Vehicle } from '@prepline/domain';
 import { useState } from 'react';
 import { navigateBack } from '@/components/shell/BackHeader';
+import { useForm } from '@/hooks/forms/useForm';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import {
   createLookupFormValues,
@@ -9,10 +11,8 @@ import {
   vehicleFormSchema,
 } from '@/lib/vehicles/vehicleForm';
 import { createCorrectionUpdate } from '@/lib/vehicles/vehicleLookupUpdates';
-import { useForm } from '@/hooks/forms/useForm';
 import { useLookupFill } from './useLookupFill';
 import { useRegistrationCheck } from './useRegistrationCheck';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { isLookupPending } from './useVehicleLookup';
 
 /** A changed registration is looked up, and its record replaces the old details unless the user declines. */

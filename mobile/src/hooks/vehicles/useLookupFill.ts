@@ -1,7 +1,7 @@
 import type { VehicleLookup } from '@prepline/domain';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { createLookupFormValues, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
 import type { Form } from '@/hooks/forms/useForm';
+import { createLookupFormValues, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
 
 /** Copies `lookup` into the form. It replaces what the previous look-up filled in, and leaves what the user typed. */
 export function useLookupFill(form: Form<VehicleFormValues>, lookup: VehicleLookup | undefined): void {

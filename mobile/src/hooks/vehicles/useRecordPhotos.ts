@@ -1,8 +1,8 @@
 import type { Vehicle } from '@prepline/domain';
 import { useQueries } from '@tanstack/react-query';
+import { useMemberServices } from '@/hooks/useServices';
 import { listUploadedPhotoIds } from '@/lib/preparationRecord/recordContents';
 import { fetchThumbnailDataUri } from '@/services/api/thumbnails';
-import { useMemberServices } from '@/hooks/useServices';
 
 /** Fetches a vehicle's damage photos as data URIs, because the print renderer cannot send the bearer header. */
 export function useRecordPhotos(vehicle: Vehicle) {

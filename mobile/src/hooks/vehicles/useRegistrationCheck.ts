@@ -1,8 +1,8 @@
 import { createSearchKey, findActiveVehicle } from '@prepline/domain';
 import { useMemo } from 'react';
+import { useVehicles } from '@/hooks/useWorkspaceState';
 import { useIndexedVehicles } from './useVehicleIndex';
 import { useVehicleLookup } from './useVehicleLookup';
-import { useVehicles } from '@/hooks/useWorkspaceState';
 
 /**
  * Looks up the registration typed for `vehicleId`. `existingVehicle` is another active vehicle with that registration,

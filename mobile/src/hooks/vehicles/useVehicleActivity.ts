@@ -1,8 +1,8 @@
 import type { ActivityEvent, Vehicle } from '@prepline/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
-import { fetchActivityPage } from '@/services/api/activity';
 import { useMemberServices } from '@/hooks/useServices';
+import { fetchActivityPage } from '@/services/api/activity';
 
 /** The vehicle's history, newest first: the synced events, then any earlier pages fetched online. */
 export function useVehicleActivity({ id, activityEvents }: Vehicle) {

@@ -2,11 +2,11 @@ import { actions, isJobOpen, type Vehicle } from '@prepline/domain';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { ConfirmSheet, ReasonSheet } from '@/components/ui';
 import { JobTitleList } from '@/components/vehicles/JobTitleList';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { vehicleDetailStrings as strings } from '@/i18n/vehicles';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
 import { showToast } from '@/stores/showToast';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 
 /** "Mark complete" and "Archive", with the confirmation that each needs. */
 export function useVehicleClosingActions(vehicle: Vehicle) {

@@ -1,8 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { getErrorCode } from '@/services/api/ApiError';
-import { lookUpVehicle } from '@/services/api/lookup';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useMemberServices } from '@/hooks/useServices';
+import { getErrorCode } from '@/services/api/ApiError';
+import { lookUpVehicle } from '@/services/api/lookup';
 
 type LookupFailure = 'not_found' | 'not_configured' | 'unavailable';
 export type LookupStatus = 'idle' | 'loading' | 'found' | LookupFailure;

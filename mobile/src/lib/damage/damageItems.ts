@@ -1,4 +1,13 @@
-import { compareStrings, damageAreaSchema, isJobOpen, isManager, type DamageItem, type Job, type Member, type Vehicle } from '@prepline/domain';
+import {
+  compareStrings,
+  damageAreaSchema,
+  isJobOpen,
+  isManager,
+  type DamageItem,
+  type Job,
+  type Member,
+  type Vehicle,
+} from '@prepline/domain';
 import type { DamageFields } from './damageFields';
 
 export function isDamageDraft(item: DamageItem): boolean {

@@ -8,7 +8,7 @@ import {
 import { getAreaLabel, getDamageTypeLabel, getSeverityLabel } from '@/i18n/damage';
 import { recordStrings } from '@/i18n/records';
 import { listConfirmedDamage } from '@/lib/damage/damageItems';
-import { joinDetails } from '../text';
+import { joinDetails } from '@/lib/text';
 import { createMarkup, type Markup } from './createMarkup';
 import { listUploadedPhotoIds } from './recordContents';
 

@@ -1,8 +1,8 @@
 import { recordStrings } from '@/i18n/records';
 import { vehicleFieldStrings as labels } from '@/i18n/vehicles';
-import { getSiteName } from '../settingNames';
-import { joinDetails } from '../text';
-import { formatDate, formatTimestampDate } from '../time';
+import { getSiteName } from '@/lib/settingNames';
+import { joinDetails } from '@/lib/text';
+import { formatDate, formatTimestampDate } from '@/lib/time';
 import { formatRecordText, formatRegistration, formatVehicleName } from '@/lib/vehicles/vehicleText';
 import { createMarkup, type Markup } from './createMarkup';
 import { renderDamage, type PhotoUris } from './renderDamage';

@@ -10,10 +10,10 @@ import {
 import { jobStrings } from '@/i18n/jobs';
 import { recordStrings } from '@/i18n/records';
 import { listJobTimeEntries } from '@/lib/jobs/jobText';
-import { formatPence } from '../money';
-import { getMemberName, getProcessName } from '../settingNames';
-import { joinDetails } from '../text';
-import { formatTime, formatTimestampDate } from '../time';
+import { formatPence } from '@/lib/money';
+import { getMemberName, getProcessName } from '@/lib/settingNames';
+import { joinDetails } from '@/lib/text';
+import { formatTime, formatTimestampDate } from '@/lib/time';
 import { createMarkup, type Markup } from './createMarkup';
 import { listCompletedJobs } from './recordContents';
 

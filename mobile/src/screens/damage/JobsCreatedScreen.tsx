@@ -36,7 +36,13 @@ export function JobsCreatedScreen({
     ) : (
       <Row isWrapping>
         <Button isFlexible variant="secondary" label={reviewStrings.notNow} isInert={isInert} onPress={navigateBack} />
-        <Button isFlexible icon="send" label={vehicleDetailStrings.requestAll} isInert={isInert} onPress={requestJobs} />
+        <Button
+          isFlexible
+          icon="send"
+          label={vehicleDetailStrings.requestAll}
+          isInert={isInert}
+          onPress={requestJobs}
+        />
       </Row>
     );
 

@@ -2,14 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { CardList, EmptyState, SearchField, Skeleton } from '@/components/ui';
+import { CardList, EmptyState, Skeleton } from '@/components/ui';
 import { ArchivedVehicleCard } from '@/components/vehicles/ArchivedVehicleCard';
 import { ArchiveError } from '@/components/vehicles/ArchiveError';
+import { VehicleSearchField } from '@/components/vehicles/VehicleSearchField';
 import { SPACING } from '@/constants/theme';
-import { useArchiveSearch } from '@/hooks/vehicles/useArchive';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
+import { useArchiveSearch } from '@/hooks/vehicles/useArchive';
 import { archiveStrings as strings } from '@/i18n/archive';
-import { vehicleStrings } from '@/i18n/vehicles';
 
 /** The loading, error or empty state below the loaded pages. */
 function SearchStatus({
@@ -47,7 +47,7 @@ export function ArchiveScreen() {
     <StackScreen
       isScrollable={false}
       title={strings.title}
-      header={<SearchField label={vehicleStrings.search} value={searchText} onChangeText={setSearchText} />}
+      header={<VehicleSearchField value={searchText} onChangeText={setSearchText} />}
     >
       <CardList
         data={query.data ?? []}

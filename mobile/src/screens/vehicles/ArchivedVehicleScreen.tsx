@@ -5,9 +5,9 @@ import { Skeleton } from '@/components/ui';
 import { ArchiveError } from '@/components/vehicles/ArchiveError';
 import { RestoreVehicleButton } from '@/components/vehicles/RestoreVehicleButton';
 import { VehicleDetail } from '@/components/vehicles/VehicleDetail';
-import { useArchivedVehicle } from '@/hooks/vehicles/useArchive';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useIsManager, useVehicle } from '@/hooks/useWorkspaceState';
+import { useArchivedVehicle } from '@/hooks/vehicles/useArchive';
 import { archiveStrings } from '@/i18n/archive';
 import { hasStatus } from '@/services/api/ApiError';
 

@@ -13,8 +13,8 @@ import { VehicleList } from '@/components/vehicles/VehicleList';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useIsReadOnly, useToday } from '@/hooks/useNow';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
-import { useIndexedVehicles, useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useIsManager, useWorkspace } from '@/hooks/useWorkspaceState';
+import { useIndexedVehicles, useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { checkInStrings, vehicleStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
 import { filterVehicles, hasFilters, NO_FILTERS, sortVehicles, type SortOrder } from '@/lib/vehicles/vehicleFilters';
@@ -79,7 +79,13 @@ export function VehiclesScreen() {
           </>
         }
         emptyState={noResults || <NoVehicles />}
-        footer={vehicles.length > 0 ? <Row><SearchArchiveButton searchText={filters.searchText} /></Row> : null}
+        footer={
+          vehicles.length > 0 ? (
+            <Row>
+              <SearchArchiveButton searchText={filters.searchText} />
+            </Row>
+          ) : null
+        }
       />
       {canCheckIn && vehicles.length === 0 && <Divider />}
       {canCheckIn && (
