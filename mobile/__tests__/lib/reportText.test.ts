@@ -1,4 +1,10 @@
-import { formatPeriod, formatTotalHours, formatWait, getCompletionTrend, getLabourTrend } from '@/lib/reportText';
+import {
+  formatReportPeriod,
+  formatTotalHours,
+  formatWait,
+  getCompletionTrend,
+  getLabourTrend,
+} from '@/lib/reports/reportText';
 
 const HOUR_MS = 3_600_000;
 
@@ -35,5 +41,5 @@ it('omits the minutes of a large total', () => {
 });
 
 it('names both years of a period that spans two', () => {
-  expect(formatPeriod({ startDate: '2026-11-16', endDate: '2027-01-09' })).toBe('16 Nov 2026 – 9 Jan 2027');
+  expect(formatReportPeriod({ startDate: '2026-11-16', endDate: '2027-01-09' })).toBe('16 Nov 2026 – 9 Jan 2027');
 });

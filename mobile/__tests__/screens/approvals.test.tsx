@@ -1,6 +1,6 @@
 import { actions } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
-import { getJobPath } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
 import { createTestDealership } from '../support/createTestDealership';
 import { press, renderApp } from '../support/renderApp';
 

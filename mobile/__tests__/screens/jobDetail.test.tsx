@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { actions } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
-import { getJobPath } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
 import { createTestDealership } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 

@@ -16,6 +16,8 @@ export const inboxStrings = {
 };
 
 export const inboxItemStrings = {
+  you: 'you',
+  requestedByYou: 'Requested by you',
   approvalNeeded: 'Approval needed',
   formatApproved: (name: string) => `${name} approved your request`,
   formatRejected: (name: string) => `${name} rejected your request`,

@@ -57,7 +57,7 @@ export const reportStrings = {
 
   speed: {
     headline: 'Average days to completion',
-    formatMeaning: (count: number) =>
+    formatDescription: (count: number) =>
       `From check-in to ready, nights and weekends included, for the ${formatCount(count, 'car')} finished in this period.`,
     formatTrend: (unit: BucketUnit, days: string, isFaster: boolean) =>
       `Latest ${unit} ${days} ${isFaster ? 'faster' : 'slower'}`,
@@ -69,38 +69,38 @@ export const reportStrings = {
     daysWithoutHolds: 'Days not held',
     heldDays: 'Days on hold',
     processesTitle: 'Where cars wait',
-    processesMeaning: 'Average days in each process, from its start to its finish',
+    processesDescription: 'Average days in each process, from its start to its finish',
     delaysTitle: 'What holds them up',
-    delaysMeaning: 'Average wait for the jobs and cars that had one',
+    delaysDescription: 'Average wait for the jobs and cars that had one',
     approval: 'Waiting for approval',
     formatApprovalDetail: (count: number) => `${formatCount(count, 'job')}, from request to decision`,
     holdReasons: { parts: 'On hold for parts', supplier: 'On hold for a supplier', decision: 'On hold for a decision' },
-    sitesMeaning: 'Average days to completion, fastest first',
+    sitesDescription: 'Average days to completion, fastest first',
     formatWithinTarget: (percentage: string) => `${percentage} within target`,
   },
 
   people: {
     headline: 'Hours clocked',
-    meaning: 'Time between clocking in and out. Overlapping entries count once.',
+    description: 'Time between clocking in and out. Overlapping entries count once.',
     onJobs: 'On jobs',
     shareOnJobs: 'Share on jobs',
     memberCount: 'People',
     membersTitle: 'Hours per person',
-    membersMeaning: 'The whole bar is time clocked. The solid part is time on a job timer.',
+    membersDescription: 'The whole bar is time clocked. The solid part is time on a job timer.',
     formatOnJobs: (duration: string) => `${duration} on jobs`,
     formatFlagged: (count: number) => `${count} flagged`,
   },
 
   jobs: {
     headline: 'Time on completed jobs',
-    meaning: 'Everyone’s timers on the jobs completed in this period.',
+    description: 'Everyone’s timers on the jobs completed in this period.',
     formatVariance: (percentage: string, isOver: boolean) => `${percentage} ${isOver ? 'over' : 'under'} time allowed`,
     completed: 'Completed',
     untimed: 'Not timed',
     formatUntimed: (count: number) => `${count} not timed`,
     average: 'Average job',
     typesTitle: 'Time per job type',
-    typesMeaning: 'Average time taken. The line marks the labour time allowed.',
+    typesDescription: 'Average time taken. The line marks the labour time allowed.',
     formatAllowed: (duration: string) => `${duration} allowed`,
     formatTruncation: (shownCount: number, totalCount: number) =>
       `The ${shownCount} that took the most time. The spreadsheet has all ${formatCount(totalCount, 'job type')}.`,
@@ -108,20 +108,21 @@ export const reportStrings = {
 
   costs: {
     headline: 'Average spend per car',
-    meaning: 'Jobs completed in this period, at their actual cost where one is recorded and otherwise their estimate.',
+    description:
+      'Jobs completed in this period, at their actual cost where one is recorded and otherwise their estimate.',
     totalSpend: 'Total spend',
     carCount: 'Cars',
     formatUnpricedTotal: (count: number) => `Plus ${formatCount(count, 'unpriced job')}`,
     unpricedDetail: 'The real spend is higher than shown.',
     comparisonTitle: 'Estimate against actual',
-    formatComparisonMeaning: (count: number) => `For the ${formatCount(count, 'job')} with an actual cost recorded`,
+    formatComparisonDescription: (count: number) => `For the ${formatCount(count, 'job')} with an actual cost recorded`,
     noComparison: 'Record the actual cost on a job to compare it with its estimate here.',
     estimate: 'Estimate',
     actual: 'Actual',
     formatVariance: (amount: string, isOver: boolean) => `${amount} ${isOver ? 'over' : 'under'} estimate`,
     processesTitle: 'Spend per process',
-    processesMeaning: 'Total for the jobs completed in each process',
-    sitesMeaning: 'Average spend per car',
+    processesDescription: 'Total for the jobs completed in each process',
+    sitesDescription: 'Average spend per car',
     vehiclesTitle: 'Highest spend per car',
     formatTruncation: (totalCount: number) => `The spreadsheet has all ${formatCount(totalCount, 'car')}.`,
   },

@@ -7,14 +7,14 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { formatDateTime } from '@/lib/time';
-import { USUAL_SHIFT_MS } from '@/lib/clock/timeCorrections';
+import { DEFAULT_SHIFT_MS } from '@/lib/clock/timeCorrections';
 import { closeSheet } from '@/stores/sheetStore';
 
 export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; onClosed?: () => void }) {
   const { timeZone } = useWorkspace();
   const now = useNow();
   const submitAction = useSubmitAction();
-  const [time, setTime] = useState(() => formatInTimeZone(addMs(entry.inAt, USUAL_SHIFT_MS), timeZone, 'HH:mm'));
+  const [time, setTime] = useState(() => formatInTimeZone(addMs(entry.inAt, DEFAULT_SHIFT_MS), timeZone, 'HH:mm'));
   const startDate = getCalendarDate(entry.inAt, timeZone);
   const sameDayOutAt = getZonedTimestamp(startDate, time, timeZone);
   const outAt =

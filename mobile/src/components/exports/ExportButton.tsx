@@ -1,5 +1,5 @@
 import { Button } from '@/components/ui';
-import { useExport } from '@/hooks/reports/useExport';
+import { useExport } from '@/hooks/exports/useExport';
 import { exportStrings } from '@/i18n/exports';
 import { createCsvExportRequest } from '@/services/api/exports';
 import type { CsvExportName, ReportFilter } from '@/types/reports';

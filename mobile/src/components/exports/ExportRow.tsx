@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { Icon, ListRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
-import { useExport } from '@/hooks/reports/useExport';
+import { useExport } from '@/hooks/exports/useExport';
 import { useTheme } from '@/hooks/useTheme';
 import { exportStrings } from '@/i18n/exports';
 import type { ExportRequest } from '@/services/api/exports';

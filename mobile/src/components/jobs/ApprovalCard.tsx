@@ -22,7 +22,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const jobs = sortVehicleJobs(vehicle.jobs.filter(isAwaitingApproval), useSettings());
   const hasChoice = jobs.length > 1 && !isReadOnly;
   const selectedJobs = hasChoice ? jobs.filter((job) => !excludedIds.includes(job.id)) : jobs;
-  const { approveJobs, askRejectReason } = useApprovalActions(selectedJobs);
+  const { approveJobs, openRejectSheet } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
   const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
   const approveLabel =
@@ -49,7 +49,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
       </Column>
       {!isReadOnly && (
         <Row isWrapping>
-          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={askRejectReason} />
+          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={openRejectSheet} />
           <CardButton
             {...buttonProps}
             icon={hasChoice ? undefined : 'check'}

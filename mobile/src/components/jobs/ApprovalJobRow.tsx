@@ -7,11 +7,12 @@ import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { approvalStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { formatJobEstimate, getJobPath } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
+import { formatJobEstimate } from '@/lib/jobs/jobText';
 import { getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
-import { RoutingReviewBadge } from './RoutingReview';
+import { RoutingReviewBadge } from './RoutingReviewBadge';
 
 const CHECKBOX_SIZE = 28;
 

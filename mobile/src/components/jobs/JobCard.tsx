@@ -11,7 +11,8 @@ import { useToday } from '@/hooks/useNow';
 import { useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { describeStartBlocker, getJobPath } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
+import { describeStartBlocker } from '@/lib/jobs/jobText';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatMinutes } from '@/lib/time';
@@ -19,7 +20,7 @@ import { describePriority } from '@/lib/vehicles/vehicleBadges';
 import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import { JobCardButton } from './JobCardButton';
 import { JobStateBadge } from './JobStateBadge';
-import { RoutingReviewBadge } from './RoutingReview';
+import { RoutingReviewBadge } from './RoutingReviewBadge';
 
 export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const member = useMember();

@@ -17,7 +17,7 @@ export function JobFacts({ job }: { job: Job }) {
   const canManage = useIsManager() && !isReadOnly;
   const canRecordCost = canManage && isJobCommitted(job);
   const assigneeName = job.assigneeUid && getMemberName(settings, job.assigneeUid);
-  const neededApproval = job.state === 'requested' || job.decidedBy !== null;
+  const wasApprovalRequired = job.state === 'requested' || job.decidedBy !== null;
   const editCost = canRecordCost ? () => openSheet(<ActualCostSheet job={job} />) : undefined;
 
   return (
@@ -43,7 +43,7 @@ export function JobFacts({ job }: { job: Job }) {
       ) : (
         assigneeName && <DetailRow label={jobStrings.assignee} value={assigneeName} />
       )}
-      {neededApproval && job.requestedBy && (
+      {wasApprovalRequired && job.requestedBy && (
         <DetailRow label={jobStrings.requestedBy} value={getMemberName(settings, job.requestedBy)} />
       )}
       {job.decidedBy && isJobApproved(job) && (

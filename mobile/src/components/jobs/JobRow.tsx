@@ -1,13 +1,14 @@
 import { router } from 'expo-router';
 import { ListRow } from '@/components/ui';
+import { useNeedsRoutingReview } from '@/hooks/jobs/useNeedsRoutingReview';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { routingReviewStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { formatJobCost, getJobPath } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
+import { formatJobCost } from '@/lib/jobs/jobText';
 import { getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { JobStateBadge } from './JobStateBadge';
-import { useNeedsRoutingReview } from './RoutingReview';
 
 /** `detail` replaces the process name, in a list that shows one process. */
 export function JobRow({ vehicle, job, detail }: VehicleJob & { detail?: string }) {

@@ -3,7 +3,8 @@ import { Badge } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { getDisplayState, listJobTimeEntries } from '@/lib/jobs/jobText';
+import { getDisplayState } from '@/lib/jobs/jobText';
+import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
 import { formatTimer } from '@/lib/time';
 
 const STATE_STYLES = {

@@ -11,7 +11,8 @@ import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useTheme } from '@/hooks/useTheme';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { getJobPath, listJobTimeEntries } from '@/lib/jobs/jobText';
+import { getJobPath } from '@/lib/jobs/getJobPath';
+import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
 import { formatMinutes, formatTimer } from '@/lib/time';
 import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 

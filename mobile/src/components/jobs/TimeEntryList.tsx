@@ -5,7 +5,7 @@ import { useNow } from '@/hooks/useNow';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { listJobTimeEntries } from '@/lib/jobs/jobText';
+import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
 import { getMemberName } from '@/lib/settingNames';
 import { formatDuration } from '@/lib/time';
 import { createJobRecord, formatPeriod } from '@/lib/clock/timeRecords';

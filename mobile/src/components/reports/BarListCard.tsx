@@ -8,13 +8,13 @@ const PAGE_SIZE = 15;
 interface BarListCardProps {
   title: string;
   /** What the bars measure. */
-  meaning: string;
+  description: string;
   bars: readonly Bar[];
   footnote?: string;
 }
 
 /** Horizontal bars on one scale. Renders nothing when `bars` is empty. */
-export function BarListCard({ title, meaning, bars, footnote }: BarListCardProps) {
+export function BarListCard({ title, description, bars, footnote }: BarListCardProps) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (bars.length === 0) return null;
   const maxValue = Math.max(...bars.flatMap((bar) => [bar.value, bar.partValue ?? 0, bar.markerValue ?? 0]));
@@ -27,7 +27,7 @@ export function BarListCard({ title, meaning, bars, footnote }: BarListCardProps
           {title}
         </AppText>
         <AppText variant="caption" tone="secondary">
-          {meaning}
+          {description}
         </AppText>
       </Column>
       {bars.slice(0, visibleCount).map((bar) => (

@@ -5,7 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { AppText, Column, Row } from '@/components/ui';
 import { useTheme } from '@/hooks/useTheme';
 import { reportStrings } from '@/i18n/reports';
-import { formatDayCount, listBucketLabels } from '@/lib/reportText';
+import { formatDayCount, listBucketLabels } from '@/lib/reports/reportText';
 import { formatDate } from '@/lib/time';
 import type { Reports } from '@/types/reports';
 

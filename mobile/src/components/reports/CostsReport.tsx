@@ -1,7 +1,7 @@
 import { AppText, Banner, ListGroup, Row, StatTile } from '@/components/ui';
 import { reportStrings } from '@/i18n/reports';
 import { formatPence } from '@/lib/money';
-import { describeCosts, describeCostVariance } from '@/lib/reportText';
+import { describeCosts, describeSpendVariance } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import type { Reports } from '@/types/reports';
 import { BarListCard } from './BarListCard';
@@ -18,12 +18,12 @@ function createMoneyBar(id: string, label: string, pence: number): Bar {
   return { id, label, value: pence, valueLabel: formatPence(pence) };
 }
 
-function createProcessBar(process: Report['processes'][number]): Bar {
+function createProcessSpendBar(process: Report['processes'][number]): Bar {
   const bar = createMoneyBar(process.processId, process.name, process.spendPence);
   return { ...bar, colour: process.colour, detail: describeCosts(process) };
 }
 
-function createSiteBar(site: Report['sites'][number]): Bar {
+function createSiteSpendBar(site: Report['sites'][number]): Bar {
   const bar = createMoneyBar(site.siteId, site.name, site.spendPence / site.vehicleCount);
   return { ...bar, detail: joinDetails(reportStrings.formatCarCount(site.vehicleCount), describeCosts(site)) };
 }
@@ -33,10 +33,13 @@ function EstimateComparison({ total }: Pick<Report, 'total'>) {
   return (
     <BarListCard
       title={strings.comparisonTitle}
-      meaning={strings.formatComparisonMeaning(total.comparedJobCount)}
+      description={strings.formatComparisonDescription(total.comparedJobCount)}
       bars={[
         { ...createMoneyBar('estimate', strings.estimate, total.comparedEstimatePence), partValue: 0 },
-        { ...createMoneyBar('actual', strings.actual, total.comparedActualPence), detail: describeCostVariance(total) },
+        {
+          ...createMoneyBar('actual', strings.actual, total.comparedActualPence),
+          detail: describeSpendVariance(total),
+        },
       ]}
     />
   );
@@ -50,7 +53,7 @@ export function CostsReport() {
           <HeadlineCard
             title={strings.headline}
             value={formatPence(total.spendPence / total.vehicleCount)}
-            meaning={strings.meaning}
+            description={strings.description}
           />
           <Row align="stretch" isWrapping>
             <StatTile label={strings.totalSpend} value={formatPence(total.spendPence)} />
@@ -66,14 +69,14 @@ export function CostsReport() {
           <EstimateComparison total={total} />
           <BarListCard
             title={strings.processesTitle}
-            meaning={strings.processesMeaning}
-            bars={processes.map(createProcessBar)}
+            description={strings.processesDescription}
+            bars={processes.map(createProcessSpendBar)}
           />
           {sites.length > 1 && (
             <BarListCard
               title={reportStrings.sitesTitle}
-              meaning={strings.sitesMeaning}
-              bars={sites.map(createSiteBar)}
+              description={strings.sitesDescription}
+              bars={sites.map(createSiteSpendBar)}
             />
           )}
           <ListGroup title={strings.vehiclesTitle}>

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { AppText, Badge, Card, Column, Row } from '@/components/ui';
-import type { Trend } from '@/lib/reportText';
+import type { Trend } from '@/lib/reports/reportText';
 
 interface HeadlineCardProps {
   title: string;
   value: string;
   /** What the figure measures. */
-  meaning: string;
+  description: string;
   trend?: Trend;
   children?: ReactNode;
 }
 
-export function HeadlineCard({ title, value, meaning, trend, children }: HeadlineCardProps) {
+export function HeadlineCard({ title, value, description, trend, children }: HeadlineCardProps) {
   return (
     <Card>
       <Column gap="none">
@@ -31,7 +31,7 @@ export function HeadlineCard({ title, value, meaning, trend, children }: Headlin
       </Column>
       {children}
       <AppText variant="caption" tone="secondary">
-        {meaning}
+        {description}
       </AppText>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Row, StatTile } from '@/components/ui';
 import { reportStrings } from '@/i18n/reports';
-import { formatTotalHours, getLabourTrend } from '@/lib/reportText';
+import { formatTotalHours, getLabourTrend } from '@/lib/reports/reportText';
 import { capitaliseFirst, joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
 import type { Reports } from '@/types/reports';
@@ -47,7 +47,7 @@ export function JobsReport() {
             title={strings.headline}
             value={formatTotalHours(total.workedMs)}
             trend={getLabourTrend(total)}
-            meaning={strings.meaning}
+            description={strings.description}
           />
           <Row align="stretch" isWrapping>
             <StatTile label={strings.completed} value={total.jobCount.toLocaleString('en-GB')} />
@@ -57,7 +57,7 @@ export function JobsReport() {
           <FlaggedEntriesBanner entryCount={total.flaggedEntryCount} />
           <BarListCard
             title={strings.typesTitle}
-            meaning={strings.typesMeaning}
+            description={strings.typesDescription}
             bars={jobTypes.map(createJobTypeBar)}
             footnote={
               total.jobTypeCount > jobTypes.length

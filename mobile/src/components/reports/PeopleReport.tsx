@@ -1,6 +1,6 @@
 import { Row, StatTile } from '@/components/ui';
 import { reportStrings } from '@/i18n/reports';
-import { formatPercentage, formatTotalHours } from '@/lib/reportText';
+import { formatPercentage, formatTotalHours } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
 import type { Reports } from '@/types/reports';
@@ -32,7 +32,11 @@ export function PeopleReport() {
     <ReportFrame name="people" isEmpty={({ members }) => members.length === 0}>
       {({ total, members }) => (
         <>
-          <HeadlineCard title={strings.headline} value={formatTotalHours(total.clockedMs)} meaning={strings.meaning} />
+          <HeadlineCard
+            title={strings.headline}
+            value={formatTotalHours(total.clockedMs)}
+            description={strings.description}
+          />
           <Row align="stretch" isWrapping>
             <StatTile label={strings.onJobs} value={formatTotalHours(total.workedMs)} />
             <StatTile label={strings.shareOnJobs} value={formatPercentage(total.workedMs, total.clockedMs)} />
@@ -41,7 +45,7 @@ export function PeopleReport() {
           <FlaggedEntriesBanner entryCount={total.flaggedEntryCount} />
           <BarListCard
             title={strings.membersTitle}
-            meaning={strings.membersMeaning}
+            description={strings.membersDescription}
             bars={members.map(createMemberBar)}
           />
         </>

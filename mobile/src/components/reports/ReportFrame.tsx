@@ -8,7 +8,7 @@ import { commonStrings } from '@/i18n/common';
 import { describeErrorCode } from '@/i18n/errors';
 import { exportStrings } from '@/i18n/exports';
 import { reportStrings } from '@/i18n/reports';
-import { formatPeriod } from '@/lib/reportText';
+import { formatReportPeriod } from '@/lib/reports/reportText';
 import { formatTimeAgo } from '@/lib/time';
 import { openSheet } from '@/stores/sheetStore';
 import type { ReportName, Reports } from '@/types/reports';
@@ -80,7 +80,7 @@ export function ReportFrame<Name extends ReportName>({ name, isEmpty, children }
           {children(report)}
           <ExportButton label={exportStrings.exportReport} name={name} filter={filter} />
           <AppText variant="caption" tone="secondary" isCentred>
-            {reportStrings.formatCoverage(formatPeriod(report))}
+            {reportStrings.formatCoverage(formatReportPeriod(report))}
           </AppText>
         </>
       )}

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { Row, StatTile } from '@/components/ui';
 import { reportStrings } from '@/i18n/reports';
-import { formatDayCount, formatPercentage, formatWait, getCompletionTrend } from '@/lib/reportText';
+import { formatDayCount, formatPercentage, formatWait, getCompletionTrend } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import type { Reports } from '@/types/reports';
 import { BarListCard } from './BarListCard';
@@ -18,11 +18,17 @@ function isReportEmpty({ total, processes, approvals }: Report): boolean {
   return total.vehicleCount === 0 && processes.length === 0 && approvals.jobCount === 0;
 }
 
-function createProcessBar({ processId, name, colour, averageDays }: Report['processes'][number]): Bar {
+function createProcessDurationBar({ processId, name, colour, averageDays }: Report['processes'][number]): Bar {
   return { id: processId, label: name, colour, value: averageDays, valueLabel: formatDayCount(averageDays) };
 }
 
-function createSiteBar({ siteId, name, averageDays, vehicleCount, withinTargetCount }: Report['sites'][number]): Bar {
+function createSiteDurationBar({
+  siteId,
+  name,
+  averageDays,
+  vehicleCount,
+  withinTargetCount,
+}: Report['sites'][number]): Bar {
   const withinTarget = strings.formatWithinTarget(formatPercentage(withinTargetCount, vehicleCount));
   const detail = joinDetails(reportStrings.formatCarCount(vehicleCount), withinTarget);
   return { id: siteId, label: name, value: averageDays ?? 0, valueLabel: formatDayCount(averageDays), detail };
@@ -64,22 +70,26 @@ export function SpeedReport() {
             title={strings.headline}
             value={formatDayCount(report.total.averageDays)}
             trend={getCompletionTrend(report)}
-            meaning={strings.formatMeaning(report.total.vehicleCount)}
+            description={strings.formatDescription(report.total.vehicleCount)}
           >
             {report.total.vehicleCount > 0 && <CompletionChart report={report} />}
           </HeadlineCard>
           <CompletionTiles {...report.total} />
           <BarListCard
             title={strings.processesTitle}
-            meaning={strings.processesMeaning}
-            bars={report.processes.map(createProcessBar)}
+            description={strings.processesDescription}
+            bars={report.processes.map(createProcessDurationBar)}
           />
-          <BarListCard title={strings.delaysTitle} meaning={strings.delaysMeaning} bars={listWaitBars(report)} />
+          <BarListCard
+            title={strings.delaysTitle}
+            description={strings.delaysDescription}
+            bars={listWaitBars(report)}
+          />
           {report.sites.length > 1 && (
             <BarListCard
               title={reportStrings.sitesTitle}
-              meaning={strings.sitesMeaning}
-              bars={report.sites.map(createSiteBar)}
+              description={strings.sitesDescription}
+              bars={report.sites.map(createSiteDurationBar)}
             />
           )}
         </>

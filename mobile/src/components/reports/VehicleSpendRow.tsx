@@ -5,7 +5,7 @@ import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { SPACING } from '@/constants/theme';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { formatPence } from '@/lib/money';
-import { describeCosts } from '@/lib/reportText';
+import { describeCosts } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import type { Reports } from '@/types/reports';

@@ -19,7 +19,7 @@ export function useApprovalActions(jobs: readonly Job[]) {
     return isSaved;
   }
 
-  function askRejectReason(): void {
+  function openRejectSheet(): void {
     const label = approvalStrings.formatReject(jobs.length);
     openSheet(
       <ReasonSheet
@@ -33,5 +33,5 @@ export function useApprovalActions(jobs: readonly Job[]) {
     );
   }
 
-  return { approveJobs, askRejectReason };
+  return { approveJobs, openRejectSheet };
 }

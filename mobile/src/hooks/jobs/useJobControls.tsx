@@ -19,7 +19,7 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
   const settings = useSettings();
   const submitAction = useSubmitAction();
   const { startJob, pauseJob, completeJob } = useJobTimerActions(vehicle, job);
-  const { approveJobs, askRejectReason } = useApprovalActions([job]);
+  const { approveJobs, openRejectSheet } = useApprovalActions([job]);
   const commands = listJobCommands({ vehicle, job }, { member, settings, now: useNow(), isReadOnly: useIsReadOnly() });
   const isInert = useRepeatGuard(commands.join());
   if (commands.length === 0) return null;
@@ -30,7 +30,7 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
   const buttons: Record<JobCommand, ButtonProps> = {
     request: { label: jobStrings.requestApproval, onPress: () => submitAction(actions.requestJob(job)) },
     approve: { label: approvalStrings.approve, icon: 'check', onPress: approveJobs },
-    reject: { label: approvalStrings.reject, onPress: askRejectReason },
+    reject: { label: approvalStrings.reject, onPress: openRejectSheet },
     reopen: { label: jobStrings.reopen, onPress: () => submitAction(actions.reopenJob(job)) },
     start: { label: jobStrings.start, ...startProps },
     resume: { label: jobStrings.resume, ...startProps },

@@ -14,7 +14,7 @@ import { ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
 import { jobStrings, testResultStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
-import { listWorkingUids } from '@/lib/jobs/jobText';
+import { listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
 import { showToast } from '@/stores/showToast';
@@ -28,7 +28,7 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   const getView = () => replica.store.getState().view;
   const findOpenShift = () => findOpenClockEntry(getView()?.clockEntries.values() ?? [], identity.uid);
 
-  function offerClockIn(): void {
+  function openClockInSheet(): void {
     const clockInAndStart = combineActions(actions.clockIn(vehicle.siteId), actions.startJob(job));
     openSheet(
       <ConfirmSheet
@@ -47,9 +47,9 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
 
   function startJob(): void {
     const forgottenShift = findForgottenShift();
-    if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={offerClockIn} />);
+    if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={openClockInSheet} />);
     else if (findOpenShift()) void submitAction(actions.startJob(job));
-    else offerClockIn();
+    else openClockInSheet();
   }
 
   /** A timer left running overnight ends with its shift, at the finish time, rather than now. */

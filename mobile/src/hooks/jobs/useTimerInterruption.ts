@@ -6,17 +6,17 @@ import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 
 /** The message for a timer that ended because its job was cancelled or its vehicle left this phone. */
 export function useTimerInterruption(runningJob: VehicleJob | undefined): string | undefined {
-  const [tracked, setTracked] = useState(runningJob);
+  const [trackedJob, setTrackedJob] = useState(runningJob);
   const currentJob = useWorkspaceState(
-    (state) => tracked && state.vehicles.get(tracked.vehicle.id)?.jobs.find(({ id }) => id === tracked.job.id),
+    (state) => trackedJob && state.vehicles.get(trackedJob.vehicle.id)?.jobs.find(({ id }) => id === trackedJob.job.id),
   );
 
-  if (tracked && !runningJob && currentJob?.cancelledAt !== null) {
-    const plate = formatRegistration(tracked.vehicle.registration);
+  if (trackedJob && !runningJob && currentJob?.cancelledAt !== null) {
+    const plate = formatRegistration(trackedJob.vehicle.registration);
     return currentJob
       ? interruptionStrings.formatCancelled(currentJob.title, plate)
       : interruptionStrings.formatRemoved(plate);
   }
-  if (runningJob?.job.id !== tracked?.job.id) setTracked(runningJob);
+  if (runningJob?.job.id !== trackedJob?.job.id) setTrackedJob(runningJob);
   return undefined;
 }

@@ -1,13 +1,11 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
 import { getErrorCode } from '@/services/api/ApiError';
 import { fetchReport } from '@/services/api/reports';
 import type { ReportName, Reports } from '@/types/reports';
 import { useReportFilter } from './useReportFilter';
 import { useMemberServices } from '@/hooks/useServices';
 
-const QUERY_KEY = ['reports'];
+export const REPORTS_QUERY_KEY = ['reports'];
 
 /** The report for the current filter. Until a request succeeds, it is the last result stored on the phone. */
 export function useReport<Name extends ReportName>(name: Name) {
@@ -17,7 +15,7 @@ export function useReport<Name extends ReportName>(name: Name) {
   const storageKey = `reports/${name}/${preset ?? 'custom'}/${filter.siteIds.join()}`;
 
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: [...QUERY_KEY, storageKey, filter],
+    queryKey: [...REPORTS_QUERY_KEY, storageKey, filter],
     async queryFn() {
       const report = await fetchReport(api, name, filter);
       // A full disk must not hide a report that has loaded.
@@ -40,30 +38,4 @@ export function useReport<Name extends ReportName>(name: Name) {
     isUpdating: isFetching && !data,
     reload: () => void refetch(),
   };
-}
-
-/** Reloads the visible report on focus and on reconnection, and returns the props for pull to refresh. */
-export function useReportRefresh() {
-  const { syncEngine } = useMemberServices();
-  const queryClient = useQueryClient();
-  const [refreshing, setRefreshing] = useState(false);
-  const reloadReports = useCallback(
-    () => queryClient.invalidateQueries({ queryKey: QUERY_KEY }, { cancelRefetch: false }),
-    [queryClient],
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      void reloadReports();
-      return syncEngine.store.subscribe(({ failure }, previous) => {
-        if (failure !== previous.failure) void reloadReports();
-      });
-    }, [reloadReports, syncEngine]),
-  );
-
-  function onRefresh(): void {
-    setRefreshing(true);
-    void reloadReports().then(() => setRefreshing(false));
-  }
-  return { refreshing, onRefresh };
 }

@@ -1,6 +1,6 @@
 import { getPresetPeriod, type PeriodPreset, type ReportPeriod } from '@prepline/domain';
 import { reportStrings } from '@/i18n/reports';
-import { formatPeriod } from '@/lib/reportText';
+import { formatReportPeriod } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import { useReportPeriodStore } from '@/stores/reportPeriodStore';
 import { useToday } from '@/hooks/useNow';
@@ -21,7 +21,10 @@ export function useReportFilter() {
   return {
     filter: { ...period, siteIds: isEverySite ? [] : siteFilter.siteIds },
     preset,
-    label: joinDetails(siteFilter.label, preset ? reportStrings.presets[preset].toLowerCase() : formatPeriod(period)),
+    label: joinDetails(
+      siteFilter.label,
+      preset ? reportStrings.presets[preset].toLowerCase() : formatReportPeriod(period),
+    ),
     selectPeriod: (value: PeriodPreset | ReportPeriod) => useReportPeriodStore.setState({ [uid]: value }),
   };
 }

@@ -2,7 +2,7 @@ import { actions, addMs, exceedsShiftLimit, type Action } from '@prepline/domain
 import { millisecondsInHour } from 'date-fns/constants';
 import { isRecordFlagged, type Period, type TimeRecord } from './timeRecords';
 
-export const USUAL_SHIFT_MS = 8 * millisecondsInHour;
+export const DEFAULT_SHIFT_MS = 8 * millisecondsInHour;
 
 /** The period that the correction form starts with. Only a shift in progress may stay open. */
 export function suggestCorrectedPeriod(record: TimeRecord, now: string): Period {
@@ -10,7 +10,7 @@ export function suggestCorrectedPeriod(record: TimeRecord, now: string): Period 
   // A finish time that the member entered is what the manager checks, however long the shift.
   if (record.kind === 'clock' && end !== null) return { start, end };
   if (isRecordFlagged(record, now) && exceedsShiftLimit(start, end ?? now))
-    return { start, end: addMs(start, record.kind === 'clock' ? USUAL_SHIFT_MS : millisecondsInHour) };
+    return { start, end: addMs(start, record.kind === 'clock' ? DEFAULT_SHIFT_MS : millisecondsInHour) };
   return { start, end: record.kind === 'job' ? (end ?? now) : end };
 }
 

@@ -8,7 +8,7 @@ import {
   type Vehicle,
 } from '@prepline/domain';
 import { isAwaitingApproval, type VehicleJob } from './jobLists';
-import { listWorkingUids } from './jobText';
+import { listWorkingUids } from './jobTimers';
 import { memoiseByIdentity } from '@/lib/memoise';
 
 export const QUEUE_STATES = ['active', 'pending'] as const;

@@ -8,7 +8,7 @@ import {
   type Settings,
 } from '@prepline/domain';
 import type { VehicleJob } from './jobLists';
-import { listWorkingUids } from './jobText';
+import { listWorkingUids } from './jobTimers';
 
 export type JobCommand =
   'request' | 'approve' | 'reject' | 'reopen' | 'start' | 'resume' | 'pause' | 'complete' | 'undo' | 'sendBack';

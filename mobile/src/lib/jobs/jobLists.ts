@@ -10,7 +10,7 @@ import {
   type Settings,
   type Vehicle,
 } from '@prepline/domain';
-import { listWorkingUids } from './jobText';
+import { listWorkingUids } from './jobTimers';
 import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
 
 export const JOB_STAGES = ['toDo', 'waiting', 'done'] as const;

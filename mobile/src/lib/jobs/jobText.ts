@@ -5,22 +5,11 @@ import {
   type Job,
   type Settings,
   type StartBlocker,
-  type TimeEntry,
   type Vehicle,
 } from '@prepline/domain';
 import { actualCostStrings, jobStrings } from '@/i18n/jobs';
 import { formatPence } from '@/lib/money';
-
-export function listJobTimeEntries(vehicle: Vehicle, job: Job): TimeEntry[] {
-  return vehicle.timeEntries.filter((entry) => entry.jobId === job.id);
-}
-
-/** The members whose timer is running on the job. */
-export function listWorkingUids(vehicle: Vehicle, job: Job): string[] {
-  return listJobTimeEntries(vehicle, job)
-    .filter((entry) => entry.end === null)
-    .map((entry) => entry.uid);
-}
+import { listWorkingUids } from './jobTimers';
 
 /** The job's state as users see it, which adds Paused, Cancelled and a test's result. */
 export function getDisplayState(vehicle: Vehicle, job: Job): keyof typeof jobStrings.states {
@@ -74,8 +63,4 @@ export function describeProcessWait(vehicle: Vehicle, settings: Settings): strin
 export function describeStartBlocker(blocker: StartBlocker, vehicle: Vehicle, job: Job, settings: Settings): string {
   if (blocker === 'approval_required' && job.state === 'planned') return jobStrings.notRequested;
   return blocker === 'process_not_active' ? describeProcessWait(vehicle, settings) : jobStrings.blockers[blocker];
-}
-
-export function getJobPath(job: Pick<Job, 'id' | 'vehicleId'>): string {
-  return `/vehicles/${job.vehicleId}/jobs/${job.id}`;
 }

@@ -9,7 +9,7 @@ import {
 } from '@prepline/domain';
 import { jobStrings } from '@/i18n/jobs';
 import { recordStrings } from '@/i18n/records';
-import { listJobTimeEntries } from '@/lib/jobs/jobText';
+import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
 import { formatPence } from '@/lib/money';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';

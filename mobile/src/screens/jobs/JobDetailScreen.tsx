@@ -7,7 +7,7 @@ import { JobMenuSheet } from '@/components/jobs/JobMenuSheet';
 import { JobNotes } from '@/components/jobs/JobNotes';
 import { JobStateBadge } from '@/components/jobs/JobStateBadge';
 import { LinkedJobs } from '@/components/jobs/LinkedJobs';
-import { RoutingReviewCard } from '@/components/jobs/RoutingReview';
+import { RoutingReviewCard } from '@/components/jobs/RoutingReviewCard';
 import { TimeEntryList } from '@/components/jobs/TimeEntryList';
 import { ParkingLink } from '@/components/parking/ParkingLink';
 import { StackScreen } from '@/components/shell/StackScreen';

@@ -7,7 +7,7 @@ import { SpeedReport } from '@/components/reports/SpeedReport';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { SegmentedControl } from '@/components/ui';
-import { useReportRefresh } from '@/hooks/reports/useReport';
+import { useReportRefresh } from '@/hooks/reports/useReportRefresh';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { reportStrings } from '@/i18n/reports';
 import { openSheet } from '@/stores/sheetStore';

@@ -1,22 +1,14 @@
-import { actions, isJobOpen, type Job } from '@prepline/domain';
-import { AppText, Badge, Button, Card, Column, Row } from '@/components/ui';
+import { actions, type Job } from '@prepline/domain';
+import { AppText, Button, Card, Column, Row } from '@/components/ui';
+import { useNeedsRoutingReview } from '@/hooks/jobs/useNeedsRoutingReview';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useTheme } from '@/hooks/useTheme';
-import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
+import { useSettings } from '@/hooks/useWorkspaceState';
 import { routingReviewStrings } from '@/i18n/jobs';
 import { getProcessName } from '@/lib/settingNames';
 import { openSheet } from '@/stores/sheetStore';
 import { MoveJobSheet } from './MoveJobSheet';
-
-export function useNeedsRoutingReview(job: Job): boolean {
-  return useIsManager() && job.needsRoutingReview && isJobOpen(job);
-}
-
-export function RoutingReviewBadge({ job }: { job: Job }) {
-  if (!useNeedsRoutingReview(job)) return null;
-  return <Badge tone="warning" icon="routing" label={routingReviewStrings.badge} />;
-}
 
 export function RoutingReviewCard({ job }: { job: Job }) {
   const { background } = useTheme().tones.warning;

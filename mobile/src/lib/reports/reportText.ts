@@ -3,9 +3,9 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { jobStrings } from '@/i18n/jobs';
 import { reportStrings } from '@/i18n/reports';
 import type { Reports } from '@/types/reports';
-import { formatPence } from './money';
-import { joinDetails } from './text';
-import { formatDate, formatDuration } from './time';
+import { formatPence } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { formatDate, formatDuration } from '@/lib/time';
 
 type Costs = Omit<Reports['costs']['total'], 'vehicleCount'>;
 
@@ -18,7 +18,7 @@ export interface Trend {
 const MAX_HOURS_WITH_MINUTES = 100;
 
 /** "4 Jan – 10 Jan 2027", with both years when they differ. */
-export function formatPeriod({ startDate, endDate }: ReportPeriod): string {
+export function formatReportPeriod({ startDate, endDate }: ReportPeriod): string {
   const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
   return `${formatDate(startDate, isSameYear ? 'd MMM' : undefined)} – ${formatDate(endDate)}`;
 }
@@ -73,7 +73,7 @@ export function getLabourTrend({
 }
 
 /** "£20.00 over estimate", or undefined when the actual costs equal their estimates. */
-export function describeCostVariance({ comparedActualPence, comparedEstimatePence }: Costs): string | undefined {
+export function describeSpendVariance({ comparedActualPence, comparedEstimatePence }: Costs): string | undefined {
   const variancePence = comparedActualPence - comparedEstimatePence;
   if (variancePence === 0) return undefined;
   return reportStrings.costs.formatVariance(formatPence(Math.abs(variancePence)), variancePence > 0);
@@ -83,7 +83,7 @@ export function describeCostVariance({ comparedActualPence, comparedEstimatePenc
 export function describeCosts(costs: Costs): string {
   return joinDetails(
     reportStrings.formatJobCount(costs.jobCount),
-    describeCostVariance(costs),
+    describeSpendVariance(costs),
     costs.unpricedCount > 0 && jobStrings.formatUnpriced(costs.unpricedCount),
   );
 }
