@@ -49,6 +49,7 @@ export function createPreviewAdapters(): Adapters {
     createId: () => crypto.randomUUID(),
     getDeviceTimeMs: () => Date.now(),
     playHaptic: () => undefined,
+    moveAccessibilityFocus: () => undefined,
     // A browser has no settings screen to return from, so this only signals the return.
     openSystemSettings: async () => void document.dispatchEvent(new Event('visibilitychange')),
     DateTimePicker: BrowserDateTimePicker,

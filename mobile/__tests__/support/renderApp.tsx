@@ -61,6 +61,7 @@ export async function renderApp(dealership, { member = dealership.admin, url = '
     createId: randomUUID,
     getDeviceTimeMs: () => Date.now(),
     playHaptic: jest.fn(),
+    moveAccessibilityFocus: jest.fn(),
     openSystemSettings: jest.fn(),
     DateTimePicker: ({ label, value, onConfirm }) => (
       <TextInput aria-label={label} value={value} onChangeText={onConfirm} />

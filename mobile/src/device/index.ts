@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
 import { captureAdapters } from './capture';
 import { locationAdapters } from './location';
 import { notificationAdapters } from './notifications';
@@ -22,6 +23,7 @@ export function createDeviceAdapters(): Adapters {
     createId: randomUUID,
     getDeviceTimeMs: Date.now,
     playHaptic,
+    moveAccessibilityFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
     openSystemSettings: openSettings,
     DateTimePicker,
     ...documentAdapters,

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
+import type { HostInstance } from 'react-native';
 import type { DocumentAdapters } from './documents/types';
 import type { SharingAdapters } from './sharing/types';
 import type { NotificationAdapters } from './notifications/types';
@@ -58,6 +59,8 @@ export interface CoreAdapters {
   createId(): string;
   getDeviceTimeMs(): number;
   playHaptic(kind: 'selection' | 'success' | 'error'): void;
+  /** Moves the screen reader's cursor to `view`. */
+  moveAccessibilityFocus(view: HostInstance): void;
   openSystemSettings(): Promise<void>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
