@@ -31,10 +31,15 @@ interface Fixtures {
   advanceClocks: (durationMs: number) => Promise<void>;
 }
 
-function collectPageErrors(context: BrowserContext) {
-  const messages: string[] = [];
-  context.on('weberror', (webError) => messages.push(webError.error().stack ?? webError.error().message));
-  return messages;
+/** Collects uncaught errors and console warnings and errors, except Chromium's own notes of failed requests. */
+function collectPageProblems(context: BrowserContext) {
+  const problems: string[] = [];
+  context.on('weberror', (webError) => problems.push(webError.error().stack ?? webError.error().message));
+  context.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type()) && !message.text().startsWith('Failed to load resource'))
+      problems.push(`console ${message.type()}: ${message.text()}`);
+  });
+  return problems;
 }
 
 export const test = base.extend<Fixtures, { server: TestServer }>({
@@ -53,9 +58,9 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   baseURL: ({ server }, provide) => provide(server.url),
   dealership: async ({ server }, provide) => provide(await createDealership(server)),
   async context({ context }, provide) {
-    const errors = collectPageErrors(context);
+    const problems = collectPageProblems(context);
     await provide(context);
-    expect(errors).toEqual([]);
+    expect(problems).toEqual([]);
   },
   async advanceClocks({ page }, provide) {
     await page.clock.install();
@@ -68,8 +73,10 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
   },
   async secondPage({ browser }, provide) {
     const context = await browser.newContext();
+    const problems = collectPageProblems(context);
     await provide(await context.newPage());
     await context.close();
+    expect(problems).toEqual([]);
   },
 });
 
