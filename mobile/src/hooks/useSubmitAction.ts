@@ -1,7 +1,7 @@
 import type { Action } from '@prepline/domain';
 import { useCallback } from 'react';
 import { describeErrorCode } from '@/i18n/errors';
-import { showToast } from '@/stores/showToast';
+import { hideErrorToast, showToast } from '@/stores/showToast';
 import { useAdapters, useMemberServices } from './useServices';
 
 /** The one way for a screen to write. Resolves to whether the action was saved; a refusal is shown as a toast. */
@@ -13,7 +13,8 @@ export function useSubmitAction() {
     async (action: Action): Promise<boolean> => {
       const result = await replica.submit(action);
       playHaptic(result.ok ? 'success' : 'error');
-      if (!result.ok) showToast({ tone: 'danger', message: describeErrorCode(result.code) });
+      if (result.ok) hideErrorToast();
+      else showToast({ tone: 'danger', message: describeErrorCode(result.code) });
       return result.ok;
     },
     [replica, playHaptic],

@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createStore } from 'zustand/vanilla';
 
 export interface Notice {
   message: string;
@@ -10,7 +11,16 @@ export interface Notice {
 const VISIBLE_MS = 3500;
 const VISIBLE_WITH_ACTIONS_MS = 8000;
 
+const latestNoticeStore = createStore<Notice | null>(() => null);
+
 export function showToast(notice: Notice): void {
+  latestNoticeStore.setState(notice, true);
   Toast.show({ type: 'notice', props: notice, visibilityTime: notice.actions ? VISIBLE_WITH_ACTIONS_MS : VISIBLE_MS });
   AccessibilityInfo.announceForAccessibility(notice.message);
+}
+
+/** Hides an error that a later success has made obsolete. One that offers an action still applies, so it stays. */
+export function hideErrorToast(): void {
+  const notice = latestNoticeStore.getState();
+  if (notice?.tone === 'danger' && !notice.actions) Toast.hide();
 }
