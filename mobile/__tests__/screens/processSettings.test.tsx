@@ -1,7 +1,11 @@
 import { actions, findProcess, listAvailableProcesses } from '@prepline/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
 import { createTestDealership } from '../support/createTestDealership';
 import { advanceTime, fillField, press, renderApp } from '../support/renderApp';
+
+// The mocked scroll view has no native tag, which Reanimated needs to observe its offset.
+jest.spyOn(ScrollView.prototype, 'getScrollableNode').mockReturnValue(1);
 
 let dealership;
 beforeEach(() => {

@@ -34,6 +34,7 @@ export const syncStrings = {
   notSent: 'Not sent',
   waiting: 'Waiting to send',
   formatMoreWaiting: (count: number) => `and ${formatCount(count, 'more change')}`,
+  formatVehicleCount: (count: number) => formatCount(count, 'vehicle'),
   formatDependants: (count: number) => `${formatCount(count, 'related change')}:`,
   retry: 'Retry',
   discard: 'Discard',

@@ -4,7 +4,7 @@ import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { useMemberServices } from '@/hooks/useServices';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
-import { describeOperation } from '@/lib/describeOperation';
+import { describeOperations } from '@/lib/sync/describeOperations';
 import { formatDateTime } from '@/lib/time';
 import { redirectDependants, type RejectedGroup } from '@/services/sync/rejectedGroups';
 import { showStorageFailure } from '@/stores/showStorageFailure';
@@ -37,7 +37,7 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
         </AppText>
       </Row>
       <AppText variant="subheading" selectable>
-        {describeOperation(cause.operation, state)}
+        {describeOperations([cause.operation], state)}
       </AppText>
       <Banner tone="warning" message={syncStrings.describeRejection(rejection.code)} />
       {dependants.length > 0 && (
@@ -45,7 +45,7 @@ export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
           <AppText variant="captionStrong">{syncStrings.formatDependants(dependants.length)}</AppText>
           {dependants.map((entry) => (
             <AppText key={entry.sequence} variant="caption" tone="secondary" numberOfLines={2}>
-              {describeOperation(entry.operation, state)}
+              {describeOperations([entry.operation], state)}
             </AppText>
           ))}
         </Column>

@@ -1,14 +1,14 @@
 import { ConfirmSheet, ListRow } from '@/components/ui';
-import { useQueuedMedia } from '@/hooks/sync/useMediaQueue';
-import { useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
-import { useReplicaState } from '@/hooks/useWorkspaceState';
+import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
+import { useServices } from '@/hooks/useServices';
 import { syncStrings } from '@/i18n/sync';
 import { openSheet } from '@/stores/sheetStore';
 
 export function SignOutRow() {
   const { signOut } = useServices();
-  const unsentCount = useReplicaState((state) => state.outbox.length) + useQueuedMedia().length;
+  const { waitingCount, rejectedCount } = useUnsentWork();
+  const unsentCount = waitingCount + rejectedCount;
   const isOffline = useSyncStatus((status) => status.failure === 'offline');
 
   function confirmSignOut(title: string, message: string): void {

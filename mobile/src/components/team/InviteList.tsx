@@ -67,9 +67,7 @@ function InviteCard({ invite }: { invite: Invite }) {
     <Card onPress={isReadOnly ? undefined : openMenu}>
       <Row>
         <Column gap="xs" isFlexible>
-          <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
-            {email}
-          </AppText>
+          <AppText variant="bodyStrong">{email}</AppText>
           <Row isWrapping>
             <Badge
               label={joinDetails(teamStrings.inviteStatuses[status], status === 'sent' && expiryText)}

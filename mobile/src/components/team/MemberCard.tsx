@@ -29,7 +29,7 @@ export function MemberCard({ member, caption, children, onPress }: MemberCardPro
         <Column gap="xs" isFlexible>
           <Column gap="none">
             <AppText variant="bodyStrong">{member.displayName}</AppText>
-            <AppText variant="caption" tone="secondary" numberOfLines={caption ? undefined : 1}>
+            <AppText variant="caption" tone="secondary">
               {caption ?? member.email}
             </AppText>
           </Column>

@@ -4,9 +4,9 @@ import { DealershipLinks, RecordLinks, WorkflowLinks } from '@/components/settin
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { SignOutRow } from '@/components/sync/SignOutRow';
-import { useSyncSummary } from '@/components/sync/SyncSummary';
 import { MemberCard } from '@/components/team/MemberCard';
 import { Badge, ListGroup, ListRow } from '@/components/ui';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useMember, useWorkspace } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
 import { settingsHomeStrings } from '@/i18n/settingsHome';

@@ -3,17 +3,13 @@ import { QueuedMediaRow } from '@/components/sync/QueuedMediaRow';
 import { RefusedMediaCard } from '@/components/sync/RefusedMediaCard';
 import { RejectedGroupCard } from '@/components/sync/RejectedGroupCard';
 import { SyncSummary } from '@/components/sync/SyncSummary';
+import { UnsentActionRow } from '@/components/sync/UnsentActionRow';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useMemberServices } from '@/hooks/useServices';
 import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
-import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { mediaStrings } from '@/i18n/media';
 import { syncStrings } from '@/i18n/sync';
-import { describeOperation } from '@/lib/describeOperation';
-import { joinDetails } from '@/lib/text';
-import { formatDateTime } from '@/lib/time';
-import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
 const MAX_LISTED_ENTRIES = 50;
 
@@ -25,8 +21,7 @@ function renderUnlistedRow(entryCount: number) {
 export function SyncScreen() {
   const { mediaUploader } = useMemberServices();
   const refresh = usePullToRefresh();
-  const state = useWorkspaceState((view) => view);
-  const { waitingEntries, rejectedGroups, waitingMedia, refusedMedia, rejectedCount } = useUnsentWork();
+  const { waitingActions, rejectedGroups, waitingMedia, refusedMedia, rejectedCount } = useUnsentWork();
 
   function syncNow(): void {
     refresh.onRefresh();
@@ -53,17 +48,10 @@ export function SyncScreen() {
         {renderUnlistedRow(waitingMedia.length)}
       </ListGroup>
       <ListGroup title={syncStrings.waiting}>
-        {waitingEntries.slice(0, MAX_LISTED_ENTRIES).map(({ sequence, operation, registration }) => (
-          <ListRow
-            key={sequence}
-            title={describeOperation(operation, state)}
-            subtitle={joinDetails(
-              registration && formatRegistration(registration),
-              formatDateTime(operation.createdAt, state.workspace.timeZone),
-            )}
-          />
+        {waitingActions.slice(0, MAX_LISTED_ENTRIES).map((action) => (
+          <UnsentActionRow key={action.operations[0]?.id} action={action} />
         ))}
-        {renderUnlistedRow(waitingEntries.length)}
+        {renderUnlistedRow(waitingActions.length)}
       </ListGroup>
     </StackScreen>
   );

@@ -1,0 +1,18 @@
+import { syncStrings } from '@/i18n/sync';
+import { useSyncStatus } from './useSyncStatus';
+import { useUnsentWork } from './useUnsentWork';
+
+export function useSyncSummary() {
+  const failure = useSyncStatus((status) => status.failure);
+  const { waitingCount, rejectedCount } = useUnsentWork();
+  if (failure)
+    return {
+      icon: 'offline',
+      tone: 'warning',
+      title: syncStrings.failures[failure],
+      message: syncStrings.failureDetails[failure],
+    } as const;
+  if (waitingCount > 0) return { icon: 'sync', tone: 'action', title: syncStrings.sending } as const;
+  if (rejectedCount > 0) return { icon: 'error', tone: 'danger', title: syncStrings.needsAttention } as const;
+  return { icon: 'synced', tone: 'success', title: syncStrings.upToDate } as const;
+}
