@@ -6,10 +6,10 @@ import { redirectDependants } from '@/services/sync/rejectedGroups';
 import { createDealership } from '../../server/tests/support/createDealership';
 import { BACKENDS } from './support/backends';
 import { createPhone, syncInOrder } from './support/createPhone';
+import { SEED } from './support/randomEdits';
 import { ACTION_BUILDERS, selectTargets } from './support/simulationActions';
 
 const SCHEDULE_COUNT = Number(process.env.SCHEDULE_COUNT ?? 12);
-const SEED = Number(process.env.SEED ?? 20_270_109);
 
 /** Syncs with one fault, on the request whose index is `choice % 3`. */
 async function syncWithFault(phone, fault, choice) {

@@ -26,6 +26,7 @@ export function selectTargets(view, uid, choice) {
     pick,
     choice,
     siteId: view.settings.sites[0].id,
+    registration: pick(REGISTRATIONS),
     vehicle: pick(vehicles),
     process: pick(listAvailableProcesses(view.settings)),
     shift: findOpenClockEntry(view.clockEntries.values(), uid),
@@ -43,7 +44,7 @@ const createJobStep = (state, buildAction) => (targets) => {
 
 /** Each returns an action, or nothing when the phone holds no suitable record. */
 export const ACTION_BUILDERS = {
-  checkIn: ({ pick, siteId }) => actions.checkInVehicle(randomUUID(), { registration: pick(REGISTRATIONS), siteId }),
+  checkIn: ({ registration, siteId }) => actions.checkInVehicle(randomUUID(), { registration, siteId }),
   editVehicle: ({ vehicle, choice }) =>
     vehicle && actions.updateVehicle(vehicle.id, { [choice % 2 ? 'stockNo' : 'keyTag']: String(choice) }),
   assignProcess: ({ vehicle, process, pick }) =>

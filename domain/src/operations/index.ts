@@ -10,6 +10,7 @@ export type { MemberUpdate } from './handlers/members';
 export type { ParkingInput } from './handlers/parkingFixes';
 export type { CheckInInput, VehicleUpdate } from './handlers/vehicles';
 export type { WorkspaceUpdate } from './handlers/workspace';
+export * from './findIsolatedVehicleId';
 export * from './listStateRequirements';
 export { describeIssue } from './parseInput';
 export * from './parsePath';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { actions, getCalendarDate } from '@prepline/domain';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createInboxSelector } from '@/lib/inbox/createInboxSelector';
+import { listInboxItems } from '@/lib/inbox/inboxItems';
 import { createScenario } from '../../../domain/tests/support/createScenario';
 
 const MINUTES_PER_DAY = 1440;
@@ -21,7 +22,10 @@ function buildSource() {
   return { ...state, entries: listEntries(state.vehicles), timeZone, now, today: getCalendarDate(now, timeZone) };
 }
 
-const listItems = (member, kind) => createInboxSelector(member.uid)(buildSource()).filter((item) => item.kind === kind);
+function listItems(member, kind) {
+  const events = createInboxSelector(member.uid)(buildSource());
+  return listInboxItems(events, scenario.getState().settings).filter((item) => item.kind === kind);
+}
 
 function requestJob(member = bodyTechnician) {
   const job = scenario.addJob(vehicle, 'Bodyshop');
@@ -163,14 +167,36 @@ it.each([
   expect(listItems(scenario[memberName], 'clock_flagged').map((item) => item.path)).toEqual(expected);
 });
 
-it("reuses a vehicle's items when another vehicle changes", () => {
+it("reuses a vehicle's events when another vehicle changes", () => {
   requestJob();
-  const selectItems = createInboxSelector(manager.uid);
-  const [item] = selectItems(buildSource());
+  const selectEvents = createInboxSelector(manager.uid);
+  const [event] = selectEvents(buildSource());
 
   scenario.checkIn({ registration: 'YK71RTO' });
 
-  expect(selectItems(buildSource())).toContain(item);
+  expect(selectEvents(buildSource())).toContain(event);
+});
+
+it('keeps the events when a member is renamed', () => {
+  requestJob();
+  const selectEvents = createInboxSelector(manager.uid);
+  const events = selectEvents(buildSource());
+
+  scenario.performAction(scenario.admin, actions.updateMember(manager.uid, { displayName: 'Mark Reid' }));
+
+  expect(selectEvents(buildSource())).toBe(events);
+});
+
+it('shows the new name of a renamed member', () => {
+  requestJob();
+  const events = createInboxSelector(manager.uid)(buildSource());
+  listInboxItems(events, scenario.getState().settings);
+
+  scenario.performAction(scenario.admin, actions.updateMember(bodyTechnician.uid, { displayName: 'Sam Lee' }));
+
+  expect(listInboxItems(events, scenario.getState().settings)).toMatchObject([
+    { detail: '£180.00 · Rear bumper scratch · Sam Lee' },
+  ]);
 });
 
 it('lists the newest item first', () => {
@@ -183,7 +209,7 @@ it('lists the newest item first', () => {
   scenario.advanceMinutes(1);
   requestJob();
 
-  const items = createInboxSelector(manager.uid)(buildSource());
+  const events = createInboxSelector(manager.uid)(buildSource());
 
-  expect(items.map((item) => item.kind)).toEqual(['approval_needed', 'mention', 'approval_needed']);
+  expect(events.map((event) => event.kind)).toEqual(['approval_needed', 'mention', 'approval_needed']);
 });

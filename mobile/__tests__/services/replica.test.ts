@@ -57,6 +57,16 @@ describe('a pull while an operation waits', () => {
     expect(getViewVehicle(vehicle)).toMatchObject({ make: 'Ford', registration: 'RS78TUV' });
   });
 
+  it("keeps the identity of one predicted vehicle when another's operation is replayed", async () => {
+    await replica.submit(actions.takeKeys(otherVehicle.id));
+    const predictedVehicle = getViewVehicle(vehicle);
+
+    await applyPage({ vehicles: [{ ...otherVehicle, make: 'Ford' }] });
+
+    expect(getViewVehicle(vehicle)).toBe(predictedVehicle);
+    expect(getViewVehicle(otherVehicle)).toMatchObject({ make: 'Ford', keyHolderUid: dealership.admin.uid });
+  });
+
   it('withdraws the prediction when another vehicle takes the registration', async () => {
     await applyPage({ vehicles: [{ ...otherVehicle, registration: 'RS78TUV' }] });
 

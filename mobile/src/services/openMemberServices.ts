@@ -1,5 +1,6 @@
 import type { Adapters } from '@/device/types';
 import type { Identity } from '@/types/api';
+import { openInbox } from './inbox/openInbox';
 import { createMediaUploader } from './media/createMediaUploader';
 import { openMediaQueue } from './media/openMediaQueue';
 import { startForegroundUploads } from './media/startForegroundUploads';
@@ -23,6 +24,7 @@ export async function openMemberServices(
   const replica = await openReplica({ storage, clock, uid: identity.uid, createId: adapters.createId });
   const syncEngine = createSyncEngine(api, replica, clock);
   const mediaQueue = await openMediaQueue(adapters, storage.durable, clock);
+  const inbox = await openInbox(storage.durable, identity.uid);
   const uploadDependencies = { adapters, api, replica, syncEngine, mediaQueue };
   const mediaUploader = createMediaUploader(uploadDependencies);
 
@@ -33,6 +35,7 @@ export async function openMemberServices(
     clock,
     replica,
     syncEngine,
+    inbox,
     mediaQueue,
     mediaUploader,
     /** Starts the work that runs while the app has views, and returns the function that stops it. */

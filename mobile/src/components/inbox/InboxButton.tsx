@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { IconButton } from '@/components/ui';
-import { useInbox } from '@/hooks/inbox/useInbox';
+import { useUnreadCount } from '@/hooks/inbox/useInbox';
 import { inboxStrings } from '@/i18n/inbox';
 
 export function InboxButton() {
-  const unreadCount = useInbox().unreadIds.size;
+  const unreadCount = useUnreadCount();
   return (
     <IconButton
       icon="inbox"

@@ -6,11 +6,10 @@ import { useInboxActions } from '@/hooks/inbox/useInboxActions';
 import { useAdapters, useMemberServices } from '@/hooks/useServices';
 import { inboxStrings } from '@/i18n/inbox';
 import type { InboxItem } from '@/lib/inbox/types';
-import { getInbox } from '@/services/inbox/getInbox';
 
 export function NotificationSwitch({ items }: { items: readonly InboxItem[] }) {
   const { notifications, openSystemSettings } = useAdapters();
-  const { areNotificationsEnabled } = useStore(getInbox(useMemberServices()).store);
+  const { areNotificationsEnabled } = useStore(useMemberServices().inbox.store);
   const { setNotificationsEnabled } = useInboxActions();
   const [hasPermission, setHasPermission] = useState(true);
   useActiveEffect(useCallback(() => void notifications.hasPermission().then(setHasPermission), [notifications]));

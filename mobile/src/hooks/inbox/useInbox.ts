@@ -1,27 +1,36 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { getInbox } from '@/services/inbox/getInbox';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useMemberServices } from '@/hooks/useServices';
+import { useSettings, useVehicles, useWorkspace, useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
-import { useSettings, useWorkspace, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { getUnreadIds, listInboxItems } from '@/lib/inbox/inboxItems';
 
-export function useInbox() {
-  const inbox = getInbox(useMemberServices());
-  const { readIds, isLoaded } = useStore(inbox.store);
+function useInboxEvents() {
+  const { inbox } = useMemberServices();
+  const readIds = useStore(inbox.store, (state) => state.readIds);
   const now = useNow();
-  const items = inbox.selectItems({
+  const events = inbox.selectEvents({
     settings: useSettings(),
     timeZone: useWorkspace().timeZone,
+    vehicles: useVehicles(),
     entries: useIndexedVehicles(),
     clockEntries: useWorkspaceState((state) => state.clockEntries),
     today: useToday(),
     now,
   });
   const readIdSet = useMemo(() => new Set(readIds), [readIds]);
-  const unreadIds = useMemo(
-    () => new Set(isLoaded ? items.map((item) => item.id).filter((id) => !readIdSet.has(id)) : []),
-    [items, readIdSet, isLoaded],
-  );
+  const unreadIds = useMemo(() => getUnreadIds(events, readIdSet), [events, readIdSet]);
+  return { events, unreadIds, now };
+}
+
+export function useUnreadCount(): number {
+  return useInboxEvents().unreadIds.size;
+}
+
+export function useInbox() {
+  const { events, unreadIds, now } = useInboxEvents();
+  const settings = useSettings();
+  const items = useMemo(() => listInboxItems(events, settings), [events, settings]);
   return { items, unreadIds, now };
 }

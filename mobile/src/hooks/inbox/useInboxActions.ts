@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import type { NotificationTarget } from '@/device/notifications/types';
-import { getInbox } from '@/services/inbox/getInbox';
 import { showStorageFailure } from '@/stores/showStorageFailure';
 import { useMemberServices } from '@/hooks/useServices';
 
 const TAB_PATHS = ['/approvals', '/clock'];
 
 export function useInboxActions() {
-  const inbox = getInbox(useMemberServices());
+  const { inbox } = useMemberServices();
   return useMemo(() => {
     const markRead = (ids: readonly string[]) => void inbox.markRead(ids).catch(showStorageFailure);
     return {

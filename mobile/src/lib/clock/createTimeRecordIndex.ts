@@ -1,23 +1,8 @@
 import type { WorkspaceState } from '@prepline/domain';
+import { diffRecords } from '@/lib/diffRecords';
 import { groupRecordsByUid, type TimeRecord } from './timeRecords';
 
 type TimeSource = Pick<WorkspaceState, 'clockEntries' | 'vehicles'>;
-
-function listDifference<T>(records: ReadonlyMap<string, T>, excludedRecords: ReadonlyMap<string, T>): T[] {
-  const difference: T[] = [];
-  if (records === excludedRecords) return difference;
-  records.forEach((record, id) => {
-    if (excludedRecords.get(id) !== record) difference.push(record);
-  });
-  return difference;
-}
-
-function groupDifferenceByUid(source: TimeSource, excludedSource: TimeSource) {
-  return groupRecordsByUid(
-    listDifference(source.clockEntries, excludedSource.clockEntries),
-    listDifference(source.vehicles, excludedSource.vehicles),
-  );
-}
 
 /**
  * Returns a function that groups shifts and timers by member, in no particular order. A member's list keeps its
@@ -28,8 +13,11 @@ export function createTimeRecordIndex() {
   let recordsByUid = new Map<string, TimeRecord[]>();
 
   return function getRecordsByUid(source: TimeSource): ReadonlyMap<string, TimeRecord[]> {
-    const addedRecords = groupDifferenceByUid(source, indexedSource);
-    const changedUids = new Set([...addedRecords.keys(), ...groupDifferenceByUid(indexedSource, source).keys()]);
+    const clockDiff = diffRecords(indexedSource.clockEntries, source.clockEntries);
+    const vehicleDiff = diffRecords(indexedSource.vehicles, source.vehicles);
+    const addedRecords = groupRecordsByUid(clockDiff.added, vehicleDiff.added);
+    const removedRecords = groupRecordsByUid(clockDiff.removed, vehicleDiff.removed);
+    const changedUids = new Set([...addedRecords.keys(), ...removedRecords.keys()]);
     indexedSource = source;
     if (changedUids.size === 0) return recordsByUid;
 

@@ -1,64 +1,81 @@
-import { addCalendarDays, compareStrings, getDayStart, type Settings, type WorkspaceState } from '@prepline/domain';
+import {
+  addCalendarDays,
+  compareStrings,
+  getDayStart,
+  type MemberScope,
+  type Vehicle,
+  type WorkspaceState,
+} from '@prepline/domain';
 import { startOfMinute } from 'date-fns';
+import { createSortedIndex } from '@/lib/createSortedIndex';
+import { createScopeKey } from '@/lib/createScopeKey';
+import { memoiseByKey, memoiseLast } from '@/lib/memoise';
+import { formatDate } from '@/lib/time';
 import type { IndexedVehicle } from '@/lib/vehicles/createVehicleIndex';
-import { memoiseByIdentity, memoiseByKey, memoiseLast } from '../memoise';
-import { formatDate } from '../time';
-import { listClockItems } from './listClockItems';
-import { listVehicleItems } from './listVehicleItems';
-import type { InboxContext, InboxItem } from './types';
+import { createOverdueSelector } from './createOverdueSelector';
+import { listClockEvents } from './listClockEvents';
+import { listVehicleEvents } from './listVehicleEvents';
+import type { InboxContext, InboxEvent } from './types';
 
 export const MAX_INBOX_ITEM_COUNT = 500;
 const RETENTION_DAYS = 14;
 
-export interface InboxSource extends Pick<WorkspaceState, 'settings' | 'clockEntries'> {
+export interface InboxSource extends Pick<WorkspaceState, 'settings' | 'vehicles' | 'clockEntries'> {
+  /** The index of `vehicles`. */
   entries: readonly IndexedVehicle[];
   timeZone: string;
   today: string;
   now: string;
 }
 
+function compareNewestFirst(first: InboxEvent, second: InboxEvent): number {
+  return compareStrings(second.occurredAt, first.occurredAt);
+}
+
+function createEventSelector(member: MemberScope, timeZone: string, today: string) {
+  const context: InboxContext = {
+    member,
+    timeZone,
+    today,
+    recentSince: getDayStart(addCalendarDays(today, -RETENTION_DAYS), timeZone),
+    getDayStart: memoiseByKey(new Map(), (date: string) => getDayStart(date, timeZone)),
+    getDayEnd: memoiseByKey(new Map(), (date: string) => getDayStart(addCalendarDays(date, 1), timeZone)),
+    formatDueDate: memoiseByKey(new Map(), (date: string) => formatDate(date, 'd MMM')),
+  };
+  const selectVehicleEvents = createSortedIndex(
+    (vehicle: Vehicle) => listVehicleEvents(vehicle, context),
+    (first, second) => compareNewestFirst(first, second) || compareStrings(first.id, second.id),
+  );
+  const selectOverdueEvents = memoiseLast(createOverdueSelector(context));
+  const selectClockEvents = memoiseLast((clockEntries: InboxSource['clockEntries'], minute: string) =>
+    listClockEvents(clockEntries.values(), context, minute),
+  );
+  const mergeEvents = memoiseLast((...lists: (readonly InboxEvent[])[]) =>
+    lists.flat().sort(compareNewestFirst).slice(0, MAX_INBOX_ITEM_COUNT),
+  );
+
+  return ({ vehicles, entries, clockEntries, now }: InboxSource) =>
+    mergeEvents(
+      selectVehicleEvents(vehicles),
+      selectOverdueEvents(entries),
+      selectClockEvents(clockEntries, startOfMinute(now).toISOString()),
+    );
+}
+
 /**
- * Returns a function that lists a member's inbox, newest first. Callers share one result, and a change to one vehicle
- * derives only that vehicle's items again.
+ * Returns a function that lists a member's inbox events, newest first. Callers share one result, and a change to one
+ * vehicle derives only that vehicle's events again.
  */
-export function createInboxSelector(uid: string): (source: InboxSource) => readonly InboxItem[] {
-  const getScope = memoiseLast(
-    (settings: Settings, timeZone: string, today: string) => {
-      const member = settings.members.find((candidate) => candidate.uid === uid);
-      if (!member) throw new Error(`settings.members does not contain uid ${uid}`);
-      const context: InboxContext = {
-        member,
-        settings,
-        timeZone,
-        today,
-        recentSince: getDayStart(addCalendarDays(today, -RETENTION_DAYS), timeZone),
-        getDayStart: memoiseByKey(new Map(), (date: string) => getDayStart(date, timeZone)),
-        formatDueDate: memoiseByKey(new Map(), (date: string) => formatDate(date, 'd MMM')),
-      };
-      return {
-        context,
-        getVehicleItems: memoiseByIdentity((entry: IndexedVehicle) => listVehicleItems(entry, context)),
-        getClockItems: memoiseLast((clockEntries: InboxSource['clockEntries'], minute: string) =>
-          listClockItems(clockEntries.values(), context, minute),
-        ),
-      };
-    },
-    // Inbox rules read no other setting.
-    ({ members, processes }, timeZone, today) => [members, processes, timeZone, today],
-  );
+export function createInboxSelector(uid: string): (source: InboxSource) => readonly InboxEvent[] {
+  const getEventSelector = memoiseLast(createEventSelector, (member, timeZone, today) => [
+    createScopeKey(member),
+    timeZone,
+    today,
+  ]);
 
-  const listItems = memoiseLast(
-    (
-      scope: ReturnType<typeof getScope>,
-      entries: InboxSource['entries'],
-      clockEntries: InboxSource['clockEntries'],
-      minute: string,
-    ) =>
-      [...entries.flatMap(scope.getVehicleItems), ...scope.getClockItems(clockEntries, minute)]
-        .sort((first, second) => compareStrings(second.occurredAt, first.occurredAt))
-        .slice(0, MAX_INBOX_ITEM_COUNT),
-  );
-
-  return ({ settings, timeZone, today, entries, clockEntries, now }) =>
-    listItems(getScope(settings, timeZone, today), entries, clockEntries, startOfMinute(now).toISOString());
+  return (source) => {
+    const member = source.settings.members.find((candidate) => candidate.uid === uid);
+    if (!member) throw new Error(`settings.members does not contain uid ${uid}`);
+    return getEventSelector(member, source.timeZone, source.today)(source);
+  };
 }

@@ -1,4 +1,4 @@
-import type { Member, Settings } from '@prepline/domain';
+import type { MemberScope, Settings } from '@prepline/domain';
 
 export type InboxItemKind =
   | 'approval_needed'
@@ -11,27 +11,38 @@ export type InboxItemKind =
   | 'chase_due'
   | 'clock_flagged';
 
-export interface InboxItem {
+interface InboxFacts {
   /** The same on every derivation. A recurrence, such as a second request for one job, has a new id. */
   id: string;
   kind: InboxItemKind;
   occurredAt: string;
+  registration?: string;
+}
+
+interface InboxContent {
   title: string;
   detail: string;
   /** The route that the item opens. */
   path: string;
-  registration?: string;
 }
 
+/** What a rule finds. The badge only counts events, so their content is formatted on demand. */
+export interface InboxEvent extends InboxFacts {
+  describe(settings: Settings): InboxContent;
+}
+
+export interface InboxItem extends InboxFacts, InboxContent {}
+
 export interface InboxContext {
-  member: Member;
-  settings: Settings;
+  member: MemberScope;
   timeZone: string;
   today: string;
   /** Decisions and mentions before this timestamp have expired. */
   recentSince: string;
   /** Memoised, because time zone conversion is slow and many vehicles share a date. */
   getDayStart(date: string): string;
+  /** Memoised like `getDayStart`. */
+  getDayEnd(date: string): string;
   /** Memoised like `getDayStart`. */
   formatDueDate(date: string): string;
 }

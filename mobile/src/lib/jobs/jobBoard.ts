@@ -1,15 +1,18 @@
 import {
   compareStrings,
   findOpenHold,
+  findVehicleProcess,
   isJobOpen,
   type Hold,
   type Job,
   type Process,
   type Vehicle,
 } from '@prepline/domain';
+import { createChunkSplitter } from '@/lib/createChunkSplitter';
+import { memoiseByIdentity, memoiseByKey } from '@/lib/memoise';
+import { memoiseFlatMap } from '@/lib/memoiseFlatMap';
 import { isAwaitingApproval, type VehicleJob } from './jobLists';
 import { listWorkingUids } from './jobTimers';
-import { memoiseByIdentity } from '@/lib/memoise';
 
 export const QUEUE_STATES = ['active', 'pending'] as const;
 export type QueueState = (typeof QUEUE_STATES)[number];
@@ -37,59 +40,66 @@ export function listOpenProcessJobs(vehicle: Vehicle, processId: string): Job[] 
   return vehicle.jobs.filter((job) => job.processId === processId && isJobOpen(job));
 }
 
-/** What a vehicle adds to the summary of each of its unfinished processes. */
-const listProcessWork = memoiseByIdentity((vehicle: Vehicle) =>
-  vehicle.processes.flatMap(({ processId, state, startedAt }) => {
-    if (state === 'done') return [];
-    const jobs = listOpenProcessJobs(vehicle, processId);
-    return {
-      processId,
-      state,
-      startedAt: startedAt ?? vehicle.checkedInAt,
-      isHeld: findOpenHold(vehicle) !== undefined,
+type ProcessWork = Omit<ProcessSummary, 'process'>;
+
+/** Empty unless the process is unfinished on the vehicle. */
+function listVehicleWork(vehicle: Vehicle, processId: string): ProcessWork[] {
+  const assignment = findVehicleProcess(vehicle, processId);
+  if (!assignment || assignment.state === 'done') return [];
+  const isActive = assignment.state === 'active';
+  const jobs = listOpenProcessJobs(vehicle, processId);
+  return [
+    {
+      queues: isActive ? { active: [vehicle], pending: [] } : { active: [], pending: [vehicle] },
+      oldest: isActive ? { vehicle, startedAt: assignment.startedAt ?? vehicle.checkedInAt } : undefined,
+      timers: jobs.flatMap((job) => listWorkingUids(vehicle, job).map((uid) => ({ vehicle, job, uid }))),
+      heldCount: isActive && findOpenHold(vehicle) ? 1 : 0,
       requestedCount: jobs.filter(isAwaitingApproval).length,
       routingReviewCount: jobs.filter((job) => job.needsRoutingReview).length,
-      timers: jobs.flatMap((job) => listWorkingUids(vehicle, job).map((uid) => ({ vehicle, job, uid }))),
-    };
-  }),
+    },
+  ];
+}
+
+function sumWork(parts: readonly ProcessWork[]): ProcessWork {
+  const total: ProcessWork = {
+    queues: { active: [], pending: [] },
+    timers: [],
+    heldCount: 0,
+    requestedCount: 0,
+    routingReviewCount: 0,
+  };
+  for (const { queues, oldest, timers, heldCount, requestedCount, routingReviewCount } of parts) {
+    total.queues.active.push(...queues.active);
+    total.queues.pending.push(...queues.pending);
+    if (oldest && (!total.oldest || oldest.startedAt < total.oldest.startedAt)) total.oldest = oldest;
+    total.timers.push(...timers);
+    total.heldCount += heldCount;
+    total.requestedCount += requestedCount;
+    total.routingReviewCount += routingReviewCount;
+  }
+  return total;
+}
+
+const splitIntoChunks = createChunkSplitter<Vehicle>();
+
+const getWorkSelector = memoiseByIdentity((chunk: readonly Vehicle[]) =>
+  memoiseByKey(new Map(), (processId: string) =>
+    sumWork(chunk.flatMap((vehicle) => listVehicleWork(vehicle, processId))),
+  ),
 );
 
-function createEmptySummary(): Omit<ProcessSummary, 'process'> {
-  return { queues: { active: [], pending: [] }, timers: [], heldCount: 0, requestedCount: 0, routingReviewCount: 0 };
-}
-
-/** One pass over the vehicles serves every process of the board. */
-const getSummariesByProcessId = memoiseByIdentity((vehicles: readonly Vehicle[]) => {
-  const summaries: Record<string, Omit<ProcessSummary, 'process'>> = {};
-  for (const vehicle of vehicles) {
-    for (const work of listProcessWork(vehicle)) {
-      const summary = (summaries[work.processId] ??= createEmptySummary());
-      summary.queues[work.state].push(vehicle);
-      if (work.state === 'active') {
-        const { startedAt } = work;
-        if (!summary.oldest || startedAt < summary.oldest.startedAt) summary.oldest = { vehicle, startedAt };
-        if (work.isHeld) summary.heldCount += 1;
-      }
-      summary.requestedCount += work.requestedCount;
-      summary.routingReviewCount += work.routingReviewCount;
-      summary.timers.push(...work.timers);
-    }
-  }
-  return summaries;
-});
-
 export function summariseProcess(process: Process, vehicles: readonly Vehicle[]): ProcessSummary {
-  return { process, ...(getSummariesByProcessId(vehicles)[process.id] ?? createEmptySummary()) };
+  return { process, ...sumWork(splitIntoChunks(vehicles).map((chunk) => getWorkSelector(chunk)(process.id))) };
 }
+
+const listHolds = memoiseFlatMap((vehicle: Vehicle): HeldVehicle[] => {
+  const hold = findOpenHold(vehicle);
+  return hold ? [{ vehicle, hold }] : [];
+});
 
 /** The earliest chase date first; holds without one come last. */
 export function listHeldVehicles(vehicles: readonly Vehicle[]): HeldVehicle[] {
-  return vehicles
-    .flatMap((vehicle) => {
-      const hold = findOpenHold(vehicle);
-      return hold ? [{ vehicle, hold }] : [];
-    })
-    .sort((first, second) =>
-      compareStrings(first.hold.chaseDate ?? NO_CHASE_DATE, second.hold.chaseDate ?? NO_CHASE_DATE),
-    );
+  return listHolds(vehicles).sort((first, second) =>
+    compareStrings(first.hold.chaseDate ?? NO_CHASE_DATE, second.hold.chaseDate ?? NO_CHASE_DATE),
+  );
 }

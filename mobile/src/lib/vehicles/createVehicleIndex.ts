@@ -1,4 +1,13 @@
-import { createUrgencyKey, createVehicleSearchKey, getDueDate, type DuePolicy, type Vehicle } from '@prepline/domain';
+import {
+  createUrgencyKey,
+  createVehicleSearchKey,
+  getCalendarDate,
+  getDueDate,
+  type DuePolicy,
+  type Vehicle,
+} from '@prepline/domain';
+import { createSortedIndex } from '@/lib/createSortedIndex';
+import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
 
 export interface IndexedVehicle {
   vehicle: Vehicle;
@@ -7,28 +16,27 @@ export interface IndexedVehicle {
   dueDate: string;
 }
 
-/**
- * Returns a function that lists the active vehicles in urgency order. Vehicles are immutable, so their keys are
- * computed once, and a change to one vehicle recomputes only its own.
- */
-export function createVehicleIndex(policy: DuePolicy) {
-  let indexedMap: ReadonlyMap<string, Vehicle> = new Map();
-  let entries: IndexedVehicle[] = [];
+/** These keys outlive an index, which is replaced whenever `targetDays` changes. */
+const getKeySelector = memoiseLast((timeZone: string) =>
+  memoiseByIdentity((vehicle: Vehicle) => ({
+    searchKey: createVehicleSearchKey(vehicle),
+    /** Vehicles with equal keys have equal due dates. */
+    dueDateKey: `${vehicle.dueDate}/${getCalendarDate(vehicle.checkedInAt, timeZone)}`,
+  })),
+);
 
-  return function listIndexedVehicles(vehicles: ReadonlyMap<string, Vehicle>): readonly IndexedVehicle[] {
-    if (vehicles === indexedMap) return entries;
-    entries = entries.filter(({ vehicle }) => vehicles.get(vehicle.id) === vehicle);
-    vehicles.forEach((vehicle, id) => {
-      if (indexedMap.get(id) === vehicle || vehicle.status === 'archived') return;
-      const dueDate = getDueDate(vehicle, policy);
-      entries.push({
-        vehicle,
-        searchKey: createVehicleSearchKey(vehicle),
-        urgencyKey: createUrgencyKey(vehicle, dueDate),
-        dueDate,
-      });
-    });
-    indexedMap = vehicles;
-    return entries.sort((first, second) => (first.urgencyKey < second.urgencyKey ? -1 : 1));
-  };
+/** Returns a function that lists the active vehicles in urgency order. */
+export function createVehicleIndex(policy: DuePolicy) {
+  const getKeys = getKeySelector(policy.timeZone);
+  const dueDates: Record<string, string> = {};
+
+  return createSortedIndex(
+    (vehicle: Vehicle): IndexedVehicle[] => {
+      if (vehicle.status === 'archived') return [];
+      const { searchKey, dueDateKey } = getKeys(vehicle);
+      const dueDate = (dueDates[dueDateKey] ??= getDueDate(vehicle, policy));
+      return [{ vehicle, searchKey, dueDate, urgencyKey: createUrgencyKey(vehicle, dueDate) }];
+    },
+    (first, second) => (first.urgencyKey < second.urgencyKey ? -1 : 1),
+  );
 }

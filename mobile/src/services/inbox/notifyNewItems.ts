@@ -1,26 +1,28 @@
 import { getCalendarDate } from '@prepline/domain';
 import type { Notifications } from '@/device/notifications/types';
-import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createNotifications } from '@/lib/inbox/createNotifications';
+import { listInboxItems } from '@/lib/inbox/inboxItems';
+import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import type { MemberServices } from '../openMemberServices';
-import { getInbox } from './getInbox';
 
 /** Notifies a member who opted in of the inbox items that they have neither read nor been notified of. */
-export async function notifyNewItems(memberServices: MemberServices, notifications: Notifications): Promise<void> {
-  const inbox = getInbox(memberServices);
-  await inbox.loading;
+export async function notifyNewItems(
+  { inbox, replica, clock }: MemberServices,
+  notifications: Notifications,
+): Promise<void> {
   const { readIds, notifiedIds, areNotificationsEnabled } = inbox.store.getState();
-  const { view } = memberServices.replica.store.getState();
+  const { view } = replica.store.getState();
   if (!view || !areNotificationsEnabled || !(await notifications.hasPermission())) return;
 
-  const now = memberServices.clock.getNow();
+  const now = clock.getNow();
   const { timeZone } = view.workspace;
   const entries = createVehicleIndex(view.workspace)(view.vehicles);
   const knownIds = new Set([...readIds, ...notifiedIds]);
-  const items = inbox.selectItems({ ...view, entries, timeZone, today: getCalendarDate(now, timeZone), now });
-  const newItems = items.filter((item) => !knownIds.has(item.id));
-  if (newItems.length === 0) return;
+  const events = inbox.selectEvents({ ...view, entries, timeZone, today: getCalendarDate(now, timeZone), now });
+  const newEvents = events.filter((event) => !knownIds.has(event.id));
+  if (newEvents.length === 0) return;
 
-  for (const notification of createNotifications(newItems)) await notifications.showNotification(notification);
-  await inbox.markNotified(items.map((item) => item.id));
+  for (const notification of createNotifications(listInboxItems(newEvents, view.settings)))
+    await notifications.showNotification(notification);
+  await inbox.markNotified(events.map((event) => event.id));
 }

@@ -2,7 +2,6 @@ import {
   applyOperations,
   createOperations,
   getLater,
-  listStateRequirements,
   parsePath,
   type Action,
   type Operation,
@@ -15,7 +14,7 @@ import { StorageWriteError } from '../storage/createJsonStorage';
 import { createSerialQueue } from '../storage/createSerialQueue';
 import type { MemberStorage } from '../storage/layout';
 import { loadConfirmedState, storePulledPage, type ConfirmedState } from './confirmedState';
-import { mergeIndependentPage } from './mergeIndependentPage';
+import { mergePageIntoView } from './mergePageIntoView';
 import type { ServerClock } from './openServerClock';
 import {
   isWaiting,
@@ -71,8 +70,11 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
 
   function publishPage(page: PullResponse, confirmed: ConfirmedState): void {
     const { outbox, view, confirmed: previous } = store.getState();
-    const requirements = listStateRequirements(listWaitingOperations(outbox), { uid, now: getTimestamp(outbox) });
-    const mergedView = view && previous && mergeIndependentPage(view, { page, previous, confirmed, requirements });
+    const operations = listWaitingOperations(outbox);
+    if (!view || !previous || operations.length === 0) return publishState(outbox, confirmed);
+    const changedVehicleIds = [...page.vehicles.map(({ id }) => id), ...page.removedVehicleIds];
+    const context = { uid, now: getTimestamp(outbox) };
+    const mergedView = mergePageIntoView(view, { changedVehicleIds, previous, confirmed, operations }, context);
     if (mergedView) store.setState({ confirmed, view: mergedView });
     else publishState(outbox, confirmed);
   }

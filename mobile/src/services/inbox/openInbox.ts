@@ -1,7 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createInboxSelector, MAX_INBOX_ITEM_COUNT } from '@/lib/inbox/createInboxSelector';
-import { memoiseByIdentity } from '@/lib/memoise';
-import type { MemberServices } from '../openMemberServices';
+import type { JsonStorage } from '../storage/createJsonStorage';
 import { createSerialQueue } from '../storage/createSerialQueue';
 
 // Ids are dropped by age. Dropping those of absent items would forget them all during the first sync after a sign-in.
@@ -15,19 +14,18 @@ interface InboxState {
 
 const DEFAULT_STATE: InboxState = { readIds: [], notifiedIds: [], areNotificationsEnabled: false };
 
-function createInbox({ storage, identity }: MemberServices) {
-  const inboxStorage = storage.durable.createScope('inbox');
-  const store = createStore(() => ({ ...DEFAULT_STATE, isLoaded: false }));
-  const enqueueTask = createSerialQueue();
-  const loading = enqueueTask(async () =>
-    store.setState({ ...Object.fromEntries(await inboxStorage.readAll()), isLoaded: true }),
-  );
+/** A member's read state and notification preference, shared by the screens and the background task. */
+export async function openInbox(durableStorage: JsonStorage, uid: string) {
+  const storage = durableStorage.createScope('inbox');
+  const storedState = Object.fromEntries(await storage.readAll());
+  const store = createStore<InboxState>(() => ({ ...DEFAULT_STATE, ...storedState }));
+  const enqueue = createSerialQueue();
 
   function updateState(getChanges: (state: InboxState) => Partial<InboxState>): Promise<void> {
-    return enqueueTask(() => {
+    return enqueue(() => {
       const changes = getChanges(store.getState());
       store.setState(changes);
-      return inboxStorage.write(Object.entries(changes));
+      return storage.write(Object.entries(changes));
     });
   }
 
@@ -37,13 +35,9 @@ function createInbox({ storage, identity }: MemberServices) {
 
   return {
     store,
-    loading,
-    selectItems: createInboxSelector(identity.uid),
+    selectEvents: createInboxSelector(uid),
     markRead: (ids: readonly string[]) => addIds('readIds', ids),
     markNotified: (ids: readonly string[]) => addIds('notifiedIds', ids),
     setNotificationsEnabled: (areNotificationsEnabled: boolean) => updateState(() => ({ areNotificationsEnabled })),
   };
 }
-
-/** One inbox a session, shared by the screens and the background task. */
-export const getInbox = memoiseByIdentity(createInbox);

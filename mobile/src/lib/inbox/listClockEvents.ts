@@ -3,13 +3,13 @@ import { inboxItemStrings as strings } from '@/i18n/inbox';
 import { getMemberName } from '../settingNames';
 import { formatDateTime } from '../time';
 import { managesSite } from './managesSite';
-import type { InboxContext, InboxItem } from './types';
+import type { InboxContext, InboxEvent } from './types';
 
-export function listClockItems(
+export function listClockEvents(
   entries: Iterable<ClockEntry>,
-  { member, settings, timeZone }: InboxContext,
+  { member, timeZone }: InboxContext,
   now: string,
-): InboxItem[] {
+): InboxEvent[] {
   return Array.from(entries)
     .filter(
       (entry) => isClockEntryFlagged(entry, now) && (entry.uid === member.uid || managesSite(member, entry.siteId)),
@@ -20,9 +20,11 @@ export function listClockItems(
         id: `clock/${entry.id}`,
         kind: 'clock_flagged',
         occurredAt: addMs(entry.inAt, MAX_SHIFT_MS),
-        title: isOwnOpenShift ? strings.stillClockedIn : strings.clockFlagged,
-        detail: strings.formatClockedIn(getMemberName(settings, entry.uid), formatDateTime(entry.inAt, timeZone)),
-        path: isManager(member) && !isOwnOpenShift ? '/timesheets' : '/clock',
+        describe: (settings) => ({
+          title: isOwnOpenShift ? strings.stillClockedIn : strings.clockFlagged,
+          detail: strings.formatClockedIn(getMemberName(settings, entry.uid), formatDateTime(entry.inAt, timeZone)),
+          path: isManager(member) && !isOwnOpenShift ? '/timesheets' : '/clock',
+        }),
       };
     });
 }
