@@ -15,6 +15,8 @@ export interface StateRequirements {
   uids: string[];
   clockEntryIds: string[];
   earliestTimestamp: string;
+  /** A comment is checked against a vehicle's recent activity events. Other operations read only the latest. */
+  needsRecentActivity: boolean;
 }
 
 export function listStateRequirements(
@@ -27,6 +29,7 @@ export function listStateRequirements(
   const processIds: string[] = [];
   const clockEntryIds: string[] = [];
   let earliestTimestamp = now;
+  let needsRecentActivity = false;
 
   for (const { path, payload } of operations) {
     const parsedPath = parsePath(path);
@@ -40,6 +43,8 @@ export function listStateRequirements(
     } else if (pattern === 'vehicles/{id}/time-entries/{id}' && 'start' in payload) {
       uids.add(uid);
       earliestTimestamp = getEarlier(earliestTimestamp, timestampSchema.safeParse(payload.start).data ?? now);
+    } else if (pattern === 'vehicles/{id}/comments/{id}') {
+      needsRecentActivity = true;
     } else if (pattern === 'clock-entries/{id}') {
       uids.add(uid);
       clockEntryIds.push(rootId);
@@ -49,5 +54,13 @@ export function listStateRequirements(
       processIds.push(rootId);
     }
   }
-  return { vehicleIds: [...vehicleIds], registrations, processIds, uids: [...uids], clockEntryIds, earliestTimestamp };
+  return {
+    vehicleIds: [...vehicleIds],
+    registrations,
+    processIds,
+    uids: [...uids],
+    clockEntryIds,
+    earliestTimestamp,
+    needsRecentActivity,
+  };
 }

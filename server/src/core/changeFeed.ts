@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks';
 import type pg from 'pg';
 import type { Config } from './config';
 import { createPacedQueue } from './createPacedQueue';
@@ -21,6 +22,12 @@ export interface ChangeFeed {
   close(): Promise<void>;
 }
 
+/** A clock that runs at a tenth of its speed while the event loop is busy. */
+function getSpareTimeMs(): number {
+  const { idle, active } = performance.eventLoopUtilization();
+  return idle + active / 10;
+}
+
 /** Relays PostgreSQL notifications from every API and worker process to this process's event streams. */
 export async function openChangeFeed(config: Config, logger: Logger): Promise<ChangeFeed> {
   const subscribersByWorkspace = new Map<string, Set<Subscriber>>();
@@ -29,8 +36,8 @@ export async function openChangeFeed(config: Config, logger: Logger): Promise<Ch
   let isClosed = false;
   let reconnectTimer: NodeJS.Timeout | undefined;
 
-  // Each event causes a pull, so pacing them makes live updates lag under overload while writes stay fast.
-  const announceChange = createPacedQueue<Subscriber>(config.CHANGE_EVENTS_PER_SECOND, (subscriber) => {
+  // Each event causes a pull, so pacing them by spare time makes live updates lag under load while writes stay fast.
+  const announceChange = createPacedQueue<Subscriber>(config.CHANGE_EVENTS_PER_SECOND, getSpareTimeMs, (subscriber) => {
     if (subscribersByWorkspace.get(subscriber.workspaceId)?.has(subscriber)) subscriber.onChange();
   });
 

@@ -21,7 +21,7 @@ const configSchema = z
     ACCESS_TOKEN_SECONDS: positiveIntegerSchema.default(900),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     AUTH_REQUESTS_PER_ADDRESS: positiveIntegerSchema.default(1000),
-    CHANGE_EVENTS_PER_SECOND: positiveIntegerSchema.default(150),
+    CHANGE_EVENTS_PER_SECOND: positiveIntegerSchema.default(800),
     PULL_PAGE_SIZE: positiveIntegerSchema.default(500),
     MEDIA_DIRECTORY: z.string(),
     SPEECH_MODEL_DIRECTORY: z.string().default(DEFAULT_SPEECH_MODEL_DIRECTORY),

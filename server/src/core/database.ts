@@ -1,6 +1,6 @@
-import { hash } from 'node:crypto';
 import pg from 'pg';
 import { SetupError, type Config } from './config';
+import { createKeyedBatcher } from './createKeyedBatcher';
 import { createKeyedLimit } from './createKeyedLimit';
 import type { Logger } from './logger';
 
@@ -20,6 +20,8 @@ export interface Database {
   pool: pg.Pool;
   /** Reads one snapshot of one workspace. */
   read<T>(workspaceId: string, body: TransactionBody<T>): Promise<T>;
+  /** Like `read`, but concurrent calls share one transaction. A failed statement fails them all. */
+  readBatched<T>(workspaceId: string, body: TransactionBody<T>): Promise<T>;
   write<T>(workspaceId: string, body: TransactionBody<T>): Promise<T>;
 }
 
@@ -38,6 +40,22 @@ function createTypeParsers(): pg.CustomTypesConfig {
   parsers.setTypeParser(builtins.DATE, String);
   parsers.setTypeParser(builtins.INT8, Number);
   return parsers;
+}
+
+const statementNames = new Map<string, string>();
+
+/** Naming a statement makes pg prepare it once per connection. */
+function getStatementName(text: string): string {
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  return statementNames.get(text)!;
+}
+
+/** Sends the statements of one tick in one packet, because each packet costs a system call and a backend wake-up. */
+function sendQuery<Row extends pg.QueryResultRow>(client: pg.PoolClient, query: pg.QueryConfig) {
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+  return client.query<Row>(query);
 }
 
 export function createDatabase(config: Config, logger: Logger): Database {
@@ -64,16 +82,15 @@ export function createDatabase(config: Config, logger: Logger): Database {
       workspaceId,
       async query(text, values) {
         if (!isOpen) throw new Error(`the transaction of workspaceId ${workspaceId} has ended`);
-        // Naming a statement makes pg prepare it once per connection.
-        return client.query({ name: hash('sha1', text), text, values });
+        return sendQuery(client, { name: getStatementName(text), text, values });
       },
     };
     try {
       // If the isolation settings fail, the transaction is aborted and the body's statements fail with it.
       const [, result] = await Promise.all([
-        client.query(
-          `${beginSql}; SET LOCAL ROLE prepline_app; SET LOCAL prepline.workspace_id = ${pg.escapeLiteral(workspaceId)}`,
-        ),
+        sendQuery(client, {
+          text: `${beginSql}; SET LOCAL ROLE prepline_app; SET LOCAL prepline.workspace_id = ${pg.escapeLiteral(workspaceId)}`,
+        }),
         body(transaction),
       ]).finally(() => (isOpen = false));
       await client.query('COMMIT');
@@ -85,9 +102,13 @@ export function createDatabase(config: Config, logger: Logger): Database {
     }
   }
 
+  const read: Database['read'] = (workspaceId, body) =>
+    limitReads(workspaceId, () => runTransaction(workspaceId, BEGIN_READ_SQL, body));
+
   return {
     pool,
-    read: (workspaceId, body) => limitReads(workspaceId, () => runTransaction(workspaceId, BEGIN_READ_SQL, body)),
+    read,
+    readBatched: createKeyedBatcher(read),
     write: (workspaceId, body) => limitWrites(workspaceId, () => runTransaction(workspaceId, BEGIN_WRITE_SQL, body)),
   };
 }

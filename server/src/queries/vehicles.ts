@@ -15,8 +15,8 @@ const OF_VEHICLE = 'WHERE workspace_id = $1 AND vehicle_id = vehicles.id';
 const { activityEvents, parkingFixes, ...unboundedTables } = VEHICLE_CHILD_TABLES;
 
 /**
- * One row per id in $2, holding the vehicle and its children in the wire format. The subquery around $2 hides its
- * length from the planner, which then reuses one plan instead of planning nine tables at every call.
+ * One row per id in $2, holding the vehicle and its children in the wire format. The subqueries around $2 to $4
+ * hide their values from the planner, which then reuses one plan instead of planning nine tables at every call.
  */
 const DOCUMENTS_SQL = `
   SELECT row_to_json(document)::text AS json
@@ -25,19 +25,38 @@ const DOCUMENTS_SQL = `
                    .map(([name, table]) => `${createJsonArraySql(table, `${OF_VEHICLE} ORDER BY id`)} AS "${name}"`)
                    .join(', ')},
                  ${createJsonArraySql(parkingFixes, `${OF_VEHICLE} ORDER BY recorded_at DESC, id LIMIT ${PULLED_PARKING_FIX_COUNT}`)} AS "parkingFixes",
-                 ${createJsonArraySql(activityEvents, `${OF_VEHICLE} ORDER BY sequence DESC LIMIT ${PULLED_ACTIVITY_EVENT_COUNT}`, 'ORDER BY sequence')} AS "activityEvents"
+                 ${createJsonArraySql(activityEvents, `${OF_VEHICLE} ORDER BY sequence DESC LIMIT (SELECT $3::integer)`, 'ORDER BY sequence')} AS "activityEvents"
             FROM vehicles
-           WHERE workspace_id = $1 AND id = ANY(ARRAY(SELECT unnest($2::uuid[])))) document`;
+           WHERE workspace_id = $1 AND id = ANY(ARRAY(SELECT unnest($2::uuid[]))) AND version <= (SELECT $4::bigint)) document`;
+
+interface DocumentOptions {
+  activityEventCount?: number;
+  /** Omits vehicles that changed after this version. */
+  maxVersion?: number;
+}
 
 /** Returns each vehicle as JSON text, so that a pull passes it through without parsing it. */
-export async function listVehicleDocuments(transaction: Transaction, vehicleIds: readonly string[]): Promise<string[]> {
+export async function listVehicleDocuments(
+  transaction: Transaction,
+  vehicleIds: readonly string[],
+  { activityEventCount = PULLED_ACTIVITY_EVENT_COUNT, maxVersion = Number.MAX_SAFE_INTEGER }: DocumentOptions = {},
+): Promise<string[]> {
   if (vehicleIds.length === 0) return [];
-  const { rows } = await transaction.query<{ json: string }>(DOCUMENTS_SQL, [transaction.workspaceId, vehicleIds]);
+  const { rows } = await transaction.query<{ json: string }>(DOCUMENTS_SQL, [
+    transaction.workspaceId,
+    vehicleIds,
+    activityEventCount,
+    maxVersion,
+  ]);
   return rows.map((row) => row.json);
 }
 
-export async function listVehicles(transaction: Transaction, vehicleIds: readonly string[]): Promise<Vehicle[]> {
-  return (await listVehicleDocuments(transaction, vehicleIds)).map((json) => JSON.parse(json) as Vehicle);
+export async function listVehicles(
+  transaction: Transaction,
+  vehicleIds: readonly string[],
+  options?: DocumentOptions,
+): Promise<Vehicle[]> {
+  return (await listVehicleDocuments(transaction, vehicleIds, options)).map((json) => JSON.parse(json) as Vehicle);
 }
 
 export async function findVehicle(transaction: Transaction, vehicleId: string): Promise<Vehicle | undefined> {
@@ -120,14 +139,41 @@ function omitChildren({
   return fields;
 }
 
+function hasChangedFields(previous: Vehicle | undefined, vehicle: Vehicle): boolean {
+  const fields = Object.keys(omitChildren(vehicle)) as (keyof VehicleFields)[];
+  return fields.some((field) => field !== 'updatedAt' && vehicle[field] !== previous?.[field]);
+}
+
+/** For vehicles of which only the children changed. It costs a third of an upsert. */
+async function updateVehicleVersions(transaction: VersionedTransaction, vehicles: readonly Vehicle[]): Promise<void> {
+  if (vehicles.length === 0) return;
+  await transaction.query(
+    `UPDATE vehicles SET version = $2, updated_at = input.updated_at
+       FROM unnest($3::uuid[], $4::timestamptz[]) input (id, updated_at)
+      WHERE workspace_id = $1 AND vehicles.id = input.id AND vehicles.id = ANY($3)`,
+    [
+      transaction.workspaceId,
+      transaction.version,
+      vehicles.map(({ id }) => id),
+      vehicles.map(({ updatedAt }) => updatedAt),
+    ],
+  );
+}
+
 /** `previousVehicles` holds the loaded version of each of `vehicles` that already existed. */
 export async function saveVehicles(
   transaction: VersionedTransaction,
   previousVehicles: readonly Vehicle[],
   vehicles: readonly Vehicle[],
 ): Promise<void> {
+  const previousById = new Map(previousVehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const editedVehicles = new Set(vehicles.filter((vehicle) => hasChangedFields(previousById.get(vehicle.id), vehicle)));
   await Promise.all([
-    upsertRecords(transaction, VEHICLES_TABLE, vehicles.map(omitChildren)),
+    upsertRecords(transaction, VEHICLES_TABLE, [...editedVehicles].map(omitChildren)),
+    updateVehicleVersions(
+      transaction,
+      vehicles.filter((vehicle) => !editedVehicles.has(vehicle)),
+    ),
     saveCollectionChanges<VehicleChildren>(transaction, VEHICLE_CHILD_TABLES, previousVehicles, vehicles),
   ]);
 }

@@ -1,4 +1,3 @@
-import type { Writable } from 'node:stream';
 import {
   canViewClockEntry,
   createPullPage,
@@ -18,10 +17,16 @@ import type { Dependencies } from '../dependencies';
 import { listChangedClockEntries, listRecentClockEntries } from '../queries/clockEntries';
 import { listChangedVehicles, listVehicleDocuments } from '../queries/vehicles';
 import type { PullResponse } from '../schemas/sync';
-import { readAsMember } from './transactions';
+import { requireCaller } from './transactions';
 import { getCachedSettings } from './workspaceState';
 
 const VEHICLES_PER_CHUNK = 50;
+
+/** Receives a response as any number of `write` calls and one `end`. */
+export interface TextOutput {
+  write(text: string): void;
+  end(text: string): void;
+}
 
 async function listClockEntries(
   transaction: Transaction,
@@ -46,62 +51,73 @@ function shareQueries({ caches }: Dependencies, transaction: Transaction, { epoc
   };
 }
 
-/** Requests vehicles in chunks, so that PostgreSQL serialises one while the previous one is compressed and sent. */
-async function writeResponse(
-  output: Writable,
-  transaction: Transaction,
-  envelope: Omit<PullResponse, 'vehicles'>,
-  vehicleIds: string[],
-): Promise<void> {
-  const opening = `${JSON.stringify(envelope).slice(0, -1)},"vehicles":[`;
-  // A single `end` lets the compression middleware skip a small response.
-  if (vehicleIds.length <= VEHICLES_PER_CHUNK) {
-    output.end(`${opening}${(await listVehicleDocuments(transaction, vehicleIds)).join()}]}`);
-    return;
-  }
+/** Reads a page from one snapshot. The documents of a page that exceeds one chunk are left to `writeDocuments`. */
+async function readPage(dependencies: Dependencies, snapshot: Transaction, identity: Identity, cursor?: string) {
+  const pageSize = dependencies.config.PULL_PAGE_SIZE;
+  const { member, ...head } = await requireCaller(snapshot, identity);
+  const serverTime = new Date().toISOString();
+  const { position, isReset } = resolveCursor(cursor, head, member);
+  const followsChange = position.snapshotVersion > 0 && position.snapshotVersion < head.version;
+  const transaction = followsChange ? shareQueries(dependencies, snapshot, head) : snapshot;
+  const [changedVehicles, clockEntries, settings] = await Promise.all([
+    isPositionCurrent(position, head)
+      ? []
+      : listChangedVehicles(transaction, position, pageSize + 1, !isManager(member)),
+    listClockEntries(transaction, position, head, serverTime),
+    head.settingsVersion > position.snapshotVersion ? getCachedSettings(dependencies, transaction, head) : undefined,
+  ]);
+  const { vehicleIds, ...page } = createPullPage(changedVehicles, pageSize, position, head, member);
 
-  let separator = '';
+  const envelope: Omit<PullResponse, 'vehicles'> = {
+    ...page,
+    isReset,
+    serverTime,
+    workspace: head.workspace,
+    settings: settings && redactSettings(member, settings),
+    clockEntries: clockEntries.filter((entry) => canViewClockEntry(member, entry)),
+  };
+  const documents =
+    vehicleIds.length > VEHICLES_PER_CHUNK ? undefined : await listVehicleDocuments(transaction, vehicleIds);
+  return { envelope, vehicleIds, documents, version: head.version };
+}
+
+/**
+ * Serialising vehicles is most of a large pull's cost, so chunks are read on several connections. These see later
+ * snapshots, so they omit any vehicle that changed after `version`. Returns the number of documents written.
+ */
+async function writeDocuments(
+  { database }: Dependencies,
+  { workspaceId }: Identity,
+  { vehicleIds, version }: { vehicleIds: string[]; version: number },
+  output: TextOutput,
+): Promise<number> {
+  let documentCount = 0;
   async function writeChunk(chunkIds: string[]): Promise<void> {
-    const documents = await listVehicleDocuments(transaction, chunkIds);
-    output.write(separator + documents.join());
-    separator = ',';
+    const documents = await database.read(workspaceId, (transaction) =>
+      listVehicleDocuments(transaction, chunkIds, { maxVersion: version }),
+    );
+    if (documents.length > 0) output.write((documentCount > 0 ? ',' : '') + documents.join());
+    documentCount += documents.length;
   }
-  output.write(opening);
   await Promise.all(splitIntoChunks(vehicleIds, VEHICLES_PER_CHUNK).map(writeChunk));
-  output.end(']}');
+  return documentCount;
 }
 
 /** Writes a `PullResponse` to `output` as JSON. */
-export function pullChanges(
+export async function pullChanges(
   dependencies: Dependencies,
   identity: Identity,
   cursor: string | undefined,
-  output: Writable,
+  output: TextOutput,
 ): Promise<void> {
-  const pageSize = dependencies.config.PULL_PAGE_SIZE;
+  const { envelope, documents, ...page } = await dependencies.database.readBatched(identity.workspaceId, (snapshot) =>
+    readPage(dependencies, snapshot, identity, cursor),
+  );
+  if (documents) return output.end(`{"vehicles":[${documents.join()}],${JSON.stringify(envelope).slice(1)}`);
 
-  return readAsMember(dependencies, identity, async (snapshot, { member, ...head }) => {
-    const serverTime = new Date().toISOString();
-    const { position, isReset } = resolveCursor(cursor, head, member);
-    const followsChange = position.snapshotVersion > 0 && position.snapshotVersion < head.version;
-    const transaction = followsChange ? shareQueries(dependencies, snapshot, head) : snapshot;
-    const changedVehicles = isPositionCurrent(position, head)
-      ? []
-      : await listChangedVehicles(transaction, position, pageSize + 1, !isManager(member));
-    const { vehicleIds, ...page } = createPullPage(changedVehicles, pageSize, position, head, member);
-    const clockEntries = await listClockEntries(transaction, position, head, serverTime);
-    const hasSettingsChanged = head.settingsVersion > position.snapshotVersion;
-
-    const envelope = {
-      ...page,
-      isReset,
-      serverTime,
-      workspace: head.workspace,
-      settings: hasSettingsChanged
-        ? redactSettings(member, await getCachedSettings(dependencies, transaction, head))
-        : undefined,
-      clockEntries: clockEntries.filter((entry) => canViewClockEntry(member, entry)),
-    };
-    await writeResponse(output, transaction, envelope, vehicleIds);
-  });
+  output.write('{"vehicles":[');
+  const documentCount = await writeDocuments(dependencies, identity, page, output);
+  // An omitted vehicle has a version beyond the cursor, so a later page holds it.
+  const hasMore = envelope.hasMore || documentCount < page.vehicleIds.length;
+  output.end(`],${JSON.stringify({ ...envelope, hasMore }).slice(1)}`);
 }

@@ -7,7 +7,7 @@ import { findCaller, type Caller } from '../queries/accounts';
 import type { VersionedTransaction } from '../queries/recordTable';
 import { incrementWorkspaceVersion, type WorkspaceHead } from '../queries/workspaces';
 
-async function requireCaller(transaction: Transaction, identity: Identity): Promise<Caller> {
+export async function requireCaller(transaction: Transaction, identity: Identity): Promise<Caller> {
   const caller = await findCaller(transaction, identity);
   if (!caller) throw new HttpError(401, 'unauthenticated', `uid ${identity.uid} has no active session`);
   return caller;

@@ -18,7 +18,7 @@ function indexById<T extends { id: string }>(records: readonly T[]): Map<string,
   return new Map(records.map((record) => [record.id, record]));
 }
 
-export function listChangedRecords<T extends { id: string }>(
+function listChangedRecords<T extends { id: string }>(
   previous: ReadonlyMap<string, T>,
   current: ReadonlyMap<string, T>,
 ): T[] {
@@ -42,8 +42,14 @@ export async function loadRecords(
   transaction: Transaction,
   requirements: StateRequirements,
 ): Promise<Pick<WorkspaceState, 'vehicles' | 'clockEntries'>> {
-  const addressedVehicles = await listVehicles(transaction, requirements.vehicleIds);
-  const clockEntries = await listRequiredClockEntries(transaction, requirements);
+  const [addressedVehicles, clockEntries] = await Promise.all([
+    listVehicles(
+      transaction,
+      requirements.vehicleIds,
+      requirements.needsRecentActivity ? {} : { activityEventCount: 1 },
+    ),
+    listRequiredClockEntries(transaction, requirements),
+  ]);
   const archivedRegistrations = addressedVehicles
     .filter((vehicle) => vehicle.status === 'archived')
     .map((vehicle) => vehicle.registration);
