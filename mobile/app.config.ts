@@ -107,14 +107,17 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: BRAND_COLOUR }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOUR }],
     ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
+    // App Store Connect refuses a binary that links the photo library or motion activity API without a purpose string
+    // (ITMS-90683). The next two modules link them, although the app requests neither permission.
     [
       'expo-image-picker',
       {
         cameraPermission: 'Prepline uses the camera to photograph and film damage to a vehicle.',
         microphonePermission: MICROPHONE_PURPOSE,
-        photosPermission: false,
+        photosPermission:
+          'Prepline does not read your photo library. It uses only the photos that you take in the app.',
       },
     ],
     [
@@ -124,7 +127,7 @@ const config: ExpoConfig = {
           'Prepline uses your location to record where a vehicle is parked and to guide you back to it.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: 'Prepline does not read your motion activity. It uses only your location and compass.',
       },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: MAPS_KEYS.android, iosGoogleMapsApiKey: MAPS_KEYS.ios }],

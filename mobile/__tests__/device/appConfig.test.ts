@@ -16,19 +16,29 @@ it('has one identifier on both platforms', () => {
 
 it('names icon and splash images that exist', () => {
   const [, splash] = config.plugins.find(([name]) => name === 'expo-splash-screen');
+  const [, notifications] = config.plugins.find(([name]) => name === 'expo-notifications');
   const { foregroundImage, monochromeImage } = config.android.adaptiveIcon;
-  const imagePaths = [config.icon, foregroundImage, monochromeImage, splash.image, splash.dark.image];
+  const imagePaths = [
+    config.icon,
+    foregroundImage,
+    monochromeImage,
+    splash.image,
+    splash.dark.image,
+    notifications.icon,
+  ];
 
   expect(imagePaths.filter((path) => !existsSync(join(APP_DIRECTORY, path)))).toEqual([]);
 });
 
-it('states a purpose for the camera, location and microphone only', () => {
+it('states a purpose for each protected API that the iOS binary links', () => {
   const purposes = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
 
   expect(Object.fromEntries(purposes)).toEqual({
     NSCameraUsageDescription: expect.stringMatching(/^Prepline uses the camera to/),
     NSLocationWhenInUseUsageDescription: expect.stringMatching(/^Prepline uses your location to/),
     NSMicrophoneUsageDescription: expect.stringMatching(/^Prepline uses the microphone to/),
+    NSMotionUsageDescription: expect.stringMatching(/^Prepline does not read/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Prepline does not read/),
   });
 });
 
