@@ -13,23 +13,23 @@ import { createTestDealership, TEST_PASSWORD } from '../support/createTestDealer
 
 let dealership, vehicle, backend, mediaFiles, adapters, services;
 
-const getMember = () => services.sessionStore.getState().memberServices;
-const listEntries = () => getMember().mediaQueue.store.getState().entries;
+const getMemberServices = () => services.sessionStore.getState().memberServices;
+const listEntries = () => getMemberServices().mediaQueue.store.getState().entries;
 const listServerKinds = () => dealership.getVehicle(vehicle.id).media.map((media) => media.kind);
-const syncOnce = () => getMember().syncOnce();
+const syncOnce = () => getMemberServices().syncOnce();
 const signIn = async ({ email }) =>
   services.startSession(await logIn(services.http, { email, password: TEST_PASSWORD }));
-const hangUpload = () => new Promise(() => undefined);
+const stallUpload = () => new Promise(() => undefined);
 
 function addCapture(kind, { targetVehicle = vehicle, ...fileFields } = {}) {
-  const { mediaQueue, replica } = getMember();
+  const { mediaQueue, replica } = getMemberServices();
   const target = createCaptureTarget(targetVehicle, randomUUID());
   const attachFile = async (mediaId) => (await replica.submit(attachMedia(target, mediaId, kind))).ok;
   return mediaQueue.add({ ...CAPTURED_FILES[kind], ...fileFields }, target, attachFile);
 }
 
 async function runForeground(durationMs) {
-  getMember().startForegroundWork();
+  getMemberServices().startForegroundWork();
   await jest.advanceTimersByTimeAsync(durationMs);
 }
 
@@ -75,7 +75,7 @@ describe('uploading', () => {
   it('waits until the server has accepted the draft', async () => {
     await addCapture('photo');
 
-    await getMember().mediaUploader.uploadAll();
+    await getMemberServices().mediaUploader.uploadAll();
 
     expect(mediaFiles.upload).not.toHaveBeenCalled();
   });
@@ -123,7 +123,7 @@ describe('uploading', () => {
 
   it('sends photos and voice notes while a video is stalled', async () => {
     mediaFiles.upload.mockImplementation((fileName, request) =>
-      request.fields.kind === 'video' ? hangUpload() : backend.storeUpload(fileName, request),
+      request.fields.kind === 'video' ? stallUpload() : backend.storeUpload(fileName, request),
     );
     for (const kind of ['video', 'photo', 'audio']) await addCapture(kind);
 
@@ -142,7 +142,7 @@ describe('uploading', () => {
     expect([listEntries(), mediaFiles.fileNames.size]).toMatchObject([[{ refusalCode: 'unsupported_media' }], 1]);
   });
 
-  it('marks a file that has vanished from the phone', async () => {
+  it('marks a file that is missing from the phone', async () => {
     await addCapture('photo');
     mediaFiles.fileNames.clear();
 
@@ -152,17 +152,17 @@ describe('uploading', () => {
   });
 
   it('aborts the upload of a discarded file', async () => {
-    mediaFiles.upload.mockImplementation(hangUpload);
+    mediaFiles.upload.mockImplementation(stallUpload);
     await addCapture('video');
     await runForeground(0);
 
-    await getMember().mediaQueue.remove([listEntries()[0].id]);
+    await getMemberServices().mediaQueue.remove([listEntries()[0].id]);
 
     expect(mediaFiles.upload.mock.calls[0][1].signal.aborted).toBe(true);
   });
 
   it('follows a draft that moves to the existing vehicle', async () => {
-    const { replica } = getMember();
+    const { replica } = getMemberServices();
     const duplicate = { id: randomUUID(), registration: 'LM22HWP' };
     await replica.submit(actions.checkInVehicle(duplicate.id, { registration: 'LM22HWP', siteId: dealership.siteId }));
     await addCapture('photo', { targetVehicle: duplicate });
@@ -177,7 +177,7 @@ describe('uploading', () => {
 });
 
 describe('analysis', () => {
-  const getLocalDraft = () => getMember().replica.store.getState().view.vehicles.get(vehicle.id).damageItems[0];
+  const getLocalDraft = () => getMemberServices().replica.store.getState().view.vehicles.get(vehicle.id).damageItems[0];
 
   it('is not requested for a photo', async () => {
     await addCapture('photo');

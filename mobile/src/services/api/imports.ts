@@ -14,7 +14,7 @@ export function previewStockFile(
   data.append('file', file);
   if (mapping) data.append('mapping', JSON.stringify(mapping));
   return http.request({
-    method: 'POST',
+    method: 'post',
     url: '/imports/vehicles/preview',
     headers: { 'Content-Type': 'multipart/form-data' },
     data,
@@ -23,5 +23,5 @@ export function previewStockFile(
 }
 
 export function importVehicles(http: HttpClient, data: ApiSchemas['ImportBatch']): Promise<ApiSchemas['ImportResult']> {
-  return http.request({ method: 'POST', url: '/imports/vehicles', data });
+  return http.request({ method: 'post', url: '/imports/vehicles', data });
 }

@@ -3,6 +3,6 @@ import type { HttpClient } from './createHttpClient';
 
 const LOOKUP_TIMEOUT_MS = 10_000;
 
-export function lookUpVehicle(http: HttpClient, reg: string): Promise<ApiSchemas['VehicleLookup']> {
-  return http.request({ url: '/lookup/vehicle', params: { reg }, timeout: LOOKUP_TIMEOUT_MS });
+export function lookUpVehicle(http: HttpClient, registration: string): Promise<ApiSchemas['VehicleLookup']> {
+  return http.request({ url: '/lookup/vehicle', params: { reg: registration }, timeout: LOOKUP_TIMEOUT_MS });
 }

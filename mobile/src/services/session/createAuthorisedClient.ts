@@ -48,14 +48,14 @@ export function createAuthorisedClient(
   }
 
   async function authoriseRequest<T>(send: (headers: AuthHeaders) => Promise<T>): Promise<T> {
-    const sendWith = ({ accessToken }: Tokens) => send({ Authorization: `Bearer ${accessToken}` });
+    const sendWithTokens = ({ accessToken }: Tokens) => send({ Authorization: `Bearer ${accessToken}` });
     const usedTokens = await getTokens();
     try {
-      return await sendWith(usedTokens);
+      return await sendWithTokens(usedTokens);
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
       if (tokens === usedTokens) await (refreshRequest ??= refreshTokens(usedTokens));
-      return sendWith(await getTokens());
+      return sendWithTokens(await getTokens());
     }
   }
 
