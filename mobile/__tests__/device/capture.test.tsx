@@ -2,6 +2,7 @@ import { act, render, renderHook } from '@testing-library/react-native';
 import { EventEmitter } from 'expo';
 import * as Audio from 'expo-audio';
 import { File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { useVideoPlayer } from 'expo-video';
@@ -16,6 +17,7 @@ jest.mock('expo-audio', () => ({
   useAudioPlayerStatus: jest.fn(),
   useAudioRecorder: jest.fn(),
 }));
+jest.mock('expo-image', () => ({ Image: { clearMemoryCache: jest.fn(), clearDiskCache: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -81,6 +83,23 @@ describe('camera', () => {
     expect(await camera.capture('photo')).toMatchObject({ uri: 'file:///cache/small.jpg', contentType: 'image/jpeg' });
   });
 
+  it('deletes the full-size original of a photo', async () => {
+    const original = createFile(Paths.cache, 'original.jpg');
+    mockCameraAsset({ type: 'image', uri: original.uri, width: 4032, height: 3024 });
+
+    await camera.capture('photo');
+
+    expect(original.exists).toBe(false);
+  });
+
+  it('limits a video to one minute', async () => {
+    mockCameraAsset({ type: 'video', uri: 'file:///cache/clip.mp4' });
+
+    await camera.capture('video');
+
+    expect(ImagePicker.launchCameraAsync).toHaveBeenCalledWith({ mediaTypes: 'videos', videoMaxDuration: 60 });
+  });
+
   it.each([
     ['clip.MOV', 'video/quicktime'],
     ['clip.mp4', 'video/mp4'],
@@ -114,6 +133,12 @@ describe('media files', () => {
       false,
       true,
     ]);
+  });
+
+  it('clears both image caches', async () => {
+    await captureAdapters.clearImageCache();
+
+    expect([Image.clearMemoryCache.mock.calls, Image.clearDiskCache.mock.calls]).toEqual([[[]], [[]]]);
   });
 
   it('tolerates deleting a file twice', async () => {
@@ -150,19 +175,40 @@ describe('voice recorder', () => {
       uri: file.uri,
       prepareToRecordAsync: jest.fn(),
       record: jest.fn(),
+      getStatus: () => ({ durationMillis: 3000 }),
     });
     const onFinish = jest.fn();
     Audio.useAudioRecorder.mockReturnValue(recorder);
     const { result, unmount } = renderHook(() => useVoiceRecorder(onFinish));
     await result.current.start();
     const finishRecording = (url) => recorder.emit('recordingStatusUpdate', { isFinished: true, url });
-    return { file, recorder, onFinish, finishRecording, unmount };
+    return { file, recorder, adapter: result.current, onFinish, finishRecording, unmount };
   }
 
   it('sets the audio mode that iOS requires', async () => {
     await startRecording();
 
     expect(Audio.setAudioModeAsync).toHaveBeenCalledWith({ allowsRecording: true, playsInSilentMode: true });
+  });
+
+  it('leaves the recording mode when a recording finishes', async () => {
+    const { file, finishRecording } = await startRecording();
+
+    finishRecording(file.uri);
+
+    expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+  });
+
+  it('leaves the recording mode when a recording is abandoned', async () => {
+    const { unmount } = await startRecording();
+
+    unmount();
+
+    expect(Audio.setAudioModeAsync).toHaveBeenLastCalledWith({ allowsRecording: false, playsInSilentMode: true });
+  });
+
+  it('reports silence while the recorder has no level', async () => {
+    expect((await startRecording()).adapter.getStatus()).toEqual({ durationMs: 3000, levelDb: -160 });
   });
 
   it('limits a recording to two minutes', async () => {
@@ -216,6 +262,16 @@ describe('playback', () => {
     await result.current.play();
 
     expect(player.seekTo.mock.calls).toEqual([[0]]);
+  });
+
+  it('reports a voice note that fails to load', async () => {
+    Audio.useAudioPlayer.mockReturnValue({ duration: 0, play: jest.fn() });
+    Audio.useAudioPlayerStatus.mockReturnValue({ playing: false, error: 'source error' });
+
+    const { result } = renderHook(() => useAudioPlayback({ uri: 'file:///note.m4a' }));
+    await act(() => Promise.resolve());
+
+    expect(result.current.hasFailed).toBe(true);
   });
 
   it('reports a video that fails to load', () => {

@@ -109,6 +109,14 @@ it('reports a watch that fails to start', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+it('reports a watch that fails after it has started', () => {
+  locationSensors.watchPosition(jest.fn(), listener);
+
+  Location.watchPositionAsync.mock.lastCall[2]('location is unavailable');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 it.each([
   [{ trueHeading: 90, magHeading: 91 }, 90],
   [{ trueHeading: -1, magHeading: 91 }, 91],
@@ -121,11 +129,19 @@ it.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-it('reports a null heading on a device without a compass', async () => {
+it('reports a null heading on a device whose compass fails to start', async () => {
   Location.watchHeadingAsync.mockRejectedValue(new Error('heading is unavailable'));
 
   locationSensors.watchHeading(listener);
   await flushPromises();
+
+  expect(listener).toHaveBeenCalledWith(null);
+});
+
+it('reports a null heading when the compass fails during the watch', () => {
+  locationSensors.watchHeading(listener);
+
+  Location.watchHeadingAsync.mock.lastCall[1]('heading is unavailable');
 
   expect(listener).toHaveBeenCalledWith(null);
 });

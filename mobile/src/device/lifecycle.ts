@@ -11,7 +11,14 @@ export const lifecycle: Lifecycle = {
     return () => subscription.remove();
   },
   subscribeToNetworkChange(listener) {
-    const subscription = addNetworkStateListener(() => listener());
+    // Android also emits for each change of signal strength or bandwidth, which would reset every retry delay.
+    let previousStateKey: string | undefined;
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      const stateKey = [type, isConnected, isInternetReachable].join();
+      if (stateKey === previousStateKey) return;
+      previousStateKey = stateKey;
+      listener();
+    });
     return () => subscription.remove();
   },
   subscribeToBackButton(listener) {

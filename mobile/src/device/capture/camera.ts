@@ -1,6 +1,8 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { MAX_PHOTO_EDGE_PIXELS, MAX_VIDEO_SECONDS, PHOTO_QUALITY } from '@/constants/capture';
+import { deleteIfPresent } from '../deleteIfPresent';
 import type { Camera, CapturedFile } from './types';
 
 async function compressPhoto({ uri, width, height }: ImagePickerAsset): Promise<CapturedFile> {
@@ -12,6 +14,7 @@ async function compressPhoto({ uri, width, height }: ImagePickerAsset): Promise<
   // Both hold a decoded bitmap, which would otherwise stay in memory until garbage collection.
   context.release();
   image.release();
+  deleteIfPresent(new File(uri));
   return { kind: 'photo', uri: result.uri, contentType: 'image/jpeg', extension: '.jpg' };
 }
 

@@ -1,12 +1,9 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { deleteIfPresent } from '../deleteIfPresent';
 import type { MediaFiles } from './types';
 
 const getDirectory = () => new Directory(Paths.document, 'media');
 const getFile = (fileName: string) => new File(getDirectory(), fileName);
-
-export function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
-}
 
 export const mediaFiles: MediaFiles = {
   async store(sourceUri, fileName) {

@@ -1,5 +1,6 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useCallback, useEffect, useState } from 'react';
+import { PLAYBACK_MODE } from './audioModes';
 import type { AudioPlayback, MediaSource } from './types';
 
 const END_TOLERANCE_SECONDS = 0.1;
@@ -11,7 +12,7 @@ export function useAudioPlayback(source: MediaSource): AudioPlayback {
 
   const play = useCallback(() => {
     async function startPlayer(): Promise<void> {
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+      await setAudioModeAsync(PLAYBACK_MODE);
       // A finished player stays at its end.
       if (player.duration > 0 && player.currentTime >= player.duration - END_TOLERANCE_SECONDS) await player.seekTo(0);
       player.play();

@@ -4,7 +4,8 @@ import { File } from 'expo-file-system';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo, useRef } from 'react';
 import { MAX_VOICE_SECONDS } from '@/constants/capture';
-import { deleteIfPresent } from './mediaFiles';
+import { deleteIfPresent } from '../deleteIfPresent';
+import { PLAYBACK_MODE, RECORDING_MODE } from './audioModes';
 import type { CapturedFile, VoiceRecorder } from './types';
 
 const SILENCE_DB = -160;
@@ -13,6 +14,12 @@ const RECORDING_OPTIONS: RecordingOptions = {
   directory: 'document',
   isMeteringEnabled: true,
 };
+
+/** iOS stays in the recording mode, which holds Bluetooth headphones at call quality, until another mode is set. */
+function leaveRecordingMode(): void {
+  // A failure is harmless: the next recording or playback sets its own mode.
+  void Promise.allSettled([setAudioModeAsync(PLAYBACK_MODE)]);
+}
 
 export function useVoiceRecorder(onFinish: (file: CapturedFile | null) => void): VoiceRecorder {
   // Auto-lock would end the recording during a walk round the car.
@@ -24,13 +31,16 @@ export function useVoiceRecorder(onFinish: (file: CapturedFile | null) => void):
     if (!isFinished || unfinishedUri.current === null) return;
     if (!url) deleteIfPresent(new File(unfinishedUri.current));
     unfinishedUri.current = null;
+    leaveRecordingMode();
     onFinish(url ? { kind: 'audio', uri: url, contentType: 'audio/mp4', extension: '.m4a' } : null);
   });
 
   // Nothing purges the documents directory, so an abandoned recording is deleted here.
   useEffect(
     () => () => {
-      if (unfinishedUri.current !== null) deleteIfPresent(new File(unfinishedUri.current));
+      if (unfinishedUri.current === null) return;
+      deleteIfPresent(new File(unfinishedUri.current));
+      leaveRecordingMode();
     },
     [],
   );
@@ -38,8 +48,7 @@ export function useVoiceRecorder(onFinish: (file: CapturedFile | null) => void):
   return useMemo(
     () => ({
       async start() {
-        // iOS refuses allowsRecording without playsInSilentMode.
-        await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
+        await setAudioModeAsync(RECORDING_MODE);
         // Passing the options makes iOS record to a new file.
         await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
         unfinishedUri.current = recorder.uri;

@@ -34,18 +34,23 @@ async function resolveAccess(permission: LocationPermissionResponse): Promise<Lo
   return isApproximate ? 'approximate' : 'granted';
 }
 
-/** A watch starts asynchronously, so it can be stopped before its subscription exists. */
+/**
+ * A watch starts asynchronously, so it can be stopped before its subscription exists. Android reports a failure by
+ * rejecting, and iOS through the error listener.
+ */
 function startWatch<Reading>(
-  subscribe: (listener: (reading: Reading) => void) => Promise<LocationSubscription>,
+  subscribe: (listener: (reading: Reading) => void, errorListener: () => void) => Promise<LocationSubscription>,
   onReading: (reading: Reading) => void,
   onError: () => void,
 ): () => void {
   let isStopped = false;
-  const pendingSubscription = subscribe((reading) => {
+  function handleReading(reading: Reading): void {
     if (!isStopped) onReading(reading);
-  }).catch(() => {
+  }
+  function handleError(): void {
     if (!isStopped) onError();
-  });
+  }
+  const pendingSubscription = subscribe(handleReading, handleError).catch(handleError);
   return () => {
     isStopped = true;
     void pendingSubscription.then((subscription) => subscription?.remove());
@@ -60,7 +65,7 @@ export const locationSensors: LocationSensors = {
 
   watchPosition: (onFix, onError) =>
     startWatch<LocationObject>(
-      (listener) => watchPositionAsync(WATCH_OPTIONS, listener),
+      (listener, errorListener) => watchPositionAsync(WATCH_OPTIONS, listener, errorListener),
       ({ coords: { latitude, longitude, accuracy }, timestamp }) => {
         // iOS marks an invalid coordinate with a negative accuracy.
         if (accuracy === null || accuracy < 0) return;

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { deleteIfPresent } from '../deleteIfPresent';
 import { getExportDirectory } from './getExportDirectory';
 import type { SharingAdapters } from './types';
 
@@ -21,8 +22,7 @@ export const sharingAdapters: SharingAdapters = {
     shareFile: ({ uri, name }, mimeType) => shareAsync(uri, { mimeType, dialogTitle: name }),
     async deleteCachedFiles() {
       // expo-document-picker copies each imported stock file here.
-      const pickerDirectory = new Directory(Paths.cache, 'DocumentPicker');
-      if (pickerDirectory.exists) pickerDirectory.delete();
+      deleteIfPresent(new Directory(Paths.cache, 'DocumentPicker'));
       getExportDirectory().delete();
     },
   },
