@@ -88,7 +88,7 @@ test('failed transcription', async ({ page, dealership }) => {
     fixedTranscriber.transcribeFile = transcribeFile;
   }
   await captureScreen(page, 'damage-check-failed');
-  await pressButton(page, 'Add note');
+  await pressButton(page, 'Type a note');
   await fillField(page, 'What you see', 'Both front wheels kerbed, bad crack in the windscreen');
   await pressButton(page, 'Save');
   await captureScreen(page, 'damage-check-assumed');

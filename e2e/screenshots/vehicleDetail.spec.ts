@@ -63,6 +63,15 @@ test('every warning, long names and the largest amount', async ({ page, dealersh
   await captureScreen(page, 'vehicles-edit-long-name');
 });
 
+test('a failed MOT', async ({ page, dealership }) => {
+  const { jobs } = await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['MOT'] });
+  await dealership.admin.performAction(actions.completeJob(jobs[0], 'fail'));
+  await signIn(page, dealership.admin);
+  await captureWithText(page, 'vehicles-failed-test', 'MOT failed');
+  await openVehicle(page);
+  await captureScreen(page, 'vehicles-detail-failed-test');
+});
+
 test('a vehicle becomes ready', async ({ page, dealership }) => {
   const { jobs } = await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['Workshop', 'Valet'] });
   await signIn(page, dealership.admin);

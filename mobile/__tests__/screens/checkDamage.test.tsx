@@ -67,6 +67,15 @@ describe('a draft', () => {
     expect(listDamageJobs().map((job) => job.state)).toEqual(['requested', 'requested']);
   });
 
+  it('offers to approve its jobs', async () => {
+    await openItem();
+    await press('button', 'Create 2 jobs');
+
+    await press('button', 'Approve all');
+
+    expect(listDamageJobs().map((job) => job.state)).toEqual(['approved', 'approved']);
+  });
+
   it('follows a corrected note while offline', async () => {
     const { connection } = await openItem();
     connection.isOnline = false;

@@ -68,6 +68,12 @@ it('offers Done after the last vehicle of a batch', async () => {
   expect(screen.getByRole('button', { name: 'Check in' })).toBeOnTheScreen();
 });
 
+it('asks for no site when there is only one', async () => {
+  await startCheckIn();
+
+  expect(screen.queryByRole('button', { name: /^Site/ })).toBeNull();
+});
+
 it('keeps the site for the next vehicle', async () => {
   dealership.performAction(actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null }));
   await startCheckIn();

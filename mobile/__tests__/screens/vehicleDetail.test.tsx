@@ -61,6 +61,46 @@ describe('jobs', () => {
     expect(getSavedVehicle().jobs.map(({ state }) => state)).toEqual(['approved', 'requested', 'requested']);
   });
 
+  it('lets a manager approve every planned job in one step', async () => {
+    dealership.addJob(vehicle.id, 'Bodyshop');
+    dealership.addJob(vehicle.id, 'Valet');
+    await renderVehicle();
+
+    await press('button', 'Approve all');
+
+    expect(getSavedVehicle().jobs.map(({ state }) => state)).toEqual(['approved', 'approved', 'approved']);
+  });
+
+  it('offers a process user no approval of a planned job', async () => {
+    dealership.addJob(vehicle.id, 'Valet');
+
+    await renderVehicle({ member: addValeter() });
+
+    expect(screen.getByRole('button', { name: 'Request job' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Approve job' })).toBeNull();
+  });
+
+  it('totals an actual cost in place of its estimate', async () => {
+    dealership.addJob(vehicle.id, 'Bodyshop');
+    dealership.performAction(actions.editJob(vehicle.jobs[0], { actualPence: 7250 }));
+
+    await renderVehicle();
+
+    expect(screen.getByText('£252.50')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['card', () => '/'],
+    ['page', (vehicleId) => `/vehicles/${vehicleId}`],
+  ])("shows a failed test on the vehicle's %s", async (_, getUrl) => {
+    const { id, jobs } = dealership.checkIn({ registration: 'YK71RTO', processes: ['MOT'] });
+    dealership.performAction(actions.completeJob(jobs[0], 'fail'));
+
+    await renderVehicle({ url: getUrl(id) });
+
+    expect(screen.getByText('MOT failed')).toBeOnTheScreen();
+  });
+
   it('collapses completed jobs until their summary is pressed', async () => {
     dealership.addJob(vehicle.id, 'Bodyshop');
     dealership.performAction(actions.completeJob(vehicle.jobs[0]));

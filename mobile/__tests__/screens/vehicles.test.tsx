@@ -34,6 +34,14 @@ describe('with vehicles', () => {
     vehicle = dealership.checkIn({ processes: ['Valet'] });
   });
 
+  it('shows the set-up checklist above the vehicles', async () => {
+    await renderApp(dealership);
+
+    const [firstButton] = screen.getAllByRole('button', { name: /AB12 CDE|YK71 RTO|\d of \d done/ });
+
+    expect(firstButton).toHaveTextContent(/\d of \d done/);
+  });
+
   it('searches by registration with O and 0 equal', async () => {
     await renderApp(dealership);
 

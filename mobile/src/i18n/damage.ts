@@ -71,7 +71,6 @@ export const captureStrings = {
   finishRecording: 'Tap to finish',
   saving: 'Saving',
   finishFirst: 'Finish the voice note first.',
-  typeNote: 'Type a note',
   pickOnCar: 'Pick on car',
   permissions: {
     camera: {
@@ -109,7 +108,7 @@ export const reviewStrings = {
   pickHint: 'Tap the car where the damage is.',
   reportSaved: 'Report saved',
   managerWillCheck: 'A manager checks this and creates the jobs.',
-  addNote: 'Add note',
+  addNote: 'Type a note',
   editNote: 'Edit note',
   note: 'What you see',
   notePlaceholder: 'Deep scratch rear bumper, NSF alloy kerbed',
@@ -145,7 +144,6 @@ export const reviewStrings = {
   discardMessage: 'Its note, photos and recording are removed, and no jobs are created.',
   createdTitle: 'Damage saved',
   formatJobsCreated: (count: number) => `${formatCount(count, 'job')} created`,
-  formatCreatedMessage: (estimate: string) => `Estimate ${estimate}. Work can start once it is requested and approved.`,
+  formatCreatedMessage: (estimate: string) => `Estimate ${estimate}. Work can start once it is approved.`,
   notNow: 'Not now',
-  formatJobsRequested: (count: number) => `${formatCount(count, 'job')} requested`,
 };

@@ -32,7 +32,6 @@ export const importStrings = {
   formatExample: (value: string | number) => `For example, ${value}`,
   formatUnusedColumns: (names: string[]) => `Left out: ${names.join(', ')}`,
   formatContinue: (count: number) => `Continue with ${formatCount(count, 'car')}`,
-  optionsTitle: 'Site and prep',
   preparation: 'What do these cars need?',
   alreadyReady: 'Already ready',
   alreadyReadyDetail: 'On sale now. Not counted in days to completion.',

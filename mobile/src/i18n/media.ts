@@ -14,7 +14,7 @@ const REFUSAL_MESSAGES: Record<string, string> = {
 export const mediaStrings = {
   kinds: { photo: 'Photo', audio: 'Voice note', video: 'Video' },
   queueTitle: 'Photos and recordings',
-  waiting: 'Waiting',
+  waiting: 'Not sent yet',
   sent: 'Sent',
   notSent: 'Not sent',
   uploading: 'Uploading',

@@ -183,15 +183,14 @@ export const lookupStrings = {
 export const vehicleDetailStrings = {
   editTitle: 'Edit vehicle',
   estimate: 'Estimate',
+  cost: 'Cost',
   worked: 'Worked',
-  finished: 'Finished',
+  due: 'Due',
   formatJobsTab: (count: number) => (count > 0 ? `Jobs ${count}` : 'Jobs'),
   formatDamageTab: (count: number) => (count > 0 ? `Damage ${count}` : 'Damage'),
   activityTab: 'Activity',
   detailsTab: 'Details',
   preparationRecord: 'Preparation record',
-  requestAll: 'Request all',
-  formatPlannedCount: (count: number) => `${formatCount(count, 'job')} planned`,
   formatCompletedCount: (count: number) => `${count} completed`,
   formatCancelledCount: (count: number) => `${count} cancelled`,
   move: 'Move to site',
@@ -208,6 +207,13 @@ export const vehicleDetailStrings = {
   formatArchived: (registration: string) => `${registration} archived`,
 };
 
+export const plannedJobStrings = {
+  formatSummary: (count: number, estimate: string) => `${formatCount(count, 'job')} planned · ${estimate}`,
+  formatRequest: (count: number) => (count === 1 ? 'Request job' : 'Request all'),
+  formatApprove: (count: number) => (count === 1 ? 'Approve job' : 'Approve all'),
+  formatRequested: (count: number) => `${formatCount(count, 'job')} requested`,
+};
+
 export const processStrings = {
   assign: 'Assign processes',
   formatAssign: (count: number) =>
@@ -220,6 +226,7 @@ export const processStrings = {
   alreadyAssigned: 'Already assigned',
   repeat: 'Done. Choose it to do it again.',
   needsApproval: 'Jobs need approval',
+  formatTestFailed: (name: string) => `${name} failed`,
   markDone: 'Mark done',
   remove: 'Remove from this car',
   formatRemoveTitle: (name: string) => `Remove ${name}?`,

@@ -67,13 +67,15 @@ export function ImportOptionsSheet({ vehicleCount, onConfirm }: ImportOptionsShe
     </>
   );
   return (
-    <Sheet title={importStrings.optionsTitle} footer={footer}>
-      <SelectField
-        label={vehicleStrings.site}
-        options={listSiteOptions(settings)}
-        value={siteId}
-        onChange={setSiteId}
-      />
+    <Sheet title={importStrings.title} footer={footer}>
+      {settings.sites.length > 1 && (
+        <SelectField
+          label={vehicleStrings.site}
+          options={listSiteOptions(settings)}
+          value={siteId}
+          onChange={setSiteId}
+        />
+      )}
       <Field label={importStrings.preparation}>
         <ListGroup>
           {listPreparations(settings).map((choice) => (

@@ -55,7 +55,9 @@ export function ImportReview({
         {STATUSES.map((status) => (
           <StatTile
             key={status}
-            label={importStrings.statuses[status]}
+            label={
+              rowsByStatus[status].length === 1 ? importStrings.rowStatuses[status] : importStrings.statuses[status]
+            }
             value={rowsByStatus[status].length.toLocaleString('en-GB')}
             tone={rowsByStatus[status].length > 0 ? ROW_STATUS_TONES[status] : 'secondary'}
           />

@@ -11,8 +11,10 @@ export function FieldPair({ children }: { children: ReactNode }) {
   if (width / fontScale < MIN_TWO_COLUMN_WIDTH) return <Column>{children}</Column>;
   return (
     <Row align="flex-start">
-      {Children.map(children, (field) => (
-        <Column isFlexible>{field}</Column>
+      {Children.toArray(children).map((field, index) => (
+        <Column key={index} isFlexible>
+          {field}
+        </Column>
       ))}
     </Row>
   );

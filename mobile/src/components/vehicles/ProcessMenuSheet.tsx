@@ -6,7 +6,15 @@ import { jobStrings } from '@/i18n/jobs';
 import { processStrings } from '@/i18n/vehicles';
 import { openSheet } from '@/stores/sheetStore';
 
-export function ProcessMenuSheet({ vehicle, process }: { vehicle: Vehicle; process: Process }) {
+export function ProcessMenuSheet({
+  vehicle,
+  process,
+  stateLabel,
+}: {
+  vehicle: Vehicle;
+  process: Process;
+  stateLabel: string;
+}) {
   const submitAction = useSubmitAction();
   const state = findVehicleProcess(vehicle, process.id)?.state ?? 'pending';
   const jobs = vehicle.jobs.filter((job) => job.processId === process.id);
@@ -29,7 +37,7 @@ export function ProcessMenuSheet({ vehicle, process }: { vehicle: Vehicle; proce
   return (
     <MenuSheet
       title={process.name}
-      subtitle={processStrings.states[state]}
+      subtitle={stateLabel}
       items={[
         state === 'pending' && {
           label: processStrings.modes.active,

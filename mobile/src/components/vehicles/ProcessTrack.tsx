@@ -56,7 +56,7 @@ export function ProcessTrack({ vehicle, isEditable }: { vehicle: Vehicle; isEdit
             key={process.id}
             aria-label={`${process.name}: ${stateLabel}`}
             disabled={!isEditable}
-            onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} />)}
+            onPress={() => openSheet(<ProcessMenuSheet vehicle={vehicle} process={process} stateLabel={stateLabel} />)}
             style={[styles.step, { minWidth }]}
           >
             <Row gap="xs" style={styles.rail}>

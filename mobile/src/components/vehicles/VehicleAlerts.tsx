@@ -9,6 +9,8 @@ import { archiveStrings } from '@/i18n/archive';
 import { lookupStrings } from '@/i18n/vehicles';
 import { formatTimestampDate } from '@/lib/time';
 import { listWarningBadges } from '@/lib/vehicles/vehicleBadges';
+import { findOpenRetest } from '@/lib/vehicles/vehicleJobs';
+import { FailedTestBadge } from './FailedTestBadge';
 import { HoldCard } from './HoldCard';
 import { KeyHolderBadge } from './KeyHolder';
 import { ObsoleteAdvisoryBanner } from './ObsoleteAdvisoryBanner';
@@ -19,6 +21,7 @@ export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
   const { timeZone } = useWorkspace();
   const warnings = listWarningBadges(vehicle, useToday());
   const { canManage } = useVehiclePermissions(vehicle);
+  const retest = findOpenRetest(vehicle);
   const hasMissingDetails = vehicle.make === null && vehicle.model === null && !vehicle.lookupPending;
 
   if (vehicle.archivedAt !== null) {
@@ -27,8 +30,9 @@ export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
   }
   return (
     <>
-      {(warnings.length > 0 || vehicle.keyHolderUid !== null) && (
+      {(retest || warnings.length > 0 || vehicle.keyHolderUid !== null) && (
         <Row gap="xs" isWrapping>
+          {retest && <FailedTestBadge retest={retest} />}
           <KeyHolderBadge vehicle={vehicle} />
           {warnings.map((warning) => (
             <Badge key={warning.label} {...warning} />

@@ -12,18 +12,32 @@ import { vehicleStrings } from '@/i18n/vehicles';
 import { listStepsByProgress } from '@/lib/vehicles/listStepsByProgress';
 import { getSiteName } from '@/lib/settingNames';
 import { describeRecall } from '@/lib/vehicles/vehicleBadges';
+import { findOpenRetest } from '@/lib/vehicles/vehicleJobs';
+import { FailedTestBadge } from './FailedTestBadge';
 import { HoldBadge } from './HoldBadge';
 import { KeyHolderBadge } from './KeyHolder';
 import { PriorityBadge } from './PriorityBadge';
 import { VehicleIdentity } from './VehicleIdentity';
 
+/** An active process is half filled, so that a vehicle with one process does not look finished. */
+const STEP_FILL_WIDTHS = { done: '100%', active: '50%', pending: '0%' } as const;
+
 function StepBar({ steps }: { steps: ProcessStep[] }) {
   const theme = useTheme();
-  const stepColours = { done: theme.successFill, active: theme.actionFill, pending: theme.borderStrong };
   return (
     <Row gap="xs">
-      {steps.map(({ assignment }) => (
-        <View key={assignment.id} style={[styles.step, { backgroundColor: stepColours[assignment.state] }]} />
+      {steps.map(({ assignment: { id, state } }) => (
+        <View key={id} style={[styles.step, { backgroundColor: theme.borderStrong }]}>
+          <View
+            style={[
+              styles.stepFill,
+              {
+                width: STEP_FILL_WIDTHS[state],
+                backgroundColor: state === 'done' ? theme.successFill : theme.actionFill,
+              },
+            ]}
+          />
+        </View>
       ))}
     </Row>
   );
@@ -39,6 +53,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: 
   const steps = listStepsByProgress(vehicle, settings);
   const activeSteps = steps.filter(({ assignment }) => assignment.state === 'active');
   const hold = findOpenHold(vehicle);
+  const retest = findOpenRetest(vehicle);
   const openVehicle = () => router.navigate(`/vehicles/${vehicle.id}`);
 
   return (
@@ -68,6 +83,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: 
               <ColourBadge key={process.id} label={process.name} colour={process.colour} />
             ))}
             {vehicle.status === 'checked_in' && <Badge label={vehicleStrings.noProcesses} />}
+            {retest && <FailedTestBadge retest={retest} />}
             {hasOutstandingRecall(vehicle) && <Badge {...describeRecall(vehicle.recallStatus)} />}
             <DamageDraftBadge vehicle={vehicle} />
             {hasSiteBadge && <Badge icon="site" label={getSiteName(settings, vehicle.siteId)} />}
@@ -87,6 +103,7 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 0, paddingBottom: 0 },
   summary: { gap: SPACING.md },
   step: { flex: 1, height: 6, borderRadius: RADIUS.pill },
+  stepFill: { height: '100%', borderRadius: RADIUS.pill },
   badges: { paddingVertical: SPACING.md },
   parking: { maxWidth: '45%' },
 });

@@ -36,12 +36,14 @@ export function StockFields({
   return (
     <>
       <FieldPair>
-        <SelectField
-          label={vehicleStrings.site}
-          options={siteOptions}
-          value={form.values.siteId}
-          onChange={(siteId) => form.setValue('siteId', siteId)}
-        />
+        {siteOptions.length > 1 && (
+          <SelectField
+            label={vehicleStrings.site}
+            options={siteOptions}
+            value={form.values.siteId}
+            onChange={(siteId) => form.setValue('siteId', siteId)}
+          />
+        )}
         <TextField label={labels.stockNo} {...CODE_INPUT} {...form.getTextProps('stockNo')} />
       </FieldPair>
       <FieldPair>

@@ -1,12 +1,11 @@
-import { actions, canChangeJobsIn, combineActions, type Job, type Vehicle } from '@prepline/domain';
+import type { Job, Vehicle } from '@prepline/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { JobRow } from '@/components/jobs/JobRow';
 import { AppText, Button, Icon, ListGroup, Row, Touchable } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useVehiclePermissions } from '@/hooks/vehicles/useVehiclePermissions';
-import { useMember, useSettings } from '@/hooks/useWorkspaceState';
+import { useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings as strings } from '@/i18n/vehicles';
 import { sortVehicleJobs } from '@/lib/jobs/jobLists';
@@ -27,13 +26,10 @@ function describeCollapsibleJobs(jobs: readonly Job[]): string {
 }
 
 export function VehicleJobList({ vehicle, onAddJob }: { vehicle: Vehicle; onAddJob: () => void }) {
-  const member = useMember();
-  const submitAction = useSubmitAction();
   const { canWrite } = useVehiclePermissions(vehicle);
   const jobs = sortVehicleJobs(vehicle.jobs, useSettings());
   const currentJobs = jobs.filter((job) => !isCollapsible(job));
   const collapsibleJobs = jobs.filter(isCollapsible);
-  const plannedJobs = currentJobs.filter((job) => job.state === 'planned' && canChangeJobsIn(member, job.processId));
   const [expansionOverride, setExpansionOverride] = useState<boolean>();
   const isExpanded = expansionOverride ?? currentJobs.length === 0;
   const renderJob = (job: Job) => <JobRow key={job.id} vehicle={vehicle} job={job} />;
@@ -41,16 +37,6 @@ export function VehicleJobList({ vehicle, onAddJob }: { vehicle: Vehicle; onAddJ
   return (
     <ListGroup>
       {currentJobs.map(renderJob)}
-      {canWrite && plannedJobs.length > 0 && (
-        <Row justify="space-between" isWrapping style={styles.requestRow}>
-          <AppText tone="secondary">{strings.formatPlannedCount(plannedJobs.length)}</AppText>
-          <Button
-            size="standard"
-            label={strings.requestAll}
-            onPress={() => submitAction(combineActions(...plannedJobs.map(actions.requestJob)))}
-          />
-        </Row>
-      )}
       {(canWrite || collapsibleJobs.length > 0 || jobs.length === 0) && (
         <Row justify="flex-end" style={styles.summaryRow}>
           {jobs.length === 0 && (
@@ -77,7 +63,6 @@ export function VehicleJobList({ vehicle, onAddJob }: { vehicle: Vehicle; onAddJ
 }
 
 const styles = StyleSheet.create({
-  requestRow: { paddingVertical: SPACING.sm },
   summaryRow: { minHeight: TARGET_SIZE.standard },
   toggle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, minHeight: TARGET_SIZE.standard },
 });

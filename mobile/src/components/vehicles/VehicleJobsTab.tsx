@@ -11,6 +11,7 @@ import { openSheet } from '@/stores/sheetStore';
 import { AdvisoryList } from './Advisories';
 import { BudgetCard } from './BudgetCard';
 import { KeyHolderCard } from './KeyHolder';
+import { PlannedJobsCard } from './PlannedJobsCard';
 import { VehicleJobList } from './VehicleJobList';
 
 function openAddJob(vehicle: Vehicle, process: Process | undefined): void {
@@ -58,6 +59,7 @@ export function VehicleJobsTab({ vehicle }: { vehicle: Vehicle }) {
     <>
       {canManage &&
         idleProcesses.map((process) => <IdleProcessCard key={process.id} vehicle={vehicle} process={process} />)}
+      {canWrite && <PlannedJobsCard vehicle={vehicle} />}
       <VehicleJobList vehicle={vehicle} onAddJob={() => openAddJob(vehicle, activeProcesses[0])} />
       <ParkingCard vehicle={vehicle} />
       {canWrite && <KeyHolderCard vehicle={vehicle} />}

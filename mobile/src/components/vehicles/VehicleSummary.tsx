@@ -4,7 +4,6 @@ import {
   getDueDate,
   getPrepDayNumber,
   isVehicleUnfinished,
-  sumEstimates,
   sumWorkedMs,
   type Vehicle,
 } from '@prepline/domain';
@@ -15,7 +14,8 @@ import { jobStrings } from '@/i18n/jobs';
 import { vehicleDetailStrings, vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
 import { formatPence } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { formatDuration } from '@/lib/time';
+import { formatDate, formatDuration } from '@/lib/time';
+import { sumVehicleCosts } from '@/lib/vehicles/vehicleJobs';
 import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
 import { PriorityBadge } from './PriorityBadge';
 
@@ -48,13 +48,18 @@ function DayTile({ vehicle }: { vehicle: Vehicle }) {
   const workspace = useWorkspace();
   const today = useToday();
   const endedAt = isVehicleUnfinished(vehicle) ? null : (vehicle.completedAt ?? vehicle.archivedAt);
+  const dueDate = getDueDate(vehicle, workspace);
+  // Without a sale or an agreed date, the priority badge already counts the days.
+  if (!endedAt && !vehicle.isSold && vehicle.dueDate === null)
+    return <StatTile value={formatDate(dueDate, 'd MMM')} label={vehicleDetailStrings.due} />;
+
   const dayNumber = getPrepDayNumber(
     vehicle,
     workspace,
     endedAt ? getCalendarDate(endedAt, workspace.timeZone) : today,
   );
-  const targetDays = Math.max(1, dayNumber + countCalendarDays(today, getDueDate(vehicle, workspace)));
-  const endLabel = vehicle.completedAt ? vehicleDetailStrings.finished : vehicleStrings.statuses.archived;
+  const targetDays = Math.max(1, dayNumber + countCalendarDays(today, dueDate));
+  const endLabel = vehicleStrings.statuses[vehicle.completedAt ? 'ready' : 'archived'];
   return (
     <StatTile
       value={vehicleStrings.formatDay(dayNumber)}
@@ -65,13 +70,14 @@ function DayTile({ vehicle }: { vehicle: Vehicle }) {
 
 export function VehicleStats({ vehicle }: { vehicle: Vehicle }) {
   const now = useNow();
-  const { totalPence, unpricedCount } = sumEstimates(vehicle.jobs);
+  const { totalPence, unpricedCount, hasActualCost } = sumVehicleCosts(vehicle);
+  const costLabel = hasActualCost ? vehicleDetailStrings.cost : vehicleDetailStrings.estimate;
   return (
     <Row align="stretch" isWrapping>
       <DayTile vehicle={vehicle} />
       <StatTile
         value={formatPence(totalPence)}
-        label={unpricedCount > 0 ? jobStrings.formatUnpriced(unpricedCount) : vehicleDetailStrings.estimate}
+        label={unpricedCount > 0 ? `${costLabel}\n${jobStrings.formatUnpriced(unpricedCount)}` : costLabel}
       />
       <StatTile value={formatDuration(sumWorkedMs(vehicle.timeEntries, now))} label={vehicleDetailStrings.worked} />
     </Row>

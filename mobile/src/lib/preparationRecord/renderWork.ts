@@ -14,6 +14,7 @@ import { formatPence } from '@/lib/money';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatTime, formatTimestampDate } from '@/lib/time';
+import { isJobUnpriced } from '@/lib/vehicles/vehicleJobs';
 import { createMarkup, type Markup } from './createMarkup';
 import { listCompletedJobs } from './recordContents';
 
@@ -24,19 +25,15 @@ export interface WorkSource {
   hasCosts: boolean;
 }
 
-function isUnpriced(job: Job): boolean {
-  return job.isPriceMissing && job.actualPence === null;
-}
-
 function formatCost(job: Job): string {
-  if (isUnpriced(job)) return jobStrings.noPrice;
+  if (isJobUnpriced(job)) return jobStrings.noPrice;
   const amount = formatPence(getJobCostPence(job));
   return job.actualPence === null ? recordStrings.formatEstimate(amount) : amount;
 }
 
 function formatTotalCost(jobs: Job[]): string {
   const total = formatPence(sumCommittedPence({ jobs }));
-  const unpricedCount = jobs.filter(isUnpriced).length;
+  const unpricedCount = jobs.filter(isJobUnpriced).length;
   return unpricedCount > 0 ? `${total} ${jobStrings.formatUnpriced(unpricedCount)}` : total;
 }
 

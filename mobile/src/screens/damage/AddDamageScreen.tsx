@@ -17,7 +17,7 @@ import { useIsReadOnly } from '@/hooks/useNow';
 import { useAdapters } from '@/hooks/useServices';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useIsManager } from '@/hooks/useWorkspaceState';
-import { captureStrings, damageStrings } from '@/i18n/damage';
+import { captureStrings, damageStrings, reviewStrings } from '@/i18n/damage';
 import { describeErrorCode } from '@/i18n/errors';
 import { getDamagePath } from '@/lib/damage/damageItems';
 import { createCaptureTarget } from '@/lib/damage/damageMedia';
@@ -56,7 +56,7 @@ function AddDamage({ vehicle }: { vehicle: Vehicle }) {
     openSheet(<DamageItemSheet initialFields={{ area }} onSave={saveManualDraft} />);
   const manualEntries = [
     {
-      label: captureStrings.typeNote,
+      label: reviewStrings.addNote,
       sheet: <DamageNoteSheet transcript={null} onSave={(transcript) => saveManualDraft({ transcript })} />,
     },
     { label: captureStrings.pickOnCar, sheet: <AreaSheet onSelect={openItemSheet} /> },

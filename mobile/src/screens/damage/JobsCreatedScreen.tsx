@@ -1,16 +1,15 @@
-import { actions, combineActions, isJobOpen, type Vehicle } from '@prepline/domain';
+import { isJobOpen, type Vehicle } from '@prepline/domain';
+import { BudgetForecast } from '@/components/jobs/BudgetForecast';
 import { JobRow } from '@/components/jobs/JobRow';
 import { navigateBack } from '@/components/shell/BackHeader';
-import { Button, EmptyState, ListGroup, Row } from '@/components/ui';
+import { Button, EmptyState, ListGroup } from '@/components/ui';
+import { PlannedJobButtons } from '@/components/vehicles/PlannedJobButtons';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
-import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { reviewStrings } from '@/i18n/damage';
-import { vehicleDetailStrings } from '@/i18n/vehicles';
 import { formatEstimateTotal } from '@/lib/jobs/jobText';
-import { showToast } from '@/stores/showToast';
 
-/** `isInert` is set at first, so that a double tap on "Create jobs" does not also request them. */
+/** `isInert` is set at first, so that a double tap on "Create jobs" does not also approve them. */
 export function JobsCreatedScreen({
   vehicle,
   jobIds,
@@ -20,30 +19,14 @@ export function JobsCreatedScreen({
   jobIds: readonly string[];
   isInert: boolean;
 }) {
-  const submitAction = useSubmitAction();
   const jobs = jobIds.flatMap((jobId) => vehicle.jobs.filter(({ id }) => id === jobId));
   const plannedJobs = jobs.filter((job) => job.state === 'planned' && isJobOpen(job));
-
-  async function requestJobs(): Promise<void> {
-    if (!(await submitAction(combineActions(...plannedJobs.map(actions.requestJob))))) return;
-    showToast({ message: reviewStrings.formatJobsRequested(plannedJobs.length) });
-    navigateBack();
-  }
 
   const footer =
     plannedJobs.length === 0 ? (
       <Button label={commonStrings.done} onPress={navigateBack} />
     ) : (
-      <Row isWrapping>
-        <Button isFlexible variant="secondary" label={reviewStrings.notNow} isInert={isInert} onPress={navigateBack} />
-        <Button
-          isFlexible
-          icon="send"
-          label={vehicleDetailStrings.requestAll}
-          isInert={isInert}
-          onPress={requestJobs}
-        />
-      </Row>
+      <PlannedJobButtons jobs={plannedJobs} isInert={isInert} onSubmitted={navigateBack} />
     );
 
   return (
@@ -59,6 +42,12 @@ export function JobsCreatedScreen({
           <JobRow key={job.id} vehicle={vehicle} job={job} />
         ))}
       </ListGroup>
+      {plannedJobs.length > 0 && (
+        <>
+          <BudgetForecast vehicle={vehicle} selectedJobs={plannedJobs} />
+          <Button variant="text" label={reviewStrings.notNow} onPress={navigateBack} />
+        </>
+      )}
     </VehicleScreenFrame>
   );
 }
