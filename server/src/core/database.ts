@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { SetupError, type Config } from './config';
 import { createKeyedBatcher } from './createKeyedBatcher';
@@ -74,6 +75,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
   // Transactions queue per workspace before taking a connection, so that one workspace cannot exhaust the pool.
   const limitReads = createKeyedLimit(Math.ceil(config.DATABASE_POOL_SIZE / 2));
   const limitWrites = createKeyedLimit(1);
+  // The rest of the pool is left to writes, which must not queue behind the pulls that they cause.
+  const limitAllReads = pLimit(Math.ceil(config.DATABASE_POOL_SIZE * 0.7));
 
   async function runTransaction<T>(workspaceId: string, beginSql: string, body: TransactionBody<T>): Promise<T> {
     const client = await pool.connect();
@@ -103,7 +106,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
   }
 
   const read: Database['read'] = (workspaceId, body) =>
-    limitReads(workspaceId, () => runTransaction(workspaceId, BEGIN_READ_SQL, body));
+    limitReads(workspaceId, () => limitAllReads(() => runTransaction(workspaceId, BEGIN_READ_SQL, body)));
 
   return {
     pool,

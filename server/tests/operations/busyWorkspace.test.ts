@@ -40,3 +40,16 @@ it('serves one workspace while another has more slow reads than the pool has con
 
   expect((await other.checkIn()).registration).toBe('AB12CDE');
 });
+
+it('accepts a write while several workspaces have more slow reads than the pool has connections', async () => {
+  const [writer, ...readers] = await Promise.all(Array.from({ length: POOL_SIZE + 1 }, () => createDealership(server)));
+  let finishReads;
+  const slowResult = new Promise((resolve) => (finishReads = resolve));
+  const reads = readers.map(({ workspaceId }) => server.dependencies.database.read(workspaceId, () => slowResult));
+  onTestFinished(async () => {
+    finishReads();
+    await Promise.all(reads);
+  });
+
+  expect(await writer.admin.push(buildCheckIn(writer, 'AB12CDE'))).toMatchObject([{ status: 200 }]);
+});
