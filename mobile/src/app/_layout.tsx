@@ -1,2 +1,2 @@
 export { RootLayout as default } from '@/screens/layouts/RootLayout';
-export { CrashScreen as ErrorBoundary } from '@/screens/layouts/CrashScreen';
+export { RootErrorBoundary as ErrorBoundary } from '@/screens/layouts/RootErrorBoundary';
