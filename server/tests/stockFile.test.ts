@@ -28,6 +28,7 @@ describe('the same stock list gives the same vehicles', () => {
     ['with a byte-order mark and CRLF', buildCsv(ROWS, { bom: true, record_delimiter: 'windows' })],
     ['as Unicode text', Buffer.from(`\uFEFF${buildCsv(ROWS, { delimiter: '\t' })}`, 'utf16le')],
     ['below a title', buildCsv([['Stock'], ['North Motors, Leeds'], [], ...ROWS], { delimiter: ';' })],
+    ['below a title that starts like a BMP file', buildCsv([['BMW Leeds stock'], ...ROWS])],
     ['with blank rows', buildCsv([HEADER, [], FORD, ['', '', ''], CITROEN])],
     ['with a totals row', buildCsv([...ROWS, ['Total', '', '', '', '42,160']])],
     ['with a count in the registration column', buildCsv([...ROWS, ['2 cars']])],
@@ -45,6 +46,8 @@ describe('the same stock list gives the same vehicles', () => {
         ROWS,
       ),
     ],
+    ['as XLSX after an empty copy of the sheet', buildXlsx([HEADER], ROWS)],
+    ['as the last of 10 XLSX sheets', buildXlsx(...Array(9).fill([['Notes']]), ROWS)],
     ['as XLSX with formatting down to the last row', buildXlsx(`${buildRowsXml(ROWS)}<row r="1048576"/>`)],
   ])('%s', async (_name, content) => {
     expect(await parseRows(content)).toMatchObject([
@@ -175,6 +178,10 @@ describe('a file that cannot be read', () => {
     ['is an XLS workbook', Buffer.from('d0cf11e0a1b11ae10000', 'hex'), 422, 'old XLS workbook'],
     ['is binary', 'Reg\n\0\0', 422, 'not readable text'],
     ['is a truncated workbook', buildXlsx(ROWS).subarray(0, 900), 422, 'damaged or incomplete'],
+    ['has a second stock sheet', buildXlsx([HEADER, FORD], [HEADER, ['A1 BCD']]), 422, 'more than one sheet'],
+    ['continues on a sheet without headings', buildXlsx([HEADER, FORD], [CITROEN]), 422, 'more than one sheet'],
+    ['has a sheet of unregistered cars', buildXlsx(ROWS, [['VIN'], ['WF0XXXGCDX1234567']]), 422, 'more than one sheet'],
+    ['has 11 sheets', buildXlsx(ROWS, ...Array(10).fill([['Notes']])), 413, 'more than 10 sheets'],
     ['has 5,001 vehicles', buildCsv(buildStockRows(5001)), 413, 'more than 5,000 rows'],
     ['expands beyond the limit', buildXlsx(' '.repeat(41 * 1024 * 1024)), 413, 'far more than a stock list'],
     [

@@ -74,7 +74,3 @@ export function findHeader(rows: readonly TableRow[]): { index: number; score: n
   const score = Math.max(0, ...scores);
   return { index: scores.indexOf(score), score };
 }
-
-export function hasRegistrationHeader(rows: readonly TableRow[]): boolean {
-  return detectMapping(rows[findHeader(rows).index]?.cells ?? []).registration !== undefined;
-}

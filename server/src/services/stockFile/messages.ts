@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH, MAX_STOCK_FILE_MEGABYTES, MAX_STOCK_ROWS } from '@prepline/domain';
 import { HttpError } from '../../core/HttpError';
+import { MAX_SHEET_COUNT } from './table';
 
 // These messages quote rows and cells that only the server has read, so the app shows them as they are.
 
@@ -16,6 +17,9 @@ export const fileMessages = {
   tooManyBytes: `The file is larger than ${MAX_STOCK_FILE_MEGABYTES} MB. Delete the columns you do not need, or split it.`,
   tooManyRows: `The file has more than ${MAX_STOCK_ROWS.toLocaleString('en-GB')} rows. Split it and import each part.`,
   tooManyCells: 'The file holds far more than a stock list. Copy just the stock rows and columns into a new file.',
+  tooManySheets: `The workbook has more than ${MAX_SHEET_COUNT} sheets. Copy just the stock list into a new file.`,
+  severalStockSheets:
+    'The workbook lists vehicles on more than one sheet. Save each sheet that you need as its own CSV UTF-8 file, and import them one at a time.',
   damaged: `The file is damaged or incomplete. ${SAVE_AGAIN}`,
   notText: `The file is not readable text. ${SAVE_AGAIN}`,
   legacyWorkbook: 'This is an old XLS workbook, or it has a password. Save it as XLSX or CSV without a password.',

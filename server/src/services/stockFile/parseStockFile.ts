@@ -8,9 +8,11 @@ import { parseRegistration } from './parseCell';
 import { parseStockRow, type TableLayout } from './parseStockRow';
 import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
+import { selectStockSheet } from './selectStockSheet';
 import { MAX_COLUMN_COUNT, type TableRow } from './table';
 
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
+const TEXT_DOCUMENT_EXTENSIONS = ['pdf', 'rtf', 'xml'];
 const SUMMARY_LABEL =
   /^((grand |sub[ -]?)?totals?|count|average|page \d+|end of report|\d+ (vehicles|cars|records))\b/i;
 
@@ -20,8 +22,10 @@ async function readTable(bytes: Buffer): Promise<TableRow[]> {
   });
   // The UTF-16 byte-order mark of Excel's "Unicode Text" is also the signature of MP1 audio.
   if (!fileType || fileType.ext === 'mp1') return readDelimitedText(bytes);
-  if (WORKBOOK_EXTENSIONS.includes(fileType.ext)) return readWorkbook(bytes);
+  if (WORKBOOK_EXTENSIONS.includes(fileType.ext)) return selectStockSheet(readWorkbook(bytes));
   if (fileType.ext === 'cfb') throw new StockFileError(422, fileMessages.legacyWorkbook);
+  // Text can start with a binary format's signature, as "BMW stock" does with BMP's, but holds no NUL.
+  if (!bytes.includes(0) && !TEXT_DOCUMENT_EXTENSIONS.includes(fileType.ext)) return readDelimitedText(bytes);
   throw new StockFileError(422, fileMessages.formatWrongType(fileType.ext));
 }
 

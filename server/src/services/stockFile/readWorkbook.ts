@@ -2,14 +2,12 @@ import { buffer } from 'node:stream/consumers';
 import { zipSync } from 'fflate';
 import { readSheet, SheetNotFoundError, type Row } from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
-import { hasRegistrationHeader } from './headers';
 import { fileMessages, StockFileError } from './messages';
-import { hasContent, normaliseCell, type TableRow } from './table';
+import { hasContent, MAX_SHEET_COUNT, normaliseCell, type TableRow } from './table';
 
 const MAX_EXPANDED_BYTES = 40 * 1024 * 1024;
 const MAX_PART_COUNT = 1000;
 const MAX_CELL_COUNT = 2_000_000;
-const MAX_SEARCHED_SHEET_COUNT = 5;
 
 /** Captures the column letters and row number of `<row r="7">` and `<c r="AB7">`. */
 const CELL_REFERENCE = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*?[\s:])?r\s*=\s*["']([A-Z]*)([^"'<>]*)/g;
@@ -54,28 +52,28 @@ function formatCell(value: Row[number]): string {
   return value instanceof Date ? value.toISOString().slice(0, 10) : normaliseCell(String(value ?? ''));
 }
 
-async function readSheetRows(workbook: Buffer, sheetNumber: number): Promise<TableRow[]> {
-  return (await readSheet(workbook, sheetNumber))
-    .map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
-    .filter((row) => hasContent(row.cells));
-}
-
-/** Prefers the first sheet with a registration heading, because a cover or summary sheet often precedes it. */
-async function readStockSheet(workbook: Buffer): Promise<TableRow[]> {
+/** Returns undefined when the workbook has fewer sheets than `sheetNumber`. */
+async function readSheetRows(workbook: Buffer, sheetNumber: number): Promise<TableRow[] | undefined> {
   try {
-    for (let sheetNumber = 1; sheetNumber <= MAX_SEARCHED_SHEET_COUNT; sheetNumber++) {
-      const rows = await readSheetRows(workbook, sheetNumber);
-      if (hasRegistrationHeader(rows)) return rows;
-    }
+    return (await readSheet(workbook, sheetNumber))
+      .map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
+      .filter((row) => hasContent(row.cells));
   } catch (error) {
-    if (!(error instanceof SheetNotFoundError)) throw error;
+    if (error instanceof SheetNotFoundError) return undefined;
+    throw error;
   }
-  return readSheetRows(workbook, 1);
 }
 
-export async function readWorkbook(bytes: Buffer): Promise<TableRow[]> {
+/** Yields the rows of one sheet at a time, so that the caller need not hold every sheet in memory. */
+export async function* readWorkbook(bytes: Buffer): AsyncGenerator<TableRow[]> {
   try {
-    return await readStockSheet(await expandWorkbook(bytes));
+    const workbook = await expandWorkbook(bytes);
+    for (let sheetNumber = 1; ; sheetNumber++) {
+      const rows = await readSheetRows(workbook, sheetNumber);
+      if (!rows) return;
+      if (sheetNumber > MAX_SHEET_COUNT) throw new StockFileError(413, fileMessages.tooManySheets);
+      yield rows;
+    }
   } catch (cause) {
     throw cause instanceof StockFileError ? cause : new StockFileError(422, fileMessages.damaged, { cause });
   }

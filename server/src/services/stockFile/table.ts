@@ -1,4 +1,5 @@
 export const MAX_COLUMN_COUNT = 500;
+export const MAX_SHEET_COUNT = 10;
 
 /** A row with at least one cell that is not blank. */
 export interface TableRow {
