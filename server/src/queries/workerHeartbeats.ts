@@ -23,6 +23,26 @@ export async function unlockDeadWorkerPools(pool: Queryable): Promise<number> {
   return rows.length;
 }
 
+/**
+ * A claim can commit while its response is lost, which leaves a task locked by a live pool that never runs it.
+ * graphile-worker unlocks only whole pools, so a pool is skipped while it holds any other lock. Returns the pool count.
+ */
+export async function unlockLostClaims(
+  pool: Queryable,
+  workerPoolIds: readonly string[],
+  runningTaskIds: readonly string[],
+): Promise<number> {
+  const { rows } = await pool.query(
+    `SELECT graphile_worker.force_unlock_workers(ARRAY[locked_by])
+       FROM graphile_worker.jobs
+      WHERE locked_by = ANY($1)
+      GROUP BY locked_by
+     HAVING bool_and(locked_at < now() - make_interval(secs => $2) AND id <> ALL($3))`,
+    [workerPoolIds, HEARTBEAT_TIMEOUT_SECONDS, runningTaskIds],
+  );
+  return rows.length;
+}
+
 export async function deleteExpiredHeartbeats(pool: Queryable): Promise<void> {
   await pool.query('DELETE FROM worker_heartbeats WHERE expires_at < now()');
 }

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { Logger, parseCronItems, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
 import type { Dependencies } from '../dependencies';
 import { TASKS } from '.';
-import { startHeartbeat } from './startHeartbeat';
+import { startHeartbeat, type WorkerActivity } from './startHeartbeat';
 import type { TaskDefinition } from './types';
 
 const WORKER_CONCURRENCY = 6;
@@ -44,25 +44,40 @@ function startRunner(
   });
 }
 
+function trackActivity(events: WorkerEvents): WorkerActivity {
+  const activity: WorkerActivity = { poolIds: [], runningTaskIds: new Set() };
+  events.on('pool:create', ({ workerPool }) => activity.poolIds.push(workerPool.id));
+  events.on('job:start', ({ job }) => activity.runningTaskIds.add(job.id));
+  events.on('job:complete', ({ job }) => activity.runningTaskIds.delete(job.id));
+  return activity;
+}
+
+async function stopRunners(runners: Runner[]): Promise<void> {
+  // `stop` rejects for a runner that has already stopped.
+  await Promise.allSettled(runners.map((runner) => runner.stop()));
+}
+
 /** CPU-bound tasks get a runner of their own, so that a backlog of recordings delays no mail or look-up. */
 export async function startWorker(dependencies: Dependencies): Promise<Worker> {
-  const workerPoolIds: string[] = [];
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:create', ({ workerPool }) => workerPoolIds.push(workerPool.id));
-
+  const activity = trackActivity(events);
   const ioBoundTasks = TASKS.filter((task) => !task.isCpuBound);
   const cpuBoundTasks = TASKS.filter((task) => task.isCpuBound);
-  const runners = [
-    await startRunner(dependencies, events, ioBoundTasks, WORKER_CONCURRENCY),
-    await startRunner(dependencies, events, cpuBoundTasks, dependencies.config.TRANSCRIPTION_CONCURRENCY),
-  ];
-  const stopHeartbeat = await startHeartbeat(dependencies, workerPoolIds);
+
+  const runners: Runner[] = [];
+  try {
+    runners.push(await startRunner(dependencies, events, ioBoundTasks, WORKER_CONCURRENCY));
+    runners.push(await startRunner(dependencies, events, cpuBoundTasks, dependencies.config.TRANSCRIPTION_CONCURRENCY));
+  } catch (error) {
+    await stopRunners(runners);
+    throw error;
+  }
+  const stopHeartbeat = await startHeartbeat(dependencies, activity);
 
   return {
     stopped: Promise.race(runners.map((runner) => runner.promise)),
     async stop() {
-      // `stop` rejects for a runner that has already stopped.
-      await Promise.allSettled(runners.map((runner) => runner.stop()));
+      await stopRunners(runners);
       stopHeartbeat();
     },
   };
