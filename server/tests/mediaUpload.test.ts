@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { request as createRequest } from 'node:http';
 import { actions, MAX_MEDIA_BYTES } from '@prepline/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { inspectUpload } from '../src/services/inspectUpload';
 import { sendRequest } from './support/apiClient';
 import { buildForm, buildPhoto, buildRecording, createMediaScenario, listStoredFileNames } from './support/media';
 import { startTestServer } from './support/startTestServer';
@@ -164,6 +166,18 @@ describe('a refused upload', () => {
 
     expect((await scenario.admin.request('POST', '/media', form)).status).toBe(409);
   });
+});
+
+it('reports an unwritable thumbnail as a storage failure, and not as a corrupt photo', async () => {
+  const { mediaStorage, logger } = server.dependencies;
+
+  const inspection = mediaStorage.withTemporaryDirectory(async (directory) => {
+    await writeFile(`${directory}/upload`, photo);
+    await mkdir(`${directory}/upload.jpg`);
+    return inspectUpload(`${directory}/upload`, 'photo', logger);
+  });
+
+  await expect(inspection).rejects.toMatchObject({ code: 'EISDIR' });
 });
 
 describe('after the trial ends', () => {

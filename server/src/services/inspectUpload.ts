@@ -1,10 +1,10 @@
-import { stat } from 'node:fs/promises';
+import { stat, writeFile } from 'node:fs/promises';
 import { MAX_MEDIA_BYTES, type MediaKind } from '@prepline/domain';
 import { HttpError } from '../core/HttpError';
 import type { Logger } from '../core/logger';
 import { CONTENT_TYPES, detectContentType } from '../providers/mediaFiles/detectContentType';
 import { isContainerComplete } from '../providers/mediaFiles/isContainerComplete';
-import { writePhotoThumbnail, writeVideoThumbnail } from '../providers/mediaFiles/thumbnails';
+import { createPhotoThumbnail, createVideoThumbnail } from '../providers/mediaFiles/thumbnails';
 
 export function requireSizeWithinLimit(kind: MediaKind, sizeBytes: number): void {
   if (sizeBytes > MAX_MEDIA_BYTES[kind])
@@ -13,6 +13,18 @@ export function requireSizeWithinLimit(kind: MediaKind, sizeBytes: number): void
 
 function createCorruptFileError(contentType: string, cause?: unknown): HttpError {
   return new HttpError(415, 'unsupported_media', `file is a truncated or unreadable ${contentType}`, { cause });
+}
+
+async function createThumbnail(path: string, kind: MediaKind, contentType: string, logger: Logger) {
+  if (kind === 'audio') return undefined;
+  try {
+    return await (kind === 'photo' ? createPhotoThumbnail : createVideoThumbnail)(path);
+  } catch (error) {
+    if (kind === 'photo') throw createCorruptFileError(contentType, error);
+    // ffmpeg is optional, and a phone may play a codec that it cannot decode.
+    logger.warn({ err: error }, 'video thumbnail failed');
+    return undefined;
+  }
 }
 
 /** Checks the size, format and completeness of a temporary file, and writes its thumbnail beside it. */
@@ -26,16 +38,11 @@ export async function inspectUpload(path: string, kind: MediaKind, logger: Logge
     throw new HttpError(415, 'unsupported_media', `file of kind ${kind} must be one of ${formats}`);
   }
   if (kind !== 'photo' && !(await isContainerComplete(path, contentType))) throw createCorruptFileError(contentType);
-  if (kind === 'audio') return { contentType, sizeBytes };
 
+  const thumbnail = await createThumbnail(path, kind, contentType, logger);
+  if (!thumbnail) return { contentType, sizeBytes };
+  // Written apart from decoding, so that a full disk is an outage that the phone retries, and not a corrupt file.
   const thumbnailPath = `${path}.jpg`;
-  try {
-    await (kind === 'photo' ? writePhotoThumbnail : writeVideoThumbnail)(path, thumbnailPath);
-    return { contentType, sizeBytes, thumbnailPath };
-  } catch (error) {
-    if (kind === 'photo') throw createCorruptFileError(contentType, error);
-    // ffmpeg is optional, and a phone may play a codec that it cannot decode.
-    logger.warn({ err: error }, 'video thumbnail failed');
-    return { contentType, sizeBytes };
-  }
+  await writeFile(thumbnailPath, thumbnail, { flush: true });
+  return { contentType, sizeBytes, thumbnailPath };
 }

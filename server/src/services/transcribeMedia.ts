@@ -62,12 +62,10 @@ async function startAttempt(transaction: VersionedTransaction, mediaId: string) 
   return { media, attemptCount: transcription.attemptCount };
 }
 
-async function runTranscriber({ transcriber, mediaStorage, logger }: Dependencies, media: Media) {
+async function runTranscriber({ transcriber, mediaStorage, logger }: Dependencies, media: Media, directory: string) {
   try {
     if (!transcriber) throw new Error('ffmpeg, pocketsphinx_batch or SPEECH_MODEL_DIRECTORY is missing');
-    const transcript = await mediaStorage.withTemporaryDirectory((directory) =>
-      transcriber.transcribeFile(mediaStorage.getPath(media.storageKey), directory),
-    );
+    const transcript = await transcriber.transcribeFile(mediaStorage.getPath(media.storageKey), directory);
     return { status: 'done', transcript: transcript.slice(0, MAX_NOTE_LENGTH) } satisfies Transcription;
   } catch (error) {
     logger.error({ err: error, mediaId: media.id }, 'transcription failed');
@@ -75,14 +73,16 @@ async function runTranscriber({ transcriber, mediaStorage, logger }: Dependencie
   }
 }
 
-export async function transcribeMedia(
+async function runAttempt(
   dependencies: Dependencies,
   { workspaceId, mediaId }: TranscribeTaskPayload,
+  directory: string,
 ): Promise<void> {
   const attempt = await writeAsSystem(dependencies, workspaceId, (transaction) => startAttempt(transaction, mediaId));
   if (!attempt) return;
   const { media, attemptCount } = attempt;
-  const result = attemptCount > MAX_ATTEMPT_COUNT ? FAILED_TRANSCRIPTION : await runTranscriber(dependencies, media);
+  const result =
+    attemptCount > MAX_ATTEMPT_COUNT ? FAILED_TRANSCRIPTION : await runTranscriber(dependencies, media, directory);
 
   await writeAsSystem(dependencies, workspaceId, async (transaction) => {
     await finishTranscription(transaction, mediaId, result);
@@ -90,4 +90,9 @@ export async function transcribeMedia(
     // Wakes the waiting request even when no damage item holds the recording.
     await notifyChange(transaction);
   });
+}
+
+/** Throws before counting an attempt while media storage is unwritable, so that the queue retries. */
+export function transcribeMedia(dependencies: Dependencies, payload: TranscribeTaskPayload): Promise<void> {
+  return dependencies.mediaStorage.withTemporaryDirectory((directory) => runAttempt(dependencies, payload, directory));
 }

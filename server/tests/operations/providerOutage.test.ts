@@ -58,3 +58,19 @@ it.each([
   await uploadRecording();
   expect((await scenario.downloadFile(`/media/${mediaId}`)).status).toBe(200);
 });
+
+it('transcribes a recording once media storage is writable again', async () => {
+  const [api, worker] = await Promise.all([
+    startApi({ ANALYSIS_WAIT_SECONDS: '1' }),
+    startWorker({ STUB_TRANSCRIPT: 'dent on the roof' }, 'stubbedWorker'),
+  ]);
+  const scenario = await createMediaScenario(api);
+  const { draftId, mediaId } = await scenario.addVoiceDraft();
+  const unblockDirectory = await blockMediaSubdirectory('tmp');
+  await scenario.analyseMedia(mediaId);
+  await worker.waitForLog('EEXIST');
+
+  await unblockDirectory();
+
+  await expect.poll(() => scenario.getDamageItem(draftId)).toMatchObject({ aiStatus: 'done' });
+});

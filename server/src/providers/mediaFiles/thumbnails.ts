@@ -11,15 +11,16 @@ const limitFrameExtraction = pLimit(2);
 sharp.cache(false);
 
 /** Decodes the whole image, so it rejects for a truncated one. */
-export async function writePhotoThumbnail(photoPath: string, outputPath: string): Promise<void> {
-  await sharp(photoPath, { failOn: 'error', autoOrient: true, limitInputPixels: MAX_PHOTO_PIXELS })
+export function createPhotoThumbnail(photoPath: string): Promise<Buffer> {
+  return sharp(photoPath, { failOn: 'error', autoOrient: true, limitInputPixels: MAX_PHOTO_PIXELS })
     .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 75 })
-    .toFile(outputPath);
+    .toBuffer();
 }
 
-export async function writeVideoThumbnail(videoPath: string, outputPath: string): Promise<void> {
-  const framePath = join(dirname(outputPath), 'frame.jpg');
+/** Writes an intermediate file beside `videoPath`, which must be in a temporary directory. */
+export async function createVideoThumbnail(videoPath: string): Promise<Buffer> {
+  const framePath = join(dirname(videoPath), 'frame.jpg');
   await limitFrameExtraction(() => extractFirstFrame(videoPath, framePath));
-  await writePhotoThumbnail(framePath, outputPath);
+  return createPhotoThumbnail(framePath);
 }
