@@ -60,6 +60,12 @@ it('ends the hold when the vehicle becomes ready', () => {
   expect(getOpenHold()).toBeUndefined();
 });
 
+it('names no actor for a hold that ends because the vehicle is ready', () => {
+  scenario.performAction(scenario.manager, actions.completeJob(vehicle.jobs[0]));
+
+  expect(scenario.getVehicle(vehicle).activityEvents.find(({ type }) => type === 'hold_ended').actorUid).toBeNull();
+});
+
 it('ends the hold when the vehicle is archived', () => {
   scenario.performAction(scenario.manager, actions.archiveVehicle(vehicle.id));
 

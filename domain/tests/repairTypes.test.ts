@@ -35,6 +35,7 @@ it.each([
   ['minor', 'worn', 'offside_rear_tyre', 'tyre'],
   ['major', 'broken', 'windscreen', 'glass repair'],
   ['minor', 'crack', 'nearside_headlight', 'part replacement'],
+  ['moderate', 'crack', 'offside_mirror', 'part replacement'],
   ['minor', 'missing', 'offside_mirror', 'part replacement'],
   ['minor', 'stain', 'rear_seats', 'deep clean'],
   ['minor', 'scuff', 'steering_wheel', 'interior repair'],

@@ -60,6 +60,10 @@ describe('send back', () => {
 describe('test result', () => {
   beforeEach(() => checkIn(['MOT', 'Valet']));
 
+  it('is required to complete the job', () => {
+    expect(scenario.attemptAction(scenario.manager, actions.completeJob(job)).code).toBe('invalid_operation');
+  });
+
   it('adds a retest after a fail', () => {
     completeJob(job, 'fail');
 
@@ -70,6 +74,30 @@ describe('test result', () => {
     completeJob(job, 'fail');
 
     expect(scenario.getProcessStates(vehicle)).toEqual({ MOT: 'active', Valet: 'pending' });
+  });
+
+  it('starts the process of a repair that is added after a fail', () => {
+    completeJob(job, 'fail');
+
+    scenario.addJob(vehicle, 'Workshop');
+
+    expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'active', MOT: 'active', Valet: 'pending' });
+  });
+
+  it('keeps a queued process queued when it gets a job after a fail', () => {
+    completeJob(job, 'fail');
+
+    scenario.addJob(vehicle, 'Valet');
+
+    expect(scenario.getProcessStates(vehicle)).toEqual({ MOT: 'active', Valet: 'pending' });
+  });
+
+  it('does not advance when a repair finishes before the retest', () => {
+    completeJob(job, 'fail');
+
+    completeJob(scenario.addJob(vehicle, 'Workshop', { state: 'requested' }));
+
+    expect(scenario.getProcessStates(vehicle)).toEqual({ Workshop: 'done', MOT: 'active', Valet: 'pending' });
   });
 
   it('advances when the retest passes', () => {

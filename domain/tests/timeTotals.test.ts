@@ -57,6 +57,12 @@ it('counts an open entry up to the present', () => {
   expect(getClockedHours([buildClockEntry('2027-11-08T08:00:00Z', null)], '2027-11-08')).toBe(4);
 });
 
+it('counts 08:00:50 to 16:30:10 as 8.5 hours', () => {
+  const entry = buildClockEntry('2027-11-01T08:00:50Z', '2027-11-01T16:30:10Z');
+
+  expect(getClockedHours([entry], '2027-11-01')).toBe(8.5);
+});
+
 it('counts overlapping clock entries once', () => {
   const entries = [
     buildClockEntry('2027-11-01T08:00:00Z', '2027-11-01T13:00:00Z'),

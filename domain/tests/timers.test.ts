@@ -14,7 +14,7 @@ beforeEach(() => {
 const getShift = () => [...scenario.getState().clockEntries.values()][0];
 const getEntries = () => scenario.getVehicle(vehicle).timeEntries;
 
-function startAndWait(minuteCount) {
+function runTimer(minuteCount) {
   scenario.performAction(valeter, actions.startJob(job));
   return scenario.advanceMinutes(minuteCount);
 }
@@ -50,17 +50,17 @@ it('requests a planned job on start when no approval is required', () => {
 });
 
 it('sums the entries of a job without its pauses', () => {
-  startAndWait(20);
+  runTimer(20);
   scenario.performAction(valeter, actions.pauseTimer());
   scenario.advanceMinutes(30);
-  startAndWait(5);
+  runTimer(5);
 
   expect(sumWorkedMs(getEntries(), scenario.getNow())).toBe(25 * 60_000);
 });
 
 it('pauses the running job when another starts', () => {
   const secondJob = scenario.addJob(vehicle, 'Valet');
-  const now = startAndWait(10);
+  const now = runTimer(10);
 
   scenario.performAction(valeter, actions.startJob(secondJob));
 
@@ -70,7 +70,7 @@ it('pauses the running job when another starts', () => {
 it("closes every member's timer on completion", () => {
   scenario.performAction(scenario.secondValeter, actions.clockIn(scenario.siteId));
   scenario.performAction(scenario.secondValeter, actions.startJob(job));
-  const now = startAndWait(10);
+  const now = runTimer(10);
 
   scenario.performAction(valeter, actions.completeJob(job));
 
@@ -78,7 +78,7 @@ it("closes every member's timer on completion", () => {
 });
 
 it('pauses the running job on clock-out', () => {
-  const now = startAndWait(10);
+  const now = runTimer(10);
 
   scenario.performAction(valeter, actions.clockOut(getShift().id));
 
@@ -86,7 +86,7 @@ it('pauses the running job on clock-out', () => {
 });
 
 it('never ends a timer before its start', () => {
-  startAndWait(10);
+  runTimer(10);
 
   scenario.performAction(valeter, actions.pauseTimer(job.id, addMs(START_TIME, -60_000)));
 
@@ -139,7 +139,7 @@ it('keeps the original values, author and reason of a correction', () => {
 });
 
 it('rejects a correction that ends before it starts', () => {
-  const now = startAndWait(10);
+  const now = runTimer(10);
 
   const correction = actions.correctTimeEntry(getEntries()[0], { start: now, end: START_TIME, reason: 'Typo' });
 

@@ -11,11 +11,11 @@ export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const DELETED_MEMBER_NAME = 'Former team member';
 
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(254).check(z.email());
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_NAME_LENGTH);
-export const currentPasswordSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_NAME_LENGTH);
+const currentPasswordSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 /** Ignores case, spaces and hyphens. */
-export const oneTimeCodeSchema = z
+const oneTimeCodeSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
   .length(CODE_LENGTH);

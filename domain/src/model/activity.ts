@@ -48,7 +48,7 @@ export const activityEventSchema = z.object({
     'actual_cost_changed',
     'time_corrected',
   ]),
-  /** Null for changes that the server makes on a schedule. */
+  /** Null for automatic changes: scheduled archiving, and the end of a hold when the vehicle becomes ready. */
   actorUid: idSchema.nullable(),
   occurredAt: timestampSchema,
   details: z

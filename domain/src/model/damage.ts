@@ -84,7 +84,7 @@ export const classifiedDamageSchema = z.object({
   isSeverityAssumed: z.boolean(),
 });
 
-export const damageSuggestionSchema = classifiedDamageSchema.extend({ id: idSchema });
+const damageSuggestionSchema = classifiedDamageSchema.extend({ id: idSchema });
 
 /** A draft until `confirmedAt` is set; confirming creates the job that shares its id. */
 export const damageItemSchema = z.object({
@@ -100,6 +100,7 @@ export const damageItemSchema = z.object({
   mediaIds: idListSchema.max(MAX_PHOTOS_PER_ITEM + 1),
   source: z.enum(['photo', 'voice', 'video', 'manual']),
   aiStatus: z.enum(['queued', 'processing', 'done', 'failed']),
+  /** Classified when the transcription finishes, and not updated by later edits of `transcript`. */
   suggestions: z.array(damageSuggestionSchema),
   createdAt: timestampSchema,
   createdBy: idSchema,

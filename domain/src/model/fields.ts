@@ -17,7 +17,7 @@ export function createTextSchema(maxLength: number) {
 }
 
 /** Blank input is stored as null. */
-export function createOptionalTextSchema(maxLength: number) {
+function createOptionalTextSchema(maxLength: number) {
   return createTextSchema(maxLength)
     .nullable()
     .overwrite((text) => text || null);

@@ -45,7 +45,7 @@ export const siteSchema = z.object({
   lng: longitudeSchema.nullable(),
 });
 
-export const roleSchema = z.enum(['admin', 'manager', 'process_user']);
+const roleSchema = z.enum(['admin', 'manager', 'process_user']);
 
 export const memberSchema = z.object({
   uid: idSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, noteSchema, timestampSchema } from './fields';
 
-export const timeCorrectionSchema = z.object({
+const timeCorrectionSchema = z.object({
   previousStart: timestampSchema,
   previousEnd: timestampSchema.nullable(),
   reason: noteSchema,

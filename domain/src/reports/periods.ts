@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dateSchema } from '../model';
 import { addCalendarDays, countCalendarDays, getEarlier, getLater, getWeekStartDate } from '../rules';
 
-export const MAX_REPORT_DAYS = 366;
+const MAX_REPORT_DAYS = 366;
 
 /** Both calendar dates are inclusive. */
 export interface ReportPeriod {

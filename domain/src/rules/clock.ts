@@ -16,7 +16,7 @@ export function isClockEntryFlagged(
   return entry.outAt === null ? exceedsShiftLimit(entry.inAt, now) : entry.needsCorrection;
 }
 
-export function listMemberClockEntries(entries: Iterable<ClockEntry>, uid: string): ClockEntry[] {
+function listMemberClockEntries(entries: Iterable<ClockEntry>, uid: string): ClockEntry[] {
   return Array.from(entries).filter((entry) => entry.uid === uid);
 }
 

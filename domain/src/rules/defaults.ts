@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { severitySchema, type Settings, type SignUpInput, type Workspace } from '../model';
+import { deriveId } from './derivedIds';
 import { addMs } from './timestamps';
 import { TRIAL_DAYS } from './trial';
-import { deriveId } from './derivedIds';
 
 const PROCESSES = [
   { name: 'Workshop', colour: '#0284c7', requiresApproval: false },

@@ -7,6 +7,7 @@ export * from './derivedIds';
 export * from './intervals';
 export * from './jobs';
 export * from './lookup';
+export * from './mentions';
 export * from './prices';
 export * from './processArchiving';
 export * from './processes';

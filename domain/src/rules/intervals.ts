@@ -4,7 +4,7 @@ export interface Interval {
 }
 
 /** Returns disjoint intervals in ascending order, so that overlapping entries never count twice. */
-export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
+function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   const merged: Interval[] = [];
   for (const { startMs, endMs } of [...intervals].sort((first, second) => first.startMs - second.startMs)) {
     const previous = merged[merged.length - 1];

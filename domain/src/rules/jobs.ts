@@ -4,7 +4,7 @@ import { canChangeJobsIn, isManager, type MemberScope } from './access';
 import { findVehicleProcess, findProcess } from './processes';
 import { getElapsedMs } from './timestamps';
 
-export const UNDO_WINDOW_MS = 10 * millisecondsInMinute;
+const UNDO_WINDOW_MS = 10 * millisecondsInMinute;
 
 export type StartBlocker = 'forbidden' | 'approval_required' | 'process_not_active';
 
@@ -48,6 +48,17 @@ export function canCompleteJob(member: MemberScope, job: Job): boolean {
 export function canUndoCompletion(member: MemberScope, job: Job, now: string): boolean {
   if (job.completedAt === null) return false;
   return isManager(member) || (job.completedBy === member.uid && getElapsedMs(job.completedAt, now) <= UNDO_WINDOW_MS);
+}
+
+/** True while an active process has the open retest of a failed test. */
+export function isAwaitingRetest(vehicle: Vehicle): boolean {
+  return vehicle.jobs.some(
+    (job) =>
+      job.sourceJobId !== null &&
+      isJobOpen(job) &&
+      findVehicleProcess(vehicle, job.processId)?.state === 'active' &&
+      vehicle.jobs.some((source) => source.id === job.sourceJobId && source.testResult === 'fail'),
+  );
 }
 
 export function findOpenTimer(vehicles: Iterable<Vehicle>, uid: string): OpenTimer | undefined {

@@ -11,7 +11,7 @@ function fillEmptyFields(vehicle: Vehicle, lookup: VehicleLookup): Vehicle {
 }
 
 /** True when a test job passed after the last manual edit of the test fields, which makes the stored ones obsolete. */
-export function hasNewerTestPass(vehicle: Vehicle): boolean {
+function hasNewerTestPass(vehicle: Vehicle): boolean {
   const { testExpiry = '', testStatus = '' } = vehicle.fieldUpdatedAt;
   return vehicle.jobs.some(
     ({ testResult, completedAt }) =>

@@ -14,6 +14,7 @@ export function getAreaGroup(area: DamageArea): AreaGroup {
 
 interface SuggestionRule {
   group?: AreaGroup;
+  areas?: DamageArea[];
   damageTypes?: DamageType[];
   severity?: Severity;
   repairType: DefaultRepairType;
@@ -26,6 +27,7 @@ const SUGGESTION_RULES: SuggestionRule[] = [
   { damageTypes: ['stain'], repairType: 'deep clean' },
   { group: 'glass', repairType: 'glass repair' },
   { damageTypes: ['broken', 'missing'], repairType: 'part replacement' },
+  { areas: ['nearside_mirror', 'offside_mirror'], damageTypes: ['crack'], repairType: 'part replacement' },
   { group: 'light', repairType: 'part replacement' },
   { group: 'wheel', repairType: 'alloy refurb' },
   { group: 'interior', repairType: 'interior repair' },
@@ -41,6 +43,7 @@ export function suggestRepairType(area: DamageArea, damageType: DamageType, seve
   const matchingRule = SUGGESTION_RULES.find(
     (rule) =>
       (rule.group ?? group) === group &&
+      (rule.areas?.includes(area) ?? true) &&
       (rule.severity ?? severity) === severity &&
       (rule.damageTypes?.includes(damageType) ?? true),
   );

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ClockEntry, TimeEntry } from '../model';
 import { addCalendarDays, getDayStart } from './calendar';
 import { exceedsShiftLimit, isClockEntryFlagged } from './clock';
@@ -10,14 +11,24 @@ export function createDaysInterval(date: string, dayCount: number, timeZone: str
   return createInterval(getDayStart(date, timeZone), getDayStart(addCalendarDays(date, dayCount), timeZone));
 }
 
+function truncateToMinuteMs(timestamp: string): number {
+  return Math.floor(Date.parse(timestamp) / millisecondsInMinute) * millisecondsInMinute;
+}
+
+/** A shift counts from and to the whole minutes that a timesheet shows, so that its rows add up. */
+export function createShiftInterval({ inAt, outAt }: Pick<ClockEntry, 'inAt' | 'outAt'>, now: string): Interval {
+  return {
+    startMs: truncateToMinuteMs(inAt),
+    endMs: outAt === null ? Date.parse(now) : truncateToMinuteMs(outAt),
+  };
+}
+
 /** Flagged entries are excluded until a manager corrects them. */
 export function listClockedIntervals(
   entries: readonly Pick<ClockEntry, 'inAt' | 'outAt' | 'needsCorrection'>[],
   now: string,
 ): Interval[] {
-  return entries
-    .filter((entry) => !isClockEntryFlagged(entry, now))
-    .map((entry) => createInterval(entry.inAt, entry.outAt ?? now));
+  return entries.filter((entry) => !isClockEntryFlagged(entry, now)).map((entry) => createShiftInterval(entry, now));
 }
 
 /** A timer that ran beyond the shift limit was left on, so it is excluded like the shift around it. */

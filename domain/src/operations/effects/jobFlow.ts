@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH, type ActivityEvent, type Job, type Vehicle } from '../../model';
-import { deriveId, getLater, isApprovalRequired } from '../../rules';
+import { deriveId, findVehicleProcess, getLater, isApprovalRequired, isAwaitingRetest } from '../../rules';
 import { upsertRecord } from '../records';
 import type { HandlerContext } from '../types';
 import { appendActivity, describeJob } from './activity';
-import { ensureProcessUnfinished, finishProcessIfComplete, reverseProcessFinish } from './processFlow';
+import { ensureProcessUnfinished, finishProcessIfComplete, reverseProcessFinish, startProcess } from './processFlow';
 import { closeTimers } from './timers';
 
 type NewJobFields = Pick<Job, 'id' | 'vehicleId' | 'processId' | 'title'> & Partial<Job>;
@@ -55,7 +55,13 @@ export function saveJob(
 }
 
 export function addJob(vehicle: Vehicle, context: HandlerContext, job: Job): Vehicle {
-  return ensureProcessUnfinished(saveJob(vehicle, context, job, 'job_added'), context, job.processId);
+  const updatedVehicle = saveJob(vehicle, context, job, 'job_added');
+  // A repair for a failed test must not queue behind the retest, which waits for that repair.
+  const processState = findVehicleProcess(vehicle, job.processId)?.state;
+  const isRepair = isAwaitingRetest(vehicle) && (processState === undefined || processState === 'done');
+  return isRepair
+    ? startProcess(updatedVehicle, context, job.processId)
+    : ensureProcessUnfinished(updatedVehicle, context, job.processId);
 }
 
 export function requestJob(vehicle: Vehicle, context: HandlerContext, job: Job): Vehicle {

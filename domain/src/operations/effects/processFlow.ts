@@ -1,5 +1,13 @@
 import type { Vehicle, VehicleProcess } from '../../model';
-import { deriveId, findNextProcess, findVehicleProcess, getLater, hasActiveProcess, isJobOpen } from '../../rules';
+import {
+  deriveId,
+  findNextProcess,
+  findVehicleProcess,
+  getLater,
+  hasActiveProcess,
+  isAwaitingRetest,
+  isJobOpen,
+} from '../../rules';
 import { upsertRecord } from '../records';
 import type { HandlerContext } from '../types';
 import { appendActivity } from './activity';
@@ -46,11 +54,11 @@ function startNextProcess(vehicle: Vehicle, context: HandlerContext, finishedPro
   return nextProcess ? startProcess(vehicle, context, nextProcess.id, finishedProcessId) : vehicle;
 }
 
-export function startNextProcessIfIdle(vehicle: Vehicle, context: HandlerContext): Vehicle {
+function startNextProcessIfIdle(vehicle: Vehicle, context: HandlerContext): Vehicle {
   return hasActiveProcess(vehicle) ? vehicle : startNextProcess(vehicle, context, null);
 }
 
-export function queueProcess(vehicle: Vehicle, context: HandlerContext, processId: string): Vehicle {
+function queueProcess(vehicle: Vehicle, context: HandlerContext, processId: string): Vehicle {
   const queuedVehicle = startNextProcessIfIdle(resetToPending(vehicle, processId), context);
   const isStillPending = findVehicleProcess(queuedVehicle, processId)?.state === 'pending';
   return isStillPending ? appendActivity(queuedVehicle, context, 'process_queued', { processId }) : queuedVehicle;
@@ -71,7 +79,8 @@ export function finishProcess(vehicle: Vehicle, context: HandlerContext, process
   const finishedVehicle = appendActivity(markProcessDone(vehicle, context, processId), context, 'process_done', {
     processId,
   });
-  return startNextProcess(finishedVehicle, context, processId);
+  // After the repairs for a failed test, the retest comes next.
+  return isAwaitingRetest(finishedVehicle) ? finishedVehicle : startNextProcess(finishedVehicle, context, processId);
 }
 
 /** Auto-advance: called whenever a job of the process stops being open. */

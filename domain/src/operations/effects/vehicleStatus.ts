@@ -26,7 +26,9 @@ export function updateDerivedFields(vehicle: Vehicle, source: ChangeSource): Veh
   if (!hasBecomeReady) return updatedVehicle;
 
   const completedAt = vehicle.completedAt ?? getLater(vehicle.checkedInAt, source.timestamp);
-  return appendActivity(endOpenHold({ ...updatedVehicle, completedAt }, source), source, 'vehicle_ready');
+  // The release has no actor, because whoever finished the last job did not decide it.
+  const releasedVehicle = endOpenHold({ ...updatedVehicle, completedAt }, { ...source, uid: null });
+  return appendActivity(releasedVehicle, source, 'vehicle_ready');
 }
 
 export function archiveVehicle(vehicle: Vehicle, source: ChangeSource): Vehicle {

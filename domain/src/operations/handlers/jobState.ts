@@ -45,6 +45,8 @@ export function changeJobState(vehicle: Vehicle, context: HandlerContext, job: J
     return decideJob(vehicle, context, job, rejectReason);
   }
   if (state === 'completed' && canCompleteJob(context.member, job)) {
+    if (job.asksTestResult && testResult === null)
+      throw new RejectionError('invalid_operation', `testResult must be pass or fail to complete jobId ${job.id}`);
     return completeJob(vehicle, context, job, job.asksTestResult ? testResult : null);
   }
   const skipsApproval = !isJobApproved(job) && (state === 'in_progress' || state === 'completed');
