@@ -1,4 +1,5 @@
-import { actions } from '@prepline/domain';
+import { randomUUID } from 'node:crypto';
+import { actions, combineActions } from '@prepline/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { sendResetMail } from '../src/services/mail';
 import { endTrial, observeEventStream } from './support/accountRequests';
@@ -6,23 +7,28 @@ import { sendRequest } from './support/apiClient';
 import { buildSignUpInput, createDealership } from './support/createDealership';
 import { startTestServer } from './support/startTestServer';
 
-let server, dealership, valeter;
+let server, dealership, valeter, vehicle;
 beforeAll(async () => {
   server = await startTestServer({ providers: { mailer: { sendMail: vi.fn() } } });
 });
 beforeEach(async () => {
   dealership = await createDealership(server);
   valeter = await dealership.addMember('process_user', { processes: ['Valet'] });
-  const vehicle = await dealership.checkIn({ processes: ['Valet'] });
+  vehicle = await dealership.checkIn({ processes: ['Valet'] });
   await valeter.performAction(actions.clockIn(dealership.siteId));
   await valeter.performAction(actions.startJob(vehicle.jobs[0]));
-  await sendResetMail(server.dependencies, valeter.email);
+  await sendResetMail(server.dependencies, { email: valeter.email, requestId: randomUUID() });
 });
 afterAll(() => server.stop());
 
 const deleteAccount = (member, password = member.password) => member.request('POST', '/account/delete', { password });
 const deleteWorkspace = (member, password = member.password) =>
   member.request('POST', '/workspace/delete', { password });
+
+function mentionValeter(displayName) {
+  const comment = { text: `Mats please @${displayName}`, mentionedUids: [valeter.uid] };
+  return dealership.admin.performAction(actions.addComment(vehicle.id, comment));
+}
 
 async function listTablesContaining(text) {
   const { rows } = await server.executeSql(`SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'`);
@@ -54,6 +60,29 @@ describe('account deletion', () => {
     await deleteAccount(valeter);
 
     expect(await listTablesContaining(valeter.email)).toEqual([]);
+  });
+
+  it('leaves the name in no table after a mention that is too old for a pull', async () => {
+    await valeter.performAction(actions.updateMember(valeter.uid, { displayName: 'Priya Nair' }));
+    await mentionValeter('Priya Nair');
+    await dealership.admin.performAction(
+      combineActions(...Array(30).fill(actions.addComment(vehicle.id, { text: 'Later' }))),
+    );
+
+    await deleteAccount(valeter);
+
+    expect(await listTablesContaining('Priya Nair')).toEqual([]);
+  });
+
+  it('sends an anonymised mention to phones that hold the comment', async () => {
+    await valeter.performAction(actions.pauseTimer());
+    await mentionValeter('Vicky Shaw');
+    const { cursor } = await dealership.admin.pull();
+
+    await deleteAccount(valeter);
+
+    const [{ activityEvents }] = (await dealership.admin.pull(cursor)).vehicles;
+    expect(activityEvents.at(-1).details.text).toBe('Mats please @Former team member');
   });
 
   it.each(['credentials', 'refresh_tokens'])("deletes the member's rows in %s", async (tableName) => {

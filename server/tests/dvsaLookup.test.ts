@@ -62,11 +62,11 @@ beforeEach(async () => {
   dealership = await createDealership(server);
 });
 
-const lookUp = () => dealership.admin.request('GET', '/lookup/vehicle?reg=ab12%20cde');
+const lookUpVehicle = () => dealership.admin.request('GET', '/lookup/vehicle?reg=ab12%20cde');
 const parseTests = (...motTests) => parseDvsaVehicle({ ...FOCUS, motTests }, TODAY);
 
 it('returns the check-in fields', async () => {
-  expect((await lookUp()).body).toMatchObject({
+  expect((await lookUpVehicle()).body).toMatchObject({
     make: 'FORD',
     model: 'FOCUS',
     colour: 'BLUE',
@@ -77,7 +77,7 @@ it('returns the check-in fields', async () => {
 });
 
 it('sends the normalised registration, the API key and a client-credentials token', async () => {
-  await lookUp();
+  await lookUpVehicle();
 
   expect(vehicleRequests).toMatchObject([
     { registration: 'AB12CDE', 'x-api-key': 'key', authorization: `Bearer token-${tokenRequests.length}` },
@@ -91,8 +91,8 @@ it('sends the normalised registration, the API key and a client-credentials toke
 });
 
 it('reuses a token until it expires', async () => {
-  await lookUp();
-  await lookUp();
+  await lookUpVehicle();
+  await lookUpVehicle();
 
   expect(vehicleRequests[1].authorization).toBe(vehicleRequests[0].authorization);
 });
@@ -100,7 +100,7 @@ it('reuses a token until it expires', async () => {
 it('retries with a new token when the provider reports it expired', async () => {
   queuedResponses.push([403, { errorCode: 'MOTH-FB-02' }]);
 
-  expect((await lookUp()).status).toBe(200);
+  expect((await lookUpVehicle()).status).toBe(200);
   expect(vehicleRequests[1].authorization).not.toBe(vehicleRequests[0].authorization);
 });
 
@@ -113,7 +113,7 @@ it.for([
 ])('maps status %i with %s to %s', async ([status, errorCode, expectedCode]) => {
   queuedResponses.push([status, { errorCode }]);
 
-  expect((await lookUp()).body.code).toBe(expectedCode);
+  expect((await lookUpVehicle()).body.code).toBe(expectedCode);
 });
 
 it('fills a pending vehicle after an outage ends', async () => {
@@ -137,7 +137,7 @@ it('reports that look-up is not configured on a server without DVSA settings', a
   onTestFinished(unconfiguredServer.stop);
   dealership = await createDealership(unconfiguredServer);
 
-  expect(await lookUp()).toMatchObject({ status: 503, body: { code: 'lookup_not_configured' } });
+  expect(await lookUpVehicle()).toMatchObject({ status: 503, body: { code: 'lookup_not_configured' } });
 });
 
 it.for([

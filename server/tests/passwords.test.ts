@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { actions } from '@prepline/domain';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { sendResetMail } from '../src/services/mail';
@@ -89,6 +90,14 @@ describe('password reset', () => {
     expect(await resetPassword(code)).toMatchObject(INVALID_CODE);
   });
 
+  it('issues a new code after the previous one was used', async () => {
+    await resetPassword(await receiveResetCode());
+
+    await requestCode(member.email);
+
+    expect((await resetPassword((await smtp.waitForMessage(member.email, 1)).code)).status).toBe(200);
+  });
+
   it('refuses a code after 30 minutes', async () => {
     const code = await receiveResetCode();
 
@@ -106,7 +115,7 @@ describe('password reset', () => {
   it('sends no mail to a deactivated member', async () => {
     await deactivateMember();
 
-    await sendResetMail(server.dependencies, member.email);
+    await sendResetMail(server.dependencies, { email: member.email, requestId: randomUUID() });
 
     expect(smtp.listMessages(member.email)).toEqual([]);
   });
@@ -117,6 +126,50 @@ describe('password reset', () => {
     await deactivateMember();
 
     expect(await resetPassword(code)).toMatchObject(INVALID_CODE);
+  });
+});
+
+describe('a repeated reset mail task', () => {
+  let payload, code;
+  const repeatTask = () => sendResetMail(server.dependencies, payload);
+
+  beforeEach(async () => {
+    payload = { email: member.email, requestId: randomUUID() };
+    await sendResetMail(server.dependencies, payload);
+    [{ code }] = smtp.listMessages(member.email);
+  });
+
+  it('sends nothing once the code is used', async () => {
+    await resetPassword(code);
+
+    await repeatTask();
+
+    expect(smtp.listMessages(member.email)).toHaveLength(1);
+  });
+
+  it('does not restore a code that a password change revoked', async () => {
+    await changePassword();
+
+    await repeatTask();
+
+    expect(await resetPassword(code)).toMatchObject(INVALID_CODE);
+  });
+
+  it('keeps the count of wrong attempts', async () => {
+    await Promise.all(Array.from({ length: 4 }, () => resetPassword('0000-0000')));
+
+    await repeatTask();
+
+    await resetPassword('0000-0000');
+    expect(await resetPassword(code)).toMatchObject(INVALID_CODE);
+  });
+
+  it('renews a code that expired while the task was waiting', async () => {
+    await server.executeSql('UPDATE one_time_codes SET expires_at = now() WHERE email = $1', [member.email]);
+
+    await repeatTask();
+
+    expect((await resetPassword(code)).status).toBe(200);
   });
 });
 

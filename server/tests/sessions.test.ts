@@ -9,10 +9,10 @@ afterAll(() => server.stop());
 beforeEach(async () => void ({ admin } = await createDealership(server)));
 afterEach(() => void vi.useRealTimers());
 
-const post = (path, body) => sendRequest(server.url, 'POST', path, body);
-const refreshSession = (refreshToken) => post('/auth/refresh', { refreshToken });
+const postJson = (path, body) => sendRequest(server.url, 'POST', path, body);
+const refreshSession = (refreshToken) => postJson('/auth/refresh', { refreshToken });
 const failLogins = (email, count) =>
-  Promise.all(Array.from({ length: count }, () => post('/auth/login', { email, password: 'wrong' })));
+  Promise.all(Array.from({ length: count }, () => postJson('/auth/login', { email, password: 'wrong' })));
 
 it('starts a 14-day trial at sign-up', async () => {
   const { createdAt, trialEndsAt } = (await admin.pull()).workspace;
@@ -21,14 +21,14 @@ it('starts a 14-day trial at sign-up', async () => {
 });
 
 it('refuses an email that another workspace uses, in any case', async () => {
-  expect(await post('/auth/signup', { ...buildSignUpInput(), email: admin.email.toUpperCase() })).toMatchObject({
+  expect(await postJson('/auth/signup', { ...buildSignUpInput(), email: admin.email.toUpperCase() })).toMatchObject({
     status: 409,
     body: { code: 'email_in_use' },
   });
 });
 
 it('names the field of an invalid sign-up', async () => {
-  expect(await post('/auth/signup', { ...buildSignUpInput(), password: 'short' })).toMatchObject({
+  expect(await postJson('/auth/signup', { ...buildSignUpInput(), password: 'short' })).toMatchObject({
     status: 422,
     body: { message: expect.stringMatching(/^password: /) },
   });
@@ -76,7 +76,7 @@ it('refuses a refresh token once its successor is used', async () => {
 });
 
 it('revokes both tokens at sign-out', async () => {
-  await post('/auth/logout', { refreshToken: admin.refreshToken });
+  await postJson('/auth/logout', { refreshToken: admin.refreshToken });
 
   expect([
     (await refreshSession(admin.refreshToken)).status,
@@ -93,7 +93,7 @@ it('limits an account to 10 failed logins', async () => {
 it("lets a colleague behind the same address sign in after another's failed logins", async () => {
   await failLogins(buildSignUpInput().email, 30);
 
-  expect((await post('/auth/login', admin)).status).toBe(200);
+  expect((await postJson('/auth/login', admin)).status).toBe(200);
 });
 
 it('names the limit when a body exceeds 1 MB', async () => {

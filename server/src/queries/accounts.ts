@@ -53,8 +53,3 @@ export async function deleteCredential(transaction: Transaction, uid: string): P
     uid,
   ]);
 }
-
-/** Precedes sign-in, so it runs outside any workspace. Replaces a queued `taskName` task for the same email. */
-export async function enqueueAccountTask(pool: Queryable, taskName: string, email: string): Promise<void> {
-  await pool.query('SELECT enqueue_task($1, $2, $3, 0, now())', [taskName, { email }, `${taskName}/${email}`]);
-}

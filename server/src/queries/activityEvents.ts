@@ -19,3 +19,13 @@ export async function listActivityEventsBefore(
   );
   return rows;
 }
+
+export async function listCommentsMentioning(transaction: Transaction, uid: string): Promise<ActivityEvent[]> {
+  const { rows } = await transaction.query<ActivityEvent>(
+    `SELECT ${VEHICLE_CHILD_TABLES.activityEvents.selectList}
+       FROM activity_events
+      WHERE workspace_id = $1 AND type = 'comment' AND (details -> 'mentionedUids')::jsonb ? $2`,
+    [transaction.workspaceId, uid],
+  );
+  return rows;
+}

@@ -64,16 +64,16 @@ export async function findVehicle(transaction: Transaction, vehicleId: string): 
   return vehicle;
 }
 
-export async function listVehicleIdsByRegistration(
+export async function listActiveVehiclesByRegistration(
   transaction: Transaction,
   registrations: readonly string[],
-): Promise<string[]> {
+): Promise<Pick<Vehicle, 'id' | 'registration'>[]> {
   if (registrations.length === 0) return [];
-  const { rows } = await transaction.query<{ id: string }>(
-    `SELECT id FROM vehicles WHERE workspace_id = $1 AND status <> 'archived' AND registration = ANY($2)`,
+  const { rows } = await transaction.query<Pick<Vehicle, 'id' | 'registration'>>(
+    `SELECT id, registration FROM vehicles WHERE workspace_id = $1 AND status <> 'archived' AND registration = ANY($2)`,
     [transaction.workspaceId, registrations],
   );
-  return rows.map((row) => row.id);
+  return rows;
 }
 
 export async function listVehicleIdsInProcesses(

@@ -11,7 +11,7 @@ import { describeRoute } from './describeRoute';
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().max(200) });
 
-export const sessionSchema = z
+const sessionSchema = z
   .object({ uid: idSchema, workspaceId: idSchema, accessToken: z.string(), refreshToken: z.string() })
   .meta({ id: 'Session' });
 

@@ -1,16 +1,16 @@
-import { authRoutes } from './auth';
-import { healthRoutes } from './health';
-import { lookupRoutes } from './lookup';
 import { accountRoutes } from './account';
 import { activityRoutes } from './activity';
 import { archiveRoutes } from './archive';
+import { authRoutes } from './auth';
 import { damageRoutes } from './damage';
 import { exportRoutes } from './exports';
+import { healthRoutes } from './health';
 import { importRoutes } from './imports';
+import { lookupRoutes } from './lookup';
 import { mediaRoutes } from './media';
 import { reportRoutes } from './reports';
-import { teamRoutes } from './team';
 import { syncRoutes } from './sync';
+import { teamRoutes } from './team';
 
 export const ROUTE_DESCRIPTIONS = [
   ...authRoutes,

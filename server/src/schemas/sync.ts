@@ -14,7 +14,7 @@ import { z } from 'zod';
 import { describeRoute } from './describeRoute';
 
 export const vehicleResponseSchema = vehicleSchema.meta({ id: 'Vehicle' });
-export const clockEntryResponseSchema = clockEntrySchema.meta({ id: 'ClockEntry' });
+const clockEntryResponseSchema = clockEntrySchema.meta({ id: 'ClockEntry' });
 
 /** Elements stay unparsed here: a malformed operation gets its own 422 result and does not fail the batch. */
 export const pushEnvelopeSchema = z.object({ operations: z.array(z.unknown()).max(MAX_PUSH_OPERATIONS) });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   actions,
+  anonymiseMentions,
   applyOperations,
   createOperations,
   DELETED_MEMBER_NAME,
@@ -15,11 +16,16 @@ import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { deleteCredential } from '../queries/accounts';
+import { listCommentsMentioning } from '../queries/activityEvents';
+import { deleteMemberCodes } from '../queries/oneTimeCodes';
+import { upsertRecords, type VersionedTransaction } from '../queries/recordTable';
 import { getSettings } from '../queries/settings';
 import { enqueueTasks } from '../queries/tasks';
+import { listVehicles, saveVehicles } from '../queries/vehicles';
+import { VEHICLE_CHILD_TABLES } from '../queries/vehicleTables';
 import { deleteWorkspaceRows } from '../queries/workspaceLifecycle';
 import { notifyAccessRevoked } from '../queries/workspaces';
-import { confirmPassword, revokeAccess } from './passwords';
+import { confirmPassword } from './passwords';
 import { requireAdmin, writeAsMember } from './transactions';
 import { loadRecords, saveState } from './workspaceState';
 
@@ -34,6 +40,17 @@ function anonymiseMember(member: Member): Member {
   return { ...member, email: null, displayName: DELETED_MEMBER_NAME, active: false };
 }
 
+/** `members` must still hold the name of `uid`. */
+async function anonymiseComments(transaction: VersionedTransaction, uid: string, members: Member[]): Promise<void> {
+  const comments = await listCommentsMentioning(transaction, uid);
+  const anonymisedComments = comments.map((comment) => anonymiseMentions(comment, uid, members));
+  await upsertRecords(transaction, VEHICLE_CHILD_TABLES.activityEvents, anonymisedComments);
+
+  // Saving raises each vehicle's version, so that phones replace their copy of the comments.
+  const vehicles = await listVehicles(transaction, [...new Set(comments.map((comment) => comment.vehicleId))]);
+  await saveVehicles(transaction, vehicles, vehicles);
+}
+
 /** The member row stays, anonymised, because the work history refers to its uid. */
 export async function deleteAccount(dependencies: Dependencies, identity: Identity, password: string): Promise<void> {
   const { uid } = identity;
@@ -46,13 +63,14 @@ export async function deleteAccount(dependencies: Dependencies, identity: Identi
     const members = state.settings.members.map((member) => (member.uid === uid ? anonymiseMember(member) : member));
     if (!hasActiveAdmin(members)) throw new HttpError(409, 'last_admin', `uid ${uid} is the only active admin`);
 
-    // Codes are found by the member's email, so access is revoked before the email is erased.
-    await revokeAccess(transaction, uid);
+    // Codes are found by the member's email, so they are deleted before `saveState` erases it and ends the sessions.
+    await deleteMemberCodes(transaction, uid);
     await deleteCredential(transaction, uid);
     await saveState(transaction, state, {
       ...closeOpenEntries(state, context),
       settings: { ...state.settings, members },
     });
+    await anonymiseComments(transaction, uid, state.settings.members);
   });
 }
 

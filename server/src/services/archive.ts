@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { addMs, archiveVehicle, canViewVehicle, isWorkspaceReadOnly, type Vehicle } from '@prepline/domain';
+import { addMs, archiveVehicle, isWorkspaceReadOnly, type Vehicle } from '@prepline/domain';
 import { millisecondsInDay } from 'date-fns/constants';
 import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { listArchivedVehicles, listIdleReadyVehicleIds } from '../queries/archive';
-import { findVehicle, listVehicles, saveVehicles } from '../queries/vehicles';
+import { listVehicles, saveVehicles } from '../queries/vehicles';
 import { listWorkspaceIds, notifyChange } from '../queries/workspaces';
 import type { ArchivePage, ArchiveQuery } from '../schemas/archive';
+import { requireVisibleVehicle } from './requireVisibleVehicle';
 import { readAsMember, writeAsSystem } from './transactions';
 
 const PAGE_SIZE = 50;
@@ -33,9 +34,8 @@ export function getArchivedVehicle(
   vehicleId: string,
 ): Promise<Vehicle> {
   return readAsMember(dependencies, identity, async (transaction, { member }) => {
-    const vehicle = await findVehicle(transaction, vehicleId);
-    if (vehicle?.status !== 'archived' || !canViewVehicle(member, vehicle))
-      throw new HttpError(404, 'not_found', `vehicleId ${vehicleId} is not an archived vehicle in the member's scope`);
+    const vehicle = await requireVisibleVehicle(transaction, member, vehicleId);
+    if (vehicle.status !== 'archived') throw new HttpError(404, 'not_found', `vehicleId ${vehicleId} is not archived`);
     return vehicle;
   });
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { isWorkspaceReadOnly, type InviteAcceptanceInput, type NewInviteInput, type Workspace } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
@@ -19,7 +20,7 @@ import { enqueueTasks } from '../queries/tasks';
 import type { Session } from '../schemas/auth';
 import type { Invite } from '../schemas/team';
 import { addMember } from './addMember';
-import { INVITE_MAIL_TASK, requireMailer } from './mail';
+import { INVITE_MAIL_TASK, requireMailer, type InviteMailPayload } from './mail';
 import { redeemCode } from './oneTimeCodes';
 import { startSession } from './sessions';
 import { createEmailConflictError } from './signUp';
@@ -62,9 +63,8 @@ async function enqueueInviteMail(
   requireMailer(dependencies);
   await deleteCode(transaction, { purpose: 'invite', email });
   await updateDeliveryStatus(transaction, id, 'queued');
-  await enqueueTasks(transaction, INVITE_MAIL_TASK, [
-    { payload: { workspaceId: transaction.workspaceId, inviteId: id }, key: `${INVITE_MAIL_TASK}/${id}` },
-  ]);
+  const payload: InviteMailPayload = { workspaceId: transaction.workspaceId, inviteId: id, requestId: randomUUID() };
+  await enqueueTasks(transaction, INVITE_MAIL_TASK, [{ payload, key: `${INVITE_MAIL_TASK}/${id}` }]);
 }
 
 export function getInvites(dependencies: Dependencies, identity: Identity): Promise<Invite[]> {

@@ -1,4 +1,4 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { createHmac, hkdfSync } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, INVITE_CODE_DAYS, RESET_CODE_MINUTES } from '@prepline/domain';
 import { minutesInDay } from 'date-fns/constants';
 import type { Config } from '../core/config';
@@ -6,9 +6,9 @@ import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
 import type { Dependencies } from '../dependencies';
 import {
-  deleteCode,
   listCodeWorkspaceIds,
   recordCodeAttempt,
+  revokeCode,
   saveCodeHash,
   type CodeKey,
 } from '../queries/oneTimeCodes';
@@ -24,15 +24,27 @@ function hashCode(config: Config, { purpose, email }: CodeKey, code: string): st
   return createHmac('sha256', config.ACCESS_TOKEN_SECRET).update(`${purpose}/${email}/${code}`).digest('base64url');
 }
 
-/** Stores only the hash, and returns the code. */
-export async function issueCode(transaction: Transaction, config: Config, key: CodeKey): Promise<string> {
-  const code = Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
-  await saveCodeHash(transaction, key, hashCode(config, key, code), LIFETIME_MINUTES[key.purpose]);
-  return code;
+/** The code follows from the random `requestId` and the secret, so it can be mailed again without being stored. */
+function deriveCode(config: Config, { purpose, email }: CodeKey, requestId: string): string {
+  const byteCount = CODE_LENGTH * Uint32Array.BYTES_PER_ELEMENT;
+  const bytes = hkdfSync('sha256', config.ACCESS_TOKEN_SECRET, requestId, `${purpose}/${email}`, byteCount);
+  return Array.from(new Uint32Array(bytes), (value) => CODE_ALPHABET[value % CODE_ALPHABET.length]).join('');
+}
+
+/** Stores only the hash. Returns the same code for the same `requestId`, or undefined once that code is revoked. */
+export async function issueCode(
+  transaction: Transaction,
+  config: Config,
+  key: CodeKey,
+  requestId: string,
+): Promise<string | undefined> {
+  const code = deriveCode(config, key, requestId);
+  const isUsable = await saveCodeHash(transaction, key, hashCode(config, key, code), LIFETIME_MINUTES[key.purpose]);
+  return isUsable ? code : undefined;
 }
 
 /**
- * Runs `body` in the transaction that deletes the code, so the code stays valid if `body` throws. `body` returns
+ * Runs `body` in the transaction that revokes the code, so the code stays valid if `body` throws. `body` returns
  * undefined to refuse it. Every refusal is the same error, which reveals nothing about the email.
  */
 export async function redeemCode(
@@ -45,7 +57,7 @@ export async function redeemCode(
   for (const workspaceId of await listCodeWorkspaceIds(dependencies.database.pool, key)) {
     const session = await writeAsSystem(dependencies, workspaceId, async (transaction, head) => {
       if (!(await recordCodeAttempt(transaction, key, codeHash))) return undefined;
-      await deleteCode(transaction, key);
+      await revokeCode(transaction, key);
       return body(transaction, head);
     });
     if (session) return session;

@@ -1,22 +1,24 @@
+import { randomUUID } from 'node:crypto';
 import type { PasswordChangeInput, PasswordResetInput } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
 import { hashPassword, verifyPassword } from '../core/passwords';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
-import { enqueueAccountTask, findAccount, findCredential, savePasswordHash } from '../queries/accounts';
-import { deleteMemberCodes } from '../queries/oneTimeCodes';
+import { findAccount, findCredential, savePasswordHash } from '../queries/accounts';
+import { revokeMemberCodes } from '../queries/oneTimeCodes';
 import { deleteMemberSessions } from '../queries/refreshTokens';
+import { enqueueTasks } from '../queries/tasks';
 import { notifyAccessRevoked } from '../queries/workspaces';
 import type { Session } from '../schemas/auth';
-import { requireMailer, RESET_MAIL_TASK } from './mail';
+import { requireMailer, RESET_MAIL_TASK, type ResetMailPayload } from './mail';
 import { redeemCode } from './oneTimeCodes';
 import { startSession } from './sessions';
 import { readAsMember, writeAsMember } from './transactions';
 
 /** Invalidates the member's codes and sessions, except `retainedSessionId`, and closes their event streams. */
 export async function revokeAccess(transaction: Transaction, uid: string, retainedSessionId?: string): Promise<void> {
-  await deleteMemberCodes(transaction, uid);
+  await revokeMemberCodes(transaction, uid);
   await deleteMemberSessions(transaction, uid, retainedSessionId);
   await notifyAccessRevoked(transaction, uid);
 }
@@ -46,7 +48,8 @@ export async function changePassword(
 /** The task looks the account up, so neither the response nor its timing reveals whether one exists. */
 export async function requestResetCode(dependencies: Dependencies, email: string): Promise<void> {
   requireMailer(dependencies);
-  await enqueueAccountTask(dependencies.database.pool, RESET_MAIL_TASK, email);
+  const payload: ResetMailPayload = { email, requestId: randomUUID() };
+  await enqueueTasks(dependencies.database.pool, RESET_MAIL_TASK, [{ payload, key: `${RESET_MAIL_TASK}/${email}` }]);
 }
 
 export async function resetPassword(

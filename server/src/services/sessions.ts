@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { hashPassword, verifyPassword } from '../core/passwords';
 import type { LoginInput } from '@prepline/domain';
 import type { Config } from '../core/config';
 import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
+import { hashPassword, verifyPassword } from '../core/passwords';
 import {
   createRefreshToken,
   hashToken,

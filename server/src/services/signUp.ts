@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { hashPassword } from '../core/passwords';
 import { createDefaultSettings, createWorkspace, type SignUpInput } from '@prepline/domain';
 import { isUniqueViolation } from '../core/database';
 import { HttpError } from '../core/HttpError';
+import { hashPassword } from '../core/passwords';
 import type { Dependencies } from '../dependencies';
 import { savePasswordHash } from '../queries/accounts';
 import { saveSettings } from '../queries/settings';

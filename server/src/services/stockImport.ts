@@ -17,7 +17,7 @@ import { splitIntoChunks } from '../core/splitIntoChunks';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { getSettings } from '../queries/settings';
-import { listActiveRegistrations } from '../queries/stockImport';
+import { listActiveVehiclesByRegistration } from '../queries/vehicles';
 import type { ImportBatch, ImportPreview, ImportPreviewRow, ImportResult } from '../schemas/imports';
 import { rowMessages } from './stockFile/messages';
 import { parseStockFile } from './stockFile/parseStockFile';
@@ -27,8 +27,8 @@ import { saveState } from './workspaceState';
 
 const VEHICLES_PER_CHUNK = 50;
 
-function markDuplicates(rows: ImportPreviewRow[], activeRegistrations: string[]): ImportPreviewRow[] {
-  const duplicateMessages = new Map(activeRegistrations.map((registration) => [registration, rowMessages.checkedIn]));
+function markDuplicates(rows: ImportPreviewRow[], activeVehicles: { registration: string }[]): ImportPreviewRow[] {
+  const duplicateMessages = new Map(activeVehicles.map(({ registration }) => [registration, rowMessages.checkedIn]));
   return rows.map((row) => {
     const message = duplicateMessages.get(row.vehicle.registration);
     if (message) return { ...row, status: 'duplicate', message };
@@ -45,18 +45,19 @@ export async function previewStockFile(
 ): Promise<ImportPreview> {
   const { columns, rows } = await parseStockFile(bytes, mapping);
   const registrations = rows.map((row) => row.vehicle.registration);
-  const activeRegistrations = await readAsMember(dependencies, identity, (transaction) =>
-    listActiveRegistrations(transaction, registrations),
+  const activeVehicles = await readAsMember(dependencies, identity, (transaction) =>
+    listActiveVehiclesByRegistration(transaction, registrations),
   );
-  return { columns, rows: markDuplicates(rows, activeRegistrations) };
+  return { columns, rows: markDuplicates(rows, activeVehicles) };
 }
 
 async function listNewVehicles(transaction: Transaction, vehicles: StockVehicle[]): Promise<StockVehicle[]> {
   const registrations = vehicles.map((vehicle) => vehicle.registration);
-  const activeRegistrations = await listActiveRegistrations(transaction, registrations);
+  const activeVehicles = await listActiveVehiclesByRegistration(transaction, registrations);
   return vehicles.filter(
     ({ registration }, index) =>
-      registrations.indexOf(registration) === index && !activeRegistrations.includes(registration),
+      registrations.indexOf(registration) === index &&
+      !activeVehicles.some((active) => active.registration === registration),
   );
 }
 

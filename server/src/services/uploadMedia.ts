@@ -1,13 +1,14 @@
 import { join } from 'node:path';
-import { canViewVehicle, isWriteAccepted, type Media, type Vehicle } from '@prepline/domain';
+import { isWriteAccepted, type Media, type Vehicle } from '@prepline/domain';
 import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../queries/accounts';
 import { findMedia } from '../queries/media';
-import { findVehicle, saveVehicles } from '../queries/vehicles';
+import { saveVehicles } from '../queries/vehicles';
 import { notifyChange } from '../queries/workspaces';
 import { inspectUpload } from './inspectUpload';
+import { requireVisibleVehicle } from './requireVisibleVehicle';
 import { getCaller, writeAsMember } from './transactions';
 import { getThumbnailKey } from './viewMedia';
 
@@ -27,9 +28,7 @@ async function saveUpload(dependencies: Dependencies, identity: Identity, fields
 
   // The workspace's version lock serialises concurrent repeats of one id, so only the first saves its file.
   return writeAsMember(dependencies, identity, async (transaction, caller): Promise<Media> => {
-    const vehicle = await findVehicle(transaction, fields.vehicleId);
-    if (!vehicle || !canViewVehicle(caller.member, vehicle))
-      throw new HttpError(404, 'not_found', `vehicleId ${fields.vehicleId} was not found`);
+    const vehicle = await requireVisibleVehicle(transaction, caller.member, fields.vehicleId);
     const existingMedia = await findMedia(transaction, fields.id);
     if (existingMedia?.vehicleId === vehicle.id) return existingMedia;
     if (existingMedia) throw new HttpError(409, 'duplicate_id', `id ${fields.id} belongs to another vehicle`);

@@ -1,11 +1,11 @@
 import { applyLookupResult, type Vehicle, type VehicleLookup, type WorkspaceState } from '@prepline/domain';
 import type { Transaction } from '../core/database';
 import { HttpError } from '../core/HttpError';
+import { splitIntoChunks } from '../core/splitIntoChunks';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
-import { enqueueSerialTasks } from '../queries/serialTasks';
-import { countPendingLookups } from '../queries/stockImport';
-import { enqueueTasks } from '../queries/tasks';
+import { countPendingLookups } from '../queries/lookups';
+import { enqueueSerialTasks, enqueueTasks } from '../queries/tasks';
 import { findVehicle, saveVehicles } from '../queries/vehicles';
 import { notifyChange } from '../queries/workspaces';
 import { getCaller, requireManager, writeAsSystem } from './transactions';
@@ -63,11 +63,10 @@ export function enqueueLookups(transaction: Transaction, vehicles: readonly Vehi
  * `vehicles` must be saved already.
  */
 export async function enqueueImportLookups(transaction: Transaction, vehicles: readonly Vehicle[]): Promise<void> {
-  const payloads: ImportLookupTaskPayload[] = [];
-  for (let offset = 0; offset < vehicles.length; offset += IMPORT_LOOKUPS_PER_TASK) {
-    const vehicleIds = vehicles.slice(offset, offset + IMPORT_LOOKUPS_PER_TASK).map(({ id }) => id);
-    payloads.push({ workspaceId: transaction.workspaceId, vehicleIds });
-  }
+  const payloads = splitIntoChunks(vehicles, IMPORT_LOOKUPS_PER_TASK).map((chunk): ImportLookupTaskPayload => ({
+    workspaceId: transaction.workspaceId,
+    vehicleIds: chunk.map(({ id }) => id),
+  }));
   const backlogCount = (await countPendingLookups(transaction)) - vehicles.length;
   const firstPriority = IMPORT_LOOKUP_PRIORITY + Math.floor(backlogCount / IMPORT_LOOKUPS_PER_TASK);
   await enqueueSerialTasks(transaction, IMPORT_LOOKUP_TASK, payloads, firstPriority);

@@ -5,7 +5,7 @@ import { CLOCK_ENTRIES_TABLE, listRequiredClockEntries } from '../queries/clockE
 import { upsertRecords, type VersionedTransaction } from '../queries/recordTable';
 import { getSettings, saveSettings } from '../queries/settings';
 import {
-  listVehicleIdsByRegistration,
+  listActiveVehiclesByRegistration,
   listVehicleIdsInProcesses,
   listVehicleIdsWithOpenTimers,
   listVehicles,
@@ -53,8 +53,9 @@ export async function loadRecords(
   const archivedRegistrations = addressedVehicles
     .filter((vehicle) => vehicle.status === 'archived')
     .map((vehicle) => vehicle.registration);
+  const registrations = [...requirements.registrations, ...archivedRegistrations];
   const relatedVehicles = await listVehicles(transaction, [
-    ...(await listVehicleIdsByRegistration(transaction, [...requirements.registrations, ...archivedRegistrations])),
+    ...(await listActiveVehiclesByRegistration(transaction, registrations)).map(({ id }) => id),
     ...(await listVehicleIdsInProcesses(transaction, requirements.processIds)),
     // Correcting a colleague's open clock entry also closes that colleague's timer.
     ...(await listVehicleIdsWithOpenTimers(transaction, [

@@ -1,7 +1,7 @@
 import { archiveTasks } from './archive';
-import { mailTasks } from './mail';
-import { mediaTasks } from './media';
-import { maintenanceTasks } from './maintenance';
 import { lookupTasks } from './lookup';
+import { mailTasks } from './mail';
+import { maintenanceTasks } from './maintenance';
+import { mediaTasks } from './media';
 
 export const TASKS = [...lookupTasks, ...archiveTasks, ...mailTasks, ...mediaTasks, ...maintenanceTasks];

@@ -5,11 +5,12 @@ import { importVehicles, listVehicleValues } from './support/requests';
 import { setUpDeployment } from './support/setUpDeployment';
 import { startLookupProvider } from './support/startLookupProvider';
 
-const { database, startApi, startWorker } = await setUpDeployment();
+const { database, smtpServer, startApi, startWorker } = await setUpDeployment();
 
 const startTranscribingWorker = () => startWorker({ STUB_TRANSCRIPT: 'dent on the roof' }, 'stubbedWorker');
 
-async function killAndExpire(worker) {
+/** Also expires its heartbeat, in place of waiting for the timeout. */
+async function killWorker(worker) {
   await worker.sendSignal('SIGKILL');
   await database.backdateTaskLocks();
   await database.backdateHeartbeats();
@@ -29,7 +30,7 @@ it("finishes a killed worker's transcription on a worker that is already running
   const { worker, getDraft } = await startBlockedTranscription();
   const survivingWorker = await startTranscribingWorker();
 
-  await killAndExpire(worker);
+  await killWorker(worker);
 
   await survivingWorker.waitForLog('unlocked the tasks of dead worker pools');
   await expect.poll(getDraft).toMatchObject({ aiStatus: 'done', transcript: 'dent on the roof' });
@@ -39,7 +40,7 @@ it('fails a recording whose worker is killed for the third time', async () => {
   const { worker, mediaId, getDraft } = await startBlockedTranscription();
   await database.executeSql('UPDATE transcriptions SET attempt_count = 3 WHERE media_id = $1', [mediaId]);
 
-  await killAndExpire(worker);
+  await killWorker(worker);
   await startTranscribingWorker();
 
   await expect.poll(getDraft).toMatchObject({ aiStatus: 'failed' });
@@ -53,7 +54,7 @@ it('resumes the serial import queue that a killed worker had locked', async () =
   await importVehicles(dealership, ['AB12CDE', 'YK71RTO']);
   await provider.waitForRequest();
 
-  await killAndExpire(worker);
+  await killWorker(worker);
   unblockProvider();
   await startWorker(provider.environment);
 
@@ -68,4 +69,23 @@ it("leaves a live worker's long task locked", async () => {
 
   const tasks = await database.executeSql('SELECT * FROM graphile_worker.jobs WHERE key LIKE $1', [`%${mediaId}`]);
   expect(tasks).toMatchObject([{ attempts: 1, locked_by: expect.any(String) }]);
+});
+
+it.each([
+  ['an invite', '/invites', '/auth/accept-invite', () => 'invitee@example.com'],
+  ['a reset', '/auth/forgot-password', '/auth/reset-password', (admin) => admin.email],
+])('repeats %s mail unchanged after a worker is killed while sending it', async (_name, path, redeemPath, getEmail) => {
+  const [api, worker] = await Promise.all([startApi(), startWorker()]);
+  const { admin } = await createDealership(api);
+  const email = getEmail(admin);
+  smtpServer.withholdNextAcknowledgement(email);
+  await admin.request('POST', path, { email, role: 'manager', siteIds: [], processIds: [] });
+  const { code, messageId } = await smtpServer.waitForMessage(email);
+
+  await killWorker(worker);
+  await startWorker();
+
+  expect(await smtpServer.waitForMessage(email, 1)).toMatchObject({ code, messageId });
+  const redemption = { email, code, password: admin.password, displayName: 'Sam Cole' };
+  expect((await admin.request('POST', redeemPath, redemption)).status).toBe(200);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { utimes, writeFile } from 'node:fs/promises';
 import { parseCronItem } from 'graphile-worker';
 import { afterAll, expect, it, onTestFinished } from 'vitest';
@@ -20,7 +21,12 @@ const hasRows = async (table) => (await executeSql(`SELECT FROM ${table}`)).rowC
 async function seedRecords() {
   const scenario = await createMediaScenario(server);
   await dependencies.database.write(scenario.workspaceId, (transaction) =>
-    issueCode(transaction, dependencies.config, { purpose: 'password_reset', email: scenario.admin.email }),
+    issueCode(
+      transaction,
+      dependencies.config,
+      { purpose: 'password_reset', email: scenario.admin.email },
+      randomUUID(),
+    ),
   );
   await executeSql('INSERT INTO worker_heartbeats VALUES (gen_random_uuid(), now())');
   return scenario;

@@ -5,5 +5,6 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  sendMail(message: MailMessage): Promise<void>;
+  /** `id` becomes the local part of the Message-ID, by which mail systems recognise a repeated message. */
+  sendMail(message: MailMessage, id: string): Promise<void>;
 }
