@@ -42,6 +42,12 @@ describe('approvals', () => {
     ]);
   });
 
+  it('does not ask the manager who made the request', () => {
+    requestJob(manager);
+
+    expect(listItems(manager, 'approval_needed')).toEqual([]);
+  });
+
   it('does not ask a process user', () => {
     requestJob();
 
@@ -109,6 +115,38 @@ it('omits work that is queued behind another process', () => {
   expect(listItems(valeter, 'work_arrived')).toEqual([]);
 });
 
+describe('work that is sent back', () => {
+  beforeEach(() => {
+    const [job] = scenario.checkIn({ registration: 'YK71RTO', processes: ['Valet'] }).jobs;
+    scenario.performAction(manager, actions.completeJob(job));
+    scenario.performAction(manager, actions.sendJobBack(job, 'Poor finish'));
+  });
+
+  it("gives the reason to the process's members", () => {
+    expect(listItems(valeter, 'work_sent_back')).toMatchObject([
+      { title: 'Sent back by Olivia Hart', detail: 'Poor finish · Full valet' },
+    ]);
+  });
+
+  it('is not also listed as new work', () => {
+    expect(listItems(valeter, 'work_arrived')).toEqual([]);
+  });
+
+  it('is omitted for the members of other processes', () => {
+    expect(listItems(bodyTechnician, 'work_sent_back')).toEqual([]);
+  });
+});
+
+it.each([
+  ['manager', ['MOT test failed. Retest added.']],
+  ['admin', []],
+])('tells the %s of a test that the admin recorded as failed with %j', (memberName, expected) => {
+  const [job] = scenario.checkIn({ registration: 'YK71RTO', processes: ['MOT'] }).jobs;
+  scenario.performAction(scenario.admin, actions.completeJob(job, 'fail'));
+
+  expect(listItems(scenario[memberName], 'test_failed').map((item) => item.title)).toEqual(expected);
+});
+
 it('lists a mention for the mentioned member only', () => {
   scenario.performAction(
     scenario.admin,
@@ -126,6 +164,12 @@ it('lists a damage draft that a manager can review', () => {
   scenario.performAction(scenario.admin, actions.reportDamage(vehicle.id, itemId, { source: 'photo' }));
 
   expect(listItems(manager, 'damage_ready')).toMatchObject([{ path: `/vehicles/${vehicle.id}/damage/${itemId}` }]);
+});
+
+it('addresses the reporter of a damage draft as "you"', () => {
+  scenario.performAction(manager, actions.reportDamage(vehicle.id, randomUUID(), { source: 'photo' }));
+
+  expect(listItems(manager, 'damage_ready')).toMatchObject([{ detail: 'Reported by you' }]);
 });
 
 it('omits a damage draft that awaits transcription', () => {
@@ -165,6 +209,24 @@ it.each([
   scenario.advanceMinutes(hourCount * 60);
 
   expect(listItems(scenario[memberName], 'clock_flagged').map((item) => item.path)).toEqual(expected);
+});
+
+it('addresses the member of a forgotten shift as "You"', () => {
+  scenario.performAction(valeter, actions.clockIn(scenario.siteId));
+  scenario.advanceMinutes(15 * 60);
+
+  expect(listItems(valeter, 'clock_flagged')).toMatchObject([{ detail: 'You clocked in 4 Jan, 8:00' }]);
+});
+
+it.each([
+  ['valeter', 0],
+  ['manager', 1],
+])('leaves the %s %i items once a valeter closes a forgotten shift', (memberName, expected) => {
+  scenario.performAction(valeter, actions.clockIn(scenario.siteId));
+  scenario.advanceMinutes(15 * 60);
+  scenario.performAction(valeter, actions.clockOut([...scenario.getState().clockEntries.keys()][0]));
+
+  expect(listItems(scenario[memberName], 'clock_flagged')).toHaveLength(expected);
 });
 
 it("reuses a vehicle's events when another vehicle changes", () => {

@@ -40,6 +40,18 @@ it('omits the job that the member is timing', () => {
   expect(listTitles('toDo')).toEqual([]);
 });
 
+it('lists a job that the member paused before more urgent ones', () => {
+  const laterVehicle = scenario.checkIn({ registration: 'YK71RTO', processes: ['Valet'] });
+  performAction(actions.clockIn(scenario.siteId));
+  performAction(actions.startJob(laterVehicle.jobs[0]));
+  performAction(actions.pauseTimer());
+  const { vehicles, settings } = scenario.getState();
+
+  const { toDo } = groupJobsByStage([...vehicles.values()], scenario.manager, settings, START_TIME);
+
+  expect(toDo.map(({ job }) => job.title)).toEqual(['Full valet', 'MOT test']);
+});
+
 it('lists the latest completion first', () => {
   performAction(actions.completeJob(vehicle.jobs[0], 'pass'));
   scenario.advanceMinutes(5);

@@ -1,3 +1,4 @@
+import { concatLists } from './concatLists';
 import { createChunkSplitter } from './createChunkSplitter';
 import { memoiseByIdentity } from './memoise';
 
@@ -5,5 +6,5 @@ import { memoiseByIdentity } from './memoise';
 export function memoiseFlatMap<Source, Item>(listItems: (record: Source) => Item | readonly Item[]) {
   const splitIntoChunks = createChunkSplitter<Source>();
   const listChunkItems = memoiseByIdentity((chunk: readonly Source[]) => chunk.flatMap(listItems));
-  return (records: readonly Source[]): Item[] => splitIntoChunks(records).flatMap(listChunkItems);
+  return (records: readonly Source[]): Item[] => concatLists(splitIntoChunks(records).map(listChunkItems));
 }

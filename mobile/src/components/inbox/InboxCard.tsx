@@ -16,6 +16,8 @@ const KIND_ICONS: Record<InboxItemKind, [IconName, Tone]> = {
   request_approved: ['approvals', 'success'],
   request_rejected: ['close', 'danger'],
   work_arrived: ['jobs', 'action'],
+  work_sent_back: ['sendBack', 'warning'],
+  test_failed: ['error', 'danger'],
   mention: ['mention', 'action'],
   damage_ready: ['damage', 'action'],
   overdue: ['flag', 'danger'],

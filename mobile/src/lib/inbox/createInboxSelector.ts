@@ -7,6 +7,7 @@ import {
   type WorkspaceState,
 } from '@prepline/domain';
 import { startOfMinute } from 'date-fns';
+import { concatLists } from '@/lib/concatLists';
 import { createSortedIndex } from '@/lib/createSortedIndex';
 import { createScopeKey } from '@/lib/createScopeKey';
 import { memoiseByKey, memoiseLast } from '@/lib/memoise';
@@ -51,7 +52,7 @@ function createEventSelector(member: MemberScope, timeZone: string, today: strin
     listClockEvents(clockEntries.values(), context, minute),
   );
   const mergeEvents = memoiseLast((...lists: (readonly InboxEvent[])[]) =>
-    lists.flat().sort(compareNewestFirst).slice(0, MAX_INBOX_ITEM_COUNT),
+    concatLists(lists).sort(compareNewestFirst).slice(0, MAX_INBOX_ITEM_COUNT),
   );
 
   return ({ vehicles, entries, clockEntries, now }: InboxSource) =>

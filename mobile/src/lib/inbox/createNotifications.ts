@@ -1,6 +1,6 @@
 import type { LocalNotification } from '@/device/notifications/types';
 import { inboxStrings } from '@/i18n/inbox';
-import { joinDetails } from '../text';
+import { joinDetails } from '@/lib/text';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import type { InboxItem } from './types';
 

@@ -1,12 +1,15 @@
-import { findOpenHold, getLater, isJobOpen, type Vehicle } from '@prepline/domain';
+import { findOpenHold, getLater, isJobOpen, type Job, type Vehicle } from '@prepline/domain';
 import { activityStrings } from '@/i18n/activity';
 import { inboxItemStrings as strings } from '@/i18n/inbox';
+import { reworkStrings, testResultStrings } from '@/i18n/jobs';
 import { isDamageDraft } from '@/lib/damage/damageItems';
 import { isAwaitingApproval, sortVehicleJobs } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { formatJobEstimate } from '@/lib/jobs/jobText';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
+import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
+import { getActorName } from './getActorName';
 import { managesSite } from './managesSite';
 import type { InboxContext, InboxEvent } from './types';
 
@@ -30,10 +33,34 @@ const listDecisions: InboxRule = (vehicle, { member, recentSince }) =>
     };
   });
 
+function findSendBackEvent(vehicle: Vehicle, job: Job) {
+  if (job.sourceJobId === null) return undefined;
+  return vehicle.activityEvents.find(({ type, details }) => type === 'job_sent_back' && details.jobId === job.id);
+}
+
+const listRework: InboxRule = (vehicle, { member }) =>
+  vehicle.jobs.flatMap((job) => {
+    const event = findSendBackEvent(vehicle, job);
+    if (!event || event.actorUid === member.uid || !isJobOpen(job) || !member.processIds.includes(job.processId))
+      return [];
+    return {
+      id: `rework/${job.id}`,
+      kind: 'work_sent_back',
+      occurredAt: event.occurredAt,
+      describe: (settings) => ({
+        title: reworkStrings.formatSentBackBy(getMemberName(settings, event.actorUid)),
+        detail: joinDetails(event.details.text, event.details.title),
+        path: getJobPath(job),
+      }),
+    };
+  });
+
 const listArrivedWork: InboxRule = (vehicle, { member }) =>
   vehicle.processes.flatMap(({ processId, state, startedAt }) => {
     if (state !== 'active' || startedAt === null || !member.processIds.includes(processId)) return [];
-    const jobs = vehicle.jobs.filter((job) => job.processId === processId && isJobOpen(job));
+    const jobs = vehicle.jobs.filter(
+      (job) => job.processId === processId && isJobOpen(job) && !findSendBackEvent(vehicle, job),
+    );
     if (jobs.length === 0) return [];
     return {
       id: `work/${vehicle.id}/${processId}/${startedAt}`,
@@ -64,19 +91,41 @@ const listMentions: InboxRule = (vehicle, { member, recentSince }) =>
       }),
     }));
 
-const listApprovals: InboxRule = (vehicle) =>
-  vehicle.jobs.filter(isAwaitingApproval).map((job) => ({
-    id: `approval/${job.id}/${job.requestedAt}`,
-    kind: 'approval_needed',
-    occurredAt: job.requestedAt ?? job.createdAt,
-    describe: (settings) => ({
-      title: strings.approvalNeeded,
-      detail: joinDetails(formatJobEstimate(job), job.title, getMemberName(settings, job.requestedBy)),
-      path: '/approvals',
-    }),
-  }));
+const listApprovals: InboxRule = (vehicle, { member }) =>
+  vehicle.jobs
+    .filter((job) => isAwaitingApproval(job) && job.requestedBy !== member.uid)
+    .map((job) => ({
+      id: `approval/${job.id}/${job.requestedAt}`,
+      kind: 'approval_needed',
+      occurredAt: job.requestedAt ?? job.createdAt,
+      describe: (settings) => ({
+        title: strings.approvalNeeded,
+        detail: joinDetails(formatJobEstimate(job), job.title, getMemberName(settings, job.requestedBy)),
+        path: '/approvals',
+      }),
+    }));
 
-const listDamageDrafts: InboxRule = (vehicle) =>
+const listFailedTests: InboxRule = (vehicle, { member, recentSince }) =>
+  vehicle.jobs.flatMap((job) => {
+    const { testResult, completedAt, completedBy } = job;
+    if (testResult !== 'fail' || completedAt === null || completedAt < recentSince || completedBy === member.uid)
+      return [];
+    return {
+      id: `test/${job.id}/${completedAt}`,
+      kind: 'test_failed',
+      occurredAt: completedAt,
+      describe: (settings) => ({
+        title: testResultStrings.formatFailed(job.title),
+        detail: joinDetails(
+          formatMakeAndModel(vehicle),
+          strings.formatReportedBy(getMemberName(settings, completedBy)),
+        ),
+        path: getJobPath(job),
+      }),
+    };
+  });
+
+const listDamageDrafts: InboxRule = (vehicle, { member }) =>
   vehicle.damageItems
     .filter((item) => isDamageDraft(item) && (item.aiStatus === 'done' || item.aiStatus === 'failed'))
     .map((item) => ({
@@ -85,7 +134,7 @@ const listDamageDrafts: InboxRule = (vehicle) =>
       occurredAt: item.createdAt,
       describe: (settings) => ({
         title: strings.damageReady,
-        detail: joinDetails(strings.formatReportedBy(getMemberName(settings, item.createdBy)), item.transcript),
+        detail: joinDetails(strings.formatReportedBy(getActorName(settings, item.createdBy, member)), item.transcript),
         path: `/vehicles/${vehicle.id}/damage/${item.id}`,
       }),
     }));
@@ -107,8 +156,8 @@ const listChases: InboxRule = (vehicle, { today, getDayStart }) => {
   ];
 };
 
-const MEMBER_RULES = [listDecisions, listArrivedWork, listMentions];
-const MANAGER_RULES = [...MEMBER_RULES, listApprovals, listDamageDrafts, listChases];
+const MEMBER_RULES = [listDecisions, listRework, listArrivedWork, listMentions];
+const MANAGER_RULES = [...MEMBER_RULES, listApprovals, listFailedTests, listDamageDrafts, listChases];
 
 export function listVehicleEvents(vehicle: Vehicle, context: InboxContext): InboxEvent[] {
   const { siteId, registration, status } = vehicle;

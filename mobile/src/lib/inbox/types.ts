@@ -5,6 +5,8 @@ export type InboxItemKind =
   | 'request_approved'
   | 'request_rejected'
   | 'work_arrived'
+  | 'work_sent_back'
+  | 'test_failed'
   | 'mention'
   | 'damage_ready'
   | 'overdue'

@@ -11,6 +11,7 @@ import {
   type Settings,
   type Vehicle,
 } from '@prepline/domain';
+import { concatLists } from '@/lib/concatLists';
 import { createChunkSplitter } from '@/lib/createChunkSplitter';
 import { createScopeKey } from '@/lib/createScopeKey';
 import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
@@ -20,6 +21,7 @@ import { listWorkingUids } from './jobTimers';
 
 export const JOB_STAGES = ['toDo', 'waiting', 'done'] as const;
 export type JobStage = (typeof JOB_STAGES)[number];
+type JobGroup = JobStage | 'paused';
 
 export interface VehicleJob {
   vehicle: Vehicle;
@@ -77,15 +79,9 @@ export function getJobStage({ vehicle, job }: VehicleJob, member: MemberScope, s
   return findOpenHold(vehicle) || findStartBlocker(member, settings, vehicle, job) ? 'waiting' : 'toDo';
 }
 
-function createEmptyStages(): Record<JobStage, VehicleJob[]> {
-  return { toDo: [], waiting: [], done: [] };
-}
-
-const splitIntoChunks = createChunkSplitter<Vehicle>();
-
-const getStageSelector = memoiseLast(
-  (member: MemberScope, settings: Settings, doneSince: string) => {
-    const listVehicleJobs = memoiseByIdentity((vehicle: Vehicle) => {
+const getVehicleJobSelector = memoiseLast(
+  (member: MemberScope, settings: Settings, doneSince: string) =>
+    memoiseByIdentity((vehicle: Vehicle): VehicleJob[] => {
       const listedJobs = vehicle.jobs.filter(
         (job) =>
           (isJobOpen(job) || (job.completedAt ?? '') >= doneSince) &&
@@ -93,25 +89,37 @@ const getStageSelector = memoiseLast(
           !listWorkingUids(vehicle, job).includes(member.uid),
       );
       return sortVehicleJobs(listedJobs, settings).map((job) => ({ vehicle, job }));
-    });
-    return memoiseByIdentity((chunk: readonly Vehicle[]) => {
-      const stages = createEmptyStages();
-      for (const vehicleJob of chunk.flatMap(listVehicleJobs))
-        stages[getJobStage(vehicleJob, member, settings)].push(vehicleJob);
-      return stages;
-    });
-  },
-  // Stages and their order read no other setting.
+    }),
   (member, { processes }, doneSince) => [
     createScopeKey(member),
-    JSON.stringify(processes.map(({ id, order, requiresApproval }) => [id, order, requiresApproval])),
+    JSON.stringify(processes.map(({ id, order }) => [id, order])),
     doneSince,
   ],
 );
 
+const getChunkGrouper = memoiseLast(
+  (member: MemberScope, settings: Settings, listVehicleJobs: (vehicle: Vehicle) => VehicleJob[]) =>
+    memoiseByIdentity((chunk: readonly Vehicle[]) => {
+      const groups: Record<JobGroup, VehicleJob[]> = { paused: [], toDo: [], waiting: [], done: [] };
+      for (const vehicleJob of chunk.flatMap(listVehicleJobs)) {
+        const { state, assigneeUid } = vehicleJob.job;
+        const stage = getJobStage(vehicleJob, member, settings);
+        const isPaused = stage === 'toDo' && state === 'in_progress' && assigneeUid === member.uid;
+        groups[isPaused ? 'paused' : stage].push(vehicleJob);
+      }
+      return groups;
+    }),
+  (_member, { processes }, listVehicleJobs) => [
+    listVehicleJobs,
+    JSON.stringify(processes.map(({ requiresApproval }) => requiresApproval)),
+  ],
+);
+
+const splitIntoChunks = createChunkSplitter<Vehicle>();
+
 /**
- * The member's jobs by stage, in the order of `vehicles`, without the one that they are timing. `done` holds jobs
- * completed since `doneSince`, latest first.
+ * The member's jobs by stage, in the order of `vehicles`, without the one that they are timing. `toDo` starts with the
+ * jobs that they paused. `done` holds jobs completed since `doneSince`, latest first.
  */
 export function groupJobsByStage(
   vehicles: readonly Vehicle[],
@@ -119,10 +127,14 @@ export function groupJobsByStage(
   settings: Settings,
   doneSince: string,
 ): Record<JobStage, VehicleJob[]> {
-  const stages = createEmptyStages();
-  for (const chunkStages of splitIntoChunks(vehicles).map(getStageSelector(member, settings, doneSince))) {
-    for (const stage of JOB_STAGES) stages[stage].push(...chunkStages[stage]);
-  }
-  stages.done.sort((first, second) => compareStrings(second.job.completedAt ?? '', first.job.completedAt ?? ''));
-  return stages;
+  const groupChunk = getChunkGrouper(member, settings, getVehicleJobSelector(member, settings, doneSince));
+  const chunkGroups = splitIntoChunks(vehicles).map(groupChunk);
+  const listGroup = (group: JobGroup) => concatLists(chunkGroups.map((groups) => groups[group]));
+  return {
+    toDo: listGroup('paused').concat(listGroup('toDo')),
+    waiting: listGroup('waiting'),
+    done: listGroup('done').sort((first, second) =>
+      compareStrings(second.job.completedAt ?? '', first.job.completedAt ?? ''),
+    ),
+  };
 }
