@@ -19,12 +19,11 @@ import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
 import {
   countRequestedJobs,
   findRunningJob,
-  getJobStage,
-  groupJobsByStage,
   isAwaitingApproval,
   listApprovalQueue,
   sortVehicleJobs,
 } from '@/lib/jobs/jobLists';
+import { getJobStage, groupJobsByStage } from '@/lib/jobs/jobStages';
 import { memoiseLast } from '@/lib/memoise';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createScenario } from '../../domain/tests/support/createScenario';
@@ -70,7 +69,7 @@ it('keeps the vehicle index in urgency order', () => {
   });
 });
 
-it('keeps the inbox equal to one derived from nothing', () => {
+it('keeps the inbox equal to that of a new selector', () => {
   const selectEvents = createInboxSelector(manager.uid);
   checkEachState((state) => {
     const source = { ...state, entries: listEntries(state), timeZone, today, now };

@@ -81,7 +81,7 @@ test.describe('long names and large amounts', () => {
     await capturePath(page, '/approvals', title, 'work-long-approvals');
     await getButton(page, /^Approve/).scrollIntoViewIfNeeded();
     await captureScreen(page, 'work-long-approvals-total');
-    await capturePath(page, '/inbox', 'Approval needed', 'work-long-inbox');
+    await capturePath(page, '/inbox', 'Time to chase', 'work-long-inbox');
   });
 
   test("in a manager's timesheets and reports", async ({ page, dealership }) => {

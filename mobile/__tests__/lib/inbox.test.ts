@@ -147,6 +147,30 @@ it.each([
   expect(listItems(scenario[memberName], 'test_failed').map((item) => item.title)).toEqual(expected);
 });
 
+describe('a sold vehicle', () => {
+  let soldVehicle;
+  beforeEach(() => {
+    soldVehicle = scenario.checkIn({ registration: 'YK71RTO', processes: ['Valet'] });
+  });
+  const markSold = () =>
+    scenario.performAction(scenario.admin, actions.updateVehicle(soldVehicle.id, { isSold: true }));
+  const finishWork = () => scenario.performAction(scenario.admin, actions.completeJob(soldVehicle.jobs[0]));
+
+  it('is listed for a manager when it becomes ready', () => {
+    markSold();
+    finishWork();
+
+    expect(listItems(manager, 'sold_ready')).toMatchObject([{ registration: 'YK71RTO' }]);
+  });
+
+  it('is omitted when it was ready before its sale', () => {
+    finishWork();
+    markSold();
+
+    expect(listItems(manager, 'sold_ready')).toEqual([]);
+  });
+});
+
 it('lists a mention for the mentioned member only', () => {
   scenario.performAction(
     scenario.admin,

@@ -1,5 +1,6 @@
 import { actions } from '@prepline/domain';
-import { countRequestedJobs, groupJobsByStage, sortVehicleJobs } from '@/lib/jobs/jobLists';
+import { countRequestedJobs, sortVehicleJobs } from '@/lib/jobs/jobLists';
+import { groupJobsByStage } from '@/lib/jobs/jobStages';
 import { createScenario, START_TIME } from '../../../domain/tests/support/createScenario';
 
 let scenario, vehicle;

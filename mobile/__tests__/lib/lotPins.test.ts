@@ -1,5 +1,5 @@
 import { listRecentBayNotes } from '@/lib/parking/listRecentBayNotes';
-import { clusterPins, shouldZoomIntoCluster } from '@/lib/parking/lotPins';
+import { clusterPins, listLots, shouldZoomIntoCluster } from '@/lib/parking/lotPins';
 import { fitRegion, shouldRefitRegion } from '@/lib/parking/mapRegion';
 
 const SIZE = { width: 360, height: 480 };
@@ -7,6 +7,18 @@ const SIZE = { width: 360, height: 480 };
 // Rows are 15.6 m apart and bays 3.3 m.
 const buildPin = (rowIndex, bayIndex) => ({ lat: 53.78 + rowIndex * 0.00014, lng: -1.57 + bayIndex * 0.00005 });
 const FULL_LOT = Array.from({ length: 500 }, (_, index) => buildPin(Math.floor(index / 50), index % 50));
+
+it('lists each site that has a pin, with the count of its vehicles that have none', () => {
+  const sites = ['York', 'Leeds', 'Hull'].map((name) => ({ id: name, name }));
+  const buildParkedVehicle = (siteId) => ({ siteId, parkingFixes: [{ ...buildPin(0, 0), siteId }] });
+  const buildUnparkedVehicle = (siteId) => ({ siteId, parkingFixes: [] });
+  const vehicles = [...['York', 'Leeds'].map(buildParkedVehicle), ...['York', 'Hull'].map(buildUnparkedVehicle)];
+
+  expect(listLots(sites, vehicles)).toMatchObject([
+    { site: { name: 'Leeds' }, pins: [{ vehicle: vehicles[1] }], unmappedCount: 0 },
+    { site: { name: 'York' }, pins: [{ vehicle: vehicles[0] }], unmappedCount: 1 },
+  ]);
+});
 
 describe('clusterPins', () => {
   it('counts each of 500 vehicles once', () => {

@@ -17,7 +17,6 @@ export const inboxStrings = {
 
 export const inboxItemStrings = {
   you: 'you',
-  requestedByYou: 'Requested by you',
   approvalNeeded: 'Approval needed',
   formatApproved: (name: string) => `${name} approved your request`,
   formatRejected: (name: string) => `${name} rejected your request`,
@@ -28,6 +27,7 @@ export const inboxItemStrings = {
   overdue: 'Overdue',
   soldOverdue: 'Sold and overdue',
   formatWasDue: (date: string) => `Was due ${date}`,
+  soldReady: 'Sold and ready for handover',
   chaseDue: 'Time to chase',
   clockFlagged: 'Shift needs a manager’s check',
   stillClockedIn: 'Did you forget to clock out?',

@@ -21,6 +21,7 @@ const KIND_ICONS: Record<InboxItemKind, [IconName, Tone]> = {
   mention: ['mention', 'action'],
   damage_ready: ['damage', 'action'],
   overdue: ['flag', 'danger'],
+  sold_ready: ['vehicle', 'success'],
   chase_due: ['hold', 'warning'],
   clock_flagged: ['clock', 'danger'],
 };

@@ -6,7 +6,8 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { listJobCommands } from '@/lib/jobs/jobCommands';
-import { getJobStage, type VehicleJob } from '@/lib/jobs/jobLists';
+import { type VehicleJob } from '@/lib/jobs/jobLists';
+import { getJobStage } from '@/lib/jobs/jobStages';
 import { CardButton } from './CardButton';
 
 /** Start, Resume or Request, when one of them is the job's next step. */

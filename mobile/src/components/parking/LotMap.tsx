@@ -6,8 +6,7 @@ import { SPACING } from '@/constants/theme';
 import { useAdapters } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { lotMapStrings } from '@/i18n/parking';
-import { listLotPins } from '@/lib/parking/lotPins';
-import { sortByName } from '@/lib/settingNames';
+import { listLots } from '@/lib/parking/lotPins';
 import { joinDetails } from '@/lib/text';
 import { SiteMap } from './SiteMap';
 
@@ -16,15 +15,7 @@ export function LotMap({ vehicles }: { vehicles: readonly Vehicle[] }) {
   const { SatelliteMap } = useAdapters();
   const { sites } = useSettings();
   const [selectedSiteId, setSelectedSiteId] = useState<string>();
-  const lots = useMemo(
-    () =>
-      sortByName(sites).flatMap((site) => {
-        const siteVehicles = vehicles.filter((vehicle) => vehicle.siteId === site.id);
-        const pins = listLotPins(siteVehicles);
-        return pins.length > 0 ? [{ site, pins, unmappedCount: siteVehicles.length - pins.length }] : [];
-      }),
-    [sites, vehicles],
-  );
+  const lots = useMemo(() => listLots(sites, vehicles), [sites, vehicles]);
   const lot = lots.find(({ site }) => site.id === selectedSiteId) ?? lots[0];
 
   if (!SatelliteMap)

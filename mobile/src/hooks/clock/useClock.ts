@@ -1,6 +1,7 @@
-import { findOpenClockEntry, findOpenTimer, isClockEntryFlagged } from '@prepline/domain';
+import { findOpenClockEntry, isClockEntryFlagged } from '@prepline/domain';
 import { useMemo } from 'react';
 import { clockStrings } from '@/i18n/clock';
+import { findRunningJob } from '@/lib/jobs/jobLists';
 import { formatTime } from '@/lib/time';
 import { useNow } from '@/hooks/useNow';
 import { useMemberServices } from '@/hooks/useServices';
@@ -16,11 +17,7 @@ export function useOpenClockEntry() {
 export function useRunningJob() {
   const { uid } = useMemberServices().identity;
   const vehicles = useVehicles();
-  return useMemo(() => {
-    const timer = findOpenTimer(vehicles.values(), uid);
-    const job = timer?.vehicle.jobs.find(({ id }) => id === timer.entry.jobId);
-    return timer && job && { vehicle: timer.vehicle, job };
-  }, [vehicles, uid]);
+  return useMemo(() => findRunningJob(vehicles.values(), uid), [vehicles, uid]);
 }
 
 /** "Clocked in since 7:58", or why not. */

@@ -9,7 +9,7 @@ import {
 import { startOfMinute } from 'date-fns';
 import { concatLists } from '@/lib/concatLists';
 import { createSortedIndex } from '@/lib/createSortedIndex';
-import { createScopeKey } from '@/lib/createScopeKey';
+import { serialiseScope } from '@/lib/serialiseScope';
 import { memoiseByKey, memoiseLast } from '@/lib/memoise';
 import { formatDate } from '@/lib/time';
 import type { IndexedVehicle } from '@/lib/vehicles/createVehicleIndex';
@@ -21,7 +21,7 @@ import type { InboxContext, InboxEvent } from './types';
 export const MAX_INBOX_ITEM_COUNT = 500;
 const RETENTION_DAYS = 14;
 
-export interface InboxSource extends Pick<WorkspaceState, 'settings' | 'vehicles' | 'clockEntries'> {
+interface InboxSource extends Pick<WorkspaceState, 'settings' | 'vehicles' | 'clockEntries'> {
   /** The index of `vehicles`. */
   entries: readonly IndexedVehicle[];
   timeZone: string;
@@ -69,7 +69,7 @@ function createEventSelector(member: MemberScope, timeZone: string, today: strin
  */
 export function createInboxSelector(uid: string): (source: InboxSource) => readonly InboxEvent[] {
   const getEventSelector = memoiseLast(createEventSelector, (member, timeZone, today) => [
-    createScopeKey(member),
+    serialiseScope(member),
     timeZone,
     today,
   ]);

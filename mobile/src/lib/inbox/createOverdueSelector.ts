@@ -7,7 +7,7 @@ import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import { managesSite } from './managesSite';
 import type { InboxContext, InboxEvent } from './types';
 
-/** Apart from the other vehicle rules, because only this one depends on the workspace's `targetDays`. */
+/** Separate from the other manager rules, because only this one depends on the workspace's `targetDays`. */
 export function createOverdueSelector({ member, today, getDayEnd, formatDueDate }: InboxContext) {
   const getEvent = memoiseByIdentity(({ vehicle, dueDate }: IndexedVehicle): InboxEvent => ({
     id: `overdue/${vehicle.id}/${dueDate}`,

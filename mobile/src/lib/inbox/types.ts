@@ -1,4 +1,4 @@
-import type { MemberScope, Settings } from '@prepline/domain';
+import type { MemberScope, Settings, Vehicle } from '@prepline/domain';
 
 export type InboxItemKind =
   | 'approval_needed'
@@ -10,6 +10,7 @@ export type InboxItemKind =
   | 'mention'
   | 'damage_ready'
   | 'overdue'
+  | 'sold_ready'
   | 'chase_due'
   | 'clock_flagged';
 
@@ -48,3 +49,5 @@ export interface InboxContext {
   /** Memoised like `getDayStart`. */
   formatDueDate(date: string): string;
 }
+
+export type InboxRule = (vehicle: Vehicle, context: InboxContext) => InboxEvent[];

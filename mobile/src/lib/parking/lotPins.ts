@@ -1,11 +1,19 @@
-import { findCurrentParkingFix, type Vehicle } from '@prepline/domain';
+import { findCurrentParkingFix, type Site, type Vehicle } from '@prepline/domain';
+import { memoiseByIdentity } from '@/lib/memoise';
+import { memoiseFlatMap } from '@/lib/memoiseFlatMap';
+import { sortByName } from '@/lib/settingNames';
 import { calculateDistanceM, type Coordinate } from './geodesy';
 import { expandRegionToSize, isInsideRegion, projectCoordinate, type MapRegion, type MapSize } from './mapRegion';
-import { memoiseByIdentity } from '@/lib/memoise';
 import { getParkingCoordinate } from './positionFix';
 
 export interface LotPin extends Coordinate {
   vehicle: Vehicle;
+}
+
+interface Lot {
+  site: Site;
+  pins: LotPin[];
+  unmappedCount: number;
 }
 
 /** Drawn at its first pin. */
@@ -16,14 +24,24 @@ const OVERSCAN_SCALE = 1.3;
 const MAX_LISTED_CLUSTER_SIZE = 4;
 const MIN_ZOOMABLE_RADIUS_M = 15;
 
-const listVehiclePins = memoiseByIdentity((vehicle: Vehicle): LotPin[] => {
-  const fix = findCurrentParkingFix(vehicle);
-  const coordinate = fix && getParkingCoordinate(fix);
-  return coordinate ? [{ ...coordinate, vehicle }] : [];
-});
+const listLocations = memoiseFlatMap(
+  memoiseByIdentity((vehicle: Vehicle) => {
+    const fix = findCurrentParkingFix(vehicle);
+    const coordinate = fix && getParkingCoordinate(fix);
+    return { siteId: vehicle.siteId, pin: coordinate && { ...coordinate, vehicle } };
+  }),
+);
 
-export function listLotPins(vehicles: readonly Vehicle[]): LotPin[] {
-  return vehicles.flatMap(listVehiclePins);
+/** The sites that have a pin, by name. */
+export function listLots(sites: readonly Site[], vehicles: readonly Vehicle[]): Lot[] {
+  const lots = new Map<string, Lot>(sortByName(sites).map((site) => [site.id, { site, pins: [], unmappedCount: 0 }]));
+  for (const { siteId, pin } of listLocations(vehicles)) {
+    const lot = lots.get(siteId);
+    if (!lot) continue;
+    if (pin) lot.pins.push(pin);
+    else lot.unmappedCount += 1;
+  }
+  return [...lots.values()].filter(({ pins }) => pins.length > 0);
 }
 
 /** Merges the visible pins whose markers would overlap, so the screen's area bounds the number of native markers. */

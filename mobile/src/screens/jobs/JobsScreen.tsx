@@ -13,7 +13,7 @@ import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { useIsManager, useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { boardStrings, jobListStrings } from '@/i18n/jobs';
-import { groupJobsByStage, JOB_STAGES, type JobStage } from '@/lib/jobs/jobLists';
+import { groupJobsByStage, JOB_STAGES, type JobStage } from '@/lib/jobs/jobStages';
 
 const BOARD_SEGMENT = { value: 'board', label: boardStrings.title } as const;
 

@@ -2,7 +2,7 @@ import type { Identity } from '@/types/api';
 import type { JsonStorage } from './createJsonStorage';
 
 export const STORAGE_PREFIX = 'prepline/';
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'format-version';
 
 export class UnsupportedFormatError extends Error {}

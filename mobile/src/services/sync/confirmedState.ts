@@ -8,6 +8,7 @@ import {
 } from '@prepline/domain';
 import type { PullResponse } from '@/types/api';
 import type { JsonStorage } from '../storage/createJsonStorage';
+import { mergeRecords } from './mergeRecords';
 
 const CHECKPOINT_KEY = 'checkpoint';
 const WORKSPACE_KEY = 'workspace';
@@ -16,7 +17,7 @@ const SETTINGS_KEY = 'settings';
 const VEHICLE_PREFIX = 'vehicles/';
 const CLOCK_ENTRY_PREFIX = 'clock-entries/';
 
-export interface Checkpoint {
+interface Checkpoint {
   cursor: string;
   /** When a pull last reached its final page; null until the first one has. */
   syncedAt: string | null;
@@ -46,19 +47,6 @@ export async function loadConfirmedState(storage: JsonStorage): Promise<Confirme
     vehicles: collectRecords<Vehicle>(VEHICLE_PREFIX),
     clockEntries: collectRecords<ClockEntry>(CLOCK_ENTRY_PREFIX),
   };
-}
-
-/** Keeps the identity of `records` when nothing changes, so that screens do not re-render. */
-export function mergeRecords<T extends { id: string }>(
-  records: ReadonlyMap<string, T> | undefined,
-  changedRecords: T[],
-  removedIds: string[],
-): ReadonlyMap<string, T> {
-  if (records && changedRecords.length + removedIds.length === 0) return records;
-  const merged = new Map(records);
-  for (const record of changedRecords) merged.set(record.id, record);
-  for (const id of removedIds) merged.delete(id);
-  return merged;
 }
 
 function listExpiredClockEntryIds(base: ConfirmedState | null, page: PullResponse): string[] {

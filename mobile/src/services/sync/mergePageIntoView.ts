@@ -9,7 +9,7 @@ import {
   type WorkspaceState,
 } from '@prepline/domain';
 import { memoiseByIdentity } from '@/lib/memoise';
-import { mergeRecords } from './confirmedState';
+import { mergeRecords } from './mergeRecords';
 
 interface PageMerge {
   /** The vehicles that the page changed or removed. */
@@ -24,7 +24,7 @@ interface PageMerge {
 
 const getIsolation = memoiseByIdentity((operation: Operation) => ({ vehicleId: findIsolatedVehicleId(operation) }));
 
-function createRequirementTest(requirements: StateRequirements, { vehicles, clockEntries }: WorkspaceState) {
+function createRequirementPredicate(requirements: StateRequirements, { vehicles, clockEntries }: WorkspaceState) {
   const vehicleIds = new Set(requirements.vehicleIds);
   const registrations = new Set([
     ...requirements.registrations,
@@ -50,7 +50,7 @@ export function mergePageIntoView(
 ): WorkspaceState | undefined {
   const sharedOperations = operations.filter((operation) => getIsolation(operation).vehicleId === undefined);
   const requirements = listStateRequirements(sharedOperations, context);
-  const isRequired = createRequirementTest(requirements, previous);
+  const isRequired = createRequirementPredicate(requirements, previous);
   const haveClockEntriesChanged = confirmed.clockEntries !== previous.clockEntries;
   const affectsOtherOperations =
     confirmed.workspace !== previous.workspace ||

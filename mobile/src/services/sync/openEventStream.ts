@@ -26,10 +26,10 @@ export function openEventStream(network: Network, api: AuthorisedClient, listene
     if (!isClosed) timer = setTimeout(callback, delayMs);
   }
 
-  function setConnected(value: boolean): void {
-    if (isClosed || isConnected === value) return;
-    isConnected = value;
-    listeners.onConnectionChange(value);
+  function setConnected(isNowConnected: boolean): void {
+    if (isClosed || isConnected === isNowConnected) return;
+    isConnected = isNowConnected;
+    listeners.onConnectionChange(isConnected);
   }
 
   function restartSilenceTimer(): void {

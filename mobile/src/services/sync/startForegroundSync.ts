@@ -8,7 +8,7 @@ import { isWaiting } from './outbox';
 
 const POLL_INTERVAL_MS = 15_000;
 
-function countWaiting(state: ReplicaState): number {
+function countWaitingEntries(state: ReplicaState): number {
   return state.outbox.filter(isWaiting).length;
 }
 
@@ -57,7 +57,9 @@ export function startForegroundSync(
 
   const unsubscribers = [
     engine.store.subscribe(scheduleNextSync),
-    replica.store.subscribe((state, previous) => countWaiting(state) > countWaiting(previous) && requestSync()),
+    replica.store.subscribe(
+      (state, previous) => countWaitingEntries(state) > countWaitingEntries(previous) && requestSync(),
+    ),
     lifecycle.subscribeToNetworkChange(() => closeStream && restartSync()),
     lifecycle.subscribeToForeground((isForeground) => (isForeground ? restartSync() : suspendSync())),
   ];
