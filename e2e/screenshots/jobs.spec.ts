@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import { actions } from '@prepline/domain';
-import { runOperatorCommand } from '../support/accountSteps';
+import { endTrial } from '../../server/tests/support/accountRequests';
 import { captureScreen, test } from '../support/screenshots';
 import { fillField, getButton, getText, pressButton, selectTab, signIn } from '../support/steps';
 
-const TABLET_BOARD_PATH = fileURLToPath(new URL('../../screenshots/tablet/jobs-board.png', import.meta.url));
 const FOCUS = { make: 'FORD', model: 'FOCUS' };
 const LONG_TITLE =
   'Remove the nearside rear quarter trim, repair the crease above the wheel arch, blend the paint into the door and polish.';
@@ -21,15 +19,14 @@ test('board and approval screens', async ({ page, signInToDemo }) => {
   await selectTab(page, 'Approvals');
   await captureScreen(page, 'jobs-approvals');
   await selectTab(page, /^Jobs/);
-  await captureScreen(page, 'jobs-board');
-  await page.setViewportSize({ width: 1180, height: 820 });
-  await page.waitForTimeout(500);
-  await page.screenshot({ path: TABLET_BOARD_PATH });
+  await captureScreen(page, 'jobs-board', { includesTablet: true });
   await pressButton(page, /^Workshop/);
   await captureScreen(page, 'jobs-process');
   await pressButton(page, 'Back');
   await selectTab(page, /^Waiting/);
   await captureScreen(page, 'jobs-waiting');
+  await selectTab(page, /^To do/);
+  await captureScreen(page, 'jobs-to-do', { includesTablet: true });
   await page.goto('/holds');
   await page.getByRole('heading', { name: 'On hold' }).waitFor();
   await captureScreen(page, 'jobs-holds');
@@ -94,6 +91,8 @@ test('a running job with a long title, and a failed test', async ({ page, dealer
   await captureScreen(page, 'jobs-test-result');
   await pressButton(page, 'Fail');
   await captureScreen(page, 'jobs-test-failed');
+  await selectTab(page, /^Done/);
+  await captureScreen(page, 'jobs-done');
 });
 
 test('approvals over budget', async ({ page, dealership }) => {
@@ -133,6 +132,18 @@ test('actual cost and send back', async ({ page, dealership }) => {
   await captureScreen(page, 'jobs-edit');
 });
 
+test('work that has not reached approval, and a job in a queued process', async ({ page, dealership }) => {
+  const { id } = await dealership.checkIn({ ...FOCUS, processes: ['MOT'] });
+  const job = await dealership.addJob(id, 'Workshop', { title: 'Front brake pipes', state: 'requested' });
+  await dealership.addJob(id, 'Bodyshop', { state: 'planned' });
+  await dealership.admin.performAction(actions.reportDamage(id, randomUUID(), { source: 'manual', transcript: 'Dent' }));
+  await openJob(page, dealership.admin, job);
+  await captureScreen(page, 'jobs-detail-queued');
+  await page.goto('/approvals');
+  await getText(page, '1 car to check').waitFor();
+  await captureScreen(page, 'jobs-approvals-to-check');
+});
+
 test('routing review', async ({ page, dealership }) => {
   const job = { id: randomUUID(), vehicleId: (await dealership.checkIn(FOCUS)).id };
   await dealership.admin.performAction(
@@ -153,7 +164,7 @@ test('a read-only workspace', async ({ page, server, dealership }) => {
   const { jobs } = await dealership.checkIn({ ...FOCUS, processes: ['Workshop', 'Valet'] });
   await dealership.admin.performAction(actions.clockIn(dealership.siteId));
   await dealership.admin.performAction(actions.startJob(jobs[0]));
-  await runOperatorCommand(server, 'set-trial-end', dealership.admin.email, '2020-01-01');
+  await endTrial(server, dealership);
   await signIn(page, dealership.admin);
   await selectTab(page, /^Jobs/);
   await selectTab(page, /^To do/);

@@ -48,7 +48,7 @@ test('Record parking states', async ({ page, dealership }) => {
   await page.context().grantPermissions(['geolocation']);
   await returnToForeground(page);
   await captureState(page, 'Finding your position…', 'record-searching');
-  await captureState(page, 'Retry', 'record-timeout');
+  await captureState(page, 'Try again', 'record-timeout');
   await setPosition(page, { ...BAY, accuracy: 65 });
   await captureState(page, /^Weak GPS/, 'record-weak');
   await setPosition(page, BAY);

@@ -9,15 +9,15 @@ import {
 const HOUR_MS = 3_600_000;
 
 it.each([
-  [[4.9, 4.6], 'Latest week 0.3 faster'],
-  [[4.64, 4.66], 'Latest week 0.1 slower'],
+  [[4.9, 4.6], '0.3 faster in the last full week'],
+  [[4.64, 4.66], '0.1 slower in the last full week'],
   [[4.61, 4.64], undefined],
   [[4.9, null], undefined],
   [[4.9], undefined],
 ])('describes the weekly averages %j as %s', (averages, expectedLabel) => {
   const buckets = averages.map((averageDays) => ({ averageDays }));
 
-  expect(getCompletionTrend({ buckets, bucketUnit: 'week' })?.label).toBe(expectedLabel);
+  expect(getCompletionTrend(buckets, 'week')?.label).toBe(expectedLabel);
 });
 
 it.each([

@@ -1,4 +1,4 @@
-import { suggestCorrectedPeriod } from '@/lib/clock/timeCorrections';
+import { findPeriodProblem, suggestCorrectedPeriod } from '@/lib/clock/timeCorrections';
 import { createClockRecord } from '@/lib/clock/timeRecords';
 
 it('suggests the finish time that the member entered for a 15-hour shift', () => {
@@ -10,4 +10,13 @@ it('suggests the finish time that the member entered for a 15-hour shift', () =>
   });
 
   expect(suggestCorrectedPeriod(shift, '2027-01-06T09:00:00.000Z').end).toBe('2027-01-05T21:00:00.000Z');
+});
+
+it.each([
+  ['clock', '2027-11-01T13:00:00.000Z', 'in_future'],
+  ['clock', '2027-10-29T06:00:00.000Z', 'ends_before_start'],
+  ['job', '2027-10-29T22:00:00.000Z', 'too_long'],
+  ['clock', '2027-10-29T22:00:00.000Z', undefined],
+])('finds that a %s period ending at %s has the problem %s', (kind, end, problem) => {
+  expect(findPeriodProblem(kind, { start: '2027-10-29T07:00:00.000Z', end }, '2027-11-01T12:00:00.000Z')).toBe(problem);
 });

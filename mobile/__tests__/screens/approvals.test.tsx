@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { actions } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
 import { getJobPath } from '@/lib/jobs/getJobPath';
@@ -36,7 +37,7 @@ it('opens one job of several', async () => {
 it('rejects with a reason', async () => {
   await renderApprovals();
 
-  await press('button', 'Reject');
+  await press('button', 'Reject 2');
   await press('radio', 'Not needed');
   await press('button', 'Reject 2 jobs');
 
@@ -46,7 +47,7 @@ it('rejects with a reason', async () => {
 it('refuses a rejection without a reason', async () => {
   await renderApprovals();
 
-  await press('button', 'Reject');
+  await press('button', 'Reject 2');
   await press('button', 'Reject 2 jobs');
 
   expect(screen.getByText('Choose or type a reason')).toBeOnTheScreen();
@@ -74,4 +75,23 @@ it('states unpriced jobs in the forecast', async () => {
   await renderApprovals();
 
   expect(screen.getByText('Approving makes it £305.00 plus 1 unpriced')).toBeOnTheScreen();
+});
+
+it('opens a damage report that awaits checking', async () => {
+  const { id: vehicleId } = dealership.checkIn({ registration: 'LM22HWP' });
+  const itemId = randomUUID();
+  dealership.performAction(actions.reportDamage(vehicleId, itemId, { source: 'manual', transcript: 'Door dent' }));
+  await renderApprovals();
+
+  await press('button', '1 damage report to check');
+
+  expect(screen).toHavePathname(`/vehicles/${vehicleId}/damage/${itemId}`);
+});
+
+it('counts only the planned jobs that need approval as not requested', async () => {
+  const { id: vehicleId } = dealership.checkIn({ registration: 'LM22HWP' });
+  for (const processName of ['Bodyshop', 'Valet']) dealership.addJob(vehicleId, processName, { state: 'planned' });
+  await renderApprovals();
+
+  expect(screen.getByText('1 job not requested yet')).toBeOnTheScreen();
 });

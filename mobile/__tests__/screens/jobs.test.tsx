@@ -53,6 +53,60 @@ describe('My jobs', () => {
     expect(findJob('Full valet')).toMatchObject({ state: 'in_progress', revision: 1 });
   });
 
+  it('restarts the timer when a completion is undone', async () => {
+    await completeJob('Full valet');
+
+    await press('button', 'Undo');
+
+    expect(screen.getByLabelText('Pause')).toBeOnTheScreen();
+  });
+
+  it('keeps another job’s timer running when a completion is undone', async () => {
+    await completeJob('Full valet');
+    await press('button', 'Start: MOT test');
+
+    await press('button', 'Undo');
+
+    const openEntries = dealership.getVehicle(vehicle.id).timeEntries.filter(({ end }) => end === null);
+    expect(openEntries).toMatchObject([{ jobId: findJob('MOT test').id }]);
+  });
+
+  it('names the vehicle in the completion toast', async () => {
+    await completeJob('Full valet');
+
+    expect(screen.getByText('AB12 CDE: Full valet completed')).toBeOnTheScreen();
+  });
+
+  it('opens the job form from the toast of a failed test', async () => {
+    await completeJob('MOT test');
+    await press('button', 'Fail');
+
+    await press('button', 'Add repair job');
+
+    expect(screen.getByRole('heading', { name: 'Add job' })).toBeOnTheScreen();
+  });
+
+  it('gives the colour and key tag of each job’s vehicle', async () => {
+    dealership.performAction(actions.updateVehicle(vehicle.id, { colour: 'BLUE', make: 'FORD', keyTag: '12' }));
+    await renderMyJobs();
+
+    expect(screen.getAllByText('Blue Ford · Key 12')).toHaveLength(2);
+  });
+
+  it('gives the reason for a rework job', async () => {
+    dealership.performAction(actions.completeJob(findJob('Full valet')));
+    dealership.performAction(actions.sendJobBack(findJob('Full valet'), 'Poor finish'));
+    await renderMyJobs();
+
+    expect(screen.getByText('Poor finish')).toBeOnTheScreen();
+  });
+
+  it('tells a member without processes what to do', async () => {
+    await renderApp(dealership, { member: dealership.addMember('process_user'), url: '/jobs' });
+
+    expect(screen.getByText('You have no processes yet')).toBeOnTheScreen();
+  });
+
   it('opens Record parking from the toast', async () => {
     await completeJob('Full valet');
 

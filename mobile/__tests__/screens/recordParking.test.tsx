@@ -2,6 +2,7 @@ import { actions } from '@prepline/domain';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { createLocationAdapters } from '../support/adapters/location';
 import { createTestDealership } from '../support/createTestDealership';
+import { expireTrial } from '../support/recordShift';
 import { advanceTime, fillField, press, renderApp } from '../support/renderApp';
 
 const TIMEOUT_MESSAGE = 'GPS position not available — try outdoors';
@@ -21,6 +22,14 @@ async function openScreen(access = 'granted', adapters = {}) {
 }
 
 const listSavedFixes = () => dealership.getVehicle(vehicle.id).parkingFixes;
+
+it('opens Find vehicle instead in a read-only workspace', async () => {
+  expireTrial(dealership);
+
+  await openScreen();
+
+  expect(screen).toHavePathname(`/vehicles/${vehicle.id}/find`);
+});
 
 describe('permission', () => {
   it('starts searching after the user accepts the first prompt', async () => {
@@ -147,11 +156,11 @@ describe('fix', () => {
     expect(screen.getByText(TIMEOUT_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('restarts the watch on Retry', async () => {
+  it('restarts the watch on a retry', async () => {
     const { location } = await openScreen();
     await advanceTime(15_000);
 
-    await press('button', 'Retry');
+    await press('button', 'Try again');
 
     expect(location.watchPosition).toHaveBeenCalledTimes(2);
     expect(screen.getByText('Finding your position…')).toBeOnTheScreen();

@@ -10,6 +10,7 @@ export const clockStrings = {
   emptyWeek: 'No hours yet this week',
   emptyWeekHint: 'Clock in when you start work.',
   now: 'now',
+  formatOpenSince: (time: string) => `From ${time}`,
   flagged: 'Flagged',
   forgottenBanner: 'You did not clock out',
   forgottenHint: 'Your last shift is still open. Close it to carry on with your jobs.',
@@ -25,7 +26,7 @@ export const clockStrings = {
 
 export const timesheetStrings = {
   title: 'Timesheets',
-  formatInNow: (count: number) => `${count} in now`,
+  formatInNow: (count: number) => (count === 0 ? 'Nobody in now' : `${count} in now`),
   formatFlagged: (count: number) => `${count} flagged`,
   weekTab: 'Week',
   formatInNowTab: (count: number) => `In now ${count}`,
@@ -34,6 +35,7 @@ export const timesheetStrings = {
   previousWeek: 'Previous week',
   nextWeek: 'Next week',
   flaggedHint: 'Left running for over 14 hours. Not counted until corrected.',
+  finishTimeUnchecked: 'check the finish time',
   showMore: 'Show more',
   search: 'Search by name',
   noResultsTitle: 'Nobody matches',

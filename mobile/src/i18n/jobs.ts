@@ -1,6 +1,7 @@
 import { formatCount } from './common';
 
 const NO_BREAK_SPACE = '\u00a0';
+const COMPLETION_OUTCOMES = { none: 'completed', pass: 'passed', fail: 'failed. Retest added.' };
 
 export const jobStrings = {
   add: 'Add job',
@@ -35,8 +36,7 @@ export const jobStrings = {
   resume: 'Resume',
   pause: 'Pause',
   complete: 'Complete',
-  completeWithoutTimer: 'Complete without a timer',
-  completeWithoutTimerDescription: 'For work done by an outside supplier',
+  formatStartProcess: (processName: string) => `Start ${processName} now`,
   request: 'Request',
   requestApproval: 'Request approval',
   reopen: 'Reopen',
@@ -47,7 +47,8 @@ export const jobStrings = {
   cancelMessage: 'Its timers stop and its cost comes off the estimate. Time already worked is kept.',
   move: 'Move to another process',
   assign: 'Assign to someone',
-  formatCompleted: (title: string) => `Completed: ${title}`,
+  formatCompletion: (plate: string, title: string, testResult?: 'pass' | 'fail') =>
+    `${plate}: ${title} ${COMPLETION_OUTCOMES[testResult ?? 'none']}`,
   clockInFirst: 'Clock in first',
   clockInFirstMessage: 'Job time only counts while you are clocked in.',
   clockInAndStart: 'Clock in and start',
@@ -63,9 +64,6 @@ export const jobStrings = {
   approvedBy: 'Approved by',
   completedBy: 'Completed by',
   timeEntries: 'Time',
-  now: 'now',
-  recordParking: 'Record parking',
-  reportDamage: 'Report damage',
   missingTitle: 'Job not available',
   missingMessage: 'It is no longer on this vehicle.',
 };
@@ -82,8 +80,9 @@ export const actualCostStrings = {
   hint: 'Leave it blank to count the estimate.',
   formatActual: (cost: string) => `${cost} actual`,
   formatSameAsEstimate: (estimate: string) => `Same as estimate, ${estimate}`,
-  formatOver: (difference: string) => `${difference} over the estimate`,
-  formatUnder: (difference: string) => `${difference} under the estimate`,
+  difference: 'Against estimate',
+  formatOver: (difference: string) => `${difference} over`,
+  formatUnder: (difference: string) => `${difference} under`,
 };
 
 export const reworkStrings = {
@@ -101,7 +100,7 @@ export const testResultStrings = {
   explanation: 'A fail adds a retest, so the car stays in this process.',
   pass: 'Pass',
   fail: 'Fail',
-  formatFailed: (title: string) => `${title} failed. Retest added.`,
+  addRepair: 'Add repair job',
 };
 
 export const routingReviewStrings = {
@@ -116,14 +115,15 @@ export const boardStrings = {
   title: 'Board',
   emptyTitle: 'No cars in prep',
   emptyMessage: 'Check a car in and assign its processes to see it here.',
-  formatCarCount: (count: number) => (count === 0 ? 'None here' : formatCount(count, 'car')),
-  formatQueued: (count: number) => `${count} queued`,
-  formatToApprove: (count: number) => `${count} to approve`,
-  formatToReview: (count: number) => `${count} to check`,
+  formatCarCount: (count: number) => (count === 0 ? 'No cars' : formatCount(count, 'car')),
+  formatQueued: (count: number) => `${formatCount(count, 'car')} queued`,
+  formatToApprove: (count: number) => `${formatCount(count, 'job')} to approve`,
+  formatToReview: (count: number) => `${formatCount(count, 'job')} to check`,
   formatHeld: (count: number) => `${count} on hold`,
   formatMore: (count: number) => `+${count} more`,
   formatOldest: (plate: string) => `Oldest: ${plate}`,
   formatTimeInProcess: (age: string) => `Here ${age}`,
+  formatTimeOnHold: (age: string) => `On hold for ${age}`,
   nobodyWorking: 'Nobody is working here now',
   formatAllHolds: (count: number) => `All ${count} cars on hold`,
   noHoldsTitle: 'No cars on hold',
@@ -142,6 +142,8 @@ export const jobListStrings = {
   title: 'My jobs',
   stages: { toDo: 'To do', waiting: 'Waiting', done: 'Done' },
   emptyTitles: { toDo: 'Nothing to do right now', waiting: 'Nothing is waiting', done: 'Nothing finished today' },
+  noProcessTitle: 'You have no processes yet',
+  noProcessMessage: 'Ask your admin to add you to one, such as Valet. Its jobs then appear here.',
   noNextJob: 'Nothing after this one',
   emptyMessages: {
     toDo: 'Jobs appear here, most urgent first, as soon as they can be started.',
@@ -152,9 +154,11 @@ export const jobListStrings = {
 
 export const approvalStrings = {
   title: 'Approvals',
-  formatSummary: (count: number, total: string) =>
-    count === 0 ? 'Nothing waiting' : `${formatCount(count, 'job')} · ${total}`,
-  formatWaiting: (age: string) => `waiting ${age}`,
+  formatSummary: (count: number, total: string) => `${formatCount(count, 'job')} · ${total}`,
+  formatCarsToCheck: (count: number) => (count === 0 ? 'Nothing waiting' : `${formatCount(count, 'car')} to check`),
+  formatDamageToCheck: (count: number) => `${formatCount(count, 'damage report')} to check`,
+  formatUnrequested: (count: number) => `${formatCount(count, 'job')} not requested yet`,
+  formatWaiting: (age: string) => `waiting ${age}`.replaceAll(' ', NO_BREAK_SPACE),
   formatAlreadyApproved: (total: string) => `${total} already approved on this car`,
   budget: 'Budget used',
   formatBudgetUse: (total: string, budget: string) => `${total} of the ${budget} budget approved`,
@@ -165,9 +169,10 @@ export const approvalStrings = {
   formatApproveSelection: (count: number, total: string) => `Approve ${count} · ${total}`,
   formatApproved: (count: number) => `${formatCount(count, 'job')} approved`,
   reject: 'Reject',
+  formatRejectSelection: (count: number) => `Reject ${count}`,
   formatReject: (count: number) => (count === 1 ? 'Reject job' : `Reject ${count} jobs`),
   formatRejected: (count: number) => `${formatCount(count, 'job')} rejected`,
   rejectReasons: ['Too expensive', 'Not needed', 'Get another quote', 'Going to trade'],
   emptyTitle: 'No approvals waiting',
-  emptyMessage: 'Jobs that need your decision appear here, grouped by car.',
+  emptyMessage: 'Jobs to approve and damage to check appear here, grouped by car.',
 };

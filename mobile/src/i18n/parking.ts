@@ -1,4 +1,4 @@
-import { formatCount } from './common';
+import { commonStrings, formatCount } from './common';
 
 const OPEN_SETTINGS = 'Open Settings';
 
@@ -28,7 +28,7 @@ export const locationStrings = {
     timed_out: {
       title: 'GPS position not available — try outdoors',
       message: 'Roofs and walls block the signal.',
-      action: 'Retry',
+      action: commonStrings.retry,
     },
   },
   formatAccurate: (accuracy: string) => `Accurate to ${accuracy}`,
@@ -74,7 +74,6 @@ export const findStrings = {
   arrivedMessage: 'It should be within a few bays of you.',
   formatRoughPosition: (accuracy: string) => `Saved with a weak GPS signal: ${accuracy}`,
   bay: 'Bay',
-  keyHolder: 'Has the keys',
   formatParkedBy: (timeAgo: string, name: string) => `Parked ${timeAgo} by ${name}`,
   bayNoteOnlyTitle: 'Go by the bay note',
   bayNoteOnlyMessage: 'Saved without a GPS position, so it may be indoors.',

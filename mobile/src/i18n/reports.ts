@@ -60,7 +60,8 @@ export const reportStrings = {
     formatDescription: (count: number) =>
       `From check-in to ready, nights and weekends included, for the ${formatCount(count, 'car')} finished in this period.`,
     formatTrend: (unit: BucketUnit, days: string, isFaster: boolean) =>
-      `Latest ${unit} ${days} ${isFaster ? 'faster' : 'slower'}`,
+      `${days} ${isFaster ? 'faster' : 'slower'} in the last full ${unit}`,
+    formatPartialBucket: (unit: BucketUnit) => `The last ${unit} is not complete`,
     formatTarget: (days: number) => `Target ${formatCount(days, 'day')}`,
     formatChartCaption: (unit: BucketUnit) => `By ${unit} finished`,
     formatChartEntry: (date: string, days: string | null) => `${date}: ${days === null ? 'no cars' : `${days} days`}`,

@@ -19,12 +19,12 @@ export function CurrentShiftCard({ timesheet: { member, runningTimer }, shift, o
   const jobTone = runningTimer ? 'action' : 'secondary';
   return (
     <Card onPress={onPress}>
-      <Column gap="none">
+      <Column gap="xs">
         <Row justify="space-between" isWrapping>
-          <AppText variant="subheading">{member.displayName}</AppText>
+          <AppText variant="subheading" numberOfLines={2}>{member.displayName}</AppText>
           <Badge tone="success" label={timesheetStrings.formatInSince(formatTime(shift.inAt, timeZone))} />
         </Row>
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" numberOfLines={1}>
           {getSiteName(settings, shift.siteId)}
         </AppText>
       </Column>

@@ -2,7 +2,7 @@ import { compareStrings } from '@prepline/domain';
 import { useState } from 'react';
 import { AppText, Button, Column, ListGroup, SectionHeader } from '@/components/ui';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
-import { timesheetStrings } from '@/i18n/clock';
+import { correctionStrings, timesheetStrings } from '@/i18n/clock';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { describeRecord, formatPeriod, type TimeRecord } from '@/lib/clock/timeRecords';
@@ -31,7 +31,7 @@ export function FlaggedRecordList({ records }: { records: TimeRecord[] }) {
             key={record.entry.id}
             record={record}
             title={getMemberName(settings, record.entry.uid)}
-            subtitle={joinDetails(describeRecord(record), formatPeriod(record, timeZone))}
+            subtitle={joinDetails(describeRecord(record), formatPeriod(record, timeZone, correctionStrings.stillRunning), record.end !== null && timesheetStrings.finishTimeUnchecked)}
           />
         ))}
         {records.length > visibleCount && (

@@ -63,6 +63,6 @@ export function ShiftCard({ records, siteId }: { records: TimeRecord[]; siteId: 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg, padding: 20 },
+  card: { gap: SPACING.lg, padding: SPACING.lg },
   totals: { alignItems: 'center' },
 });

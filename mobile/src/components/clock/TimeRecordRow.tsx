@@ -1,4 +1,4 @@
-import { Icon, ListRow } from '@/components/ui';
+import { Icon, ListRow, Row } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useWorkspaceState';
@@ -28,11 +28,11 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
   const { corrections } = record.entry;
   const canCorrect = isManager && !isReadOnly;
   const isPressable = canCorrect || corrections.length > 0;
-  const flag = (
-    <>
+  const flaggedTrailing = (
+    <Row>
       <FlaggedBadge />
       {isPressable && <Icon name="forward" size={18} tone="secondary" />}
-    </>
+    </Row>
   );
   const openRecord = () =>
     openSheet(canCorrect ? <CorrectionSheet record={record} /> : <CorrectionHistorySheet corrections={corrections} />);
@@ -40,7 +40,7 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
   return (
     <ListRow
       {...rowProps}
-      {...(isFlagged ? { trailing: flag } : { value: formatDuration(durationMs) })}
+      {...(isFlagged ? { trailing: flaggedTrailing } : { value: formatDuration(durationMs) })}
       subtitle={joinDetails(subtitle, corrections.length > 0 && correctionStrings.corrected)}
       onPress={isPressable ? openRecord : undefined}
     />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { Icon, ListGroup, ListRow } from '@/components/ui';
+import { Icon, ListGroup, ListRow, Row } from '@/components/ui';
 import { useMemberTimesheets } from '@/hooks/clock/useTimeRecords';
 import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
@@ -18,10 +18,10 @@ export function TimesheetsLink() {
           flaggedCount > 0 && timesheetStrings.formatFlagged(flaggedCount),
         )}
         trailing={
-          <>
+          <Row>
             {flaggedCount > 0 && <Icon name="flag" size={18} tone="warning" />}
             <Icon name="forward" size={18} tone="secondary" />
-          </>
+          </Row>
         }
         onPress={() => router.navigate('/timesheets')}
       />

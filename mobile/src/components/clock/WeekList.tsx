@@ -22,7 +22,7 @@ function DayRow({ day, now }: { day: DaySummary; now: string }) {
       <AppText variant="bodyStrong" style={styles.date}>
         {formatDate(day.date, 'EEE d')}
       </AppText>
-      <Column gap="none" isFlexible>
+      <Column gap="none">
         {day.records.map((record) => (
           <AppText key={record.entry.id} tone="secondary">
             {formatRecordTimes(record, day, timeZone, now)}
@@ -91,11 +91,13 @@ export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; we
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    alignContent: 'center',
+    columnGap: SPACING.sm,
     minHeight: TARGET_SIZE.standard,
     paddingVertical: SPACING.sm,
   },
   date: { minWidth: '21%' },
-  total: { alignItems: 'flex-end' },
+  total: { flexGrow: 1, alignItems: 'flex-end' },
 });

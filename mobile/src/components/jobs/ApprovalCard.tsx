@@ -15,6 +15,7 @@ import { toggleItem } from '@/lib/toggleItem';
 import { ApprovalJobRow } from './ApprovalJobRow';
 import { BudgetForecast } from './BudgetForecast';
 import { CardButton } from './CardButton';
+import { UnrequestedWorkBanners } from './UnrequestedWorkBanners';
 
 export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: Vehicle }) {
   const isReadOnly = useIsReadOnly();
@@ -25,8 +26,9 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const { approveJobs, openRejectSheet } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
   const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
-  const approveLabel =
-    hasChoice && !isDisabled
+  const showsCount = hasChoice && !isDisabled;
+  const rejectLabel = showsCount ? approvalStrings.formatRejectSelection(selectedJobs.length) : approvalStrings.reject;
+  const approveLabel = showsCount
       ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
       : approvalStrings.approve;
 
@@ -45,11 +47,11 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
             />
           </Fragment>
         ))}
-        <BudgetForecast vehicle={vehicle} selectedJobs={selectedJobs} />
+        {jobs.length > 0 && <BudgetForecast vehicle={vehicle} selectedJobs={selectedJobs} />}
       </Column>
-      {!isReadOnly && (
+      {jobs.length > 0 && !isReadOnly && (
         <Row isWrapping>
-          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={openRejectSheet} />
+          <CardButton {...buttonProps} variant="secondary" label={rejectLabel} onPress={openRejectSheet} />
           <CardButton
             {...buttonProps}
             icon={hasChoice ? undefined : 'check'}
@@ -58,6 +60,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
           />
         </Row>
       )}
+      <UnrequestedWorkBanners vehicle={vehicle} />
     </Card>
   );
 });

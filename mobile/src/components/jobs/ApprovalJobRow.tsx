@@ -48,23 +48,22 @@ export function ApprovalJobRow({ vehicle, job, isSelected, onToggle }: ApprovalJ
       )}
       <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.link}>
         <JobDamageThumbnail vehicle={vehicle} job={job} />
-        <Row isFlexible isWrapping gap="xs">
-          <Column gap="none" style={styles.description}>
-            <AppText variant="bodyStrong" numberOfLines={3}>
+        <Column gap="none" isFlexible>
+          <Row isWrapping gap="none" align="baseline" style={styles.heading}>
+            <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
               {job.title}
             </AppText>
-            <AppText variant="caption" tone="secondary">
-              {details}
+            <AppText variant="bodyStrong" tone={job.isPriceMissing ? 'warning' : 'primary'}>
+              {formatJobEstimate(job)}
             </AppText>
-            <Row>
-              <RoutingReviewBadge job={job} />
-            </Row>
-          </Column>
-          <AppText variant="bodyStrong" tone={job.isPriceMissing ? 'warning' : 'primary'}>
-            {formatJobEstimate(job)}
+          </Row>
+          <AppText variant="caption" tone="secondary">
+            {details}
           </AppText>
-        </Row>
-        <Icon name="forward" size={16} tone="secondary" />
+          <Row>
+            <RoutingReviewBadge job={job} />
+          </Row>
+        </Column>
       </Touchable>
     </Row>
   );
@@ -80,5 +79,6 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.primary,
     paddingVertical: SPACING.sm,
   },
-  description: { flexGrow: 1, flexBasis: '62%', minWidth: 132 },
+  heading: { columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 0, flexBasis: '62%' },
 });

@@ -1,8 +1,10 @@
 import { listAvailableProcesses, type Vehicle } from '@prepline/domain';
+import { router } from 'expo-router';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { boardStrings } from '@/i18n/jobs';
 import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
@@ -10,12 +12,15 @@ import { BoardHoldsCard } from './BoardHoldsCard';
 import { BoardProcessCard } from './BoardProcessCard';
 
 const MIN_COLUMN_WIDTH = 300;
+const MAX_PLATE_COUNTS = { phone: 5, tablet: 14 };
 const CELL_PADDING = SPACING.md / 2;
 
 /** Held vehicles, then every process: one column on a phone, several on a tablet. */
 export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehicle[] }) {
   const [columnCount, setColumnCount] = useState(1);
+  const isReadOnly = useIsReadOnly();
   const heldVehicles = listHeldVehicles(vehicles);
+  const maxPlateCount = columnCount === 1 ? MAX_PLATE_COUNTS.phone : MAX_PLATE_COUNTS.tablet;
   // Rounded down, because three exact thirds can add up to more than the row and wrap.
   const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` as const }];
 
@@ -28,7 +33,7 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
     >
       {vehicles.every(({ status }) => status !== 'in_prep') && (
         <View style={[styles.cell, styles.fullWidth]}>
-          <Banner tone="action" message={boardStrings.emptyTitle} detail={boardStrings.emptyMessage} />
+          <Banner tone="action" message={boardStrings.emptyTitle} detail={boardStrings.emptyMessage} onPress={isReadOnly ? undefined : () => router.navigate('/check-in')} />
         </View>
       )}
       {heldVehicles.length > 0 && (
@@ -38,7 +43,7 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
       )}
       {listAvailableProcesses(useSettings()).map((process) => (
         <View key={process.id} style={cellStyle}>
-          <BoardProcessCard summary={summariseProcess(process, vehicles)} />
+          <BoardProcessCard summary={summariseProcess(process, vehicles)} maxPlateCount={maxPlateCount} />
         </View>
       ))}
     </View>

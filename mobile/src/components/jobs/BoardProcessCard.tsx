@@ -12,7 +12,6 @@ import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
-const MAX_PLATE_COUNT = 5;
 const MAX_TIMER_COUNT = 4;
 
 function OverflowCount({ count }: { count: number }) {
@@ -36,7 +35,7 @@ function FactRow({ icon, tone, title, detail }: { icon: IconName; tone: TextTone
   );
 }
 
-export function BoardProcessCard({ summary }: { summary: ProcessSummary }) {
+export function BoardProcessCard({ summary, maxPlateCount }: { summary: ProcessSummary; maxPlateCount: number }) {
   const now = useNow();
   const settings = useSettings();
   const { process, queues, oldest, timers, heldCount, requestedCount, routingReviewCount } = summary;
@@ -48,17 +47,17 @@ export function BoardProcessCard({ summary }: { summary: ProcessSummary }) {
         <AppText variant="subheading" isFlexible numberOfLines={2}>
           {process.name}
         </AppText>
-        <AppText variant="bodyStrong" tone={oldest ? 'primary' : 'secondary'}>
+        <AppText variant="bodyStrong" tone={oldest ? 'primary' : 'secondary'} style={styles.count}>
           {boardStrings.formatCarCount(queues.active.length)}
         </AppText>
         <Icon name="forward" size={18} tone="secondary" />
       </Row>
       {queues.active.length > 0 && (
         <Row isWrapping>
-          {queues.active.slice(0, MAX_PLATE_COUNT).map(({ id, registration }) => (
+          {queues.active.slice(0, maxPlateCount).map(({ id, registration }) => (
             <NumberPlate key={id} registration={registration} size="small" />
           ))}
-          <OverflowCount count={queues.active.length - MAX_PLATE_COUNT} />
+          <OverflowCount count={queues.active.length - maxPlateCount} />
         </Row>
       )}
       {queues.pending.length + heldCount + requestedCount + routingReviewCount > 0 && (
@@ -76,7 +75,7 @@ export function BoardProcessCard({ summary }: { summary: ProcessSummary }) {
         </Row>
       )}
       {oldest && (
-        <Column gap="sm">
+        <Column gap="sm" style={styles.footer}>
           <Divider />
           <FactRow
             icon="clock"
@@ -101,4 +100,4 @@ export function BoardProcessCard({ summary }: { summary: ProcessSummary }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });
+const styles = StyleSheet.create({ card: { flexGrow: 1 }, count: { flexShrink: 0 }, footer: { marginTop: 'auto' } });

@@ -10,6 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useToday } from '@/hooks/useNow';
 import { useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
+import { vehicleFieldStrings } from '@/i18n/vehicles';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { describeStartBlocker } from '@/lib/jobs/jobText';
@@ -17,10 +18,19 @@ import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatMinutes } from '@/lib/time';
 import { describePriority } from '@/lib/vehicles/vehicleBadges';
-import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
+import { formatVehicleAppearance } from '@/lib/parking/parkingText';
 import { JobCardButton } from './JobCardButton';
 import { JobStateBadge } from './JobStateBadge';
 import { RoutingReviewBadge } from './RoutingReviewBadge';
+
+function DetailText({ text, isWarning }: { text: string; isWarning?: boolean }) {
+  if (text === '') return null;
+  return (
+    <AppText variant={isWarning ? 'captionStrong' : 'caption'} tone={isWarning ? 'warning' : 'secondary'} numberOfLines={2}>
+      {text}
+    </AppText>
+  );
+}
 
 export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const member = useMember();
@@ -30,59 +40,51 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const blocker = isOpen && findStartBlocker(member, settings, vehicle, job);
   // Start implies approval, so the badge is news only to the member who was waiting for the decision.
   const isOwnDecidedRequest = job.requestedBy === member.uid && job.decidedBy !== null && job.decidedBy !== member.uid;
-  const details = joinDetails(
-    formatMakeAndModel(vehicle),
+  const vehicleDetails = joinDetails(
+    formatVehicleAppearance(vehicle),
+    isOpen && vehicle.keyTag !== null && vehicleFieldStrings.formatKeyTag(vehicle.keyTag),
+  );
+  const jobDetails = joinDetails(
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
     isOpen && job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
     job.assigneeUid !== null && job.assigneeUid !== member.uid && getMemberName(settings, job.assigneeUid),
   );
+  const reworkReason = job.sourceJobId !== null && job.note;
 
   return (
     <Card>
-      <Row isWrapping justify="flex-end">
-        <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
-          <Row>
-            <NumberPlate registration={vehicle.registration} size="small" />
-          </Row>
-          <Column gap="none">
-            <AppText variant="bodyStrong" numberOfLines={3}>
-              {job.title}
-            </AppText>
-            {details ? (
-              <AppText variant="caption" tone="secondary">
-                {details}
+      <Row isWrapping>
+        <Column gap="none" style={styles.content}>
+          <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
+            <Row gap="xs" isWrapping>
+              <NumberPlate registration={vehicle.registration} size="small" />
+              {(job.state !== 'approved' || isOwnDecidedRequest) && <JobStateBadge vehicle={vehicle} job={job} />}
+              {isOpen && priority.tone !== 'neutral' && <Badge {...priority} />}
+              {isOpen && <HoldBadge vehicle={vehicle} />}
+              <RoutingReviewBadge job={job} />
+            </Row>
+            <Column gap="none">
+              <AppText variant="bodyStrong" numberOfLines={3}>
+                {job.title}
               </AppText>
-            ) : null}
-          </Column>
-          <Row gap="xs" isWrapping>
-            {(job.state !== 'approved' || isOwnDecidedRequest) && <JobStateBadge vehicle={vehicle} job={job} />}
-            {isOpen && priority.tone !== 'neutral' && <Badge {...priority} />}
-            {isOpen && <HoldBadge vehicle={vehicle} />}
-            <RoutingReviewBadge job={job} />
-          </Row>
-          {blocker && (
-            <AppText variant="captionStrong" tone="warning">
-              {describeStartBlocker(blocker, vehicle, job, settings)}
-            </AppText>
-          )}
-        </Touchable>
-        <Column gap="xs" style={styles.controls}>
-          <Row style={styles.parking}>
-            <ParkingLink vehicle={vehicle} />
-          </Row>
-          <Column style={styles.button}>
-            <JobCardButton vehicle={vehicle} job={job} />
-          </Column>
+              <DetailText text={vehicleDetails} />
+              <DetailText text={jobDetails} />
+              {reworkReason ? <DetailText isWarning text={reworkReason} /> : null}
+              {blocker && <DetailText isWarning text={describeStartBlocker(blocker, vehicle, job, settings)} />}
+            </Column>
+          </Touchable>
+          <ParkingLink vehicle={vehicle} style={styles.parking} />
         </Column>
+        <JobCardButton vehicle={vehicle} job={job} />
       </Row>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: '56%', gap: SPACING.xs + 2 },
-  controls: { alignSelf: 'stretch', alignItems: 'flex-end' },
-  button: { flexGrow: 1, justifyContent: 'center' },
-  // Lines the link's text up with the plate; its touch target is taller than both.
-  parking: { marginTop: -SPACING.md, maxWidth: 150 },
+  // Takes nearly all spare width, so the button grows only when it wraps to its own line.
+  content: { flexGrow: 100, flexBasis: '58%' },
+  summary: { gap: SPACING.xs + 2 },
+  // The link's touch target is taller than its text, so it extends into the card's padding.
+  parking: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

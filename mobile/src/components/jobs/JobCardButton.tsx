@@ -16,17 +16,17 @@ export function JobCardButton({ vehicle, job }: VehicleJob) {
   const settings = useSettings();
   const submitAction = useSubmitAction();
   const { startJob } = useJobTimerActions(vehicle, job);
-  const [command] = listJobCommands(
+  const commands = listJobCommands(
     { vehicle, job },
     { member, settings, now: useNow(null), isReadOnly: useIsReadOnly() },
   );
+  const command = commands.find((name) => name === 'request' || name === 'start' || name === 'resume');
   const renderButton = (props: ButtonProps) => (
-    <CardButton variant="secondary" accessibilityLabel={`${props.label}: ${job.title}`} {...props} />
+    <CardButton isFlexible variant="secondary" accessibilityLabel={`${props.label}: ${job.title}`} {...props} />
   );
 
   if (command === 'request')
     return renderButton({ label: jobStrings.request, onPress: () => submitAction(actions.requestJob(job)) });
-  const canStart =
-    (command === 'start' || command === 'resume') && getJobStage({ vehicle, job }, member, settings) === 'toDo';
-  return canStart ? renderButton({ label: jobStrings[command], icon: 'play', onPress: startJob }) : null;
+  if (!command || getJobStage({ vehicle, job }, member, settings) !== 'toDo') return null;
+  return renderButton({ label: jobStrings[command], icon: 'play', onPress: startJob });
 }

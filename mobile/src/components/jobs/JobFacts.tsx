@@ -10,6 +10,8 @@ import { formatMinutes } from '@/lib/time';
 import { openSheet } from '@/stores/sheetStore';
 import { ActualCostSheet } from './ActualCostSheet';
 import { AssignJobSheet } from './AssignJobSheet';
+import { EditJobSheet } from './EditJobSheet';
+import { JobFactRow } from './JobFactRow';
 
 export function JobFacts({ job }: { job: Job }) {
   const settings = useSettings();
@@ -18,30 +20,24 @@ export function JobFacts({ job }: { job: Job }) {
   const canRecordCost = canManage && isJobCommitted(job);
   const assigneeName = job.assigneeUid && getMemberName(settings, job.assigneeUid);
   const wasApprovalRequired = job.state === 'requested' || job.decidedBy !== null;
+  const canEdit = canManage && isJobOpen(job);
+  const costVariance = describeCostVariance(job);
+  const editJob = canEdit ? () => openSheet(<EditJobSheet job={job} />) : undefined;
+  const editAssignee = canEdit ? () => openSheet(<AssignJobSheet job={job} />) : undefined;
   const editCost = canRecordCost ? () => openSheet(<ActualCostSheet job={job} />) : undefined;
 
   return (
     <ListGroup>
-      <DetailRow label={jobStrings.estimate} value={formatJobEstimate(job)} />
-      {job.actualPence === null ? (
-        canRecordCost && <ListRow icon="money" tone="action" title={actualCostStrings.record} onPress={editCost} />
-      ) : (
-        <ListRow
-          title={actualCostStrings.title}
-          subtitle={describeCostVariance(job)}
-          value={formatPence(job.actualPence)}
-          onPress={editCost}
-        />
+      <JobFactRow label={jobStrings.estimate} value={formatJobEstimate(job)} onEdit={editJob} />
+      {job.actualPence !== null && (
+        <JobFactRow label={actualCostStrings.title} value={formatPence(job.actualPence)} onEdit={editCost} />
       )}
-      {job.labourMinutes > 0 && <DetailRow label={jobStrings.labourTime} value={formatMinutes(job.labourMinutes)} />}
-      {canManage && isJobOpen(job) ? (
-        <ListRow
-          title={jobStrings.assignee}
-          value={assigneeName ?? jobStrings.nobody}
-          onPress={() => openSheet(<AssignJobSheet job={job} />)}
-        />
-      ) : (
-        assigneeName && <DetailRow label={jobStrings.assignee} value={assigneeName} />
+      {costVariance && <DetailRow label={actualCostStrings.difference} value={costVariance} />}
+      {job.labourMinutes > 0 && (
+        <JobFactRow label={jobStrings.labourTime} value={formatMinutes(job.labourMinutes)} onEdit={editJob} />
+      )}
+      {(canEdit || assigneeName) && (
+        <JobFactRow label={jobStrings.assignee} value={assigneeName ?? jobStrings.nobody} onEdit={editAssignee} />
       )}
       {wasApprovalRequired && job.requestedBy && (
         <DetailRow label={jobStrings.requestedBy} value={getMemberName(settings, job.requestedBy)} />
@@ -50,6 +46,9 @@ export function JobFacts({ job }: { job: Job }) {
         <DetailRow label={jobStrings.approvedBy} value={getMemberName(settings, job.decidedBy)} />
       )}
       {job.completedBy && <DetailRow label={jobStrings.completedBy} value={getMemberName(settings, job.completedBy)} />}
+      {canRecordCost && job.actualPence === null && (
+        <ListRow icon="money" tone="action" title={actualCostStrings.record} onPress={editCost} />
+      )}
     </ListGroup>
   );
 }

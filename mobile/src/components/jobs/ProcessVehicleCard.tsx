@@ -37,7 +37,7 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
 
   return (
     <ListGroup>
-      <Column gap="xs" style={styles.heading}>
+      <Column gap="none" style={styles.heading}>
         <VehicleLink vehicle={vehicle} />
         <Row gap="xs" isWrapping>
           {assignment?.state === 'active' && assignment.startedAt ? (
@@ -61,6 +61,6 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
 });
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   emptyMessage: { paddingVertical: SPACING.md },
 });

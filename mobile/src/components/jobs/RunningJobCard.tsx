@@ -13,8 +13,8 @@ import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
+import { formatVehicleAppearance } from '@/lib/parking/parkingText';
 import { formatMinutes, formatTimer } from '@/lib/time';
-import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 
 function LiveTimer({ vehicle, job }: VehicleJob) {
   const theme = useTheme();
@@ -46,15 +46,13 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
   const theme = useTheme();
   const isReadOnly = useIsReadOnly();
   const { pauseJob, completeJob } = useJobTimerActions(vehicle, job);
+  const appearance = formatVehicleAppearance(vehicle);
   return (
     <Card style={[styles.card, { backgroundColor: theme.actionFill, borderColor: theme.actionFill }]}>
       <Column gap="none">
-        <Row isWrapping style={styles.header}>
+        <Row justify="space-between">
           <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.vehicleLink}>
             <NumberPlate registration={vehicle.registration} />
-            <AppText variant="bodyStrong" tone="onFill" numberOfLines={1}>
-              {formatMakeAndModel(vehicle)}
-            </AppText>
           </Touchable>
           <ParkingLink vehicle={vehicle} isOnFill />
         </Row>
@@ -65,6 +63,11 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
             </AppText>
             <Icon name="forward" size={16} tone="onFill" />
           </Row>
+          {appearance ? (
+            <AppText variant="caption" tone="onFill" numberOfLines={2}>
+              {appearance}
+            </AppText>
+          ) : null}
         </Touchable>
         <LiveTimer vehicle={vehicle} job={job} />
       </Column>
@@ -94,19 +97,6 @@ export function RunningJobCard({ vehicle, job, isInert }: VehicleJob & { isInert
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs },
-  header: { rowGap: 0 },
-  vehicleLink: {
-    flexGrow: 1,
-    flexBasis: '62%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    minHeight: TARGET_SIZE.standard,
-  },
-  jobLink: {
-    justifyContent: 'center',
-    minHeight: TARGET_SIZE.standard,
-    marginVertical: -SPACING.xs,
-    paddingVertical: SPACING.sm,
-  },
+  vehicleLink: { justifyContent: 'center', minHeight: TARGET_SIZE.standard },
+  jobLink: { justifyContent: 'center', minHeight: TARGET_SIZE.standard },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Column, Row } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export interface Bar {
@@ -24,8 +25,8 @@ export function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
 
   return (
     <Column gap="xs" accessible>
-      <Row align="baseline">
-        <AppText isFlexible>{label}</AppText>
+      <Row align="baseline" isWrapping gap="none" style={styles.heading}>
+        <AppText numberOfLines={2} style={styles.label}>{label}</AppText>
         <AppText variant="bodyStrong">{valueLabel}</AppText>
       </Row>
       <View style={styles.track}>
@@ -45,6 +46,8 @@ export function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { columnGap: SPACING.sm },
+  label: { flexGrow: 1, flexShrink: 0, flexBasis: '50%' },
   track: { height: BAR_HEIGHT },
   bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 4 },
   translucent: { opacity: 0.3, minWidth: 4 },

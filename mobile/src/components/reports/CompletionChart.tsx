@@ -16,7 +16,7 @@ const CHART_HEIGHT = 116;
 const COMPACT_COLUMN_WIDTH = 32;
 const MIN_HEIGHT_FOR_INNER_LABEL = 22;
 const DASH_LENGTH = 4;
-/** The alpha channel of every bar but the latest. */
+/** The alpha channel of the bars before the highlighted one. */
 const TRANSLUCENT_ALPHA = '66';
 
 interface ValueLabelProps {
@@ -51,7 +51,13 @@ function describeBuckets({ buckets }: Reports['speed']): string {
     .join('. ');
 }
 
-export function CompletionChart({ report }: { report: Reports['speed'] }) {
+interface CompletionChartProps {
+  report: Reports['speed'];
+  /** The last complete bucket is drawn solid, and a partial one after it is outlined. */
+  completeBucketCount: number;
+}
+
+export function CompletionChart({ report, completeBucketCount }: CompletionChartProps) {
   const theme = useTheme();
   const [width, setWidth] = useState(0);
   const { buckets, bucketUnit, targetDays } = report;
@@ -60,14 +66,20 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
   const isCompact = columnWidth < COMPACT_COLUMN_WIDTH;
   const spacing = isCompact ? 2 : 6;
   const labels = listBucketLabels(report);
-  const latestIndex = buckets.length - 1;
+  const highlightedIndex = completeBucketCount - 1;
 
   function hasInnerLabel(index: number): boolean {
     return ((buckets[index]?.averageDays ?? 0) / maxValue) * CHART_HEIGHT >= MIN_HEIGHT_FOR_INNER_LABEL;
   }
 
+  function getBarStyle(index: number): barDataItem {
+    if (index > highlightedIndex)
+      return { frontColor: theme.background, barBorderColor: theme.tones.action.text, barBorderWidth: buckets[index]?.averageDays ? 1 : 0 };
+    return { frontColor: index === highlightedIndex ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA };
+  }
+
   function renderValueLabel(index: number) {
-    const isOnFill = index === latestIndex && hasInnerLabel(index);
+    const isOnFill = index === highlightedIndex && hasInnerLabel(index);
     return <ValueLabel dayCount={buckets[index]?.averageDays ?? null} isOnFill={isOnFill} isCompact={isCompact} />;
   }
 
@@ -84,7 +96,7 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
         {labels[index]}
       </AppText>
     ),
-    frontColor: index === latestIndex ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA,
+    ...getBarStyle(index),
     topLabelComponent: hasInnerLabel(index) ? undefined : () => renderValueLabel(index),
   }));
 
@@ -134,12 +146,18 @@ export function CompletionChart({ report }: { report: Reports['speed'] }) {
           />
         )}
       </View>
+      {completeBucketCount < buckets.length && (
+        <AppText variant="caption" tone="secondary" style={styles.partialNote}>
+          {strings.formatPartialBucket(bucketUnit)}
+        </AppText>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT + 46, overflow: 'hidden' },
+  partialNote: { textAlign: 'right' },
   axisLabel: { fontWeight: '400' },
   compactLabel: { fontSize: 10 },
   valueLabel: { flex: 1, marginHorizontal: -4, alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 4 },

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { AppText, Badge, Card, Column, Row } from '@/components/ui';
 import type { Trend } from '@/lib/reports/reportText';
 
+/** The longest value, such as "£99,999.00", that fits a 320 dp screen at display size. */
+const MAX_DISPLAY_LENGTH = 10;
+
 interface HeadlineCardProps {
   title: string;
   value: string;
@@ -19,7 +22,7 @@ export function HeadlineCard({ title, value, description, trend, children }: Hea
           {title}
         </AppText>
         <Row isWrapping>
-          <AppText variant="display">{value}</AppText>
+          <AppText variant={value.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>{value}</AppText>
           {trend && (
             <Badge
               label={trend.label}

@@ -1,6 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { Row, StatTile } from '@/components/ui';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { reportStrings } from '@/i18n/reports';
+import { listCompleteBuckets } from '@/lib/reports/listCompleteBuckets';
 import { formatDayCount, formatPercentage, formatWait, getCompletionTrend } from '@/lib/reports/reportText';
 import { joinDetails } from '@/lib/text';
 import type { Reports } from '@/types/reports';
@@ -50,6 +52,21 @@ function listWaitBars({ approvals: { averageWaitMs, jobCount }, holds }: Report)
   return [createWaitBar(strings.approval, averageWaitMs, strings.formatApprovalDetail(jobCount)), ...holdBars];
 }
 
+function CompletionCard({ report }: { report: Report }) {
+  const { averageDays, vehicleCount } = report.total;
+  const completeBuckets = listCompleteBuckets(report, useWorkspace().timeZone);
+  return (
+    <HeadlineCard
+      title={strings.headline}
+      value={formatDayCount(averageDays)}
+      trend={getCompletionTrend(completeBuckets, report.bucketUnit)}
+      description={strings.formatDescription(vehicleCount)}
+    >
+      {vehicleCount > 0 && <CompletionChart report={report} completeBucketCount={completeBuckets.length} />}
+    </HeadlineCard>
+  );
+}
+
 function CompletionTiles({ vehicleCount, withinTargetCount, averageDays, averageHeldDays }: Report['total']) {
   if (averageDays === null || averageHeldDays === null) return null;
   return (
@@ -66,14 +83,7 @@ export function SpeedReport() {
     <ReportFrame name="speed" isEmpty={isReportEmpty}>
       {(report) => (
         <>
-          <HeadlineCard
-            title={strings.headline}
-            value={formatDayCount(report.total.averageDays)}
-            trend={getCompletionTrend(report)}
-            description={strings.formatDescription(report.total.vehicleCount)}
-          >
-            {report.total.vehicleCount > 0 && <CompletionChart report={report} />}
-          </HeadlineCard>
+          <CompletionCard report={report} />
           <CompletionTiles {...report.total} />
           <BarListCard
             title={strings.processesTitle}

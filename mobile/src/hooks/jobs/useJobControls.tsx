@@ -5,6 +5,7 @@ import { approvalStrings, jobStrings, reworkStrings } from '@/i18n/jobs';
 import { listJobCommands, type JobCommand } from '@/lib/jobs/jobCommands';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { describeStartBlocker } from '@/lib/jobs/jobText';
+import { getProcessName } from '@/lib/settingNames';
 import { openSheet } from '@/stores/sheetStore';
 import { useApprovalActions } from './useApprovalActions';
 import { useJobTimerActions } from './useJobTimerActions';
@@ -24,7 +25,7 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
   const isInert = useRepeatGuard(commands.join());
   if (commands.length === 0) return null;
 
-  const hasStart = commands.includes('start') || commands.includes('resume');
+  const hasStart = commands.some((command) => command === 'start' || command === 'resume' || command === 'startProcess');
   const blocker = hasStart ? findStartBlocker(member, settings, vehicle, job) : null;
   const startProps = { icon: 'play', isDisabled: blocker !== null, onPress: startJob } as const;
   const buttons: Record<JobCommand, ButtonProps> = {
@@ -32,6 +33,10 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
     approve: { label: approvalStrings.approve, icon: 'check', onPress: approveJobs },
     reject: { label: approvalStrings.reject, onPress: openRejectSheet },
     reopen: { label: jobStrings.reopen, onPress: () => submitAction(actions.reopenJob(job)) },
+    startProcess: {
+      label: jobStrings.formatStartProcess(getProcessName(settings, job.processId)),
+      onPress: () => submitAction(actions.startProcess(vehicle.id, job.processId)),
+    },
     start: { label: jobStrings.start, ...startProps },
     resume: { label: jobStrings.resume, ...startProps },
     pause: { label: jobStrings.pause, icon: 'pause', onPress: pauseJob },

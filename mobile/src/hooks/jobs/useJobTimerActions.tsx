@@ -2,6 +2,7 @@ import {
   actions,
   combineActions,
   findOpenClockEntry,
+  findOpenTimer,
   isClockEntryFlagged,
   type ClockEntry,
   type Job,
@@ -9,10 +10,12 @@ import {
 } from '@prepline/domain';
 import { router } from 'expo-router';
 import { ForgottenShiftSheet } from '@/components/clock/ForgottenShiftSheet';
+import { AddJobSheet } from '@/components/jobs/AddJobSheet';
 import { TestResultSheet, type TestResult } from '@/components/jobs/TestResultSheet';
 import { ConfirmSheet } from '@/components/ui';
 import { commonStrings } from '@/i18n/common';
 import { jobStrings, testResultStrings } from '@/i18n/jobs';
+import { parkingStrings } from '@/i18n/parking';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
 import { listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
@@ -27,6 +30,7 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   // Read on press rather than subscribed to, so that list rows do not re-render for other records.
   const getView = () => replica.store.getState().view;
   const findOpenShift = () => findOpenClockEntry(getView()?.clockEntries.values() ?? [], identity.uid);
+  const isTimedByMember = () => listWorkingUids(vehicle, job).includes(identity.uid);
 
   function openClockInSheet(): void {
     const clockInAndStart = combineActions(actions.clockIn(vehicle.siteId), actions.startJob(job));
@@ -60,21 +64,33 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   }
 
   function describeCompletion(testResult?: TestResult): string {
-    if (testResult === 'fail') return testResultStrings.formatFailed(job.title);
-    return getView()?.vehicles.get(vehicle.id)?.status === 'ready'
-      ? vehicleDetailStrings.formatReady(formatRegistration(vehicle.registration))
-      : jobStrings.formatCompleted(job.title);
+    const plate = formatRegistration(vehicle.registration);
+    if (getView()?.vehicles.get(vehicle.id)?.status === 'ready') return vehicleDetailStrings.formatReady(plate);
+    return jobStrings.formatCompletion(plate, job.title, testResult);
+  }
+
+  /** Restarts the timer that the completion stopped, unless the member has since clocked out or started another. */
+  function undoCompletion(): void {
+    const hasOpenTimer = findOpenTimer(getView()?.vehicles.values() ?? [], identity.uid) !== undefined;
+    // `vehicle` is from the render before the completion, so it still holds the stopped timer as open.
+    const restartsTimer = isTimedByMember() && findOpenShift() !== undefined && !hasOpenTimer;
+    const undo = actions.undoCompletion(job);
+    void submitAction(restartsTimer ? combineActions(undo, actions.startJob(job)) : undo);
   }
 
   async function submitCompletion(testResult?: TestResult): Promise<void> {
-    if (!(await submitAction(actions.completeJob(job, testResult)))) return;
+    const completion = actions.completeJob(job, testResult);
+    // A planned job is offered for completion only where its request approves it.
+    const action = job.state === 'planned' ? combineActions(actions.requestJob(job), completion) : completion;
+    if (!(await submitAction(action))) return;
+    const nextStep =
+      testResult === 'fail'
+        ? { label: testResultStrings.addRepair, onPress: () => openSheet(<AddJobSheet vehicleId={vehicle.id} />) }
+        : { label: parkingStrings.title, onPress: () => router.navigate(`/vehicles/${vehicle.id}/park`) };
     showToast({
       message: describeCompletion(testResult),
       tone: testResult === 'fail' ? 'danger' : 'success',
-      actions: [
-        { label: commonStrings.undo, onPress: () => void submitAction(actions.undoCompletion(job)) },
-        { label: jobStrings.recordParking, onPress: () => router.navigate(`/vehicles/${vehicle.id}/park`) },
-      ],
+      actions: [{ label: commonStrings.undo, onPress: undoCompletion }, nextStep],
     });
   }
 
@@ -84,7 +100,7 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   }
 
   function completeJob(): void {
-    const forgottenShift = listWorkingUids(vehicle, job).includes(identity.uid) && findForgottenShift();
+    const forgottenShift = isTimedByMember() && findForgottenShift();
     if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={beginCompletion} />);
     else beginCompletion();
   }

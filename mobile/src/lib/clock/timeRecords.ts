@@ -15,6 +15,8 @@ import { joinDetails } from '@/lib/text';
 import { formatDateTime, formatTime, formatTimestampDate } from '@/lib/time';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export interface Period {
   start: string;
   end: string | null;
@@ -64,7 +66,7 @@ export function getRecordTitle(record: TimeRecord): string {
 }
 
 export function formatRecordRegistration(record: TimeRecord): string | undefined {
-  return record.kind === 'job' ? formatRegistration(record.vehicle.registration) : undefined;
+  return record.kind === 'job' ? formatRegistration(record.vehicle.registration).replace(' ', NO_BREAK_SPACE) : undefined;
 }
 
 /** "Shift", or "Full valet · AB12 CDE" */

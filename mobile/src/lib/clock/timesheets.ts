@@ -83,7 +83,8 @@ function formatDayPeriod({ start, end }: Period, day: Interval, timeZone: string
 /** Like `formatDayPeriod`, but a flagged record keeps its own times, because it is not split across days. */
 export function formatRecordTimes(record: TimeRecord, day: Interval, timeZone: string, now: string): string {
   if (!isRecordFlagged(record, now)) return formatDayPeriod(record, day, timeZone, now);
-  return `${formatTime(record.start, timeZone)} – ${record.end === null ? '?' : formatTime(record.end, timeZone)}`;
+  const startText = formatTime(record.start, timeZone);
+  return record.end === null ? clockStrings.formatOpenSince(startText) : `${startText} – ${formatTime(record.end, timeZone)}`;
 }
 
 const getRecordSummariser = memoiseLast((now: string) =>

@@ -11,7 +11,7 @@ import type { VehicleJob } from './jobLists';
 import { listWorkingUids } from './jobTimers';
 
 export type JobCommand =
-  'request' | 'approve' | 'reject' | 'reopen' | 'start' | 'resume' | 'pause' | 'complete' | 'undo' | 'sendBack';
+  'request' | 'approve' | 'reject' | 'reopen' | 'startProcess' | 'start' | 'resume' | 'pause' | 'complete' | 'undo' | 'sendBack';
 
 interface CommandContext {
   member: Member;
@@ -37,17 +37,22 @@ export function listJobCommands(
   const blocker = findStartBlocker(member, settings, vehicle, job);
   if (isReadOnly || job.cancelledAt !== null || blocker === 'forbidden') return [];
 
+  const needsProcessStart = isManager(member) && blocker === 'process_not_active';
+  const startCommand = needsProcessStart ? 'startProcess' : 'start';
+  // A manager may complete an unstarted job, for work done by an outside supplier.
+  const unstartedCommands: JobCommand[] = isManager(member) ? ['complete', startCommand] : ['start'];
+
   switch (job.state) {
     case 'planned':
-      return blocker === 'approval_required' ? ['request'] : ['start'];
+      return blocker === 'approval_required' ? ['request'] : unstartedCommands;
     case 'requested':
       return isManager(member) ? ['reject', 'approve'] : ['start'];
     case 'rejected':
       return ['reopen'];
     case 'approved':
-      return ['start'];
+      return unstartedCommands;
     case 'in_progress':
-      return [workingUids.length === 0 ? 'resume' : 'start', 'complete'];
+      return [workingUids.length === 0 && !needsProcessStart ? 'resume' : startCommand, 'complete'];
     case 'completed':
       if (canSendBack({ vehicle, job }, member, settings)) return ['undo', 'sendBack'];
       return canUndoCompletion(member, job, now) ? ['undo'] : [];

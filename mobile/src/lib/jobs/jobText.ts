@@ -41,7 +41,7 @@ export function formatEstimateTotal(jobs: readonly Job[]): string {
   return formatTotal(sumEstimates(jobs));
 }
 
-/** "£20.00 over the estimate", or undefined when there is no difference to state. */
+/** "£20.00 over", or undefined when there is no difference to state. */
 export function describeCostVariance({ actualPence, estimatePence, isPriceMissing }: Job): string | undefined {
   if (actualPence === null || actualPence === estimatePence || isPriceMissing) return undefined;
   const difference = formatPence(Math.abs(actualPence - estimatePence));

@@ -1,4 +1,6 @@
+import type { Vehicle } from '@prepline/domain';
 import { findStrings } from '@/i18n/parking';
+import { formatMakeAndModel, formatRecordText } from '@/lib/vehicles/vehicleText';
 import { normaliseDegrees, type Coordinate } from './geodesy';
 
 const METRES_PER_MILE = 1609.344;
@@ -27,6 +29,11 @@ export function formatAccuracy(accuracyM: number): string {
 export function describeDirection(bearing: number, heading: number | null): string {
   if (heading !== null) return getSectorName(findStrings.relativeDirections, bearing - heading);
   return findStrings.formatBearing(getSectorName(findStrings.compassPoints, bearing), Math.round(bearing) % 360);
+}
+
+/** "Blue Ford Focus", or empty when nothing is known. */
+export function formatVehicleAppearance(vehicle: Vehicle): string {
+  return `${formatRecordText(vehicle.colour)} ${formatMakeAndModel(vehicle)}`.trim();
 }
 
 /** "53.7797° N, 1.5725° W" */

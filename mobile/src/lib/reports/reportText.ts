@@ -1,4 +1,4 @@
-import type { ReportPeriod } from '@prepline/domain';
+import type { BucketUnit, ReportPeriod } from '@prepline/domain';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { jobStrings } from '@/i18n/jobs';
 import { reportStrings } from '@/i18n/reports';
@@ -46,13 +46,10 @@ export function formatPercentage(part: number, total: number): string {
   return total === 0 ? reportStrings.noValue : `${Math.round((part / total) * 100)}%`;
 }
 
-/** Compares the last two buckets. Undefined when either is empty or both show the same value. */
-export function getCompletionTrend({
-  buckets,
-  bucketUnit,
-}: Pick<Reports['speed'], 'buckets' | 'bucketUnit'>): Trend | undefined {
-  const latestDays = buckets.at(-1)?.averageDays ?? null;
-  const previousDays = buckets.at(-2)?.averageDays ?? null;
+/** Compares the last two complete buckets. Undefined when either is empty or both show the same value. */
+export function getCompletionTrend(completeBuckets: Reports['speed']['buckets'], bucketUnit: BucketUnit): Trend | undefined {
+  const latestDays = completeBuckets.at(-1)?.averageDays ?? null;
+  const previousDays = completeBuckets.at(-2)?.averageDays ?? null;
   if (latestDays === null || previousDays === null) return undefined;
   // Subtracts the rounded values, so that the difference agrees with the chart's labels.
   const change = Number(formatDayCount(latestDays)) - Number(formatDayCount(previousDays));

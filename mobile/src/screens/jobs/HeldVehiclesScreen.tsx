@@ -3,6 +3,7 @@ import { HeldVehicleRow } from '@/components/jobs/HeldVehicleRow';
 import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Card, CardList, EmptyState } from '@/components/ui';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { holdStrings } from '@/i18n/holds';
@@ -14,7 +15,7 @@ export function HeldVehiclesScreen() {
   const heldVehicles = useMemo(() => listHeldVehicles(vehicles), [vehicles]);
   return (
     <RoleGate minimumRole="manager">
-      <StackScreen isScrollable={false} title={holdStrings.onHold}>
+      <StackScreen isScrollable={false} title={holdStrings.onHold} header={<SyncBanner />}>
         <CardList
           data={heldVehicles}
           renderItem={({ item }) => (

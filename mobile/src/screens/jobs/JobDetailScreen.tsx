@@ -1,4 +1,4 @@
-import { canChangeJobsIn, findProcess } from '@prepline/domain';
+import { canChangeJobsIn, findProcess, isManager } from '@prepline/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { JobDamageSection } from '@/components/damage/JobDamageSection';
@@ -13,6 +13,7 @@ import { ParkingLink } from '@/components/parking/ParkingLink';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText, Button, Card, ColourBadge, IconButton, Row } from '@/components/ui';
 import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
@@ -22,28 +23,31 @@ import { useIsReadOnly } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
+import { damageStrings } from '@/i18n/damage';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { openSheet } from '@/stores/sheetStore';
 
 function JobDetail({ vehicle, job }: VehicleJob) {
+  const member = useMember();
   const isReadOnly = useIsReadOnly();
   const refresh = usePullToRefresh();
   const controls = useJobControls({ vehicle, job });
   const process = findProcess(useSettings(), job.processId);
-  const isEditable = canChangeJobsIn(useMember(), job.processId) && !isReadOnly;
+  const isEditable = canChangeJobsIn(member, job.processId) && !isReadOnly;
   const menuButton = (
     <IconButton
       icon="more"
       label={commonStrings.moreActions}
-      onPress={() => openSheet(<JobMenuSheet vehicle={vehicle} job={job} />)}
+      onPress={() => openSheet(<JobMenuSheet job={job} />)}
     />
   );
 
   return (
-    <StackScreen title={jobStrings.detailTitle} trailing={isEditable && menuButton} footer={controls} refresh={refresh}>
+    <StackScreen title={jobStrings.detailTitle} trailing={isEditable && menuButton} header={<SyncBanner />} footer={controls} refresh={refresh}>
       <Card style={styles.vehicleCard}>
         <VehicleLink vehicle={vehicle} />
+        <ParkingLink vehicle={vehicle} style={styles.parking} />
       </Card>
       <AppText variant="heading" role="heading">
         {job.title}
@@ -52,7 +56,6 @@ function JobDetail({ vehicle, job }: VehicleJob) {
         <JobStateBadge vehicle={vehicle} job={job} />
         {process && <ColourBadge label={process.name} colour={process.colour} />}
         <HoldBadge vehicle={vehicle} />
-        <ParkingLink vehicle={vehicle} />
       </Row>
       <RoutingReviewCard job={job} />
       <JobNotes vehicle={vehicle} job={job} />
@@ -65,7 +68,7 @@ function JobDetail({ vehicle, job }: VehicleJob) {
           variant="secondary"
           size="standard"
           icon="camera"
-          label={jobStrings.reportDamage}
+          label={isManager(member) ? damageStrings.add : damageStrings.report}
           onPress={() => router.navigate(`/vehicles/${vehicle.id}/damage/new`)}
         />
       )}
@@ -86,4 +89,7 @@ export function JobDetailScreen() {
   );
 }
 
-const styles = StyleSheet.create({ vehicleCard: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  vehicleCard: { gap: 0, paddingVertical: SPACING.xs },
+  parking: { maxWidth: '100%', marginTop: -SPACING.sm },
+});

@@ -3,9 +3,10 @@ import { useMemo, useState } from 'react';
 import { Board } from '@/components/jobs/Board';
 import { CardShiftContext } from '@/components/jobs/CardButton';
 import { CurrentJob } from '@/components/jobs/CurrentJob';
+import { EmptyJobList } from '@/components/jobs/EmptyJobList';
 import { JobCard } from '@/components/jobs/JobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
+import { CardList, SegmentedControl } from '@/components/ui';
 import { useRunningJob, useShiftLabel } from '@/hooks/clock/useClock';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { useToday } from '@/hooks/useNow';
@@ -61,15 +62,7 @@ export function JobsScreen() {
           renderItem={({ item }) => <JobCard {...item} />}
           keyExtractor={({ job }) => job.id}
           header={header}
-          ListEmptyComponent={
-            view === 'board' ? null : (
-              <EmptyState
-                icon="jobs"
-                title={runningJob && view === 'toDo' ? jobListStrings.noNextJob : jobListStrings.emptyTitles[view]}
-                message={jobListStrings.emptyMessages[view]}
-              />
-            )
-          }
+          ListEmptyComponent={view === 'board' ? null : <EmptyJobList stage={view} hasRunningJob={runningJob !== undefined} />}
         />
       </CardShiftContext>
     </TabScreen>

@@ -4,6 +4,7 @@ import { ProcessVehicleCard } from '@/components/jobs/ProcessVehicleCard';
 import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
 import { ProcessGate } from '@/components/workflow/ProcessGate';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
@@ -20,7 +21,7 @@ function ProcessQueue({ process }: { process: Process }) {
   }));
 
   return (
-    <StackScreen isScrollable={false} title={process.name}>
+    <StackScreen isScrollable={false} title={process.name} header={<SyncBanner />}>
       <CardList
         data={queues[state]}
         renderItem={({ item }) => <ProcessVehicleCard vehicle={item} processId={process.id} />}

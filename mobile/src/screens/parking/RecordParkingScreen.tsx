@@ -1,4 +1,5 @@
 import type { Vehicle } from '@prepline/domain';
+import { Redirect } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { AccuracyBanner } from '@/components/parking/AccuracyBanner';
 import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
@@ -10,6 +11,7 @@ import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { SPACING } from '@/constants/theme';
 import { useParkingForm } from '@/hooks/parking/useParkingForm';
 import { usePosition } from '@/hooks/parking/usePosition';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { parkingStrings } from '@/i18n/parking';
 import { selectBestFix } from '@/lib/parking/positionFix';
 
@@ -52,7 +54,8 @@ function RecordParking({ vehicle }: { vehicle: Vehicle }) {
 }
 
 export function RecordParkingScreen() {
-  return <VehicleGate>{(vehicle) => <RecordParking vehicle={vehicle} />}</VehicleGate>;
+  const isReadOnly = useIsReadOnly();
+  return <VehicleGate>{(vehicle) => isReadOnly ? <Redirect href={`/vehicles/${vehicle.id}/find`} /> : <RecordParking vehicle={vehicle} />}</VehicleGate>;
 }
 
 const styles = StyleSheet.create({ resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm } });

@@ -3,6 +3,7 @@ import { ExportRow } from '@/components/exports/ExportRow';
 import { ReportFilterFields } from '@/components/reports/ReportFilterFields';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText, ListGroup } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
@@ -26,7 +27,7 @@ export function ExportScreen() {
 
   return (
     <RoleGate minimumRole="manager">
-      <StackScreen title={exportStrings.title}>
+      <StackScreen title={exportStrings.title} header={<SyncBanner />}>
         <ReportFilterFields />
         <ListGroup title={exportStrings.spreadsheets}>
           {SPREADSHEETS.map(({ name, icon }) => (
