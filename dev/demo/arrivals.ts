@@ -15,7 +15,7 @@ const PLATE_PREFIXES = ['YK', 'YD', 'LM', 'WR', 'PE', 'SN', 'BD', 'MF', 'NG'];
 const PLATE_AGES = ['18', '68', '19', '69', '20', '70', '21', '71', '22', '72', '23'];
 const PLATE_LETTERS = 'ABCDEFGHJKLMNPRSTUVWXY';
 
-const DAMAGE: [DamageArea, DamageType, Severity][] = [
+const SAMPLE_DAMAGE: [DamageArea, DamageType, Severity][] = [
   ['rear_bumper', 'scratch', 'major'],
   ['nearside_front_door', 'dent', 'minor'],
   ['bonnet', 'chip', 'moderate'],
@@ -87,7 +87,7 @@ export function appraiseVehicle(simulator: Simulator, vehicleId: string, now: st
   performActions(uid, now, actions.assignProcesses(vehicleId, processNames.map(getProcessId), 'pending'));
 
   for (const [area, damageType, severity] of new Set(
-    Array.from({ length: getRandomInteger(0, 3) }, () => pickRandom(DAMAGE)),
+    Array.from({ length: getRandomInteger(0, 3) }, () => pickRandom(SAMPLE_DAMAGE)),
   )) {
     const repairType = suggestRepairType(area, damageType, severity);
     performActions(

@@ -30,7 +30,7 @@ interface Shift {
   isOngoing?: boolean;
 }
 
-function manageVehicle(
+function simulateManagerActions(
   { getRandom, getUid, performActions }: Simulator,
   vehicle: Vehicle,
   shift: Shift,
@@ -86,7 +86,7 @@ function finishJob(simulator: Simulator, member: Member, job: Job, now: string):
   }
 }
 
-function advanceWork(simulator: Simulator, member: Member, shift: Shift, now: string): void {
+function simulateMemberWork(simulator: Simulator, member: Member, shift: Shift, now: string): void {
   const vehicles = simulator.listActiveVehicles();
   const timer = findOpenTimer(vehicles, member.uid);
   if (timer) {
@@ -125,9 +125,9 @@ export function simulateShift(simulator: Simulator, shift: Shift): void {
   for (let now = shift.start; now < shift.end; now = addMs(now, TICK_MS)) {
     if (getElapsedMs(shift.start, now) % ARRIVAL_INTERVAL_MS === 0)
       appraiseVehicle(simulator, checkInRandomVehicle(simulator, now), now);
-    for (const vehicle of simulator.listActiveVehicles()) manageVehicle(simulator, vehicle, shift, now);
+    for (const vehicle of simulator.listActiveVehicles()) simulateManagerActions(simulator, vehicle, shift, now);
     for (const member of staff.filter(({ role }) => role === 'process_user'))
-      advanceWork(simulator, member, shift, now);
+      simulateMemberWork(simulator, member, shift, now);
   }
   if (shift.isOngoing) return;
   for (const { uid } of staff) {

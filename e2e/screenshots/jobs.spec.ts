@@ -136,7 +136,9 @@ test('work that has not reached approval, and a job in a queued process', async 
   const { id } = await dealership.checkIn({ ...FOCUS, processes: ['MOT'] });
   const job = await dealership.addJob(id, 'Workshop', { title: 'Front brake pipes', state: 'requested' });
   await dealership.addJob(id, 'Bodyshop', { state: 'planned' });
-  await dealership.admin.performAction(actions.reportDamage(id, randomUUID(), { source: 'manual', transcript: 'Dent' }));
+  await dealership.admin.performAction(
+    actions.reportDamage(id, randomUUID(), { source: 'manual', transcript: 'Dent' }),
+  );
   await openJob(page, dealership.admin, job);
   await captureScreen(page, 'jobs-detail-queued');
   await page.goto('/approvals');

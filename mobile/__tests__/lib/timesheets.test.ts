@@ -53,4 +53,3 @@ it('omits a deactivated member without records', () => {
 it.each(['2027-11-01', '2027-11-07'])('offers only the weeks that a phone holds in full on %s', (today) => {
   expect(listWeekStartDates(today)).toEqual(['2027-11-01', '2027-10-25', '2027-10-18', '2027-10-11', '2027-10-04']);
 });
-

@@ -39,6 +39,22 @@ it('totals the week', async () => {
   expect(screen.getByText('10h 12m')).toBeOnTheScreen();
 });
 
+it('lists last week below this week', async () => {
+  recordShift(dealership, valeter, '01T08:00', '01T15:30');
+  await renderClock();
+  expect(screen.getByText('8:00 – 15:30')).toBeOnTheScreen();
+});
+
+it('says which job a clock-out paused', async () => {
+  recordShift(dealership, valeter, '07T07:58');
+  dealership.performAction(actions.startJob(dealership.checkIn({ processes: ['Valet'] }).jobs[0]), { member: valeter });
+  await renderClock();
+
+  await press('button', 'Clock out');
+
+  expect(screen.getByText('AB12 CDE: Full valet paused')).toBeOnTheScreen();
+});
+
 it('splits a shift across midnight between its days', async () => {
   recordShift(dealership, valeter, '04T22:00', '05T02:00');
   await renderClock();

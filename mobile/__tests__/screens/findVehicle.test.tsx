@@ -62,6 +62,15 @@ it('announces arrival beside the vehicle', async () => {
   expect(screen.getByText('You’re there')).toBeOnTheScreen();
 });
 
+it('plays one haptic when the fix crosses the arrival radius twice', async () => {
+  const playHaptic = jest.fn();
+  const location = await openScreen({ adapters: { playHaptic } });
+
+  for (const lat of [53.77993, 53.7798, 53.77993]) location.emitFix({ lat, lng: PARKING.lng });
+
+  expect(playHaptic).toHaveBeenCalledTimes(1);
+});
+
 it('does not announce arrival on a weak signal', async () => {
   const location = await openScreen();
 

@@ -36,6 +36,15 @@ describe('My jobs', () => {
     expect(dealership.getVehicle(vehicle.id).timeEntries).toMatchObject([{ jobId: findJob('MOT test').id, end: null }]);
   });
 
+  it('says which job a second Start paused', async () => {
+    startJob('Full valet');
+    await renderMyJobs();
+
+    await press('button', 'Start: MOT test');
+
+    expect(screen.getByText('AB12 CDE: Full valet paused')).toBeOnTheScreen();
+  });
+
   it('offers Resume after a pause', async () => {
     startJob('Full valet');
     await renderMyJobs();
@@ -97,6 +106,8 @@ describe('My jobs', () => {
     dealership.performAction(actions.completeJob(findJob('Full valet')));
     dealership.performAction(actions.sendJobBack(findJob('Full valet'), 'Poor finish'));
     await renderMyJobs();
+
+    await press('tab', 'Waiting 1');
 
     expect(screen.getByText('Poor finish')).toBeOnTheScreen();
   });

@@ -82,6 +82,15 @@ describe('figures', () => {
 
     expect(screen).toHavePathname(`/vehicles/${vehicleId}`);
   });
+
+  it('opens an archived vehicle from its spend', async () => {
+    await openReports();
+    await press('tab', 'Costs');
+
+    await press('button', /AB12 CDE/);
+
+    expect(screen).toHavePathname('/archive/archived');
+  });
 });
 
 describe('filter', () => {

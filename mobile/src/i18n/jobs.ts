@@ -49,6 +49,7 @@ export const jobStrings = {
   assign: 'Assign to someone',
   formatCompletion: (plate: string, title: string, testResult?: 'pass' | 'fail') =>
     `${plate}: ${title} ${COMPLETION_OUTCOMES[testResult ?? 'none']}`,
+  formatPaused: (plate: string, title: string) => `${plate}: ${title} paused`,
   clockInFirst: 'Clock in first',
   clockInFirstMessage: 'Job time only counts while you are clocked in.',
   clockInAndStart: 'Clock in and start',

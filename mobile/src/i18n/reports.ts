@@ -1,7 +1,7 @@
 import type { BucketUnit } from '@prepline/domain';
 import { formatCount } from './common';
 
-const CHANGE_FILTER = 'Try a longer period or another site.';
+const CHANGE_FILTER = 'Try a longer period.';
 
 export const reportStrings = {
   title: 'Reports',
@@ -12,7 +12,7 @@ export const reportStrings = {
   sitesTitle: 'Sites side by side',
   formatCoverage: (period: string) => `${period}, archived cars included`,
 
-  filterTitle: 'Period and site',
+  filterTitle: 'Site and period',
   period: 'Period',
   site: 'Site',
   startDate: 'From',
@@ -58,16 +58,16 @@ export const reportStrings = {
   speed: {
     headline: 'Average days to completion',
     formatDescription: (count: number) =>
-      `From check-in to ready, nights and weekends included, for the ${formatCount(count, 'car')} finished in this period.`,
+      `From check-in to first ready, nights and weekends included, for the ${formatCount(count, 'car')} finished in this period.`,
     formatTrend: (unit: BucketUnit, days: string, isFaster: boolean) =>
-      `${days} ${isFaster ? 'faster' : 'slower'} in the last full ${unit}`,
-    formatPartialBucket: (unit: BucketUnit) => `The last ${unit} is not complete`,
+      `Last full ${unit} ${days} ${isFaster ? 'faster' : 'slower'}`,
+    formatPartialBucket: (unit: BucketUnit) => `Outlined bar: part of a ${unit}`,
     formatTarget: (days: number) => `Target ${formatCount(days, 'day')}`,
     formatChartCaption: (unit: BucketUnit) => `By ${unit} finished`,
     formatChartEntry: (date: string, days: string | null) => `${date}: ${days === null ? 'no cars' : `${days} days`}`,
     formatDays: (days: string) => `${days} days`,
-    withinTarget: 'Within target',
-    daysWithoutHolds: 'Days not held',
+    withinTarget: 'Ready on target',
+    daysWithoutHolds: 'Days in prep',
     heldDays: 'Days on hold',
     processesTitle: 'Where cars wait',
     processesDescription: 'Average days in each process, from its start to its finish',
@@ -77,7 +77,7 @@ export const reportStrings = {
     formatApprovalDetail: (count: number) => `${formatCount(count, 'job')}, from request to decision`,
     holdReasons: { parts: 'On hold for parts', supplier: 'On hold for a supplier', decision: 'On hold for a decision' },
     sitesDescription: 'Average days to completion, fastest first',
-    formatWithinTarget: (percentage: string) => `${percentage} within target`,
+    formatWithinTarget: (percentage: string) => `${percentage} ready on target`,
   },
 
   people: {
@@ -85,7 +85,7 @@ export const reportStrings = {
     description: 'Time between clocking in and out. Overlapping entries count once.',
     onJobs: 'On jobs',
     shareOnJobs: 'Share on jobs',
-    memberCount: 'People',
+    formatMemberLabel: (count: number) => (count === 1 ? 'Person' : 'People'),
     membersTitle: 'Hours per person',
     membersDescription: 'The whole bar is time clocked. The solid part is time on a job timer.',
     formatOnJobs: (duration: string) => `${duration} on jobs`,
@@ -112,7 +112,7 @@ export const reportStrings = {
     description:
       'Jobs completed in this period, at their actual cost where one is recorded and otherwise their estimate.',
     totalSpend: 'Total spend',
-    carCount: 'Cars',
+    formatCarLabel: (count: number) => (count === 1 ? 'Car' : 'Cars'),
     formatUnpricedTotal: (count: number) => `Plus ${formatCount(count, 'unpriced job')}`,
     unpricedDetail: 'The real spend is higher than shown.',
     comparisonTitle: 'Estimate against actual',

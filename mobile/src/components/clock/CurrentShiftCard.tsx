@@ -21,7 +21,9 @@ export function CurrentShiftCard({ timesheet: { member, runningTimer }, shift, o
     <Card onPress={onPress}>
       <Column gap="xs">
         <Row justify="space-between" isWrapping>
-          <AppText variant="subheading" numberOfLines={2}>{member.displayName}</AppText>
+          <AppText variant="subheading" numberOfLines={2}>
+            {member.displayName}
+          </AppText>
           <Badge tone="success" label={timesheetStrings.formatInSince(formatTime(shift.inAt, timeZone))} />
         </Row>
         <AppText variant="caption" tone="secondary" numberOfLines={1}>

@@ -31,7 +31,11 @@ export function FlaggedRecordList({ records }: { records: TimeRecord[] }) {
             key={record.entry.id}
             record={record}
             title={getMemberName(settings, record.entry.uid)}
-            subtitle={joinDetails(describeRecord(record), formatPeriod(record, timeZone, correctionStrings.stillRunning), record.end !== null && timesheetStrings.finishTimeUnchecked)}
+            subtitle={joinDetails(
+              describeRecord(record),
+              formatPeriod(record, timeZone, correctionStrings.stillRunning),
+              record.end !== null && timesheetStrings.finishTimeUnchecked,
+            )}
           />
         ))}
         {records.length > visibleCount && (

@@ -1,4 +1,3 @@
-import { clipIntervals, createInterval, sumIntervalsMs } from '@prepline/domain';
 import { AppText, EmptyState, ListGroup, Row, StatTile } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useMemberTimeRecords, useWeekDays } from '@/hooks/clock/useTimeRecords';
@@ -6,7 +5,7 @@ import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
-import { formatRecordRegistration, getRecordTitle } from '@/lib/clock/timeRecords';
+import { formatRecordRegistration, getRecordDurationMs, getRecordTitle } from '@/lib/clock/timeRecords';
 import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
 import { TimeRecordRow } from './TimeRecordRow';
 
@@ -24,7 +23,7 @@ function DayRecords({ day, now }: { day: DaySummary; now: string }) {
           icon={record.kind === 'clock' ? 'clockSelected' : 'jobs'}
           title={getRecordTitle(record)}
           subtitle={joinDetails(formatRecordTimes(record, day, timeZone, now), formatRecordRegistration(record))}
-          durationMs={sumIntervalsMs(clipIntervals([createInterval(record.start, record.end ?? now)], day))}
+          durationMs={getRecordDurationMs(record, day, now)}
         />
       ))}
     </ListGroup>
@@ -43,10 +42,10 @@ export function MemberWeek({ uid, weekStartDate }: { uid: string; weekStartDate:
         <StatTile label={timesheetStrings.clocked} value={formatDuration(week.clockedMs)} />
         <StatTile label={timesheetStrings.onJobs} value={formatDuration(week.jobMs)} />
       </Row>
-      {week.days.map((day) => <DayRecords key={day.date} day={day} now={now} />).reverse()}
       <AppText variant="caption" tone="secondary">
         {timesheetStrings.archivedHint}
       </AppText>
+      {week.days.map((day) => <DayRecords key={day.date} day={day} now={now} />).reverse()}
     </>
   );
 }

@@ -45,7 +45,9 @@ export function MemberWeekCard({ timesheet: { member, records, flaggedRecords },
       <Row align="flex-start">
         <Column gap="none" isFlexible>
           <Row isWrapping>
-            <AppText variant="subheading" numberOfLines={2}>{member.displayName}</AppText>
+            <AppText variant="subheading" numberOfLines={2}>
+              {member.displayName}
+            </AppText>
             {week.days.some(isDayFlagged) && <FlaggedBadge />}
             {!member.active && <Badge label={timesheetStrings.deactivated} />}
           </Row>

@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Banner, Column, ListGroup, Touchable } from '@/components/ui';
+import { AppText, Column, ListGroup, Touchable } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
-import { useIsReadOnly, useNow } from '@/hooks/useNow';
+import { useNow } from '@/hooks/useNow';
 import { useWeekDays } from '@/hooks/clock/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings, correctionStrings } from '@/i18n/clock';
@@ -53,28 +54,25 @@ function DayRow({ day, now }: { day: DaySummary; now: string }) {
   );
 }
 
-export function WeekList({ records, weekStartDate }: { records: TimeRecord[]; weekStartDate: string }) {
+interface WeekListProps {
+  title: string;
+  records: TimeRecord[];
+  weekStartDate: string;
+  /** Shown in place of a week without shifts. */
+  emptyState?: ReactNode;
+}
+
+export function WeekList({ title, records, weekStartDate, emptyState }: WeekListProps) {
   const now = useNow();
-  const isReadOnly = useIsReadOnly();
   const shifts = records.filter((record) => record.kind === 'clock');
   const week = summariseWeek(shifts, useWeekDays(weekStartDate), now);
   const workedDays = week.days.filter((day) => day.records.length > 0).reverse();
   const hasFlaggedShift = workedDays.some((day) => day.records.some((record) => isRecordFlagged(record, now)));
 
-  if (workedDays.length === 0)
-    return (
-      <Banner
-        icon="calendar"
-        message={clockStrings.emptyWeek}
-        detail={isReadOnly ? undefined : clockStrings.emptyWeekHint}
-      />
-    );
+  if (workedDays.length === 0) return emptyState;
   return (
     <Column gap="sm">
-      <ListGroup
-        title={clockStrings.thisWeek}
-        trailing={<AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}
-      >
+      <ListGroup title={title} trailing={<AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}>
         {workedDays.map((day) => (
           <DayRow key={day.date} day={day} now={now} />
         ))}

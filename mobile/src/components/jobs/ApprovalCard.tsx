@@ -29,8 +29,8 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const showsCount = hasChoice && !isDisabled;
   const rejectLabel = showsCount ? approvalStrings.formatRejectSelection(selectedJobs.length) : approvalStrings.reject;
   const approveLabel = showsCount
-      ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
-      : approvalStrings.approve;
+    ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
+    : approvalStrings.approve;
 
   return (
     <Card style={styles.card}>

@@ -33,7 +33,12 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
     >
       {vehicles.every(({ status }) => status !== 'in_prep') && (
         <View style={[styles.cell, styles.fullWidth]}>
-          <Banner tone="action" message={boardStrings.emptyTitle} detail={boardStrings.emptyMessage} onPress={isReadOnly ? undefined : () => router.navigate('/check-in')} />
+          <Banner
+            tone="action"
+            message={boardStrings.emptyTitle}
+            detail={boardStrings.emptyMessage}
+            onPress={isReadOnly ? undefined : () => router.navigate('/check-in')}
+          />
         </View>
       )}
       {heldVehicles.length > 0 && (

@@ -26,7 +26,11 @@ import { RoutingReviewBadge } from './RoutingReviewBadge';
 function DetailText({ text, isWarning }: { text: string; isWarning?: boolean }) {
   if (text === '') return null;
   return (
-    <AppText variant={isWarning ? 'captionStrong' : 'caption'} tone={isWarning ? 'warning' : 'secondary'} numberOfLines={2}>
+    <AppText
+      variant={isWarning ? 'captionStrong' : 'caption'}
+      tone={isWarning ? 'warning' : 'secondary'}
+      numberOfLines={2}
+    >
       {text}
     </AppText>
   );

@@ -23,6 +23,12 @@ export function JobFactRow({ label, value, onEdit }: JobFactRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: TARGET_SIZE.standard, paddingVertical: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: TARGET_SIZE.standard,
+    paddingVertical: SPACING.md,
+  },
   texts: { columnGap: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { approvalStrings } from '@/i18n/jobs';
 import { getDamagePath, listDamageDrafts } from '@/lib/damage/damageItems';
-import { listUnrequestedJobs } from '@/lib/jobs/listUnrequestedJobs';
+import { listUnrequestedJobs } from '@/lib/jobs/unrequestedWork';
 
 /** Links to the vehicle's work that has not reached approval: damage drafts and planned jobs. */
 export function UnrequestedWorkBanners({ vehicle }: { vehicle: Vehicle }) {

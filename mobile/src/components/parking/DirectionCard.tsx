@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Banner, Card, Column, Icon, Row } from '@/components/ui';
 import { RADIUS } from '@/constants/theme';
+import { useArrivalAnnouncement } from '@/hooks/parking/useArrivalAnnouncement';
 import { useHeading } from '@/hooks/parking/useHeading';
-import { useAdapters } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
 import { findStrings, locationStrings } from '@/i18n/parking';
 import { calculateBearing, calculateDistanceM, type Coordinate } from '@/lib/parking/geodesy';
@@ -13,12 +12,6 @@ import { DirectionArrow } from './DirectionArrow';
 
 function Arrival() {
   const theme = useTheme();
-  const { playHaptic } = useAdapters();
-  useEffect(() => {
-    playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(findStrings.arrivedTitle);
-  }, [playHaptic]);
-
   return (
     <Row gap="lg" accessible>
       <View style={[styles.dial, { backgroundColor: theme.successFill }]}>
@@ -54,9 +47,11 @@ function Direction({ distanceM, bearing }: { distanceM: number; bearing: number 
 }
 
 export function DirectionCard({ fix, destination }: { fix: PositionFix; destination: Coordinate }) {
+  const isAtVehicle = hasArrived(fix, destination);
+  useArrivalAnnouncement(isAtVehicle);
   return (
     <Card>
-      {hasArrived(fix, destination) ? (
+      {isAtVehicle ? (
         <Arrival />
       ) : (
         <Direction distanceM={calculateDistanceM(fix, destination)} bearing={calculateBearing(fix, destination)} />

@@ -37,7 +37,11 @@ export function ParkingDetails({ vehicle, fix }: { vehicle: Vehicle; fix: Parkin
       {keyHolderUid !== null && (
         <Banner
           icon="key"
-          message={keyHolderUid === uid ? keyStrings.heldByMember : keyStrings.formatHolder(getMemberName(settings, keyHolderUid))}
+          message={
+            keyHolderUid === uid
+              ? keyStrings.heldByMember
+              : keyStrings.formatHolder(getMemberName(settings, keyHolderUid))
+          }
         />
       )}
       <Column gap="none">

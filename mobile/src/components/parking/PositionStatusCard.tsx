@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { AppText, Button, Card, Column, Icon, Row } from '@/components/ui';
+import { EventIcon } from '@/components/activity/EventIcon';
+import { AppText, Button, Card, Column, Row } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import type { LocationProblem, Position } from '@/hooks/parking/usePosition';
 import { useTheme } from '@/hooks/useTheme';
@@ -39,9 +40,9 @@ export function PositionStatusCard({ position: { problem, resolveProblem }, isEx
   return (
     <Card style={style}>
       <Layout gap="md" style={styles.summary}>
-        <Icon
-          name={PROBLEM_ICONS[problem]}
-          size={isExpanded ? 40 : 28}
+        <EventIcon
+          icon={PROBLEM_ICONS[problem]}
+          size={isExpanded ? 56 : 44}
           tone={problem === 'undetermined' ? 'action' : 'warning'}
         />
         <Column gap="xs" isFlexible={!isExpanded} aria-live="polite">

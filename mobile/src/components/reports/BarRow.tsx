@@ -26,16 +26,20 @@ export function BarRow({ bar, maxValue }: { bar: Bar; maxValue: number }) {
   return (
     <Column gap="xs" accessible>
       <Row align="baseline" isWrapping gap="none" style={styles.heading}>
-        <AppText numberOfLines={2} style={styles.label}>{label}</AppText>
+        <AppText numberOfLines={2} style={styles.label}>
+          {label}
+        </AppText>
         <AppText variant="bodyStrong">{valueLabel}</AppText>
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.bar, styles.translucent, { width: getLength(value), backgroundColor: colour }]} />
-        <View style={[styles.bar, { width: getLength(partValue), backgroundColor: colour }]} />
-        {markerValue !== undefined && (
-          <View style={[styles.marker, { left: getLength(markerValue), backgroundColor: theme.text }]} />
-        )}
-      </View>
+      {(value > 0 || partValue > 0) && (
+        <View style={styles.track}>
+          <View style={[styles.bar, styles.translucent, { width: getLength(value), backgroundColor: colour }]} />
+          <View style={[styles.bar, { width: getLength(partValue), backgroundColor: colour }]} />
+          {markerValue !== undefined && (
+            <View style={[styles.marker, { left: getLength(markerValue), backgroundColor: theme.text }]} />
+          )}
+        </View>
+      )}
       {detail ? (
         <AppText variant="caption" tone="secondary">
           {detail}
@@ -50,6 +54,6 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 0, flexBasis: '50%' },
   track: { height: BAR_HEIGHT },
   bar: { position: 'absolute', height: BAR_HEIGHT, borderRadius: 4 },
-  translucent: { opacity: 0.3, minWidth: 4 },
+  translucent: { opacity: 0.4, minWidth: 4 },
   marker: { position: 'absolute', top: -3, width: 2, height: BAR_HEIGHT + 6, marginLeft: -2, borderRadius: 1 },
 });

@@ -74,7 +74,11 @@ export function CompletionChart({ report, completeBucketCount }: CompletionChart
 
   function getBarStyle(index: number): barDataItem {
     if (index > highlightedIndex)
-      return { frontColor: theme.background, barBorderColor: theme.tones.action.text, barBorderWidth: buckets[index]?.averageDays ? 1 : 0 };
+      return {
+        frontColor: theme.background,
+        barBorderColor: theme.tones.action.text,
+        barBorderWidth: buckets[index]?.averageDays ? 1 : 0,
+      };
     return { frontColor: index === highlightedIndex ? theme.actionFill : theme.actionFill + TRANSLUCENT_ALPHA };
   }
 
@@ -146,7 +150,7 @@ export function CompletionChart({ report, completeBucketCount }: CompletionChart
           />
         )}
       </View>
-      {completeBucketCount < buckets.length && (
+      {(buckets[completeBucketCount]?.vehicleCount ?? 0) > 0 && (
         <AppText variant="caption" tone="secondary" style={styles.partialNote}>
           {strings.formatPartialBucket(bucketUnit)}
         </AppText>

@@ -57,7 +57,10 @@ export function CostsReport() {
           />
           <Row align="stretch" isWrapping>
             <StatTile label={strings.totalSpend} value={formatPence(total.spendPence)} />
-            <StatTile label={strings.carCount} value={total.vehicleCount.toLocaleString('en-GB')} />
+            <StatTile
+              label={strings.formatCarLabel(total.vehicleCount)}
+              value={total.vehicleCount.toLocaleString('en-GB')}
+            />
           </Row>
           {total.unpricedCount > 0 && (
             <Banner

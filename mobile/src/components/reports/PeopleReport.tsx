@@ -40,7 +40,7 @@ export function PeopleReport() {
           <Row align="stretch" isWrapping>
             <StatTile label={strings.onJobs} value={formatTotalHours(total.workedMs)} />
             <StatTile label={strings.shareOnJobs} value={formatPercentage(total.workedMs, total.clockedMs)} />
-            <StatTile label={strings.memberCount} value={String(members.length)} />
+            <StatTile label={strings.formatMemberLabel(members.length)} value={String(members.length)} />
           </Row>
           <FlaggedEntriesBanner entryCount={total.flaggedEntryCount} />
           <BarListCard

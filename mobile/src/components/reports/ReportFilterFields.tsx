@@ -18,6 +18,9 @@ export function ReportFilterFields() {
 
   return (
     <>
+      {siteFilter.openPicker && (
+        <PickerField label={reportStrings.site} valueLabel={siteFilter.label} onPress={siteFilter.openPicker} />
+      )}
       <ChipField
         label={reportStrings.period}
         options={PRESET_OPTIONS}
@@ -38,9 +41,6 @@ export function ReportFilterFields() {
           </Column>
         ))}
       </Row>
-      {siteFilter.openPicker && (
-        <PickerField label={reportStrings.site} valueLabel={siteFilter.label} onPress={siteFilter.openPicker} />
-      )}
     </>
   );
 }

@@ -25,7 +25,9 @@ export function useJobControls({ vehicle, job }: VehicleJob) {
   const isInert = useRepeatGuard(commands.join());
   if (commands.length === 0) return null;
 
-  const hasStart = commands.some((command) => command === 'start' || command === 'resume' || command === 'startProcess');
+  const hasStart = commands.some(
+    (command) => command === 'start' || command === 'resume' || command === 'startProcess',
+  );
   const blocker = hasStart ? findStartBlocker(member, settings, vehicle, job) : null;
   const startProps = { icon: 'play', isDisabled: blocker !== null, onPress: startJob } as const;
   const buttons: Record<JobCommand, ButtonProps> = {

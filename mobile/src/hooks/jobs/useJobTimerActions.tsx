@@ -2,7 +2,6 @@ import {
   actions,
   combineActions,
   findOpenClockEntry,
-  findOpenTimer,
   isClockEntryFlagged,
   type ClockEntry,
   type Job,
@@ -17,6 +16,8 @@ import { commonStrings } from '@/i18n/common';
 import { jobStrings, testResultStrings } from '@/i18n/jobs';
 import { parkingStrings } from '@/i18n/parking';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
+import { findRunningJob } from '@/lib/jobs/jobLists';
+import { describePausedJob } from '@/lib/jobs/jobText';
 import { listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
@@ -30,6 +31,7 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   // Read on press rather than subscribed to, so that list rows do not re-render for other records.
   const getView = () => replica.store.getState().view;
   const findOpenShift = () => findOpenClockEntry(getView()?.clockEntries.values() ?? [], identity.uid);
+  const findTimedJob = () => findRunningJob(getView()?.vehicles.values() ?? [], identity.uid);
   const isTimedByMember = () => listWorkingUids(vehicle, job).includes(identity.uid);
 
   function openClockInSheet(): void {
@@ -49,10 +51,16 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
     return shift && isClockEntryFlagged(shift, clock.getNow()) ? shift : undefined;
   }
 
+  async function switchTimer(): Promise<void> {
+    const previousJob = findTimedJob();
+    if ((await submitAction(actions.startJob(job))) && previousJob)
+      showToast({ message: describePausedJob(previousJob) });
+  }
+
   function startJob(): void {
     const forgottenShift = findForgottenShift();
     if (forgottenShift) openSheet(<ForgottenShiftSheet entry={forgottenShift} onClosed={openClockInSheet} />);
-    else if (findOpenShift()) void submitAction(actions.startJob(job));
+    else if (findOpenShift()) void switchTimer();
     else openClockInSheet();
   }
 
@@ -71,9 +79,8 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
 
   /** Restarts the timer that the completion stopped, unless the member has since clocked out or started another. */
   function undoCompletion(): void {
-    const hasOpenTimer = findOpenTimer(getView()?.vehicles.values() ?? [], identity.uid) !== undefined;
     // `vehicle` is from the render before the completion, so it still holds the stopped timer as open.
-    const restartsTimer = isTimedByMember() && findOpenShift() !== undefined && !hasOpenTimer;
+    const restartsTimer = isTimedByMember() && findOpenShift() !== undefined && !findTimedJob();
     const undo = actions.undoCompletion(job);
     void submitAction(restartsTimer ? combineActions(undo, actions.startJob(job)) : undo);
   }

@@ -60,13 +60,20 @@ export function sumRecordTimes(records: readonly TimeRecord[], period: Interval,
   };
 }
 
+export function getRecordDurationMs(record: TimeRecord, period: Interval, now: string): number {
+  const { clockedMs, jobMs } = sumRecordTimes([record], period, now);
+  return record.kind === 'clock' ? clockedMs : jobMs;
+}
+
 export function getRecordTitle(record: TimeRecord): string {
   if (record.kind === 'clock') return timesheetStrings.shift;
   return record.vehicle.jobs.find(({ id }) => id === record.entry.jobId)?.title ?? '';
 }
 
 export function formatRecordRegistration(record: TimeRecord): string | undefined {
-  return record.kind === 'job' ? formatRegistration(record.vehicle.registration).replace(' ', NO_BREAK_SPACE) : undefined;
+  return record.kind === 'job'
+    ? formatRegistration(record.vehicle.registration).replace(' ', NO_BREAK_SPACE)
+    : undefined;
 }
 
 /** "Shift", or "Full valet · AB12 CDE" */

@@ -84,7 +84,9 @@ function formatDayPeriod({ start, end }: Period, day: Interval, timeZone: string
 export function formatRecordTimes(record: TimeRecord, day: Interval, timeZone: string, now: string): string {
   if (!isRecordFlagged(record, now)) return formatDayPeriod(record, day, timeZone, now);
   const startText = formatTime(record.start, timeZone);
-  return record.end === null ? clockStrings.formatOpenSince(startText) : `${startText} – ${formatTime(record.end, timeZone)}`;
+  return record.end === null
+    ? clockStrings.formatOpenSince(startText)
+    : `${startText} – ${formatTime(record.end, timeZone)}`;
 }
 
 const getRecordSummariser = memoiseLast((now: string) =>

@@ -11,7 +11,17 @@ import type { VehicleJob } from './jobLists';
 import { listWorkingUids } from './jobTimers';
 
 export type JobCommand =
-  'request' | 'approve' | 'reject' | 'reopen' | 'startProcess' | 'start' | 'resume' | 'pause' | 'complete' | 'undo' | 'sendBack';
+  | 'request'
+  | 'approve'
+  | 'reject'
+  | 'reopen'
+  | 'startProcess'
+  | 'start'
+  | 'resume'
+  | 'pause'
+  | 'complete'
+  | 'undo'
+  | 'sendBack';
 
 interface CommandContext {
   member: Member;

@@ -9,6 +9,7 @@ import {
 } from '@prepline/domain';
 import { actualCostStrings, jobStrings } from '@/i18n/jobs';
 import { formatPence } from '@/lib/money';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { listWorkingUids } from './jobTimers';
 
 /** The job's state as users see it, which adds Paused, Cancelled and a test's result. */
@@ -48,6 +49,11 @@ export function describeCostVariance({ actualPence, estimatePence, isPriceMissin
   return actualPence > estimatePence
     ? actualCostStrings.formatOver(difference)
     : actualCostStrings.formatUnder(difference);
+}
+
+/** "AB12 CDE: Full valet paused" */
+export function describePausedJob({ vehicle, job }: { vehicle: Vehicle; job: Job }): string {
+  return jobStrings.formatPaused(formatRegistration(vehicle.registration), job.title);
 }
 
 /** "Waiting for Workshop, MOT" */

@@ -47,7 +47,10 @@ export function formatPercentage(part: number, total: number): string {
 }
 
 /** Compares the last two complete buckets. Undefined when either is empty or both show the same value. */
-export function getCompletionTrend(completeBuckets: Reports['speed']['buckets'], bucketUnit: BucketUnit): Trend | undefined {
+export function getCompletionTrend(
+  completeBuckets: Reports['speed']['buckets'],
+  bucketUnit: BucketUnit,
+): Trend | undefined {
   const latestDays = completeBuckets.at(-1)?.averageDays ?? null;
   const previousDays = completeBuckets.at(-2)?.averageDays ?? null;
   if (latestDays === null || previousDays === null) return undefined;

@@ -1,16 +1,17 @@
-import { getWeekStartDate, isManager } from '@prepline/domain';
+import { addCalendarDays, getWeekStartDate, isManager } from '@prepline/domain';
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { ShiftCard } from '@/components/clock/ShiftCard';
 import { TimesheetsLink } from '@/components/clock/TimesheetsLink';
 import { WeekList } from '@/components/clock/WeekList';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { OptionSheet } from '@/components/ui';
+import { Banner, OptionSheet } from '@/components/ui';
 import { useOpenClockEntry } from '@/hooks/clock/useClock';
-import { useToday } from '@/hooks/useNow';
+import { useIsReadOnly, useToday } from '@/hooks/useNow';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
 import { useMemberTimeRecords } from '@/hooks/clock/useTimeRecords';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
-import { clockStrings } from '@/i18n/clock';
+import { clockStrings, timesheetStrings } from '@/i18n/clock';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { getDefaultSiteId, getSiteName, listSiteOptions } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
@@ -19,6 +20,8 @@ import { openSheet } from '@/stores/sheetStore';
 
 export function ClockScreen() {
   const today = useToday();
+  const weekStartDate = getWeekStartDate(today);
+  const isReadOnly = useIsReadOnly();
   const member = useMember();
   const settings = useSettings();
   const refresh = usePullToRefresh();
@@ -45,7 +48,23 @@ export function ClockScreen() {
     >
       <ShiftCard records={records} siteId={siteId} />
       {isManager(member) && <TimesheetsLink />}
-      <WeekList records={records} weekStartDate={getWeekStartDate(today)} />
+      <WeekList
+        title={clockStrings.thisWeek}
+        records={records}
+        weekStartDate={weekStartDate}
+        emptyState={
+          <Banner
+            icon="calendar"
+            message={clockStrings.emptyWeek}
+            detail={isReadOnly ? undefined : clockStrings.emptyWeekHint}
+          />
+        }
+      />
+      <WeekList
+        title={timesheetStrings.lastWeek}
+        records={records}
+        weekStartDate={addCalendarDays(weekStartDate, -daysInWeek)}
+      />
     </TabScreen>
   );
 }

@@ -12,14 +12,12 @@ function Approvals() {
   const { vehicles, jobs } = useApprovalQueue();
   const isInert = useRepeatGuard(`${jobs.length}/${vehicles.length}`);
   const summary =
-    jobs.length > 0 ? approvalStrings.formatSummary(jobs.length, formatEstimateTotal(jobs)) : approvalStrings.formatCarsToCheck(vehicles.length);
+    jobs.length > 0
+      ? approvalStrings.formatSummary(jobs.length, formatEstimateTotal(jobs))
+      : approvalStrings.formatCarsToCheck(vehicles.length);
 
   return (
-    <TabScreen
-      isScrollable={false}
-      title={approvalStrings.title}
-      overline={summary}
-    >
+    <TabScreen isScrollable={false} title={approvalStrings.title} overline={summary}>
       <CardShiftContext value={isInert}>
         <CardList
           data={vehicles}

@@ -36,15 +36,17 @@ function JobDetail({ vehicle, job }: VehicleJob) {
   const process = findProcess(useSettings(), job.processId);
   const isEditable = canChangeJobsIn(member, job.processId) && !isReadOnly;
   const menuButton = (
-    <IconButton
-      icon="more"
-      label={commonStrings.moreActions}
-      onPress={() => openSheet(<JobMenuSheet job={job} />)}
-    />
+    <IconButton icon="more" label={commonStrings.moreActions} onPress={() => openSheet(<JobMenuSheet job={job} />)} />
   );
 
   return (
-    <StackScreen title={jobStrings.detailTitle} trailing={isEditable && menuButton} header={<SyncBanner />} footer={controls} refresh={refresh}>
+    <StackScreen
+      title={jobStrings.detailTitle}
+      trailing={isEditable && menuButton}
+      header={<SyncBanner />}
+      footer={controls}
+      refresh={refresh}
+    >
       <Card style={styles.vehicleCard}>
         <VehicleLink vehicle={vehicle} />
         <ParkingLink vehicle={vehicle} style={styles.parking} />

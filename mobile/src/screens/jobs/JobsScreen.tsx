@@ -62,7 +62,9 @@ export function JobsScreen() {
           renderItem={({ item }) => <JobCard {...item} />}
           keyExtractor={({ job }) => job.id}
           header={header}
-          ListEmptyComponent={view === 'board' ? null : <EmptyJobList stage={view} hasRunningJob={runningJob !== undefined} />}
+          ListEmptyComponent={
+            view === 'board' ? null : <EmptyJobList stage={view} hasRunningJob={runningJob !== undefined} />
+          }
         />
       </CardShiftContext>
     </TabScreen>

@@ -55,7 +55,13 @@ function RecordParking({ vehicle }: { vehicle: Vehicle }) {
 
 export function RecordParkingScreen() {
   const isReadOnly = useIsReadOnly();
-  return <VehicleGate>{(vehicle) => isReadOnly ? <Redirect href={`/vehicles/${vehicle.id}/find`} /> : <RecordParking vehicle={vehicle} />}</VehicleGate>;
+  return (
+    <VehicleGate>
+      {(vehicle) =>
+        isReadOnly ? <Redirect href={`/vehicles/${vehicle.id}/find`} /> : <RecordParking vehicle={vehicle} />
+      }
+    </VehicleGate>
+  );
 }
 
 const styles = StyleSheet.create({ resetButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm } });
