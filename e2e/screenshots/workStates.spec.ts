@@ -79,7 +79,7 @@ test.describe('long names and large amounts', () => {
     await getText(page, 'Estimate').evaluate((element) => element.scrollIntoView());
     await captureScreen(page, 'work-long-job-facts');
     await capturePath(page, '/approvals', title, 'work-long-approvals');
-    await capturePath(page, '/inbox', 'Approval needed', 'work-long-inbox');
+    await capturePath(page, '/inbox', 'Time to chase', 'work-long-inbox');
   });
 
   test("in a manager's timesheets and reports", async ({ page, dealership }) => {

@@ -1,4 +1,4 @@
-import { exceedsShiftLimit, getElapsedMs } from '@prepline/domain';
+import { createInterval, createShiftInterval, exceedsShiftLimit } from '@prepline/domain';
 import { useState } from 'react';
 import { Banner, ReasonSheet } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
@@ -14,9 +14,11 @@ import { showToast } from '@/stores/showToast';
 import { CorrectionHistory } from './CorrectionHistory';
 import { TimestampFields } from './TimestampFields';
 
-function PeriodTotal({ period: { start, end } }: { period: Period }) {
+function PeriodTotal({ kind, period: { start, end } }: { kind: TimeRecord['kind']; period: Period }) {
   if (end === null) return <Banner icon="clock" message={correctionStrings.staysOpen} />;
-  const message = correctionStrings.formatTotal(formatDuration(getElapsedMs(start, end)));
+  const interval =
+    kind === 'clock' ? createShiftInterval({ inAt: start, outAt: end }, end) : createInterval(start, end);
+  const message = correctionStrings.formatTotal(formatDuration(interval.endMs - interval.startMs));
   return <Banner icon="clock" tone={exceedsShiftLimit(start, end) ? 'warning' : 'action'} message={message} />;
 }
 
@@ -68,7 +70,7 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
       {problem ? (
         <Banner tone="danger" message={correctionStrings.problems[problem]} />
       ) : (
-        <PeriodTotal period={period} />
+        <PeriodTotal kind={record.kind} period={period} />
       )}
     </ReasonSheet>
   );

@@ -2,7 +2,7 @@ import { isManager } from '@prepline/domain';
 import { EmptyState } from '@/components/ui';
 import { useMember } from '@/hooks/useWorkspaceState';
 import { jobListStrings } from '@/i18n/jobs';
-import type { JobStage } from '@/lib/jobs/jobLists';
+import type { JobStage } from '@/lib/jobs/jobStages';
 
 export function EmptyJobList({ stage, hasRunningJob }: { stage: JobStage; hasRunningJob: boolean }) {
   const member = useMember();
