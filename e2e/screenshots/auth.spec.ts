@@ -6,8 +6,19 @@ test('signed-out screens', async ({ page }) => {
   await getButton(page, 'Sign in').waitFor();
   await captureScreen(page, 'auth-sign-in');
   await pressButton(page, 'Create a workspace');
+  await captureScreen(page, 'auth-create-workspace');
   await pressButton(page, 'Create workspace');
   await captureScreen(page, 'auth-create-workspace-errors');
+});
+
+test('sign-in without a connection', async ({ page, context }) => {
+  await page.goto('/');
+  await fillField(page, 'Email', 'sam@northmotors.example');
+  await fillField(page, 'Password', 'correct-horse-battery');
+  await context.setOffline(true);
+  await pressButton(page, 'Sign in');
+  await getText(page, /^No connection/).waitFor();
+  await captureScreen(page, 'auth-sign-in-offline');
 });
 
 test('invite code screens', async ({ page }) => {

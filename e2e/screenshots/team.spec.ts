@@ -1,8 +1,9 @@
-import { openSettingsRow, runOperatorCommand } from '../support/accountSteps';
+import { randomUUID } from 'node:crypto';
+import { actions } from '@prepline/domain';
+import { openSettingsRow } from '../support/accountSteps';
+import { createLongName } from '../support/createLongName';
 import { captureScreen, test } from '../support/screenshots';
-import { fillField, getButton, getText, pressButton, signIn } from '../support/steps';
-
-const TWO_DAYS_MS = 2 * 86_400_000;
+import { fillField, getText, pressButton, signIn } from '../support/steps';
 
 test('team and invite screens', async ({ page, context, signInToDemo }) => {
   await signInToDemo('admin');
@@ -52,80 +53,21 @@ test('invite statuses', async ({ page, dealership }) => {
   await captureScreen(page, 'team-invite-statuses');
 });
 
-test('dealership screens', async ({ page, signInToDemo }) => {
-  await signInToDemo('admin');
-  await pressButton(page, 'Settings');
-  await captureScreen(page, 'dealership-settings-admin');
-  await pressButton(page, /^Dealership details/);
-  await captureScreen(page, 'dealership-details');
-  await pressButton(page, /^Time zone/);
-  await captureScreen(page, 'dealership-time-zone');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
-  await pressButton(page, /^Sites/);
-  await captureScreen(page, 'dealership-sites');
-  await pressButton(page, /^Leeds/);
-  await captureScreen(page, 'dealership-site');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Add site');
-  await captureScreen(page, 'dealership-site-new');
-});
-
-test('account screens', async ({ page, signInToDemo }) => {
-  await signInToDemo('bodyTechnician');
-  await pressButton(page, 'Settings');
-  await captureScreen(page, 'account-settings-process-user');
-  await pressButton(page, /^Ben Okafor/);
-  await captureScreen(page, 'account-home');
-  await pressButton(page, 'Change name');
-  await captureScreen(page, 'account-name');
-  await pressButton(page, 'Close');
-  await pressButton(page, 'Change password');
-  await captureScreen(page, 'account-password');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Delete account');
-  await fillField(page, 'Your password', 'wrong-password');
-  await pressButton(page, 'Delete my account');
-  await getText(page, 'That is not your current password.').waitFor();
-  await captureScreen(page, 'account-delete-wrong-password');
-});
-
-test('last admin screens', async ({ page, signInToDemo }) => {
-  await signInToDemo('admin');
-  await openSettingsRow(page, /^Olivia Hart/);
-  await pressButton(page, 'Delete account');
-  await captureScreen(page, 'account-last-admin');
-  await pressButton(page, 'Delete workspace');
-  await captureScreen(page, 'account-delete-workspace');
-});
-
-test('set-up checklist', async ({ page, dealership }) => {
-  await dealership.addMember('manager');
+test('team with long names', async ({ page, dealership }) => {
+  const siteId = randomUUID();
+  const site = { name: createLongName('Harrogate'), lat: null, lng: null };
+  await dealership.admin.performAction(actions.createSetting('sites', siteId, site));
+  await dealership.addMember('process_user', {
+    displayName: createLongName('Alexandra'),
+    processes: ['Valet', 'Bodyshop'],
+    siteIds: [siteId],
+  });
   await signIn(page, dealership.admin);
-  await captureScreen(page, 'dealership-setup');
-  await pressButton(page, /^Finish setting up/);
-  await captureScreen(page, 'dealership-setup-steps');
-});
-
-test('trial screens', async ({ page, server, dealership }) => {
-  const { workspaceId, admin } = dealership;
-  await dealership.checkIn({ processes: ['Valet'] });
-  await signIn(page, admin);
-  await openSettingsRow(page, /^Trial status/);
-  await captureScreen(page, 'trial-running');
-
-  await runOperatorCommand(server, 'set-trial-end', workspaceId, new Date(Date.now() + TWO_DAYS_MS).toISOString());
-  await page.goto('/');
-  await getButton(page, /^Free trial: 2 days left/).waitFor();
-  await captureScreen(page, 'trial-ending-banner');
-
-  await runOperatorCommand(server, 'set-trial-end', workspaceId, new Date().toISOString());
-  await getButton(page, /^Your trial has ended/).waitFor();
-  await captureScreen(page, 'trial-read-only-banner');
-  await pressButton(page, /^Your trial has ended/);
-  await captureScreen(page, 'trial-ended');
-
-  await runOperatorCommand(server, 'activate', workspaceId);
-  await getText(page, 'Full access').waitFor();
-  await captureScreen(page, 'trial-activated');
+  await openSettingsRow(page, /^Team/);
+  await captureScreen(page, 'team-long-list');
+  await pressButton(page, /^Alexandra/);
+  await page.getByRole('checkbox', { name: /^Harrogate/ }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'team-long-member');
+  await pressButton(page, /^Deactivate/);
+  await captureScreen(page, 'team-long-confirmation');
 });

@@ -1,4 +1,5 @@
 import { actions, findPriceEntry } from '@prepline/domain';
+import { createLongName } from '../support/createLongName';
 import { captureScreen, test } from '../support/screenshots';
 import { fillField, getButton, pressButton, signIn } from '../support/steps';
 
@@ -44,6 +45,8 @@ test('price and repair type settings', async ({ page, dealership }) => {
   await captureScreen(page, 'workflow-price');
   await pressButton(page, 'Save');
   await captureScreen(page, 'workflow-prices');
+  await pressButton(page, /^Standard jobs/);
+  await captureScreen(page, 'workflow-standard-prices');
   await page.goto('/settings/repair-types');
   await getButton(page, /^Scratch/).waitFor();
   await captureScreen(page, 'workflow-repair-types');
@@ -71,4 +74,40 @@ test('empty settings lists', async ({ page, dealership }) => {
     await getButton(page, /^Add /).waitFor();
     await captureScreen(page, `workflow-${path}-empty`);
   }
+});
+
+test('settings with long names and large amounts', async ({ page, dealership }) => {
+  const { settings } = await dealership.admin.getState();
+  const processId = dealership.getProcessId('Workshop');
+  const template = settings.jobTemplates.find((candidate) => candidate.processId === processId);
+  const repairType = settings.repairTypes.find(({ name }) => name === 'alloy refurb');
+  const rule = settings.routingRules.find((candidate) => candidate.repairType === repairType.name);
+  const amountPence = 100_000_000;
+  for (const action of [
+    actions.updateSetting('processes', processId, { name: createLongName('Workshop') }),
+    actions.updateSetting('jobTemplates', template.id, { title: createLongName('Service'), amountPence }),
+    actions.updateSetting('prepPlans', settings.prepPlans[0].id, { name: createLongName('Approved used') }),
+    actions.updateWorkspace({ defaultPrepPlanId: settings.prepPlans[0].id }),
+    actions.updateSetting('priceEntries', findPriceEntry(settings, repairType.name, 'major').id, { amountPence }),
+    actions.updateSetting('routingRules', rule.id, { processId }),
+    actions.updateSetting('repairTypes', repairType.id, { name: createLongName('Alloy') }),
+  ])
+    await dealership.admin.performAction(action);
+
+  await openSettings(page, dealership, 'processes');
+  await captureScreen(page, 'workflow-long-processes');
+  await pressButton(page, /^Workshop/);
+  await getButton(page, /^Add standard job/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workflow-long-process');
+  await page.goto('/settings/prep-plans');
+  await getButton(page, 'Add plan').waitFor();
+  await captureScreen(page, 'workflow-long-prep-plans');
+  await page.goto('/settings/repair-types');
+  await pressButton(page, /^Alloy/);
+  await captureScreen(page, 'workflow-long-repair-type');
+  await page.goto('/settings/prices');
+  await getButton(page, /^Alloy.*major/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workflow-long-prices');
+  await pressButton(page, /^Alloy.*major/);
+  await captureScreen(page, 'workflow-long-price');
 });
