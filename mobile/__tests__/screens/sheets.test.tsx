@@ -69,3 +69,24 @@ it('plays a selection haptic for a chip', async () => {
 
   expect(services.adapters.playHaptic.mock.calls).toEqual([['selection']]);
 });
+
+const getFocusedTitle = ({ adapters }) => adapters.moveAccessibilityFocus.mock.lastCall[0].props.children;
+
+it("moves the screen reader's focus to the title of an opening sheet", async () => {
+  const { services } = await renderReasonSheet();
+
+  await advanceTime();
+
+  expect(getFocusedTitle(services)).toBe('Reject job');
+});
+
+it("returns the screen reader's focus to a sheet when the one above it closes", async () => {
+  const { services } = await renderReasonSheet();
+  await fillField('Reason', 'Sold as seen');
+  await press('button', 'Close');
+  expect(getFocusedTitle(services)).toBe('Discard your changes?');
+
+  await press('button', 'Keep editing');
+
+  expect(getFocusedTitle(services)).toBe('Reject job');
+});

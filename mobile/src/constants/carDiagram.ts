@@ -1,6 +1,6 @@
 import { CENTRE_AREAS, SIDE_PARTS, type DamageArea, type Severity } from '@prepline/domain';
 
-export interface DiagramPoint {
+interface DiagramPoint {
   x: number;
   y: number;
 }

@@ -56,6 +56,7 @@ export const ICONS = {
   navigate: 'navigate',
   offline: 'cloud-offline',
   parking: 'location',
+  password: 'lock-closed-outline',
   pause: 'pause',
   person: 'person',
   photo: 'image',

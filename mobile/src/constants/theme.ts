@@ -71,6 +71,9 @@ export const DURATION_MS = { enter: 200, exit: 150, pulse: 500 };
 
 export const MAX_FONT_SCALE = 2;
 
+/** For text outside the scrolling content, which would otherwise leave that content no room. */
+export const MAX_PINNED_FONT_SCALE = 1.5;
+
 export const TYPOGRAPHY = {
   display: { fontSize: 48, lineHeight: 56, fontWeight: '900', letterSpacing: -1 },
   title: { fontSize: 30, lineHeight: 36, fontWeight: '900', letterSpacing: -0.5 },

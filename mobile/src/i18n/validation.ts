@@ -1,7 +1,9 @@
 import type { z } from 'zod';
+import { formatCount } from './common';
 
 export const validationStrings = {
   required: 'Fill this in',
+  formatErrorCount: (count: number) => `${formatCount(count, 'field needs', 'fields need')} correcting`,
   wholeNumber: 'Enter a whole number',
   money: 'Enter an amount such as 45 or 1,200.50',
   moneyLimit: 'Enter £1,000,000 or less',

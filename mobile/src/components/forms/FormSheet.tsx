@@ -8,6 +8,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { commonStrings } from '@/i18n/common';
 import { shellStrings } from '@/i18n/shell';
 import { closeSheet, openSheet } from '@/stores/sheetStore';
+import { SubmitButton } from './SubmitButton';
 
 interface Deletion {
   label: string;
@@ -70,7 +71,7 @@ export function FormSheet<Values extends object, Output>({
       title={title}
       subtitle={isReadOnly ? shellStrings.readOnly : subtitle}
       hasUnsavedInput={form.isDirty}
-      footer={<Button label={submitLabel} isDisabled={isReadOnly} onPress={form.submit} />}
+      footer={<SubmitButton form={form} label={submitLabel} isDisabled={isReadOnly} />}
     >
       {children(form)}
       {deletion && !isReadOnly && (

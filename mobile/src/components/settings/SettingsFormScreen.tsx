@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { SubmitButton } from '@/components/forms/SubmitButton';
+import { SubmitButton, type SubmitButtonProps } from '@/components/forms/SubmitButton';
 import { StackScreen } from '@/components/shell/StackScreen';
-import type { Form } from '@/hooks/forms/useForm';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { commonStrings } from '@/i18n/common';
 
 interface SettingsFormScreenProps {
   title: string;
-  form: Pick<Form<object>, 'submit' | 'submitError' | 'isSubmitting'>;
+  form: SubmitButtonProps['form'];
   submitLabel?: string;
   children: ReactNode;
 }

@@ -5,5 +5,7 @@ import { shellStrings } from '@/i18n/shell';
 
 export function ReadOnlyBanner() {
   const nextStep = useTrialNextStep();
-  return useIsReadOnly() ? <Banner tone="warning" icon="lock" message={shellStrings.readOnly} {...nextStep} /> : null;
+  return useIsReadOnly() ? (
+    <Banner isPinned tone="warning" icon="lock" message={shellStrings.readOnly} {...nextStep} />
+  ) : null;
 }

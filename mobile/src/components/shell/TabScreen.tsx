@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { InboxButton } from '@/components/inbox/InboxButton';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { AppText, Column, Icon, IconButton, Row, Screen, Touchable, type ScreenProps } from '@/components/ui';
+import { MAX_PINNED_FONT_SCALE } from '@/constants/theme';
 import { shellStrings } from '@/i18n/shell';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 
@@ -19,7 +20,7 @@ export function TabScreen({ title, overline, onOverlinePress, ...screenProps }: 
   const heading = (
     <>
       <Row gap="xs">
-        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+        <AppText variant="caption" tone="secondary" numberOfLines={2} maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {overline}
         </AppText>
         {onOverlinePress && <Icon name="expand" size={14} tone="secondary" />}

@@ -8,7 +8,7 @@ import { BackHeader } from './BackHeader';
 export function UnavailableScreen(props: { icon: IconName; title: string; message: string }) {
   return (
     <Screen header={<BackHeader title={commonStrings.appName} />}>
-      <EmptyState {...props} tone="neutral">
+      <EmptyState {...props} tone="neutral" isCentred>
         <Button
           label={shellStrings.goToVehicles}
           onPress={() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))}

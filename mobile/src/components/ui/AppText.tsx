@@ -1,15 +1,17 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type Theme, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 export type TextTone = Tone | 'primary' | 'secondary' | 'onFill';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
   tone?: TextTone;
   isCentred?: boolean;
   /** Fills the remaining width of a row. */
   isFlexible?: boolean;
+  ref?: Ref<Text>;
 }
 
 // Large styles are already legible, so they grow less than body text does.

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACING, TARGET_SIZE, type Tone } from '@/constants/theme';
+import { MAX_FONT_SCALE, MAX_PINNED_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE, type Tone } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,6 +13,10 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   onPress?: () => unknown;
+  /** Shows what `onPress` does. */
+  actionIcon?: IconName;
+  /** In a header or footer. */
+  isPinned?: boolean;
 }
 
 const TONE_ICONS: Record<Tone, IconName> = {
@@ -23,17 +27,26 @@ const TONE_ICONS: Record<Tone, IconName> = {
   danger: 'error',
 };
 
-export function Banner({ message, detail, tone = 'neutral', icon, onPress }: BannerProps) {
+export function Banner({
+  message,
+  detail,
+  tone = 'neutral',
+  icon,
+  onPress,
+  actionIcon = 'forward',
+  isPinned,
+}: BannerProps) {
+  const maxFontScale = isPinned ? MAX_PINNED_FONT_SCALE : MAX_FONT_SCALE;
   const style = [styles.banner, { backgroundColor: useTheme().tones[tone].background }];
   const content = (
     <>
       <Icon name={icon ?? TONE_ICONS[tone]} size={18} tone={tone} />
       <Column gap="none" isFlexible>
-        <AppText variant="label" tone={tone}>
+        <AppText variant="label" tone={tone} maxFontSizeMultiplier={maxFontScale}>
           {message}
         </AppText>
         {detail ? (
-          <AppText variant="caption" tone={tone}>
+          <AppText variant="caption" tone={tone} maxFontSizeMultiplier={maxFontScale}>
             {detail}
           </AppText>
         ) : null}
@@ -49,7 +62,7 @@ export function Banner({ message, detail, tone = 'neutral', icon, onPress }: Ban
   return (
     <Touchable onPress={onPress} style={[style, styles.pressable]}>
       {content}
-      <Icon name="forward" size={16} tone={tone} />
+      <Icon name={actionIcon} size={18} tone={tone} />
     </Touchable>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { RADIUS, SPACING, type Tone } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { SPACING, type Tone } from '@/constants/theme';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { IconTile } from './IconTile';
 import { Column } from './Stack';
 
 interface EmptyStateProps {
@@ -13,19 +12,18 @@ interface EmptyStateProps {
   /** What to do next. */
   message?: string;
   tone?: Tone;
+  /** Centres the state in a screen that has no other content. */
+  isCentred?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
 /** Also serves the error, permission and not-available states. */
-export function EmptyState({ icon, title, message, tone = 'action', children }: EmptyStateProps) {
-  const theme = useTheme();
+export function EmptyState({ icon, title, message, tone, isCentred, children }: EmptyStateProps) {
   return (
-    <Column gap="sm" style={styles.container}>
-      <View style={[styles.iconTile, { backgroundColor: theme.tones[tone].background }]}>
-        <Icon name={icon} size={34} tone={tone} />
-      </View>
-      <AppText variant="subheading" role="heading" isCentred>
+    <Column gap="sm" style={[styles.container, isCentred && styles.centred]}>
+      <IconTile icon={icon} tone={tone} size="large" />
+      <AppText variant="subheading" role="heading" isCentred style={styles.title}>
         {title}
       </AppText>
       {message ? (
@@ -51,13 +49,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxl,
     paddingHorizontal: SPACING.lg,
   },
-  iconTile: {
-    width: 72,
-    height: 72,
-    marginBottom: SPACING.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.sheet,
-  },
+  centred: { marginVertical: 'auto' },
+  title: { marginTop: SPACING.sm },
   actions: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

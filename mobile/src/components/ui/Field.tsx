@@ -35,7 +35,7 @@ export function Field({ label, error, hint, isFlexible, children }: FieldProps &
 }
 
 export function getControlStyle(theme: Theme, { error, isFocused }: { error?: string; isFocused?: boolean }) {
-  const idleBorderColour = isFocused ? theme.actionFill : theme.border;
+  const idleBorderColour = isFocused ? theme.actionFill : theme.borderStrong;
   return [styles.control, { backgroundColor: theme.surface, borderColor: error ? theme.dangerFill : idleBorderColour }];
 }
 

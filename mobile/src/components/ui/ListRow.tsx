@@ -17,10 +17,12 @@ interface RowContentProps {
   leading?: ReactNode;
   /** Text at the end of the row. */
   value?: string;
+  /** Like `trailing`, but keeps the chevron. */
+  badge?: ReactNode;
   trailing?: ReactNode;
 }
 
-function RowContent({ title, subtitle, icon, tone, leading, value, trailing }: RowContentProps) {
+function RowContent({ title, subtitle, icon, tone, leading, value, badge, trailing }: RowContentProps) {
   return (
     <>
       {icon && <Icon name={icon} size={22} tone={tone ?? 'action'} />}
@@ -37,6 +39,7 @@ function RowContent({ title, subtitle, icon, tone, leading, value, trailing }: R
           ) : null}
         </Column>
         {value ? <AppText variant="bodyStrong">{value}</AppText> : null}
+        {badge}
         {trailing}
       </Row>
     </>

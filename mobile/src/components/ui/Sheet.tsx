@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DURATION_MS, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '@/constants/theme';
+import { DURATION_MS, MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { useCloseSheetOnNavigation } from '@/hooks/useCloseSheetOnNavigation';
 import { useAdapters } from '@/hooks/useServices';
+import { useSheetFocus } from '@/hooks/useSheetFocus';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastClearance } from '@/hooks/useToastClearance';
 import { commonStrings } from '@/i18n/common';
@@ -14,6 +15,7 @@ import { closeSheet, openSheet } from '@/stores/sheetStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
 
 interface SheetProps {
@@ -34,7 +36,7 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput = fal
   const [footerHeight, setFooterHeight] = useState(0);
   useToastClearance(footerHeight + SPACING.lg);
   useCloseSheetOnNavigation(hasUnsavedInput);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  const titleRef = useSheetFocus();
 
   const dismissSheet = () => (hasUnsavedInput ? openSheet(<DiscardSheet onDiscard={closeSheet} />) : closeSheet());
   const handleBackButton = useEffectEvent(dismissSheet);
@@ -71,11 +73,16 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput = fal
               <View style={[styles.handle, { backgroundColor: theme.borderStrong }]} />
               <Row style={styles.inset}>
                 <Column gap="none" isFlexible>
-                  <AppText variant="heading" role="heading" numberOfLines={3}>
+                  <AppText ref={titleRef} variant="heading" role="heading" numberOfLines={3}>
                     {title}
                   </AppText>
                   {subtitle ? (
-                    <AppText variant="caption" tone="secondary" numberOfLines={2}>
+                    <AppText
+                      variant="caption"
+                      tone="secondary"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    >
                       {subtitle}
                     </AppText>
                   ) : null}
@@ -84,14 +91,7 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput = fal
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            style={styles.scroll}
-            contentContainerStyle={[styles.inset, styles.content]}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
           {footer ? (
             <Column
               gap="sm"
@@ -171,6 +171,4 @@ const styles = StyleSheet.create({
   },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: SPACING.sm, borderRadius: RADIUS.pill },
   inset: { paddingHorizontal: SPACING.lg },
-  scroll: { flexGrow: 0 },
-  content: { gap: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -92,18 +92,26 @@ export function MoneyField(props: TextFieldProps) {
 interface SearchFieldProps {
   label: string;
   placeholder?: string;
+  /** Defaults to capitals, for registrations. */
+  autoCapitalize?: TextInputProps['autoCapitalize'];
   value: string;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
+export function SearchField({
+  label,
+  placeholder = label,
+  autoCapitalize = 'characters',
+  value,
+  onChangeText,
+}: SearchFieldProps) {
   return (
     <TextControl
       label={label}
       placeholder={placeholder}
       value={value}
       onChangeText={onChangeText}
-      autoCapitalize="characters"
+      autoCapitalize={autoCapitalize}
       autoCorrect={false}
       returnKeyType="search"
       leading={<Icon name="search" tone="secondary" />}

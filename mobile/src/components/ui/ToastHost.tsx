@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { DARK_THEME, MAX_CONTENT_WIDTH, RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
+import { DARK_THEME, MAX_CONTENT_WIDTH, MAX_PINNED_FONT_SCALE, RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useToastOffset } from '@/hooks/useToastClearance';
 import type { Notice } from '@/stores/showToast';
 import { AppText } from './AppText';
@@ -10,13 +11,17 @@ import { Row } from './Stack';
 import { Touchable } from './Touchable';
 
 function NoticeToast({ message, tone = 'success', actions = [] }: Notice) {
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   // The library fixes `bottomOffset` when a toast appears, whereas a margin follows navigation.
-  const marginBottom = useToastOffset();
+  const marginBottom = useToastOffset() + Math.max(0, keyboardHeight - insets.bottom);
+  const width = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg;
   return (
-    <Row isWrapping justify="flex-end" gap="none" style={[styles.toast, { marginBottom }]}>
+    <Row isWrapping justify="flex-end" gap="none" style={[styles.toast, { width, marginBottom }]}>
       <Row style={styles.message}>
         <Icon name={tone === 'danger' ? 'error' : 'success'} colour={DARK_THEME.tones[tone].text} />
-        <AppText variant="label" tone="onFill" isFlexible>
+        <AppText variant="label" tone="onFill" isFlexible maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {message}
         </AppText>
       </Row>
@@ -30,7 +35,11 @@ function NoticeToast({ message, tone = 'success', actions = [] }: Notice) {
               onPress();
             }}
           >
-            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.5} style={{ color: DARK_THEME.tones.action.text }}>
+            <AppText
+              variant="bodyStrong"
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+              style={{ color: DARK_THEME.tones.action.text }}
+            >
               {label}
             </AppText>
           </Touchable>
@@ -51,6 +60,7 @@ export function ToastHost() {
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={useSafeAreaInsets().bottom + SPACING.sm}
     />
   );
@@ -58,11 +68,11 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   toast: {
-    width: '92%',
-    maxWidth: MAX_CONTENT_WIDTH,
     columnGap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: DARK_THEME.borderStrong,
     backgroundColor: DARK_THEME.border,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)',
   },
