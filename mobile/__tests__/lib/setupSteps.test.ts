@@ -19,3 +19,7 @@ it.each([
 ])('links the position step for the sites %j to %s', (sites, expectedPath) => {
   expect(listSetupSteps({ ...NEW_SETTINGS, sites }, false).at(-1).path).toBe(expectedPath);
 });
+
+it('links the team step to the invite form until someone has joined', () => {
+  expect(listSetupSteps(NEW_SETTINGS, false).find(({ id }) => id === 'team').path).toBe('/settings/team/invite');
+});

@@ -42,6 +42,42 @@ it('shows the minimum length beside a short new password', async () => {
   expect(screen.getByText('Use at least 8 characters')).toBeOnTheScreen();
 });
 
+it('clears a failed request when the user edits the form', async () => {
+  await renderApp(createTestDealership(), { member: null });
+  await submitSignIn('wrong-password');
+
+  await fillField('Password', 'another-password');
+
+  expect(screen.queryByText('That email and password do not match.')).toBeNull();
+});
+
+it('counts the invalid fields beside the submit button', async () => {
+  await renderApp(createTestDealership(), { member: null, url: '/create-workspace' });
+  await fillField('Dealership name', 'North Motors');
+
+  await press('button', 'Create workspace');
+
+  expect(screen.getByText('4 fields need correcting')).toBeOnTheScreen();
+});
+
+it('plays an error haptic when a form is invalid', async () => {
+  const { services } = await renderApp(createTestDealership(), { member: null });
+
+  await press('button', 'Sign in');
+
+  expect(services.adapters.playHaptic.mock.calls).toEqual([['error']]);
+});
+
+it('asks before discarding a half-filled sign-up', async () => {
+  await renderApp(createTestDealership(), { member: null });
+  await press('button', 'Create a workspace');
+  await fillField('Dealership name', 'North Motors');
+
+  await press('button', 'Back');
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
 it('returns to sign-in after signing out', async () => {
   await renderApp(createTestDealership(), { url: '/settings' });
 
@@ -103,7 +139,7 @@ async function requestResetCode(response) {
 it('requests a reset code for the email typed on sign-in', async () => {
   await requestResetCode({ status: 204 });
 
-  expect(screen.getByText(/^If olivia\+lot@example.com has an account/)).toBeOnTheScreen();
+  expect(screen.getByText(/^If olivia\+lot\u200b@example.com has an account/)).toBeOnTheScreen();
 });
 
 it('explains that the server cannot send mail', async () => {

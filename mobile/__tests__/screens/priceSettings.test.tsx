@@ -57,6 +57,17 @@ describe('prices', () => {
     expect(screen.getByText('1 price is not set')).toBeOnTheScreen();
   });
 
+  it('edits the price of a standard job', async () => {
+    await renderApp(dealership, { url: '/settings/prices' });
+    await press('button', /^Standard jobs/);
+    await press('button', /^Full valet/);
+
+    await fillField('Price', '75');
+    await press('button', 'Save');
+
+    expect(getSettings().jobTemplates.find(({ title }) => title === 'Full valet').amountPence).toBe(7500);
+  });
+
   it('sets a missing price', async () => {
     deleteEntry();
     await openPrice();
@@ -72,7 +83,6 @@ describe('repair types', () => {
   beforeEach(() => renderApp(dealership, { url: '/settings/repair-types' }));
 
   async function saveWithProcess(name) {
-    await press('button', /^Send its jobs to/);
     await press('radio', name);
     await press('button', 'Save');
   }
@@ -91,6 +101,13 @@ describe('repair types', () => {
     await saveWithProcess('Bodyshop');
 
     expect(routeRepair(getSettings(), 'polish').process.name).toBe('Bodyshop');
+  });
+
+  it('keeps the stored name when only the process changes', async () => {
+    await press('button', /^Scratch/);
+    await saveWithProcess('Bodyshop');
+
+    expect(getSettings().repairTypes).toContainEqual(expect.objectContaining({ name: 'scratch' }));
   });
 
   it('warns of a repair type without a process', async () => {

@@ -29,8 +29,19 @@ it('lists an offline change in plain words', async () => {
   expect(screen.getByText('Edit vehicle')).toBeOnTheScreen();
 });
 
-it('shows a toast for a rejected change', async () => {
+it('shows no toast over the list of rejected changes', async () => {
   await rejectOfflineEdit();
+
+  expect(screen.queryByText(/^A change was not sent/)).toBeNull();
+});
+
+it('shows a toast for a rejected change on another screen', async () => {
+  const { dealership, vehicle, connection, returnToForeground } = await editOffline();
+  await press('button', 'Back');
+  dealership.performAction(actions.archiveVehicle(vehicle.id));
+  connection.isOnline = true;
+
+  await returnToForeground();
 
   expect(screen.getByText('A change was not sent. This vehicle has been archived.')).toBeOnTheScreen();
 });

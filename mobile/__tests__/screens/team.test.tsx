@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { actions } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
 import { createTestDealership } from '../support/createTestDealership';
@@ -53,6 +54,7 @@ async function changeRoleToManager(memberName) {
 }
 
 it('lists an invite sent with the chosen site and process', async () => {
+  dealership.performAction(actions.createSetting('sites', randomUUID(), { name: 'York', lat: null, lng: null }));
   await renderTeam();
   await fillInviteEmail();
   await press('checkbox', 'Valet');
@@ -63,7 +65,15 @@ it('lists an invite sent with the chosen site and process', async () => {
   expect(invites).toMatchObject([
     { role: 'process_user', siteIds: [dealership.siteId], processIds: [dealership.getProcessId('Valet')] },
   ]);
-  expect(screen.getByText('alex@example.com')).toBeOnTheScreen();
+  expect(screen.getByText('alex\u200b@example.com')).toBeOnTheScreen();
+});
+
+it('offers no choice of sites in a dealership with one site', async () => {
+  await renderTeam();
+
+  await fillInviteEmail();
+
+  expect(screen.queryByRole('checkbox', { name: 'All sites' })).toBeNull();
 });
 
 it('requires a process for a process user', async () => {
@@ -89,7 +99,7 @@ it('keeps the invite form filled in when sending fails', async () => {
 it('shows the new expiry after resending an invite', async () => {
   await renderTeam();
 
-  await press('button', /sam@example.com/);
+  await press('button', /^sam/);
   await press('button', /Resend invite/);
 
   expect(screen.getByText('Sent · expires 14 Mar')).toBeOnTheScreen();
@@ -98,10 +108,10 @@ it('shows the new expiry after resending an invite', async () => {
 it('removes a revoked invite from the list', async () => {
   await renderTeam();
 
-  await press('button', /sam@example.com/);
+  await press('button', /^sam/);
   await press('button', /Revoke invite/);
 
-  expect(screen.queryByText('sam@example.com')).toBeNull();
+  expect(screen.queryByText(/^sam/)).toBeNull();
 });
 
 it('lists members when invites cannot be loaded', async () => {

@@ -24,6 +24,12 @@ it('shows the days left on the status screen', async () => {
   expect(screen.getByText('14 days left')).toBeOnTheScreen();
 });
 
+it("gives the admin's email as the reference for activation", async () => {
+  await renderApp(dealership, { url: '/settings/trial' });
+
+  expect(screen.getByText(dealership.admin.email)).toBeOnTheScreen();
+});
+
 it('links an admin to the next step in the last three days', async () => {
   setTrial(2.5 * DAY_MS);
   await renderApp(dealership);

@@ -12,7 +12,7 @@ export const shellStrings = {
   formatTabWithCount: (label: string, count: number) => `${label}, ${count} waiting`,
   settings: 'Settings',
   goToVehicles: 'Go to vehicles',
-  goToStart: 'Go to the start',
+  goToSignIn: 'Go to sign in',
   notFoundTitle: 'Nothing here',
   notFoundMessage: 'That link does not lead anywhere in Prepline.',
   notAvailableTitle: 'Not available for your role',
@@ -28,6 +28,11 @@ export const shellStrings = {
   crashMessage: 'Your work is saved on this phone, including changes that have not been sent yet.',
   updateTitle: 'Update Prepline',
   updateMessage: 'This phone holds work saved by a newer version. Install the latest version to open it.',
+  firstSyncProgress: 'Loading your dealership…',
   firstSyncFailedTitle: 'Could not load your dealership',
-  firstSyncFailedMessage: 'The first load needs a connection. After that, Prepline works without signal.',
+  firstSyncFailedMessages: {
+    offline: 'The first load needs a connection. After that, Prepline works without signal.',
+    server: 'The server is not responding. Prepline keeps trying.',
+    storage: 'This phone is out of space. Free some up and try again.',
+  },
 };

@@ -18,7 +18,7 @@ export const syncStrings = {
   syncNow: 'Sync now',
   upToDate: 'Everything is sent',
   sending: 'Sending changes',
-  needsAttention: 'Some changes need you',
+  needsAttention: 'Some changes were not sent',
   failures: { offline: 'Offline', server: 'Server not responding', storage: 'Phone storage is full' },
   failureDetails: {
     offline: 'Keep working. Changes are sent when signal returns.',

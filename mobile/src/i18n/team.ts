@@ -12,7 +12,7 @@ export const teamStrings = {
   name: 'Name',
   role: 'Role',
   roleDescriptions: {
-    process_user: 'Does the jobs in their processes.',
+    process_user: 'A valeter, technician or painter. Does the jobs in their processes.',
     manager: 'Checks cars in, approves jobs and sees reports.',
     admin: 'A manager who also runs the team and settings.',
   },

@@ -21,8 +21,8 @@ export const trialStrings = {
   offlineGraceDetail: `Work done before the end can sync for ${OFFLINE_GRACE_DAYS} more days.`,
   continueSection: 'How to continue',
   continueMessage:
-    'Ask whoever runs your Prepline server to activate this workspace. Give them your email or the reference below. The app never asks for payment details.',
-  reference: 'Workspace reference',
+    'Ask whoever runs your Prepline server to activate this workspace. They need only your email. The app never asks for payment details.',
+  adminEmail: 'Your email',
   adminNextStep: 'See how to continue',
   memberNextStep: 'Ask your admin how to continue.',
 };

@@ -2,7 +2,7 @@ import { formatCount } from './common';
 
 export const processSettingStrings = {
   title: 'Processes',
-  introduction: 'Queued cars go through these from top to bottom. Drag a handle to change the order.',
+  introduction: 'Queued cars go through these from top to bottom.',
   inUse: 'In use',
   showMoveButtons: 'Reorder',
   formatMoveUp: (name: string) => `Move ${name} up`,
@@ -56,6 +56,7 @@ export const processArchiveStrings = {
 
 export const standardJobStrings = {
   title: 'Standard jobs',
+  pricesDescription: 'Prices for services, MOTs and valets',
   add: 'Add standard job',
   addDescription: 'Created each time a car is given this process',
   edit: 'Edit standard job',
@@ -68,11 +69,12 @@ export const standardJobStrings = {
 
 export const repairTypeStrings = {
   title: 'Repair types',
-  introduction: 'Each damage job goes to the process for its repair type. Tap to change.',
+  introduction: 'Each damage job goes to the process for its repair type.',
   add: 'Add repair type',
   edit: 'Edit repair type',
   name: 'Repair type',
   process: 'Send its jobs to',
+  formatRoute: (processName: string) => `Goes to ${processName}`,
   unrouted: 'No process',
   unroutedHint: 'Jobs go to your first process, marked for a manager to check.',
   formatUnroutedCount: (count: number) => `${formatCount(count, 'repair type has', 'repair types have')} no process`,
@@ -84,7 +86,8 @@ export const repairTypeStrings = {
 
 export const priceStrings = {
   title: 'Prices',
-  introduction: 'Price and time for one panel. Tap to change.',
+  repairs: 'Repairs',
+  introduction: 'Price and time to repair one panel.',
   formatCellName: (repairType: string, severity: string) => `${repairType}, ${severity.toLowerCase()}`,
   formatMissingCount: (count: number) => `${formatCount(count, 'price is', 'prices are')} not set`,
   formatExampleCount: (count: number) => formatCount(count, 'price is still an example', 'prices are still examples'),

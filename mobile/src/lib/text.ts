@@ -6,3 +6,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function capitaliseFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Inserts a zero-width space, so that a long address wraps before its @ instead of inside a word. */
+export function insertEmailBreak(email: string): string {
+  return email.replace('@', '\u200b@');
+}

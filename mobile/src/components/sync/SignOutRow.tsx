@@ -1,4 +1,4 @@
-import { ConfirmSheet, ListRow } from '@/components/ui';
+import { ConfirmSheet, IconTile, ListRow } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
 import { useServices } from '@/hooks/useServices';
@@ -29,5 +29,13 @@ export function SignOutRow() {
     else void signOut();
   }
 
-  return <ListRow icon="signOut" tone="danger" title={syncStrings.signOut} trailing={null} onPress={handlePress} />;
+  return (
+    <ListRow
+      leading={<IconTile icon="signOut" tone="danger" />}
+      tone="danger"
+      title={syncStrings.signOut}
+      trailing={null}
+      onPress={handlePress}
+    />
+  );
 }

@@ -4,7 +4,7 @@ import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
 import { syncStrings } from '@/i18n/sync';
 
-const openSyncScreen = () => router.navigate('/settings/sync');
+const BANNER_PROPS = { isPinned: true, onPress: () => router.navigate('/settings/sync') };
 
 /** Absent while sync works, so that an ordinary save moves nothing on screen. */
 export function SyncBanner() {
@@ -12,10 +12,9 @@ export function SyncBanner() {
   const { waitingCount, rejectedCount } = useUnsentWork();
 
   if (rejectedCount > 0)
-    return <Banner tone="danger" message={syncStrings.formatRejectedCount(rejectedCount)} onPress={openSyncScreen} />;
+    return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.formatRejectedCount(rejectedCount)} />;
   if (failure === null) return null;
-  if (failure === 'storage')
-    return <Banner tone="danger" message={syncStrings.failures.storage} onPress={openSyncScreen} />;
+  if (failure === 'storage') return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.failures.storage} />;
   const detail = waitingCount > 0 ? syncStrings.formatSavedChanges(waitingCount) : syncStrings.nothingWaiting;
-  return <Banner icon="offline" message={`${syncStrings.failures[failure]}. ${detail}`} onPress={openSyncScreen} />;
+  return <Banner {...BANNER_PROPS} icon="offline" message={`${syncStrings.failures[failure]}. ${detail}`} />;
 }

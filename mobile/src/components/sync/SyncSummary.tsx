@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { AppText, Card, Column, Icon, Row } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { AppText, Card, Column, IconTile, Row } from '@/components/ui';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { useNow } from '@/hooks/useNow';
-import { useTheme } from '@/hooks/useTheme';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
 import { formatTimeAgo } from '@/lib/time';
@@ -12,13 +9,10 @@ export function SyncSummary() {
   const now = useNow();
   const syncedAt = useReplicaState((state) => state.confirmed?.checkpoint.syncedAt);
   const { icon, tone, title, message } = useSyncSummary();
-  const backgroundColor = useTheme().tones[tone].background;
   return (
     <Card>
       <Row gap="md">
-        <View style={[styles.iconTile, { backgroundColor }]}>
-          <Icon name={icon} size={28} tone={tone} />
-        </View>
+        <IconTile icon={icon} tone={tone} size="medium" />
         <Column gap="none" isFlexible>
           <AppText variant="subheading" role="heading">
             {title}
@@ -34,5 +28,3 @@ export function SyncSummary() {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ iconTile: { padding: SPACING.md, borderRadius: RADIUS.card } });

@@ -56,23 +56,25 @@ export function AccessFields({ form }: { form: Pick<Form<MemberAccess>, 'values'
           </Row>
         </Field>
       )}
-      <Field
-        label={teamStrings.sites}
-        hint={isManager(values) ? teamStrings.managerSitesHint : teamStrings.processUserSitesHint}
-      >
-        <Row isWrapping>
-          <CheckboxChip
-            label={teamStrings.allSites}
-            isSelected={values.siteIds.length === 0}
-            onPress={() => form.setValue('siteIds', [])}
-          />
-          <CheckboxChips
-            records={sortByName(settings.sites)}
-            selectedIds={values.siteIds}
-            onChange={(siteIds) => form.setValue('siteIds', siteIds)}
-          />
-        </Row>
-      </Field>
+      {settings.sites.length > 1 && (
+        <Field
+          label={teamStrings.sites}
+          hint={isManager(values) ? teamStrings.managerSitesHint : teamStrings.processUserSitesHint}
+        >
+          <Row isWrapping>
+            <CheckboxChip
+              label={teamStrings.allSites}
+              isSelected={values.siteIds.length === 0}
+              onPress={() => form.setValue('siteIds', [])}
+            />
+            <CheckboxChips
+              records={sortByName(settings.sites)}
+              selectedIds={values.siteIds}
+              onChange={(siteIds) => form.setValue('siteIds', siteIds)}
+            />
+          </Row>
+        </Field>
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AppText, Card, Column, Icon, Row } from '@/components/ui';
 import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { getInitials } from '@/lib/settings/team';
+import { insertEmailBreak } from '@/lib/text';
 
 interface MemberCardProps {
   member: Member;
@@ -30,7 +31,7 @@ export function MemberCard({ member, caption, children, onPress }: MemberCardPro
           <Column gap="none">
             <AppText variant="bodyStrong">{member.displayName}</AppText>
             <AppText variant="caption" tone="secondary">
-              {caption ?? member.email}
+              {caption ?? insertEmailBreak(member.email ?? '')}
             </AppText>
           </Column>
           {children ? (

@@ -37,7 +37,7 @@ export function TeamList() {
   const header = (
     <>
       {members.length >= MIN_SEARCHABLE_MEMBER_COUNT && (
-        <SearchField label={teamStrings.search} value={searchText} onChangeText={setSearchText} />
+        <SearchField label={teamStrings.search} autoCapitalize="none" value={searchText} onChangeText={setSearchText} />
       )}
       {searchText === '' && <InviteList />}
     </>

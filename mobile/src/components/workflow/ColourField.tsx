@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Field, Icon, Row, Touchable } from '@/components/ui';
+import { ChoiceTouchable, Field, Icon, Row } from '@/components/ui';
 import { PROCESS_COLOURS } from '@/constants/processColours';
 import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { processSettingStrings } from '@/i18n/workflow';
@@ -9,7 +9,7 @@ export function ColourField({ value, onChange }: { value: string; onChange: (hex
     <Field label={processSettingStrings.colour}>
       <Row isWrapping role="radiogroup" aria-label={processSettingStrings.colour}>
         {PROCESS_COLOURS.map(({ name, hex }) => (
-          <Touchable
+          <ChoiceTouchable
             key={hex}
             role="radio"
             aria-label={processSettingStrings.colours[name]}
@@ -18,7 +18,7 @@ export function ColourField({ value, onChange }: { value: string; onChange: (hex
             style={[styles.swatch, { backgroundColor: hex }]}
           >
             {hex === value && <Icon name="check" size={26} tone="onFill" />}
-          </Touchable>
+          </ChoiceTouchable>
         ))}
       </Row>
     </Field>

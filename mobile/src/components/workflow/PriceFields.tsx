@@ -1,4 +1,4 @@
-import { MoneyField, Row, TextField, type TextFieldProps } from '@/components/ui';
+import { MoneyField, TextField, type TextFieldProps } from '@/components/ui';
 import { jobStrings } from '@/i18n/jobs';
 
 interface PriceFieldsProps {
@@ -8,16 +8,15 @@ interface PriceFieldsProps {
 
 export function PriceFields({ priceLabel, getTextProps }: PriceFieldsProps) {
   return (
-    <Row align="flex-start">
-      <MoneyField isFlexible selectTextOnFocus label={priceLabel} {...getTextProps('amountPence')} />
+    <>
+      <MoneyField selectTextOnFocus label={priceLabel} {...getTextProps('amountPence')} />
       <TextField
-        isFlexible
         selectTextOnFocus
         label={jobStrings.labourMinutes}
         inputMode="numeric"
         returnKeyType="done"
         {...getTextProps('labourMinutes')}
       />
-    </Row>
+    </>
   );
 }

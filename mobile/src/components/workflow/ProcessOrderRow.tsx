@@ -5,13 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 import { Card, ColourDot, Column, Icon, ListRow } from '@/components/ui';
 import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processSettingStrings } from '@/i18n/workflow';
+import { listStandardJobs } from '@/lib/settings/listStandardJobs';
 import { joinDetails } from '@/lib/text';
 
 /** With `moveButtons`, the row shows them in place of its link. */
 export function ProcessOrderRow({ process, moveButtons }: { process: Process; moveButtons: ReactNode }) {
-  const templateCount = useSettings().jobTemplates.filter(({ processId }) => processId === process.id).length;
+  const isReadOnly = useIsReadOnly();
+  const templateCount = listStandardJobs(useSettings(), process.id).length;
   const summary = joinDetails(
     process.requiresApproval && processSettingStrings.requiresApproval,
     process.waitsForEarlierProcesses && processSettingStrings.waitsSummary,
@@ -20,12 +23,14 @@ export function ProcessOrderRow({ process, moveButtons }: { process: Process; mo
   const linkProps = { subtitle: summary, onPress: () => router.navigate(`/settings/processes/${process.id}`) };
 
   return (
-    <Card style={styles.card}>
-      <Sortable.Handle>
-        <View testID={`drag-handle-${process.id}`} style={styles.handle}>
-          <Icon name="dragHandle" size={26} tone="secondary" />
-        </View>
-      </Sortable.Handle>
+    <Card style={[styles.card, !isReadOnly && styles.withHandle]}>
+      {!isReadOnly && (
+        <Sortable.Handle>
+          <View testID={`drag-handle-${process.id}`} style={styles.handle}>
+            <Icon name="dragHandle" size={26} tone="secondary" />
+          </View>
+        </Sortable.Handle>
+      )}
       <Column isFlexible>
         <ListRow
           title={process.name}
@@ -44,8 +49,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 0,
     paddingVertical: SPACING.xs,
-    paddingLeft: 0,
     paddingRight: SPACING.sm,
   },
+  withHandle: { paddingLeft: 0 },
   handle: { width: TARGET_SIZE.standard, height: 60, alignItems: 'center', justifyContent: 'center' },
 });

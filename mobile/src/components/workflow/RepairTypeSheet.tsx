@@ -1,11 +1,12 @@
 import { actions, findRoutingRule, type RepairType } from '@prepline/domain';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { SelectField, TextField } from '@/components/ui';
+import { ChipField, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { repairTypeStrings } from '@/i18n/workflow';
 import { listProcessOptions } from '@/lib/processOptions';
 import { saveRepairType } from '@/lib/settings/workflowActions';
 import { createRepairTypeFormSchema, listOtherNames } from '@/lib/settings/workflowForms';
+import { capitaliseFirst } from '@/lib/text';
 
 export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
   const settings = useSettings();
@@ -16,7 +17,7 @@ export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
     <FormSheet
       title={repairType ? repairTypeStrings.edit : repairTypeStrings.add}
       schema={createRepairTypeFormSchema(listOtherNames(settings.repairTypes, repairType?.id))}
-      initialValues={{ name: repairType?.name ?? '', processId: rule?.processId ?? null }}
+      initialValues={{ name: capitaliseFirst(repairType?.name ?? ''), processId: rule?.processId ?? null }}
       createSaveAction={(fields) => saveRepairType(repairType, fields)}
       deletion={
         repairType && {
@@ -29,7 +30,7 @@ export function RepairTypeSheet({ repairType }: { repairType?: RepairType }) {
       {(form) => (
         <>
           <TextField label={repairTypeStrings.name} returnKeyType="done" {...form.getTextProps('name')} />
-          <SelectField
+          <ChipField
             label={repairTypeStrings.process}
             hint={form.values.processId === null ? repairTypeStrings.unroutedHint : undefined}
             options={options}

@@ -4,13 +4,14 @@ import { SwitchRow, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { standardJobStrings } from '@/i18n/workflow';
+import { listStandardJobs } from '@/lib/settings/listStandardJobs';
 import { saveSetting } from '@/lib/settings/workflowActions';
 import { createPriceValues, createStandardJobFormSchema } from '@/lib/settings/workflowForms';
 import { PriceFields } from './PriceFields';
 
 export function StandardJobSheet({ process, template }: { process: Process; template?: JobTemplate }) {
-  const usedTitles = useSettings()
-    .jobTemplates.filter(({ id, processId }) => processId === process.id && id !== template?.id)
+  const usedTitles = listStandardJobs(useSettings(), process.id)
+    .filter(({ id }) => id !== template?.id)
     .map(({ title }) => title);
 
   return (

@@ -11,6 +11,7 @@ import {
   type Settings,
 } from '@prepline/domain';
 import { pickChangedFields } from '@/lib/pickChangedFields';
+import { capitaliseFirst } from '@/lib/text';
 
 /** Creates a record, or updates only the fields that differ, so that another admin's edits to the rest survive. */
 export function saveSetting<Collection extends SettingCollection>(
@@ -57,11 +58,14 @@ export function moveProcess(processes: readonly Process[], fromIndex: number, to
   );
 }
 
-/** Saves a repair type with its routing rule. A null `processId` leaves it without one. */
+/** Saves a repair type with its routing rule. A null `fields.processId` leaves it without one. */
 export function saveRepairType(
   repairType: RepairType | undefined,
-  { name, processId }: { name: string; processId: string | null },
+  fields: { name: string; processId: string | null },
 ): Action {
+  const { processId } = fields;
+  // The form capitalises the stored name for display, which is not a rename.
+  const name = repairType && fields.name === capitaliseFirst(repairType.name) ? repairType.name : fields.name;
   return (context) => {
     const rule = findRoutingRule(context.state.settings, repairType?.name ?? name);
     const steps = [saveSetting('repairTypes', repairType, { name })];

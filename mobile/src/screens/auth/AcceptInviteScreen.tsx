@@ -5,6 +5,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { AppText, EmailField, Screen, TextField } from '@/components/ui';
 import { useAuth } from '@/hooks/account/useAuth';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
 import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
@@ -17,6 +18,7 @@ export function AcceptInviteScreen() {
     messages: { code: authStrings.codeFormatError },
     onSubmit: acceptInvite,
   });
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
   const getFocusProps = useFocusOrder(4, form.submit);
 
   return (

@@ -4,6 +4,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { BackHeader } from '@/components/shell/BackHeader';
 import { Banner, EmailField, Screen, SectionHeader, TextField } from '@/components/ui';
 import { useAuth } from '@/hooks/account/useAuth';
+import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
 import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
@@ -13,6 +14,7 @@ const INITIAL_VALUES = { workspaceName: '', siteName: '', displayName: '', email
 export function CreateWorkspaceScreen() {
   const { createWorkspace } = useAuth();
   const form = useForm({ schema: signUpSchema, initialValues: INITIAL_VALUES, onSubmit: createWorkspace });
+  useDiscardGuard(form.isDirty && !form.isSubmitting);
   const getFocusProps = useFocusOrder(5, form.submit);
   const footer = <SubmitButton form={form} label={authStrings.createWorkspace} />;
 

@@ -1,6 +1,12 @@
 import { Stack } from 'expo-router';
+import { SheetHost } from '@/components/ui';
 import { useStackOptions } from '@/hooks/useStackOptions';
 
 export function AuthLayout() {
-  return <Stack screenOptions={useStackOptions()} />;
+  const screenOptions = useStackOptions();
+  return (
+    <SheetHost>
+      <Stack screenOptions={screenOptions} />
+    </SheetHost>
+  );
 }

@@ -14,16 +14,20 @@ export function FirstSyncScreen() {
     <Screen header={<AppText variant="title">{commonStrings.appName}</AppText>}>
       {failure ? (
         <EmptyState
+          isCentred
           icon="offline"
           tone="warning"
           title={shellStrings.firstSyncFailedTitle}
-          message={failure === 'storage' ? syncStrings.failureDetails.storage : shellStrings.firstSyncFailedMessage}
+          message={shellStrings.firstSyncFailedMessages[failure]}
         >
           <Button label={commonStrings.retry} isLoading={isSyncing} onPress={syncEngine.sync} />
           <Button label={syncStrings.signOut} variant="text" onPress={signOut} />
         </EmptyState>
       ) : (
-        <Skeleton />
+        <>
+          <AppText tone="secondary">{shellStrings.firstSyncProgress}</AppText>
+          <Skeleton cardCount={6} />
+        </>
       )}
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
+import { RejectionToasts } from '@/components/sync/RejectionToasts';
 import { SheetHost } from '@/components/ui';
 import { useMediaLifecycle } from '@/hooks/sync/useMediaLifecycle';
 import { CalendarContext, useCalendarValue } from '@/hooks/useNow';
-import { useRejectionToasts } from '@/hooks/sync/useRejectionToasts';
 import { useMemberServices, useSession } from '@/hooks/useServices';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { useVehicleIndexValue, VehicleIndexContext } from '@/hooks/vehicles/useVehicleIndex';
@@ -33,7 +33,6 @@ function MemberStack() {
   const hasWorkspace = useReplicaState((state) => state.view !== null);
   const screenOptions = useStackOptions();
   useEffect(() => startForegroundWork(), [startForegroundWork]);
-  useRejectionToasts();
   useMediaLifecycle(hasWorkspace);
 
   if (!hasWorkspace) return <FirstSyncScreen />;
@@ -53,6 +52,7 @@ export function MemberLayout() {
   if (session.status !== 'signed_in') return null;
   return (
     <MemberServicesContext value={session.memberServices}>
+      <RejectionToasts />
       <MemberStack />
     </MemberServicesContext>
   );

@@ -8,9 +8,9 @@ export function NotFoundScreen() {
   const isSignedIn = useSession().status === 'signed_in';
   return (
     <Screen header={<AppText variant="title">{commonStrings.appName}</AppText>}>
-      <EmptyState icon="compass" title={shellStrings.notFoundTitle} message={shellStrings.notFoundMessage}>
+      <EmptyState isCentred icon="compass" title={shellStrings.notFoundTitle} message={shellStrings.notFoundMessage}>
         <Button
-          label={isSignedIn ? shellStrings.goToVehicles : shellStrings.goToStart}
+          label={isSignedIn ? shellStrings.goToVehicles : shellStrings.goToSignIn}
           // `replace` would mount the app a second time, above the screens that were open before the link.
           onPress={() => router.dismissTo(isSignedIn ? '/' : '/sign-in')}
         />

@@ -23,7 +23,7 @@ export function AccountScreen() {
           <ListRow icon="edit" title={accountStrings.changeName} onPress={() => openSheet(<ChangeNameSheet />)} />
         )}
         <ListRow
-          icon="lock"
+          icon="password"
           title={accountStrings.changePassword}
           onPress={() => router.navigate('/settings/password')}
         />

@@ -10,7 +10,7 @@ import { isLastAdmin } from '@/lib/settings/team';
 function LastAdminNotice() {
   return (
     <StackScreen title={accountStrings.deleteAccount}>
-      <EmptyState icon="team" title={accountStrings.lastAdminTitle} message={accountStrings.lastAdminMessage}>
+      <EmptyState isCentred icon="team" title={accountStrings.lastAdminTitle} message={accountStrings.lastAdminMessage}>
         <Button label={accountStrings.chooseAdmin} onPress={() => router.navigate('/settings/team')} />
         <Button
           label={accountStrings.deleteWorkspace}

@@ -41,7 +41,7 @@ export function PrepPlansScreen() {
                 icon="prepPlan"
                 title={plan.name}
                 subtitle={describePlan(plan, settings)}
-                {...(plan.id === defaultPrepPlanId && { trailing: defaultBadge })}
+                badge={plan.id === defaultPrepPlanId && defaultBadge}
                 onPress={() => openSheet(<PrepPlanSheet plan={plan} />)}
               />
             ))}

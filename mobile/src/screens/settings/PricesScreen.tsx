@@ -1,7 +1,8 @@
 import { countMissingPrices } from '@prepline/domain';
-import { AppText, Banner, CardList, EmptyState } from '@/components/ui';
+import { AppText, Banner, CardList, Column, EmptyState, SectionHeader } from '@/components/ui';
 import { PriceCard } from '@/components/workflow/PriceCard';
 import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
+import { StandardPricesLink } from '@/components/workflow/StandardPricesLink';
 import { WorkflowScreen } from '@/components/workflow/WorkflowScreen';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { priceStrings, repairTypeStrings } from '@/i18n/workflow';
@@ -13,7 +14,15 @@ export function PricesScreen() {
   const exampleCount = settings.priceEntries.filter(({ isExample }) => isExample).length;
   const header = (
     <>
-      <AppText tone="secondary">{priceStrings.introduction}</AppText>
+      <StandardPricesLink />
+      <Column gap="none">
+        <SectionHeader title={priceStrings.repairs} />
+        {settings.repairTypes.length > 0 && (
+          <AppText variant="caption" tone="secondary">
+            {priceStrings.introduction}
+          </AppText>
+        )}
+      </Column>
       {missingCount > 0 && (
         <Banner tone="warning" icon="error" message={priceStrings.formatMissingCount(missingCount)} />
       )}
@@ -32,7 +41,7 @@ export function PricesScreen() {
         data={sortByName(settings.repairTypes)}
         renderItem={({ item }) => <PriceCard repairType={item.name} />}
         keyExtractor={({ id }) => id}
-        header={settings.repairTypes.length > 0 && header}
+        header={header}
         ListEmptyComponent={
           <EmptyState icon="price" title={repairTypeStrings.emptyTitle} message={repairTypeStrings.emptyMessage} />
         }

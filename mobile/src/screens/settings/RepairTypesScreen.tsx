@@ -1,13 +1,11 @@
 import { findRoutingRule } from '@prepline/domain';
-import { AppText, Banner, EmptyState, ListGroup, ListRow } from '@/components/ui';
+import { AppText, Banner, EmptyState, ListGroup } from '@/components/ui';
 import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
-import { RoutingBadge } from '@/components/workflow/RoutingBadge';
+import { RepairTypeRow } from '@/components/workflow/RepairTypeRow';
 import { WorkflowScreen } from '@/components/workflow/WorkflowScreen';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { repairTypeStrings } from '@/i18n/workflow';
 import { sortByName } from '@/lib/settingNames';
-import { capitaliseFirst } from '@/lib/text';
-import { openSheet } from '@/stores/sheetStore';
 
 export function RepairTypesScreen() {
   const settings = useSettings();
@@ -30,12 +28,7 @@ export function RepairTypesScreen() {
       )}
       <ListGroup>
         {repairTypes.map((repairType) => (
-          <ListRow
-            key={repairType.id}
-            title={capitaliseFirst(repairType.name)}
-            trailing={<RoutingBadge repairType={repairType.name} />}
-            onPress={() => openSheet(<RepairTypeSheet repairType={repairType} />)}
-          />
+          <RepairTypeRow key={repairType.id} repairType={repairType} />
         ))}
       </ListGroup>
     </WorkflowScreen>

@@ -1,22 +1,17 @@
 import { isAdmin, isManager } from '@prepline/domain';
 import { router } from 'expo-router';
-import { DealershipLinks, RecordLinks, WorkflowLinks } from '@/components/settings/SettingsLinks';
+import { DealershipGroup, DeviceGroup, RecordsGroup, WorkflowGroup } from '@/components/settings/SettingsGroups';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { SignOutRow } from '@/components/sync/SignOutRow';
 import { MemberCard } from '@/components/team/MemberCard';
-import { Badge, ListGroup, ListRow } from '@/components/ui';
-import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { Badge } from '@/components/ui';
 import { useMember, useWorkspace } from '@/hooks/useWorkspaceState';
 import { commonStrings } from '@/i18n/common';
-import { settingsHomeStrings } from '@/i18n/settingsHome';
 import { shellStrings } from '@/i18n/shell';
-import { syncStrings } from '@/i18n/sync';
 
 export function SettingsScreen() {
   const member = useMember();
   const workspace = useWorkspace();
-  const syncSummary = useSyncSummary();
 
   return (
     <StackScreen title={shellStrings.settings}>
@@ -25,18 +20,10 @@ export function SettingsScreen() {
         <Badge label={workspace.name} />
       </MemberCard>
       <SetupChecklist />
-      {isAdmin(member) && <DealershipLinks />}
-      {isAdmin(member) && <WorkflowLinks />}
-      {isManager(member) && <RecordLinks />}
-      <ListGroup title={settingsHomeStrings.deviceGroup}>
-        <ListRow
-          icon="sync"
-          title={syncStrings.title}
-          subtitle={syncSummary.title}
-          onPress={() => router.navigate('/settings/sync')}
-        />
-        <SignOutRow />
-      </ListGroup>
+      {isAdmin(member) && <DealershipGroup />}
+      {isAdmin(member) && <WorkflowGroup />}
+      {isManager(member) && <RecordsGroup />}
+      <DeviceGroup />
     </StackScreen>
   );
 }

@@ -3,20 +3,20 @@ import { BackHeader } from '@/components/shell/BackHeader';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { AppText, Card, Column, Divider, Field, ListGroup, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { useIsReadOnly } from '@/hooks/useNow';
-import { useWorkspace } from '@/hooks/useWorkspaceState';
+import { useMember, useWorkspace } from '@/hooks/useWorkspaceState';
 import { trialStrings } from '@/i18n/trial';
 
 function ActivationInstructions() {
-  const workspace = useWorkspace();
+  const { email } = useMember();
   return (
     <Column gap="sm">
       <SectionHeader title={trialStrings.continueSection} />
       <Card>
         <AppText>{trialStrings.continueMessage}</AppText>
         <Divider />
-        <Field label={trialStrings.reference}>
-          <AppText variant="label" selectable>
-            {workspace.id}
+        <Field label={trialStrings.adminEmail}>
+          <AppText variant="bodyStrong" selectable>
+            {email}
           </AppText>
         </Field>
       </Card>
