@@ -154,3 +154,22 @@ test('a link to the activity scrolls to it', async ({ page, dealership }) => {
 
   await expect(getText(page, 'Olivia Hart put it on hold')).toBeInViewport();
 });
+
+test('a card returns to its own height when a tablet grid becomes one column', async ({ page, dealership }) => {
+  const { id } = await dealership.checkIn();
+  await dealership.admin.performAction(actions.startHold(id, { reason: 'parts' }));
+  await dealership.checkIn({ registration: 'YK71RTO' });
+  await signIn(page, dealership.admin);
+  const phoneViewport = page.viewportSize();
+  const getCardBox = () =>
+    getButton(page, /^YK71 RTO/)
+      .locator('..')
+      .boundingBox();
+  const { height } = await getCardBox();
+
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await expect.poll(async () => (await getCardBox())?.x).toBeGreaterThan(500);
+  await page.setViewportSize(phoneViewport);
+
+  await expect.poll(getCardBox).toMatchObject({ x: 16, height });
+});

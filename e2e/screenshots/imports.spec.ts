@@ -14,6 +14,7 @@ test('import screens', async ({ page, context, dealership }) => {
   await chooseStockFile(page, 'stock.csv', 'Reg\nAB12CDE');
   await captureWithText(page, 'import-offline', /^No connection/);
   await context.setOffline(false);
+  await page.reload();
   await chooseStockFile(page, 'stock.pdf', '%PDF-1.7\n');
   await captureWithText(page, 'import-unreadable', /^PDF files cannot be imported/);
   await chooseStockFile(page, `${LONG_NAME}.csv`, 'Car,Make\nAB12CDE,Ford');

@@ -3,6 +3,6 @@ import { pressButton } from './steps';
 
 export async function chooseStockFile(page: Page, name: string, content: Buffer | string) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, /^Choose (another )?file$/);
+  await pressButton(page, /^Choose (another )?file$|Change file/);
   await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }

@@ -104,6 +104,17 @@ it('says that reading a file needs a connection', async () => {
   expect(screen.getByText('No connection. Check your signal and try again.')).toBeOnTheScreen();
 });
 
+it('reads the same file again when the connection returns', async () => {
+  const { connection } = await renderImport();
+  connection.isOnline = false;
+  await press('button', 'Choose file');
+  connection.isOnline = true;
+
+  await press('button', 'Try again');
+
+  expect(screen.getByRole('button', { name: 'Continue with 2 cars' })).toBeOnTheScreen();
+});
+
 it('refuses an oversized file without uploading it', async () => {
   const { handlePreview } = await renderImport({
     adapters: { pickDocument: async () => ({ name: 'stock.csv', sizeBytes: 6e6 }) },

@@ -19,6 +19,15 @@ describe('without vehicles', () => {
     expect(screen.getByRole('button', { name: 'Import a stock list' })).toBeOnTheScreen();
   });
 
+  it('does not ask for a check-in in a read-only workspace', async () => {
+    const state = dealership.getState();
+    dealership.workspace.commitState({ ...state, workspace: { ...state.workspace, status: 'expired' } });
+
+    await renderApp(dealership);
+
+    expect(screen.getByRole('heading', { name: 'No vehicles' })).toBeOnTheScreen();
+  });
+
   it('offers a process user no check-in', async () => {
     await renderApp(dealership, { member: dealership.addMember('process_user') });
 

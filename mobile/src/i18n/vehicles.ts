@@ -26,7 +26,9 @@ export const vehicleStrings = {
   showMap: 'Show map',
   showList: 'Show list',
   emptyTitle: 'No vehicles yet — check one in',
-  emptyMessage: 'Type a registration and Prepline fills in the rest.',
+  emptyMessage: 'Type a registration, and the rest is filled in.',
+  readOnlyEmptyTitle: 'No vehicles',
+  readOnlyEmptyMessage: 'Cars can be checked in again once Prepline is no longer read-only.',
   importStock: 'Import a stock list',
   emptySiteTitle: 'No vehicles at this site',
   emptySiteMessage: 'Your other sites have some.',
@@ -159,7 +161,7 @@ export const checkInStrings = {
 const REPEAT_LOOKUP = 'Look up again';
 
 export const lookupStrings = {
-  prompt: 'Type the registration to look the car up.',
+  prompt: 'Type the registration to look it up',
   promptDetail: 'No plate? Use the last 8 characters of the VIN.',
   loading: 'Looking it up…',
   failures: {
@@ -184,6 +186,8 @@ export const vehicleDetailStrings = {
   editTitle: 'Edit vehicle',
   estimate: 'Estimate',
   cost: 'Cost',
+  formatUnpriced: (count: number) => `+${count} unpriced`,
+  sections: { description: 'Vehicle', test: 'MOT and recalls', stock: 'Stock' },
   worked: 'Worked',
   due: 'Due',
   formatJobsTab: (count: number) => (count > 0 ? `Jobs ${count}` : 'Jobs'),
@@ -195,7 +199,7 @@ export const vehicleDetailStrings = {
   formatCancelledCount: (count: number) => `${count} cancelled`,
   move: 'Move to site',
   formatMoved: (siteName: string) => `Moved to ${siteName}`,
-  noJobs: 'No jobs yet',
+  noJobs: 'No jobs',
   markComplete: 'Mark complete',
   formatOpenJobsWarning: (count: number) => `This cancels ${formatCount(count, 'open job')}`,
   completionReasons: ['Sold as seen', 'Going to trade', 'Work not needed'],

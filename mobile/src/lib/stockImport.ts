@@ -12,6 +12,10 @@ export function groupRowsByStatus(rows: readonly ImportRow[]): Record<ImportRow[
   return { new: listRows('new'), duplicate: listRows('duplicate'), invalid: listRows('invalid') };
 }
 
+export function hasRegistrationColumn(columns: Columns): boolean {
+  return columns.some((column) => column.field === 'registration');
+}
+
 export function listColumnNames(columns: Columns): string[] {
   return columns.map(({ header }, index) => header || importStrings.formatColumn(index + 1));
 }

@@ -1,6 +1,6 @@
 import { actions, noteSchema, type Vehicle } from '@prepline/domain';
 import { useMemo, useRef } from 'react';
-import { ScrollView, type TextInput } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { Banner, Chip, Column, IconButton, Row, TextControl } from '@/components/ui';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember, useSettings } from '@/hooks/useWorkspaceState';
@@ -45,7 +45,7 @@ export function CommentComposer({ vehicle }: { vehicle: Vehicle }) {
   }
 
   const buttons = (
-    <Row gap="none">
+    <Row gap="none" style={styles.buttons}>
       <IconButton
         isPlain
         icon="mention"
@@ -96,3 +96,5 @@ export function CommentComposer({ vehicle }: { vehicle: Vehicle }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignSelf: 'flex-end' } });

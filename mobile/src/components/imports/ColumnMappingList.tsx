@@ -2,7 +2,8 @@ import { STOCK_FIELDS, type ColumnMapping, type StockField } from '@prepline/dom
 import { AppText, Banner, ListGroup, ListRow, OptionSheet } from '@/components/ui';
 import { importStrings } from '@/i18n/imports';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
-import { listColumnNames, remapField, type ImportPreview } from '@/lib/stockImport';
+import { hasRegistrationColumn, listColumnNames, remapField, type ImportPreview } from '@/lib/stockImport';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
 
 const NO_COLUMN_INDEX = -1;
@@ -14,6 +15,11 @@ interface ColumnMappingListProps {
   onChange: (mapping: ColumnMapping) => void;
 }
 
+function formatFieldValue(field: StockField, value: string | number): string {
+  if (field === 'registration') return formatRegistration(String(value));
+  return field === 'mileage' ? vehicleFieldStrings.formatMileage(Number(value)) : String(value);
+}
+
 export function ColumnMappingList({ preview: { columns, rows }, isBusy, onChange }: ColumnMappingListProps) {
   const columnNames = listColumnNames(columns);
   const unusedHeaders = columns.filter(({ header, field }) => header && !field).map(({ header }) => header);
@@ -22,7 +28,7 @@ export function ColumnMappingList({ preview: { columns, rows }, isBusy, onChange
   function describeField(field: StockField): string | undefined {
     if (findColumnIndex(field) === NO_COLUMN_INDEX) return importStrings.notImported;
     const example = rows.find((row) => row.vehicle[field])?.vehicle[field];
-    return example ? importStrings.formatExample(example) : undefined;
+    return example ? importStrings.formatExample(formatFieldValue(field, example)) : undefined;
   }
 
   function chooseColumn(field: StockField): void {
@@ -41,9 +47,7 @@ export function ColumnMappingList({ preview: { columns, rows }, isBusy, onChange
 
   return (
     <>
-      {findColumnIndex('registration') === NO_COLUMN_INDEX && (
-        <Banner tone="warning" message={importStrings.registrationNeeded} />
-      )}
+      {!hasRegistrationColumn(columns) && <Banner tone="warning" message={importStrings.registrationNeeded} />}
       <ListGroup>
         {STOCK_FIELDS.map((field) => (
           <ListRow

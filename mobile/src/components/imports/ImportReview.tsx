@@ -1,9 +1,18 @@
 import type { ColumnMapping } from '@prepline/domain';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Banner, Button, CardList, EmptyState, Icon, Row, SegmentedControl, StatTile } from '@/components/ui';
+import {
+  AppText,
+  Banner,
+  CardList,
+  EmptyState,
+  ListGroup,
+  ListRow,
+  Row,
+  SegmentedControl,
+  StatTile,
+} from '@/components/ui';
 import { importStrings } from '@/i18n/imports';
-import type { ImportPreview, ImportRow } from '@/lib/stockImport';
+import { hasRegistrationColumn, type ImportPreview, type ImportRow } from '@/lib/stockImport';
 import { ColumnMappingList } from './ColumnMappingList';
 import { ImportRowCard, ROW_STATUS_TONES } from './ImportRowCard';
 
@@ -22,7 +31,7 @@ interface ImportReviewProps {
 }
 
 function getInitialSection({ columns, rows }: ImportPreview): (typeof SECTIONS)[number] {
-  if (!columns.some((column) => column.field === 'registration')) return 'columns';
+  if (!hasRegistrationColumn(columns)) return 'columns';
   return rows.every((row) => row.status === 'new') ? 'cars' : 'problems';
 }
 
@@ -43,13 +52,14 @@ export function ImportReview({
 
   const header = (
     <>
-      <Row gap="none" justify="space-between" isWrapping>
-        <Row style={styles.fileName}>
-          <Icon name="document" tone="secondary" />
-          <AppText variant="bodyStrong">{fileName}</AppText>
-        </Row>
-        <Button variant="text" label={importStrings.changeFile} isInert={isBusy} onPress={onChangeFile} />
-      </Row>
+      <ListGroup>
+        <ListRow
+          icon="document"
+          title={fileName}
+          subtitle={importStrings.changeFile}
+          onPress={() => isBusy || onChangeFile()}
+        />
+      </ListGroup>
       {errorMessage && <Banner tone="danger" message={importStrings.unreadableTitle} detail={errorMessage} />}
       <Row align="stretch" isWrapping>
         {STATUSES.map((status) => (
@@ -87,5 +97,3 @@ export function ImportReview({
     />
   );
 }
-
-const styles = StyleSheet.create({ fileName: { maxWidth: '100%' } });

@@ -5,6 +5,7 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { Button, Row } from '@/components/ui';
 import { useCheckInForm, type CheckInDefaults, type CheckInResult } from '@/hooks/vehicles/useCheckInForm';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { commonStrings } from '@/i18n/common';
 import { checkInStrings } from '@/i18n/vehicles';
 import { AdvisoryField } from './Advisories';
@@ -25,6 +26,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { form, lookup, existingVehicle, isDuplicate, ...checkIn } = useCheckInForm(defaults, onCheckedIn);
   useDiscardGuard(form.isDirty && !form.isSubmitting);
+  const isBlocked = useIsReadOnly() || isDuplicate;
   const visibleNotice = form.values.registration === '' && notice;
 
   const footer = (
@@ -33,7 +35,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         isFlexible
         variant="secondary"
         label={checkInStrings.submitAndRepeat}
-        isDisabled={isDuplicate}
+        isDisabled={isBlocked}
         onPress={() => checkIn.submitCheckIn({ shouldAddAnother: true })}
       />
       {visibleNotice ? (
@@ -42,7 +44,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         <Button
           isFlexible
           label={checkInStrings.submit}
-          isDisabled={isDuplicate}
+          isDisabled={isBlocked}
           onPress={() => checkIn.submitCheckIn({ shouldAddAnother: false })}
         />
       )}

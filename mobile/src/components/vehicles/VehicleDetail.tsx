@@ -19,9 +19,10 @@ import { NumberPlate } from './NumberPlate';
 import { ProcessTrack } from './ProcessTrack';
 import { VehicleAlerts } from './VehicleAlerts';
 import { VehicleDetailsTab } from './VehicleDetailsTab';
+import { VehicleHeading } from './VehicleHeading';
 import { VehicleJobsTab } from './VehicleJobsTab';
 import { VehicleMenuSheet } from './VehicleMenuSheet';
-import { VehicleHeading, VehicleStats } from './VehicleSummary';
+import { VehicleStats } from './VehicleStats';
 
 function listTabs(vehicle: Vehicle) {
   return [
@@ -53,9 +54,9 @@ export function VehicleDetail({ vehicle, footer }: { vehicle: Vehicle; footer: R
           onPress={() => openSheet(<VehicleMenuSheet vehicle={vehicle} />)}
         />
       }
+      header={<SyncBanner />}
       footer={footer}
     >
-      <SyncBanner />
       <VehicleHeading vehicle={vehicle} />
       <VehicleAlerts vehicle={vehicle} />
       {vehicle.processes.length > 0 && <ProcessTrack vehicle={vehicle} isEditable={canManage} />}

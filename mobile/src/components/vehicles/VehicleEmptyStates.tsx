@@ -25,21 +25,28 @@ export function NoVehicles() {
       </EmptyState>
     );
   }
+  if (isReadOnly)
+    return (
+      <EmptyState
+        icon="vehicle"
+        tone="neutral"
+        title={strings.readOnlyEmptyTitle}
+        message={strings.readOnlyEmptyMessage}
+      />
+    );
   if (!isManager)
     return (
       <EmptyState icon="vehicle" title={strings.processUserEmptyTitle} message={strings.processUserEmptyMessage} />
     );
   return (
     <EmptyState icon="vehicle" title={strings.emptyTitle} message={strings.emptyMessage}>
-      {!isReadOnly && (
-        <Button
-          size="standard"
-          variant="secondary"
-          icon="import"
-          label={strings.importStock}
-          onPress={() => router.navigate('/import')}
-        />
-      )}
+      <Button
+        size="standard"
+        variant="secondary"
+        icon="import"
+        label={strings.importStock}
+        onPress={() => router.navigate('/import')}
+      />
     </EmptyState>
   );
 }

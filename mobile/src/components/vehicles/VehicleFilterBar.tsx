@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Column, IconButton, OptionSheet, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useIndexedVehicles } from '@/hooks/vehicles/useVehicleIndex';
+import { useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { listProcessOptions } from '@/lib/processOptions';
@@ -11,6 +11,8 @@ import { openSheet } from '@/stores/sheetStore';
 import { FilterChip } from './FilterChip';
 import { VehicleSearchField } from './VehicleSearchField';
 
+/** The least window width, in dp at the default text size, that fits the chips beside the search field. */
+const MIN_SINGLE_ROW_WIDTH = 760;
 const STATUS_OPTIONS = STATUS_FILTERS.map((value) => ({ value, label: vehicleStrings.statuses[value] }));
 const SORT_OPTIONS = SORT_ORDERS.map((value) => ({ value, label: vehicleStrings.sortOrders[value] }));
 
@@ -40,49 +42,62 @@ interface VehicleFilterBarProps {
 
 export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap, children }: VehicleFilterBarProps) {
   const processOptions = listProcessOptions(useSettings());
-  const hasVehicles = useIndexedVehicles().length > 0;
+  const hasVehicles = useSiteVehicles().length > 0;
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
   const searchField = (
     <VehicleSearchField
       value={filters.searchText}
       onChangeText={(searchText) => onChange({ ...filters, searchText })}
     />
   );
-  // Search stays available without vehicles, because it also leads to the archive.
+  // Search stays available without vehicles, because it also covers other sites and the archive.
   if (!hasVehicles && !isMapVisible) return searchField;
 
+  const mapToggle = (
+    <IconButton
+      icon={isMapVisible ? 'list' : 'map'}
+      label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
+      onPress={onToggleMap}
+    />
+  );
+  const chips = (
+    <>
+      <FilterChip
+        title={vehicleStrings.status}
+        anyLabel={vehicleStrings.allStatuses}
+        options={STATUS_OPTIONS}
+        value={filters.status}
+        onChange={(status) => onChange({ ...filters, status })}
+      />
+      <FilterChip
+        title={vehicleStrings.process}
+        anyLabel={vehicleStrings.allProcesses}
+        options={processOptions}
+        value={filters.processId}
+        onChange={(processId) => onChange({ ...filters, processId })}
+      />
+      {children}
+    </>
+  );
   return (
     <>
       <Row>
         <Column isFlexible>{searchField}</Column>
-        <IconButton
-          icon={isMapVisible ? 'list' : 'map'}
-          label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
-          onPress={onToggleMap}
-        />
+        {isSingleRow && chips}
+        {mapToggle}
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroll}
-        contentContainerStyle={styles.chips}
-      >
-        <FilterChip
-          title={vehicleStrings.status}
-          anyLabel={vehicleStrings.allStatuses}
-          options={STATUS_OPTIONS}
-          value={filters.status}
-          onChange={(status) => onChange({ ...filters, status })}
-        />
-        <FilterChip
-          title={vehicleStrings.process}
-          anyLabel={vehicleStrings.allProcesses}
-          options={processOptions}
-          value={filters.processId}
-          onChange={(processId) => onChange({ ...filters, processId })}
-        />
-        {children}
-      </ScrollView>
+      {!isSingleRow && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroll}
+          contentContainerStyle={styles.chips}
+        >
+          {chips}
+        </ScrollView>
+      )}
     </>
   );
 }

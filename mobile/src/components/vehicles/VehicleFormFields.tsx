@@ -60,15 +60,13 @@ export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
   const today = useToday();
   return (
     <>
-      <FieldPair>
-        <TextField label={labels.make} {...NAME_INPUT} {...form.getTextProps('make')} />
-        <TextField label={labels.year} maxLength={4} {...NUMBER_INPUT} {...form.getTextProps('year')} />
-      </FieldPair>
+      <TextField label={labels.make} {...NAME_INPUT} {...form.getTextProps('make')} />
       <TextField label={labels.model} {...NAME_INPUT} {...form.getTextProps('model')} />
       <FieldPair>
+        <TextField label={labels.year} maxLength={4} {...NUMBER_INPUT} {...form.getTextProps('year')} />
         <TextField label={labels.colour} {...NAME_INPUT} {...form.getTextProps('colour')} />
-        <TextField label={labels.fuelType} {...NAME_INPUT} {...form.getTextProps('fuelType')} />
       </FieldPair>
+      <TextField label={labels.fuelType} {...NAME_INPUT} {...form.getTextProps('fuelType')} />
       <TextField label={labels.vin} {...CODE_INPUT} {...form.getTextProps('vin')} />
       <FieldPair>
         <DateTimeField

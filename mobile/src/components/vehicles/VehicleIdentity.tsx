@@ -12,7 +12,8 @@ interface VehicleIdentityProps {
 
 /** The top of a list card: thumbnail, number plate and description. */
 export function VehicleIdentity({ vehicle, badge }: VehicleIdentityProps) {
-  const description = formatVehicleDescription(vehicle);
+  // No-break spaces keep the colour from wrapping on its own.
+  const description = formatVehicleDescription(vehicle).replace(' · ', '\u00a0·\u00a0');
   return (
     <Row gap="md">
       <VehicleThumbnail colour={vehicle.colour} />

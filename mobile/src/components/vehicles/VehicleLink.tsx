@@ -12,7 +12,7 @@ export function VehicleLink({ vehicle }: { vehicle: Vehicle }) {
   return (
     <Touchable onPress={() => router.navigate(`/vehicles/${vehicle.id}`)} style={styles.link}>
       <NumberPlate registration={vehicle.registration} />
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+      <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
         {formatMakeAndModel(vehicle)}
       </AppText>
       <PriorityBadge vehicle={vehicle} />
@@ -26,9 +26,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
     minHeight: TARGET_SIZE.standard,
     paddingVertical: SPACING.sm,
   },
-  name: { flexGrow: 1, flexBasis: 70 },
+  name: { flexGrow: 1 },
 });

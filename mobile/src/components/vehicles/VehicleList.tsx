@@ -45,7 +45,9 @@ export function VehicleList({ vehicles, selectedSiteId, header, emptyState, foot
 
   return (
     <View style={styles.container} onLayout={(event) => setColumnCount(countColumns(event.nativeEvent.layout.width))}>
+      {/* The key discards the row heights of the previous grid, which FlashList keeps as minimum heights. */}
       <CardList
+        key={columnCount}
         data={vehicles}
         numColumns={columnCount}
         renderItem={renderVehicle}

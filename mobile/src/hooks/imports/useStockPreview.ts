@@ -37,12 +37,15 @@ export function useStockPreview() {
     },
   });
   const error = picker.error ?? upload.error;
+  const isRetryable = upload.isError && getErrorCode(upload.error) !== FILE_ERROR_CODE;
 
   return {
     selection,
     isPicking: picker.isPending,
     isReading: upload.isPending,
     errorMessage: error ? describePreviewError(error) : undefined,
+    /** Defined after a failure that was not caused by the file. */
+    retryUpload: isRetryable ? () => upload.mutate(upload.variables) : undefined,
     chooseFile: () => picker.mutate(),
     changeMapping: (mapping: ColumnMapping) => selection && upload.mutate({ file: selection.file, mapping }),
   };

@@ -8,14 +8,15 @@ import { Button } from '@/components/ui';
 import { useStockImport } from '@/hooks/imports/useStockImport';
 import { useStockPreview } from '@/hooks/imports/useStockPreview';
 import { useIsReadOnly } from '@/hooks/useNow';
+import { commonStrings } from '@/i18n/common';
 import { importStrings } from '@/i18n/imports';
-import { groupRowsByStatus } from '@/lib/stockImport';
+import { groupRowsByStatus, hasRegistrationColumn } from '@/lib/stockImport';
 import { openSheet } from '@/stores/sheetStore';
 import { ImportProgressScreen } from './ImportProgressScreen';
 
 function ImportSteps() {
   const isReadOnly = useIsReadOnly();
-  const { selection, isPicking, isReading, errorMessage, chooseFile, changeMapping } = useStockPreview();
+  const { selection, isPicking, isReading, errorMessage, retryUpload, chooseFile, changeMapping } = useStockPreview();
   const stockImport = useStockImport();
   const rowsByStatus = useMemo(() => groupRowsByStatus(selection?.preview.rows ?? []), [selection]);
 
@@ -34,6 +35,9 @@ function ImportSteps() {
   function describeMainAction() {
     const newCount = rowsByStatus.new.length;
     if (newCount > 0) return { label: importStrings.formatContinue(newCount), onPress: openOptions };
+    if (retryUpload) return { label: commonStrings.retry, icon: 'retry', onPress: retryUpload } as const;
+    if (selection && !hasRegistrationColumn(selection.preview.columns))
+      return { label: importStrings.continue, isDisabled: true, onPress: openOptions };
     const label = selection || errorMessage ? importStrings.chooseAnotherFile : importStrings.chooseFile;
     return { label, icon: 'import', onPress: chooseFile } as const;
   }

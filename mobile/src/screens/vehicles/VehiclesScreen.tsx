@@ -1,21 +1,21 @@
-import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { LotMap } from '@/components/parking/LotMap';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { TrialBanner } from '@/components/shell/TrialBanner';
-import { Button, Column, Divider, Row } from '@/components/ui';
+import { Column, Row } from '@/components/ui';
+import { CheckInButton } from '@/components/vehicles/CheckInButton';
 import { StatusTiles } from '@/components/vehicles/StatusTiles';
 import { NoMatchingVehicles, NoVehicles, SearchArchiveButton } from '@/components/vehicles/VehicleEmptyStates';
 import { SortChip, VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
 import { VehicleList } from '@/components/vehicles/VehicleList';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { SPACING } from '@/constants/theme';
 import { useIsReadOnly, useToday } from '@/hooks/useNow';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { useIsManager, useWorkspace } from '@/hooks/useWorkspaceState';
 import { useIndexedVehicles, useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
-import { checkInStrings, vehicleStrings } from '@/i18n/vehicles';
+import { vehicleStrings } from '@/i18n/vehicles';
 import { joinDetails } from '@/lib/text';
 import { filterVehicles, hasFilters, NO_FILTERS, sortVehicles, type SortOrder } from '@/lib/vehicles/vehicleFilters';
 
@@ -72,7 +72,7 @@ export function VehiclesScreen() {
             {/* These are hidden during a search, so that the first result is above the keyboard. */}
             {!isSearching && <TrialBanner />}
             {!isSearching && <SetupChecklist />}
-            {!isSearching && allEntries.length > 0 && (
+            {!isSearching && siteEntries.length > 0 && (
               <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />
             )}
             {filterBar}
@@ -87,15 +87,7 @@ export function VehiclesScreen() {
           ) : null
         }
       />
-      {canCheckIn && vehicles.length === 0 && <Divider />}
-      {canCheckIn && (
-        <Button
-          label={checkInStrings.title}
-          icon="add"
-          style={vehicles.length > 0 ? styles.floatingButton : styles.dockedButton}
-          onPress={() => router.navigate('/check-in')}
-        />
-      )}
+      {canCheckIn && <CheckInButton isFloating={vehicles.length > 0} />}
     </>
   );
 
@@ -112,16 +104,4 @@ export function VehiclesScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  map: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  // A floating button would cover the empty state on a small phone.
-  dockedButton: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
-  floatingButton: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.lg,
-    paddingHorizontal: 20,
-    borderRadius: RADIUS.pill,
-    boxShadow: '0 6px 16px rgba(79, 70, 229, 0.35)',
-  },
-});
+const styles = StyleSheet.create({ map: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md } });

@@ -7,42 +7,13 @@ import {
   sumWorkedMs,
   type Vehicle,
 } from '@prepline/domain';
-import { AppText, Column, Row, StatTile } from '@/components/ui';
+import { Row, StatTile } from '@/components/ui';
 import { useNow, useToday } from '@/hooks/useNow';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
-import { jobStrings } from '@/i18n/jobs';
-import { vehicleDetailStrings, vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
+import { vehicleDetailStrings, vehicleStrings } from '@/i18n/vehicles';
 import { formatPence } from '@/lib/money';
-import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
 import { sumVehicleCosts } from '@/lib/vehicles/vehicleJobs';
-import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
-import { PriorityBadge } from './PriorityBadge';
-
-export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
-  const { colour, fuelType, stockNo, keyTag, lookupPending } = vehicle;
-  const details = joinDetails(
-    formatRecordText(colour),
-    formatRecordText(fuelType),
-    stockNo,
-    keyTag && vehicleFieldStrings.formatKeyTag(keyTag),
-  );
-  return (
-    <Column gap="none">
-      <Row justify="space-between" gap="xs" isWrapping>
-        <AppText variant="heading" role="heading" numberOfLines={3}>
-          {formatVehicleName(vehicle) || getNamePlaceholder(lookupPending)}
-        </AppText>
-        <PriorityBadge vehicle={vehicle} />
-      </Row>
-      {details ? (
-        <AppText variant="caption" tone="secondary">
-          {details}
-        </AppText>
-      ) : null}
-    </Column>
-  );
-}
 
 function DayTile({ vehicle }: { vehicle: Vehicle }) {
   const workspace = useWorkspace();
@@ -77,7 +48,7 @@ export function VehicleStats({ vehicle }: { vehicle: Vehicle }) {
       <DayTile vehicle={vehicle} />
       <StatTile
         value={formatPence(totalPence)}
-        label={unpricedCount > 0 ? `${costLabel}\n${jobStrings.formatUnpriced(unpricedCount)}` : costLabel}
+        label={unpricedCount > 0 ? `${costLabel}\n${vehicleDetailStrings.formatUnpriced(unpricedCount)}` : costLabel}
       />
       <StatTile value={formatDuration(sumWorkedMs(vehicle.timeEntries, now))} label={vehicleDetailStrings.worked} />
     </Row>
