@@ -1,7 +1,6 @@
 import { formatCount } from './common';
 
 const NO_BREAK_SPACE = '\u00a0';
-const COMPLETION_OUTCOMES = { none: 'completed', pass: 'passed', fail: 'failed. Retest added.' };
 
 export const jobStrings = {
   add: 'Add job',
@@ -47,9 +46,8 @@ export const jobStrings = {
   cancelMessage: 'Its timers stop and its cost comes off the estimate. Time already worked is kept.',
   move: 'Move to another process',
   assign: 'Assign to someone',
-  formatCompletion: (plate: string, title: string, testResult?: 'pass' | 'fail') =>
-    `${plate}: ${title} ${COMPLETION_OUTCOMES[testResult ?? 'none']}`,
-  formatPaused: (plate: string, title: string) => `${plate}: ${title} paused`,
+  formatCompleted: (title: string) => `${title} completed`,
+  formatPaused: (title: string) => `${title} paused`,
   clockInFirst: 'Clock in first',
   clockInFirstMessage: 'Job time only counts while you are clocked in.',
   clockInAndStart: 'Clock in and start',
@@ -101,6 +99,8 @@ export const testResultStrings = {
   explanation: 'A fail adds a retest, so the car stays in this process.',
   pass: 'Pass',
   fail: 'Fail',
+  formatPassed: (title: string) => `${title} passed`,
+  formatFailed: (title: string) => `${title} failed. Retest added.`,
   addRepair: 'Add repair job',
 };
 

@@ -17,7 +17,7 @@ import { jobStrings, testResultStrings } from '@/i18n/jobs';
 import { parkingStrings } from '@/i18n/parking';
 import { vehicleDetailStrings } from '@/i18n/vehicles';
 import { findRunningJob } from '@/lib/jobs/jobLists';
-import { describePausedJob } from '@/lib/jobs/jobText';
+import { describeCompletedJob, describePausedJob } from '@/lib/jobs/jobText';
 import { listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { openSheet } from '@/stores/sheetStore';
@@ -72,9 +72,9 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
   }
 
   function describeCompletion(testResult?: TestResult): string {
-    const plate = formatRegistration(vehicle.registration);
-    if (getView()?.vehicles.get(vehicle.id)?.status === 'ready') return vehicleDetailStrings.formatReady(plate);
-    return jobStrings.formatCompletion(plate, job.title, testResult);
+    return getView()?.vehicles.get(vehicle.id)?.status === 'ready'
+      ? vehicleDetailStrings.formatReady(formatRegistration(vehicle.registration))
+      : describeCompletedJob({ vehicle, job }, testResult);
   }
 
   /** Restarts the timer that the completion stopped, unless the member has since clocked out or started another. */

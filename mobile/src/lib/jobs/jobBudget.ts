@@ -4,7 +4,7 @@ import { formatTotal } from './jobText';
 import { formatPence } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
-export interface BudgetDescription {
+interface BudgetDescription {
   committed: string;
   projection: string;
   isOverBudget: boolean;

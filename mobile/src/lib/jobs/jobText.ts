@@ -7,10 +7,12 @@ import {
   type StartBlocker,
   type Vehicle,
 } from '@prepline/domain';
-import { actualCostStrings, jobStrings } from '@/i18n/jobs';
+import { actualCostStrings, jobStrings, testResultStrings } from '@/i18n/jobs';
 import { formatPence } from '@/lib/money';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { listWorkingUids } from './jobTimers';
+
+const TEST_RESULT_FORMATTERS = { pass: testResultStrings.formatPassed, fail: testResultStrings.formatFailed };
 
 /** The job's state as users see it, which adds Paused, Cancelled and a test's result. */
 export function getDisplayState(vehicle: Vehicle, job: Job): keyof typeof jobStrings.states {
@@ -53,7 +55,16 @@ export function describeCostVariance({ actualPence, estimatePence, isPriceMissin
 
 /** "AB12 CDE: Full valet paused" */
 export function describePausedJob({ vehicle, job }: { vehicle: Vehicle; job: Job }): string {
-  return jobStrings.formatPaused(formatRegistration(vehicle.registration), job.title);
+  return `${formatRegistration(vehicle.registration)}: ${jobStrings.formatPaused(job.title)}`;
+}
+
+/** "AB12 CDE: Full valet completed", or the result of a test. */
+export function describeCompletedJob(
+  { vehicle, job }: { vehicle: Vehicle; job: Job },
+  testResult?: 'pass' | 'fail',
+): string {
+  const formatOutcome = testResult ? TEST_RESULT_FORMATTERS[testResult] : jobStrings.formatCompleted;
+  return `${formatRegistration(vehicle.registration)}: ${formatOutcome(job.title)}`;
 }
 
 /** "Waiting for Workshop, MOT" */
