@@ -11,8 +11,9 @@ export function describeIssue(issue: z.core.$ZodIssue): string {
 }
 
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input, { reportInput: true });
-  if (!result.success)
-    throw new RejectionError('invalid_operation', result.error.issues.slice(0, 3).map(describeIssue).join('; '));
-  return result.data;
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  // Parse options slow every call, so only invalid input is parsed again with them.
+  const issues = schema.safeParse(input, { reportInput: true }).error?.issues ?? result.error.issues;
+  throw new RejectionError('invalid_operation', issues.slice(0, 3).map(describeIssue).join('; '));
 }

@@ -24,6 +24,7 @@ interface PageMerge {
 
 const getIsolation = memoiseByIdentity((operation: Operation) => ({ vehicleId: findIsolatedVehicleId(operation) }));
 
+/** Returns a function that tells whether `requirements` include a vehicle in `state`. */
 function createRequirementPredicate(requirements: StateRequirements, { vehicles, clockEntries }: WorkspaceState) {
   const vehicleIds = new Set(requirements.vehicleIds);
   const registrations = new Set([
@@ -31,48 +32,57 @@ function createRequirementPredicate(requirements: StateRequirements, { vehicles,
     ...requirements.vehicleIds.map((id) => vehicles.get(id)?.registration),
   ]);
   const uids = new Set([...requirements.uids, ...requirements.clockEntryIds.map((id) => clockEntries.get(id)?.uid)]);
-  return (vehicle: Vehicle | undefined) =>
+  const isRequired = (vehicle: Vehicle | undefined) =>
     vehicle !== undefined &&
-    (vehicleIds.has(vehicle.id) ||
-      registrations.has(vehicle.registration) ||
+    (registrations.has(vehicle.registration) ||
       requirements.processIds.length > 0 ||
       vehicle.timeEntries.some(({ uid, end }) => end === null && uids.has(uid)));
+  return (vehicleId: string) => vehicleIds.has(vehicleId) || isRequired(vehicles.get(vehicleId));
+}
+
+/** `target` with the vehicles of `vehicleIds` as they are in `source`, which may be absent. */
+function copyVehicles(target: WorkspaceState, source: WorkspaceState, vehicleIds: string[]): WorkspaceState {
+  const vehicles = vehicleIds.flatMap((id) => source.vehicles.get(id) ?? []);
+  const absentIds = vehicleIds.filter((id) => !source.vehicles.has(id));
+  return { ...target, vehicles: mergeRecords(target.vehicles, vehicles, absentIds) };
 }
 
 /**
- * Adds a pulled page to `view` by replaying only the operations of the changed vehicles, so that every other vehicle
- * keeps its identity. Returns undefined when the page can change the outcome of any other operation.
+ * Equals a replay of `operations` over `confirmed`, but replays only those whose outcome the page can change. An
+ * isolated operation reads one vehicle. The others, such as a check-in or a timer start, are shared: they are replayed
+ * together with the isolated operations of every vehicle that they read.
  */
 export function mergePageIntoView(
   view: WorkspaceState,
   { changedVehicleIds, previous, confirmed, operations }: PageMerge,
   context: OperationContext,
-): WorkspaceState | undefined {
+): WorkspaceState {
+  const replayOperations = (subset: readonly Operation[]) => applyOperations(confirmed, subset, context).state;
+  const haveSettingsChanged = (state: WorkspaceState) =>
+    state.settings !== previous.settings || state.workspace !== previous.workspace;
+  if (operations.length === 0 || haveSettingsChanged(confirmed)) return replayOperations(operations);
+
   const sharedOperations = operations.filter((operation) => getIsolation(operation).vehicleId === undefined);
   const requirements = listStateRequirements(sharedOperations, context);
-  const isRequired = createRequirementPredicate(requirements, previous);
+  const predicates = [previous, confirmed].map((state) => createRequirementPredicate(requirements, state));
+  const isShared = (vehicleId: string) => predicates.some((isRequired) => isRequired(vehicleId));
+  const changedIds = new Set<string | undefined>(changedVehicleIds);
+  const changedVehicleOperations = operations.filter((operation) => changedIds.has(getIsolation(operation).vehicleId));
   const haveClockEntriesChanged = confirmed.clockEntries !== previous.clockEntries;
-  const affectsOtherOperations =
-    confirmed.workspace !== previous.workspace ||
-    confirmed.settings !== previous.settings ||
+
+  const affectsSharedOperations =
+    changedVehicleIds.some(isShared) ||
     (haveClockEntriesChanged && requirements.uids.length > 0) ||
-    changedVehicleIds.some((id) => isRequired(previous.vehicles.get(id)) || isRequired(confirmed.vehicles.get(id)));
-  if (affectsOtherOperations) return undefined;
+    // Settings edits are shared operations, and an isolated one reads the settings as of its position.
+    (changedVehicleOperations.length > 0 && haveSettingsChanged(view));
+  if (!affectsSharedOperations) {
+    const clockEntries = haveClockEntriesChanged ? confirmed.clockEntries : view.clockEntries;
+    return copyVehicles({ ...view, clockEntries }, replayOperations(changedVehicleOperations), changedVehicleIds);
+  }
 
-  const changedIdSet = new Set<string | undefined>(changedVehicleIds);
-  const replayedOperations = operations.filter((operation) => changedIdSet.has(getIsolation(operation).vehicleId));
-  // A replayed operation reads the settings as they were at its position in the outbox.
-  const haveSettingsEdits = view.settings !== previous.settings || view.workspace !== previous.workspace;
-  if (replayedOperations.length > 0 && haveSettingsEdits) return undefined;
-
-  const { vehicles } = applyOperations(confirmed, replayedOperations, context).state;
-  return {
-    ...view,
-    clockEntries: haveClockEntriesChanged ? confirmed.clockEntries : view.clockEntries,
-    vehicles: mergeRecords(
-      view.vehicles,
-      changedVehicleIds.flatMap((id) => vehicles.get(id) ?? []),
-      changedVehicleIds.filter((id) => !vehicles.has(id)),
-    ),
-  };
+  const isolatedIds = operations.flatMap((operation) => getIsolation(operation).vehicleId ?? []);
+  const keptIds = isolatedIds.filter((id) => !changedIds.has(id) && !isShared(id));
+  const keptIdSet = new Set<string | undefined>(keptIds);
+  const affectedOperations = operations.filter((operation) => !keptIdSet.has(getIsolation(operation).vehicleId));
+  return copyVehicles(replayOperations(affectedOperations), view, keptIds);
 }

@@ -70,13 +70,10 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
 
   function publishPage(page: PullResponse, confirmed: ConfirmedState): void {
     const { outbox, view, confirmed: previous } = store.getState();
-    const operations = listWaitingOperations(outbox);
-    if (!view || !previous || operations.length === 0) return publishState(outbox, confirmed);
+    if (!view || !previous) return publishState(outbox, confirmed);
     const changedVehicleIds = [...page.vehicles.map(({ id }) => id), ...page.removedVehicleIds];
-    const context = { uid, now: getTimestamp(outbox) };
-    const mergedView = mergePageIntoView(view, { changedVehicleIds, previous, confirmed, operations }, context);
-    if (mergedView) store.setState({ confirmed, view: mergedView });
-    else publishState(outbox, confirmed);
+    const merge = { changedVehicleIds, previous, confirmed, operations: listWaitingOperations(outbox) };
+    store.setState({ confirmed, view: mergePageIntoView(view, merge, { uid, now: getTimestamp(outbox) }) });
   }
 
   function omitEntries(entries: readonly OutboxEntry[]): OutboxEntry[] {
