@@ -28,14 +28,14 @@ export function countRequestedJobs(vehicles: Iterable<Vehicle>): number {
   return listRequestedJobs(Array.from(vehicles)).length;
 }
 
-const listRequests = memoiseFlatMap(({ vehicle }: IndexedVehicle) => {
+const listRequests = memoiseFlatMap((vehicle: Vehicle) => {
   const jobs = vehicle.jobs.filter(isAwaitingApproval);
   return jobs.length > 0 ? { vehicle, jobs } : [];
 });
 
 /** The jobs that await approval and their vehicles, both in the order of `entries`. */
 export function listApprovalQueue(entries: readonly IndexedVehicle[]): { vehicles: Vehicle[]; jobs: Job[] } {
-  const requests = listRequests(entries);
+  const requests = listRequests(entries.map(({ vehicle }) => vehicle));
   return { vehicles: requests.map(({ vehicle }) => vehicle), jobs: requests.flatMap(({ jobs }) => jobs) };
 }
 
