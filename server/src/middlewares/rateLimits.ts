@@ -18,7 +18,7 @@ type LimitOptions = Pick<Options, 'keyGenerator'> &
   Partial<Pick<Options, 'skipSuccessfulRequests'>> & { limit: number };
 
 /** Counts in PostgreSQL, so that every API process shares the limit. Limits with the same `name` share counters. */
-export function createRateLimit({ database }: Dependencies, name: string, options: LimitOptions): RequestHandler {
+function createRateLimit({ database }: Dependencies, name: string, options: LimitOptions): RequestHandler {
   const hashKey = (key: string) => hashToken(`${name}/${key}`);
   const store: Store = {
     prefix: name,
@@ -46,11 +46,11 @@ export function createRateLimit({ database }: Dependencies, name: string, option
   });
 }
 
-export function getAddressKey(request: Request): string {
+function getAddressKey(request: Request): string {
   return ipKeyGenerator(request.ip ?? '');
 }
 
-export function getEmailKey(request: Request): string {
+function getEmailKey(request: Request): string {
   return emailSchema.safeParse((request.body as { email?: unknown } | undefined)?.email).data ?? getAddressKey(request);
 }
 

@@ -73,7 +73,7 @@ export async function upsertRecords<T>(
 }
 
 /** Writes the difference between two lists. A record that kept its identity is unchanged. */
-export async function saveRecordChanges<T>(
+async function saveRecordChanges<T>(
   transaction: VersionedTransaction,
   table: RecordTable<T>,
   previousRecords: readonly T[],

@@ -32,6 +32,12 @@ describe('clock entries', () => {
     expect(report.total.clockedMs).toBe(2 * HOUR_MS);
   });
 
+  it('counts a shift from and to the whole minute', async () => {
+    await dealership.addShift(admin, '2027-10-04T08:00:50+01:00', '2027-10-04T16:30:10+01:00');
+
+    expect(await listTimesheetRows()).toEqual(['2027-10-04,8.50,0.00,0']);
+  });
+
   it('adds no row for the day after a shift that ends at midnight', async () => {
     await dealership.addShift(admin, getOctoberTimestamp('04 22:00'), getOctoberTimestamp('05 00:00'));
 
