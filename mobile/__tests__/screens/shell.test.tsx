@@ -45,7 +45,7 @@ it('offers a retry when the first sync fails', async () => {
   expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-it('blames the server, not the signal, when the first sync gets a server error', async () => {
+it('reports a server error in the first sync as a server failure', async () => {
   await renderApp(createTestDealership(), { routes: { 'GET /sync/pull': () => ({ status: 503, body: {} }) } });
 
   expect(screen.getByText(/^The server is not responding/)).toBeOnTheScreen();

@@ -77,3 +77,13 @@ it('disables sending an invite after the trial ends', async () => {
 
   expect(screen.getByRole('button', { name: 'Send invite' })).toBeDisabled();
 });
+
+it('does not invite more work while offline after the trial ends', async () => {
+  setTrial(-DAY_MS);
+  const { connection, returnToForeground } = await renderApp(dealership);
+  connection.isOnline = false;
+
+  await returnToForeground();
+
+  expect(screen.getByText('Offline. Showing the last sync.')).toBeOnTheScreen();
+});

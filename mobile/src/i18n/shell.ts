@@ -21,7 +21,10 @@ export const shellStrings = {
     admin: 'Only admins can open this screen.',
   },
   vehicleMissingTitle: 'Vehicle not available',
-  vehicleMissingMessage: 'It may have been archived, or have no jobs in your processes.',
+  vehicleMissingMessages: {
+    manager: 'It may have been archived. Search for its registration to find it.',
+    processUser: 'It may have been archived, or have no jobs in your processes.',
+  },
   readOnly: 'Your trial has ended. Prepline is read-only.',
   formatTrialDays: (dayCount: number) => `Free trial: ${formatCount(dayCount, 'day')} left`,
   crashTitle: 'Something went wrong',

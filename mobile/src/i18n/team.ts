@@ -3,6 +3,8 @@ import { INVITE_CODE_DAYS } from '@prepline/domain';
 export const teamStrings = {
   title: 'Team',
   search: 'Search the team',
+  emptyTitle: 'Nobody else has joined yet',
+  emptyMessage: 'Each person you invite signs in on their own phone, sees their jobs and clocks their hours.',
   noResultsTitle: 'Nobody matches',
   noResultsMessage: 'Try part of a name or email address.',
   formatActiveSection: (count: number) => `Active (${count})`,

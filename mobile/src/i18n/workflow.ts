@@ -56,7 +56,7 @@ export const processArchiveStrings = {
 
 export const standardJobStrings = {
   title: 'Standard jobs',
-  pricesDescription: 'Prices for services, MOTs and valets',
+  pricesDescription: 'Services, MOTs and valets',
   add: 'Add standard job',
   addDescription: 'Created each time a car is given this process',
   edit: 'Edit standard job',
@@ -89,6 +89,7 @@ export const priceStrings = {
   repairs: 'Repairs',
   introduction: 'Price and time to repair one panel.',
   formatCellName: (repairType: string, severity: string) => `${repairType}, ${severity.toLowerCase()}`,
+  formatSheetTitle: (severity: string, repairType: string) => `${severity} ${repairType}`,
   formatMissingCount: (count: number) => `${formatCount(count, 'price is', 'prices are')} not set`,
   formatExampleCount: (count: number) => formatCount(count, 'price is still an example', 'prices are still examples'),
   example: 'Example',

@@ -1,6 +1,6 @@
 import { Banner } from '@/components/ui';
-import { useIsReadOnly } from '@/hooks/useNow';
 import { useTrialNextStep } from '@/hooks/account/useTrial';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { shellStrings } from '@/i18n/shell';
 
 export function ReadOnlyBanner() {

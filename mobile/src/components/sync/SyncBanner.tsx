@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { Banner } from '@/components/ui';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { syncStrings } from '@/i18n/sync';
 
 const BANNER_PROPS = { isPinned: true, onPress: () => router.navigate('/settings/sync') };
@@ -10,11 +11,13 @@ const BANNER_PROPS = { isPinned: true, onPress: () => router.navigate('/settings
 export function SyncBanner() {
   const failure = useSyncStatus((status) => status.failure);
   const { waitingCount, rejectedCount } = useUnsentWork();
+  const isReadOnly = useIsReadOnly();
 
   if (rejectedCount > 0)
     return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.formatRejectedCount(rejectedCount)} />;
   if (failure === null) return null;
   if (failure === 'storage') return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.failures.storage} />;
-  const detail = waitingCount > 0 ? syncStrings.formatSavedChanges(waitingCount) : syncStrings.nothingWaiting;
+  const idleDetail = isReadOnly ? syncStrings.readOnlyOffline : syncStrings.nothingWaiting;
+  const detail = waitingCount > 0 ? syncStrings.formatSavedChanges(waitingCount) : idleDetail;
   return <Banner {...BANNER_PROPS} icon="offline" message={`${syncStrings.failures[failure]}. ${detail}`} />;
 }

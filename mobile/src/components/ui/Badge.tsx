@@ -33,7 +33,7 @@ export function ColourBadge({ label, colour }: { label: string; colour: string }
   return (
     <View style={[styles.badge, styles.outlined, { backgroundColor: theme.background, borderColor: theme.border }]}>
       <ColourDot colour={colour} />
-      <AppText variant="captionStrong">{label}</AppText>
+      <AppText variant="captionStrong" numberOfLines={2}>{label}</AppText>
     </View>
   );
 }

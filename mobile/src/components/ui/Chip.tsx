@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
     // Limits a chip in a horizontal scroll view, where a percentage would have no width to refer to.
     maxWidth: 340,
     flexShrink: 1,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.lg - 2,
     borderRadius: TARGET_SIZE.standard / 2,
     borderWidth: 1,

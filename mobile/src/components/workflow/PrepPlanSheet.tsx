@@ -3,9 +3,9 @@ import { FormSheet } from '@/components/forms/FormSheet';
 import { ChoiceRow, ColourDot, Field, ListGroup, TextField } from '@/components/ui';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { prepPlanSettingStrings } from '@/i18n/workflow';
-import { toggleItem } from '@/lib/toggleItem';
 import { saveSetting } from '@/lib/settings/workflowActions';
 import { createPrepPlanFormSchema, listOtherNames } from '@/lib/settings/workflowForms';
+import { toggleItem } from '@/lib/toggleItem';
 
 export function PrepPlanSheet({ plan }: { plan?: PrepPlan }) {
   const settings = useSettings();

@@ -25,7 +25,7 @@ export function PriceCell({ repairType, severity }: { repairType: string; severi
   return (
     <Touchable
       aria-label={`${name}: ${joinDetails(price, entry && describeLabour(entry), entry?.isExample && priceStrings.example)}`}
-      onPress={() => openSheet(<PriceSheet title={name} repairType={repairType} severity={severity} entry={entry} />)}
+      onPress={() => openSheet(<PriceSheet repairType={repairType} severity={severity} entry={entry} />)}
       style={[
         styles.cell,
         entry
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 1,
     paddingVertical: SPACING.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1,
   },

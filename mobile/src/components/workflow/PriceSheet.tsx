@@ -1,6 +1,7 @@
 import { actions, MAX_PANEL_COUNT, type PriceEntry, type Severity } from '@prepline/domain';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { Banner, ChipField } from '@/components/ui';
+import { getSeverityLabel } from '@/i18n/damage';
 import { priceStrings } from '@/i18n/workflow';
 import { saveSetting } from '@/lib/settings/workflowActions';
 import { createPriceValues, priceFormSchema } from '@/lib/settings/workflowForms';
@@ -12,16 +13,15 @@ const PANEL_OPTIONS = Array.from({ length: MAX_PANEL_COUNT }, (_, index) => ({
 }));
 
 interface PriceSheetProps {
-  title: string;
   repairType: string;
   severity: Severity;
   entry: PriceEntry | undefined;
 }
 
-export function PriceSheet({ title, repairType, severity, entry }: PriceSheetProps) {
+export function PriceSheet({ repairType, severity, entry }: PriceSheetProps) {
   return (
     <FormSheet
-      title={title}
+      title={priceStrings.formatSheetTitle(getSeverityLabel(severity), repairType)}
       subtitle={priceStrings.editSubtitle}
       schema={priceFormSchema}
       initialValues={{ repairType, severity, panelCount: entry?.panelCount ?? 1, ...createPriceValues(entry) }}

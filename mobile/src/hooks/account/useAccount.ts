@@ -1,8 +1,8 @@
 import type { PasswordChangeInput } from '@prepline/domain';
+import { useMemberServices, useServices } from '@/hooks/useServices';
 import { accountStrings } from '@/i18n/account';
 import { changePassword, deleteAccount, deleteWorkspace } from '@/services/api/account';
 import { showToast } from '@/stores/showToast';
-import { useMemberServices, useServices } from '@/hooks/useServices';
 
 export function useAccount() {
   const { signOut } = useServices();

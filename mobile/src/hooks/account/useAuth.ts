@@ -1,6 +1,6 @@
 import type { InviteAcceptanceInput, LoginInput, PasswordResetInput, SignUpInput } from '@prepline/domain';
-import { acceptInvite, logIn, requestResetCode, resetPassword, signUp } from '@/services/api/auth';
 import { useServices } from '@/hooks/useServices';
+import { acceptInvite, logIn, requestResetCode, resetPassword, signUp } from '@/services/api/auth';
 
 export function useAuth() {
   const { http, startSession } = useServices();

@@ -1,11 +1,11 @@
 import type { NewInviteInput } from '@prepline/domain';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemberServices } from '@/hooks/useServices';
 import { describeErrorCode } from '@/i18n/errors';
 import { teamStrings } from '@/i18n/team';
 import { getErrorCode } from '@/services/api/ApiError';
 import { createInvite, listInvites, resendInvite, revokeInvite } from '@/services/api/invites';
 import { showToast } from '@/stores/showToast';
-import { useMemberServices } from '@/hooks/useServices';
 
 const INVITES_KEY = ['invites'];
 const DELIVERY_POLL_INTERVAL_MS = 2000;

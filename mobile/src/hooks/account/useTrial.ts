@@ -1,8 +1,8 @@
 import { countTrialDaysLeft, getTrialPhase, isAdmin } from '@prepline/domain';
 import { router } from 'expo-router';
-import { trialStrings } from '@/i18n/trial';
 import { useNow } from '@/hooks/useNow';
 import { useMember, useWorkspace } from '@/hooks/useWorkspaceState';
+import { trialStrings } from '@/i18n/trial';
 
 /** Re-renders the caller periodically, as `useNow` does. */
 export function useTrial() {

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { showCaptureFailure, useSaveCapture } from '@/hooks/damage/useSaveCapture';
+import { useMemberServices, useServices } from '@/hooks/useServices';
 import { captureStrings } from '@/i18n/damage';
 import { getDamagePath } from '@/lib/damage/damageItems';
 import { recoverCapture } from '@/services/media/pendingCapture';
 import { showToast } from '@/stores/showToast';
-import { showCaptureFailure, useSaveCapture } from '@/hooks/damage/useSaveCapture';
-import { useMemberServices, useServices } from '@/hooks/useServices';
 
 /** Reopens the draft of a capture that outlived the app, and clears cached photos when the session ends. */
 export function useMediaLifecycle(hasWorkspace: boolean): void {

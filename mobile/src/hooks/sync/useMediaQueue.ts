@@ -1,12 +1,12 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
 import { useStore } from 'zustand';
-import { canEditDamage } from '@/lib/damage/damageItems';
-import { detachMedia, groupDamageMedia } from '@/lib/damage/damageMedia';
-import { showStorageFailure } from '@/stores/showStorageFailure';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useMemberServices } from '@/hooks/useServices';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useMember } from '@/hooks/useWorkspaceState';
+import { canEditDamage } from '@/lib/damage/damageItems';
+import { detachMedia, groupDamageMedia } from '@/lib/damage/damageMedia';
+import { showStorageFailure } from '@/stores/showStorageFailure';
 
 export function useQueuedMedia() {
   return useStore(useMemberServices().mediaQueue.store, (state) => state.entries);

@@ -12,7 +12,7 @@ export function useSyncSummary() {
       title: syncStrings.failures[failure],
       message: syncStrings.failureDetails[failure],
     } as const;
+  if (rejectedCount > 0) return { icon: 'error', tone: 'danger', title: syncStrings.someRejected } as const;
   if (waitingCount > 0) return { icon: 'sync', tone: 'action', title: syncStrings.sending } as const;
-  if (rejectedCount > 0) return { icon: 'error', tone: 'danger', title: syncStrings.needsAttention } as const;
-  return { icon: 'synced', tone: 'success', title: syncStrings.upToDate } as const;
+  return { icon: 'synced', tone: 'success', title: syncStrings.upToDate, message: syncStrings.upToDateDetail } as const;
 }

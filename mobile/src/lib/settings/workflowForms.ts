@@ -10,9 +10,9 @@ import {
 import { z } from 'zod';
 import { describeErrorCode } from '@/i18n/errors';
 import { validationStrings } from '@/i18n/validation';
-import { moneyInputSchema, rejectInput } from '@/lib/vehicles/inputSchemas';
 import { formatLabourMinutesInput, labourMinutesInputSchema } from '@/lib/jobs/jobForm';
 import { formatPenceInput } from '@/lib/money';
+import { moneyInputSchema, rejectInput } from '@/lib/vehicles/inputSchemas';
 
 const PRICE_FIELDS = {
   amountPence: moneyInputSchema.transform(

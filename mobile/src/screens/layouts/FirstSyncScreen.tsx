@@ -1,6 +1,6 @@
 import { AppText, Button, EmptyState, Screen, Skeleton } from '@/components/ui';
-import { useMemberServices, useServices } from '@/hooks/useServices';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useMemberServices, useServices } from '@/hooks/useServices';
 import { commonStrings } from '@/i18n/common';
 import { shellStrings } from '@/i18n/shell';
 import { syncStrings } from '@/i18n/sync';

@@ -7,8 +7,8 @@ import { useMediaLifecycle } from '@/hooks/sync/useMediaLifecycle';
 import { CalendarContext, useCalendarValue } from '@/hooks/useNow';
 import { useMemberServices, useSession } from '@/hooks/useServices';
 import { useStackOptions } from '@/hooks/useStackOptions';
-import { useVehicleIndexValue, VehicleIndexContext } from '@/hooks/vehicles/useVehicleIndex';
 import { useReplicaState } from '@/hooks/useWorkspaceState';
+import { useVehicleIndexValue, VehicleIndexContext } from '@/hooks/vehicles/useVehicleIndex';
 import { MemberServicesContext } from '@/stores/servicesContext';
 import { FirstSyncScreen } from './FirstSyncScreen';
 

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/ui';
 import { ArchivedProcessList } from '@/components/workflow/ArchivedProcessList';
 import { ProcessOrderList } from '@/components/workflow/ProcessOrderList';
@@ -11,6 +12,7 @@ import { processSettingStrings } from '@/i18n/workflow';
 export function ProcessesScreen() {
   // The screen has its own scroll view, which a drag scrolls when it nears an edge.
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.lg;
   return (
     <WorkflowScreen
       isScrollable={false}
@@ -18,7 +20,7 @@ export function ProcessesScreen() {
       addLabel={processSettingStrings.add}
       addSheet={<ProcessSheet />}
     >
-      <Animated.ScrollView ref={scrollableRef} contentContainerStyle={styles.content}>
+      <Animated.ScrollView ref={scrollableRef} contentContainerStyle={[styles.content, { paddingBottom }]}>
         <AppText tone="secondary">{processSettingStrings.introduction}</AppText>
         <ProcessOrderList scrollableRef={scrollableRef} />
         <ArchivedProcessList />
@@ -28,5 +30,5 @@ export function ProcessesScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

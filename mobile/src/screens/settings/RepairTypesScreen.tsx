@@ -1,7 +1,7 @@
 import { findRoutingRule } from '@prepline/domain';
 import { AppText, Banner, EmptyState, ListGroup } from '@/components/ui';
-import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
 import { RepairTypeRow } from '@/components/workflow/RepairTypeRow';
+import { RepairTypeSheet } from '@/components/workflow/RepairTypeSheet';
 import { WorkflowScreen } from '@/components/workflow/WorkflowScreen';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { repairTypeStrings } from '@/i18n/workflow';

@@ -6,8 +6,8 @@ import { SyncSummary } from '@/components/sync/SyncSummary';
 import { UnsentActionRow } from '@/components/sync/UnsentActionRow';
 import { Button, ListGroup, ListRow, SectionHeader } from '@/components/ui';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
-import { useMemberServices } from '@/hooks/useServices';
 import { useUnsentWork } from '@/hooks/sync/useUnsentWork';
+import { useMemberServices } from '@/hooks/useServices';
 import { mediaStrings } from '@/i18n/media';
 import { syncStrings } from '@/i18n/sync';
 
