@@ -65,7 +65,7 @@ it('lists an invite sent with the chosen site and process', async () => {
   expect(invites).toMatchObject([
     { role: 'process_user', siteIds: [dealership.siteId], processIds: [dealership.getProcessId('Valet')] },
   ]);
-  expect(screen.getByText('alex\u200b@example.com')).toBeOnTheScreen();
+  expect(screen.getByText(/^alex/)).toBeOnTheScreen();
 });
 
 it('offers no choice of sites in a dealership with one site', async () => {

@@ -7,7 +7,7 @@ export function capitaliseFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Inserts a zero-width space, so that a long address wraps before its @ instead of inside a word. */
-export function insertEmailBreak(email: string): string {
-  return email.replace('@', '\u200b@');
+/** Inserts zero-width spaces, so that a long address wraps before its @ or a dot instead of inside a word. */
+export function insertEmailBreaks(email: string): string {
+  return email.replace(/[@.]/g, '\u200b$&');
 }

@@ -4,7 +4,7 @@ import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { teamStrings } from '@/i18n/team';
 import { describeAccess } from '@/lib/settings/team';
-import { insertEmailBreak, joinDetails } from '@/lib/text';
+import { insertEmailBreaks, joinDetails } from '@/lib/text';
 import { formatTimestampDate } from '@/lib/time';
 import { openSheet } from '@/stores/sheetStore';
 import type { ApiSchemas } from '@/types/api';
@@ -30,7 +30,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
     openSheet(
       <MenuSheet
         title={teamStrings.inviteMenuTitle}
-        subtitle={insertEmailBreak(email)}
+        subtitle={insertEmailBreaks(email)}
         items={[
           {
             icon: 'mail',
@@ -54,7 +54,7 @@ export function InviteCard({ invite }: { invite: Invite }) {
     <Card onPress={isReadOnly ? undefined : openMenu}>
       <Row>
         <Column gap="xs" isFlexible>
-          <AppText variant="bodyStrong">{insertEmailBreak(email)}</AppText>
+          <AppText variant="bodyStrong">{insertEmailBreaks(email)}</AppText>
           <Row isWrapping>
             <Badge
               label={joinDetails(teamStrings.inviteStatuses[status], status === 'sent' && expiryText)}

@@ -5,7 +5,10 @@ import { AppText, Card, Column, Icon, Row } from '@/components/ui';
 import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { getInitials } from '@/lib/settings/team';
-import { insertEmailBreak } from '@/lib/text';
+import { insertEmailBreaks } from '@/lib/text';
+
+/** The screen that the card opens shows the whole name. */
+const MAX_LINK_NAME_LINES = 2;
 
 interface MemberCardProps {
   member: Member;
@@ -29,9 +32,11 @@ export function MemberCard({ member, caption, children, onPress }: MemberCardPro
         </View>
         <Column gap="xs" isFlexible>
           <Column gap="none">
-            <AppText variant="bodyStrong">{member.displayName}</AppText>
+            <AppText variant="bodyStrong" numberOfLines={onPress && MAX_LINK_NAME_LINES}>
+              {member.displayName}
+            </AppText>
             <AppText variant="caption" tone="secondary">
-              {caption ?? insertEmailBreak(member.email ?? '')}
+              {caption ?? insertEmailBreaks(member.email ?? '')}
             </AppText>
           </Column>
           {children ? (

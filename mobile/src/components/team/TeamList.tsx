@@ -50,7 +50,11 @@ export function TeamList() {
       keyExtractor={getItemKey}
       getItemType={getItemType}
       header={header}
-      ListFooterComponent={members.length === 1 ? <EmptyState icon="team" title={teamStrings.emptyTitle} message={teamStrings.emptyMessage} /> : null}
+      ListFooterComponent={
+        members.length === 1 ? (
+          <EmptyState icon="team" title={teamStrings.emptyTitle} message={teamStrings.emptyMessage} />
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon="search"

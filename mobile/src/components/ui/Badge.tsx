@@ -20,7 +20,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps) {
     <View style={[styles.badge, { backgroundColor: theme.tones[tone].background }]}>
       {changeCount > 0 && <ChangePulse key={changeCount} colour={theme.tones[tone].text} />}
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <AppText variant="captionStrong" tone={tone}>
+      <AppText variant="captionStrong" tone={tone} numberOfLines={3}>
         {label}
       </AppText>
     </View>
@@ -33,7 +33,9 @@ export function ColourBadge({ label, colour }: { label: string; colour: string }
   return (
     <View style={[styles.badge, styles.outlined, { backgroundColor: theme.background, borderColor: theme.border }]}>
       <ColourDot colour={colour} />
-      <AppText variant="captionStrong" numberOfLines={2}>{label}</AppText>
+      <AppText variant="captionStrong" numberOfLines={2}>
+        {label}
+      </AppText>
     </View>
   );
 }

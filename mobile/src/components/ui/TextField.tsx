@@ -27,6 +27,7 @@ export function TextControl({ label, error, leading, trailing, ...props }: TextC
       {leading}
       <TextInput
         aria-label={label}
+        accessibilityHint={error}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.textSecondary}
         {...props}

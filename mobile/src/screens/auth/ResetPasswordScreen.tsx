@@ -10,7 +10,7 @@ import { useAuth } from '@/hooks/account/useAuth';
 import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
 import { useForm } from '@/hooks/forms/useForm';
 import { authStrings } from '@/i18n/auth';
-import { insertEmailBreak } from '@/lib/text';
+import { insertEmailBreaks } from '@/lib/text';
 
 function ResetPasswordForm({ email }: { email: string }) {
   const { resetPassword } = useAuth();
@@ -27,7 +27,7 @@ function ResetPasswordForm({ email }: { email: string }) {
       header={<BackHeader title={authStrings.resetTitle} />}
       footer={<SubmitButton form={form} label={authStrings.resetPassword} />}
     >
-      <AppText tone="secondary">{authStrings.formatCodeSent(insertEmailBreak(email))}</AppText>
+      <AppText tone="secondary">{authStrings.formatCodeSent(insertEmailBreaks(email))}</AppText>
       <CodeField label={authStrings.resetCode} {...form.getTextProps('code')} {...getFocusProps(0)} />
       <NewPasswordField label={authStrings.newPassword} {...form.getTextProps('password')} {...getFocusProps(1)} />
       <Banner message={authStrings.otherSessionsNotice} />
