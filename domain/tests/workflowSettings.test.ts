@@ -126,18 +126,30 @@ describe('prices', () => {
 
     expect(countMissingPrices(getSettings())).toBe(3);
   });
+});
 
-  it('keeps the prices and routing of a renamed repair type', () => {
-    performAction(actions.updateSetting('repairTypes', getId('repairTypes', 'scratch'), { name: 'Polish' }));
+describe('a renamed repair type', () => {
+  beforeEach(() =>
+    performAction(actions.updateSetting('repairTypes', getId('repairTypes', 'scratch'), { name: 'Polish' })),
+  );
 
+  it('keeps its prices', () => {
     expect(findPriceEntry(getSettings(), 'polish', 'minor').amountPence).toBe(4500);
-    expect(routeRepair(getSettings(), 'polish').process.name).toBe('Smart repair');
   });
 
-  it('deletes the prices and routing of a deleted repair type', () => {
-    performAction(actions.deleteSetting('repairTypes', getId('repairTypes', 'scratch')));
+  it('keeps its routing', () => {
+    expect(routeRepair(getSettings(), 'polish').process.name).toBe('Smart repair');
+  });
+});
 
-    expect(findScratchPrice()).toBeUndefined();
+describe('a deleted repair type', () => {
+  beforeEach(() => performAction(actions.deleteSetting('repairTypes', getId('repairTypes', 'scratch'))));
+
+  it('loses its prices', () => {
+    expect(findPriceEntry(getSettings(), 'scratch', 'minor')).toBeUndefined();
+  });
+
+  it('loses its routing', () => {
     expect(findRoutingRule(getSettings(), 'scratch')).toBeUndefined();
   });
 });
