@@ -8,7 +8,16 @@ export default defineConfig({
     hookTimeout: 60_000,
     expect: { poll: { timeout: 20_000 } },
     projects: [
-      { extends: true, test: { name: 'api', include: ['tests/**/*.test.ts'], exclude: ['tests/speech/**'] } },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          globalSetup: 'tests/support/createTemplateDatabase.ts',
+          setupFiles: 'tests/support/reducePasswordCost.ts',
+          include: ['tests/**/*.test.ts'],
+          exclude: ['tests/speech/**'],
+        },
+      },
       { extends: true, test: { name: 'speech', include: ['tests/speech/**/*.test.ts'] } },
     ],
   },

@@ -33,6 +33,14 @@ it('serves a dealership from an empty database whose owner is not a superuser', 
   expect((await checkIn()).registration).toBe('AB12CDE');
 });
 
+it("hashes passwords with Argon2id at OWASP's recommended cost", async () => {
+  const { admin } = await createDealership(await startApi());
+
+  const [credential] = await database.executeSql('SELECT password_hash FROM credentials WHERE uid = $1', [admin.uid]);
+
+  expect(credential.password_hash).toMatch(/^\$argon2id\$v=19\$m=19456,t=2,/);
+});
+
 it('accepts a repeated migrate command', async () => {
   expect(await runCommand('migrate')).toMatchObject({ exitCode: 0 });
 });

@@ -28,7 +28,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** The real API on a loopback port, with a database and a media directory of its own. */
 export async function startTestServer({ environment, providers, hasWorker, wrapApp }: TestServerOptions = {}) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(process.env.TEST_TEMPLATE_DATABASE);
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'prepline-media-'));
   const config = parseConfig({
     DATABASE_URL: database.url,

@@ -14,8 +14,8 @@ export async function executeClusterSql(sql: string) {
   await client.query(sql).finally(() => client.end());
 }
 
-export async function createTestDatabase() {
+export async function createTestDatabase(templateName = 'template0') {
   const name = `prepline_test_${randomUUID().replaceAll('-', '')}`;
-  await executeClusterSql(`CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`);
+  await executeClusterSql(`CREATE DATABASE ${name} TEMPLATE ${templateName} ENCODING 'UTF8'`);
   return { name, url: getDatabaseUrl(name), drop: () => executeClusterSql(`DROP DATABASE ${name} WITH (FORCE)`) };
 }
