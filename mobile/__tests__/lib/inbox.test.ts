@@ -138,13 +138,13 @@ describe('work that is sent back', () => {
 });
 
 it.each([
-  ['manager', ['MOT test failed. Retest added.']],
+  ['manager', ['MOT test · Reported by Olivia Hart']],
   ['admin', []],
 ])('tells the %s of a test that the admin recorded as failed with %j', (memberName, expected) => {
   const [job] = scenario.checkIn({ registration: 'YK71RTO', processes: ['MOT'] }).jobs;
   scenario.performAction(scenario.admin, actions.completeJob(job, 'fail'));
 
-  expect(listItems(scenario[memberName], 'test_failed').map((item) => item.title)).toEqual(expected);
+  expect(listItems(scenario[memberName], 'test_failed').map((item) => item.detail)).toEqual(expected);
 });
 
 describe('a sold vehicle', () => {

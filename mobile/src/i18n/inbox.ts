@@ -22,6 +22,7 @@ export const inboxItemStrings = {
   formatRejected: (name: string) => `${name} rejected your request`,
   formatWorkArrived: (processName: string) => `Ready for ${processName}`,
   formatMention: (name: string) => `${name} mentioned you`,
+  testFailed: 'Test failed',
   damageReady: 'Damage ready to check',
   formatReportedBy: (name: string) => `Reported by ${name}`,
   overdue: 'Overdue',

@@ -1,7 +1,6 @@
 import { findOpenHold, getLater } from '@prepline/domain';
 import { activityStrings } from '@/i18n/activity';
 import { inboxItemStrings as strings } from '@/i18n/inbox';
-import { testResultStrings } from '@/i18n/jobs';
 import { isDamageDraft } from '@/lib/damage/damageItems';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { isAwaitingApproval } from '@/lib/jobs/jobLists';
@@ -36,11 +35,8 @@ const listFailedTests: InboxRule = (vehicle, { member, recentSince }) =>
       kind: 'test_failed',
       occurredAt: completedAt,
       describe: (settings) => ({
-        title: testResultStrings.formatFailed(job.title),
-        detail: joinDetails(
-          formatMakeAndModel(vehicle),
-          strings.formatReportedBy(getMemberName(settings, completedBy)),
-        ),
+        title: strings.testFailed,
+        detail: joinDetails(job.title, strings.formatReportedBy(getMemberName(settings, completedBy))),
         path: getJobPath(job),
       }),
     };
