@@ -63,5 +63,5 @@ test("a process user's vehicles", async ({ page, dealership }) => {
 test('an empty read-only workspace', async ({ page, server, dealership }) => {
   await expireWorkspace(server, dealership);
   await signIn(page, dealership.admin);
-  await captureWithText(page, 'vehicles-read-only', /read-only/);
+  await captureWithText(page, 'vehicles-read-only', 'No vehicles');
 });

@@ -36,6 +36,12 @@ it('attributes a scheduled change to the app', () => {
   );
 });
 
+it('explains a hold that ended without an actor', () => {
+  expect(describeActivityEvent({ type: 'hold_ended', details: {}, actorUid: null }, SETTINGS).headline).toBe(
+    'Hold ended: it is ready',
+  );
+});
+
 it("groups events by the date in the workspace's time zone", () => {
   const events = ['2027-06-02T08:00:00Z', '2027-06-01T23:30:00Z', '2027-06-01T22:30:00Z'].map((occurredAt) => ({
     occurredAt,

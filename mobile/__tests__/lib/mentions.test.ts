@@ -1,4 +1,5 @@
-import { findMentionQuery, listMentionedUids, splitMentions, suggestMembers } from '@/lib/activity/mentions';
+import { splitMentions } from '@prepline/domain';
+import { findMentionQuery, listMentionedUids, suggestMembers } from '@/lib/activity/mentions';
 
 const MEMBERS = [
   { uid: 'sam', displayName: 'Sam' },

@@ -55,6 +55,7 @@ export const activityStrings = {
     supplier: 'With an outside supplier',
     decision: 'Waiting for a decision',
   } satisfies Record<HoldReason, string>,
+  holdEndedWhenReady: 'Hold ended: it is ready',
   showEarlier: 'Show earlier activity',
   earlierFailed: 'Earlier activity could not be loaded',
   comment: 'Comment',

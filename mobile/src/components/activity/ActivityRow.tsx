@@ -1,4 +1,4 @@
-import type { ActivityEvent, Settings } from '@prepline/domain';
+import { splitMentions, type ActivityEvent, type Settings } from '@prepline/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, Row } from '@/components/ui';
@@ -6,7 +6,6 @@ import { ACTIVITY_ICONS } from '@/constants/activityIcons';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { describeActivityEvent } from '@/lib/activity/activityText';
-import { splitMentions } from '@/lib/activity/mentions';
 import { formatTime } from '@/lib/time';
 import { EventIcon } from './EventIcon';
 

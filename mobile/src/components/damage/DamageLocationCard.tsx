@@ -1,4 +1,5 @@
 import type { DamageItem, Vehicle } from '@prepline/domain';
+import { StyleSheet } from 'react-native';
 import { Badge, Card, Row } from '@/components/ui';
 import { getSeverityLabel } from '@/i18n/damage';
 import { getDamageFields } from '@/lib/damage/damageFields';
@@ -14,12 +15,17 @@ export function DamageLocationCard({ vehicle, item }: { vehicle: Vehicle; item: 
   const itemNumber = getDamageNumber(vehicle, item);
   return (
     <Card>
-      <Row gap="md">
+      <Row gap="md" isWrapping>
         <DamageNumber itemNumber={itemNumber} severity={fields.severity} />
-        <DamageHeading fields={fields} />
+        <Row style={styles.heading}>
+          <DamageHeading fields={fields} />
+        </Row>
         <Badge tone={SEVERITY_TONES[fields.severity]} label={getSeverityLabel(fields.severity)} />
       </Row>
       <CarDiagram markers={[{ ...fields, itemNumber }]} />
     </Card>
   );
 }
+
+// The severity wraps below the heading instead of leaving it less than this share of the row.
+const styles = StyleSheet.create({ heading: { flexGrow: 1, flexBasis: '50%' } });

@@ -7,7 +7,7 @@ import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useTheme } from '@/hooks/useTheme';
 import type { DamageMedia } from '@/lib/damage/damageMedia';
 
-export const MEDIA_ICONS = { photo: 'photo', audio: 'microphone', video: 'video' } as const;
+const MEDIA_ICONS = { photo: 'photo', audio: 'microphone', video: 'video' } as const;
 
 function ThumbnailImage({ photo }: { photo: DamageMedia }) {
   const { source, reportFailure } = useMediaSource(photo, true);

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   overlay: { position: 'absolute', left: SPACING.sm, right: SPACING.sm, bottom: SPACING.sm },
-  status: { paddingVertical: SPACING.xs, borderRadius: RADIUS.pill },
+  status: { paddingVertical: SPACING.xs, borderRadius: RADIUS.control },
 });

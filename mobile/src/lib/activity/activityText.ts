@@ -21,13 +21,14 @@ export function describeActivityEvent({ type, actorUid, details }: ActivityEvent
     amount: typeof amountPence === 'number' ? formatPence(amountPence) : '',
     date: date ? formatDate(date) : '',
   });
+  const isAutomaticRelease = type === 'hold_ended' && actorUid === null;
   const detail = joinDetails(
     title,
     holdReason && activityStrings.holdReasons[holdReason],
     text,
     ...fields.map(getFieldLabel),
   );
-  return { headline, detail };
+  return { headline: isAutomaticRelease ? activityStrings.holdEndedWhenReady : headline, detail };
 }
 
 /** Groups consecutive events. An event made offline keeps its own time, so a date can occur twice. */

@@ -1,13 +1,7 @@
-import { canViewVehicle, type Member, type Vehicle } from '@prepline/domain';
-
-export interface TextSegment {
-  text: string;
-  isMention: boolean;
-}
+import { canViewVehicle, splitMentions, type Member, type Vehicle } from '@prepline/domain';
 
 const MAX_SUGGESTION_COUNT = 8;
 const UNFINISHED_MENTION = /(^|\s)@([^@\n]*)$/;
-const NAME_CONTINUATION = /^[\wÀ-ɏ]/;
 
 export function listMentionableMembers(members: readonly Member[], vehicle: Vehicle, ownUid: string): Member[] {
   return members
@@ -34,25 +28,6 @@ export function startMention(text: string): string {
 
 export function completeMention(text: string, member: Member): string {
   return `${text.slice(0, text.lastIndexOf('@'))}@${member.displayName} `;
-}
-
-/** Splits `text` at each "@Name" of `members`. The longest name wins, so "@Sam Lee" does not mention Sam. */
-export function splitMentions(text: string, members: readonly Member[]): TextSegment[] {
-  const mentions = members
-    .map((member) => `@${member.displayName}`)
-    .sort((first, second) => second.length - first.length);
-  const segments: TextSegment[] = [];
-  let startIndex = 0;
-  for (const { index } of text.matchAll(/@/g)) {
-    const mention = mentions.find(
-      (candidate) =>
-        text.startsWith(candidate, index) && !NAME_CONTINUATION.test(text.charAt(index + candidate.length)),
-    );
-    if (mention === undefined || index < startIndex) continue;
-    segments.push({ text: text.slice(startIndex, index), isMention: false }, { text: mention, isMention: true });
-    startIndex = index + mention.length;
-  }
-  return [...segments, { text: text.slice(startIndex), isMention: false }].filter((segment) => segment.text !== '');
 }
 
 export function listMentionedUids(text: string, members: readonly Member[]): string[] {

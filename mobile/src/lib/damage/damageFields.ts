@@ -38,8 +38,8 @@ export function quoteRepair(settings: Settings, { repairType, severity, panelCou
   return { ...estimate, processId: process.id, needsRoutingReview };
 }
 
-/** "Scratch · Repaint · 1 panel". A repair named like its damage is not repeated. */
+/** "Scratch · Repaint · 2 panels". Omits a repair named like its damage, and a `panelCount` of 1, which also stands for a wheel. */
 export function describeDamage({ damageType, repairType, panelCount }: DamageFields): string {
   const labels = new Set([getDamageTypeLabel(damageType), capitaliseFirst(repairType)]);
-  return joinDetails(...labels, damageStrings.formatPanelCount(panelCount));
+  return joinDetails(...labels, panelCount > 1 && damageStrings.formatPanelCount(panelCount));
 }

@@ -10,7 +10,7 @@ export interface DamageMedia {
   isAvailable: boolean;
 }
 
-export type DraftStatus = 'awaiting_transcription' | 'upload_refused' | 'transcription_failed' | 'ready';
+type DraftStatus = 'awaiting_transcription' | 'upload_refused' | 'transcription_failed' | 'ready';
 
 const DAMAGE_SOURCES = { photo: 'photo', audio: 'voice', video: 'video' } as const;
 const FIRST_MEDIA_KINDS = { photo: 'photo', manual: 'photo', voice: 'audio', video: 'video' } as const;
