@@ -55,7 +55,11 @@ export async function captureScreen(page: Page, screenName: string, { includesTa
     await scaleText(page, 1);
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    if (fontScale !== 1) await scaleText(page, fontScale);
+    if (fontScale !== 1) {
+      // A grid remounts its rows after a resize, and they would miss the scaling.
+      if (includesTablet) await page.waitForTimeout(SETTLE_MS);
+      await scaleText(page, fontScale);
+    }
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${screenName}.png` });
     if (name === colorScheme) await checkAccessibility(page, `${screenName} (${name})`);

@@ -36,6 +36,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const vehicles = useVehicles();
   const requestedJobCount = useMemo(() => countRequestedJobs(vehicles.values()), [vehicles]);
 
+  function selectTab(routeName: string): void {
+    // The selected tab's list scrolls to the top on this event.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View
       role="tablist"
@@ -54,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-selected={isSelected}
             aria-label={count > 0 ? shellStrings.formatTabWithCount(label, count) : label}
-            onPress={() => navigation.navigate(route)}
+            onPress={() => selectTab(route)}
             style={styles.tab}
           >
             <View

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListProps, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useState, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/sync/usePullToRefresh';
@@ -15,6 +16,8 @@ function Separator() {
 
 /** A recycling list with pull to refresh. Rows are reused, so they keep state with `useRecyclingState`. */
 export function CardList<Item>({ header, renderItem, ...props }: FlashListProps<Item> & { header?: ReactNode }) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   // Keeps the first `keyExtractor`, since an inline one would render every row again with the list.
   const [getItemKey] = useState(() => props.keyExtractor);
   const renderKeyedItem = useCallback(
@@ -25,6 +28,7 @@ export function CardList<Item>({ header, renderItem, ...props }: FlashListProps<
   );
   return (
     <FlashList
+      ref={listRef}
       {...usePullToRefresh()}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
