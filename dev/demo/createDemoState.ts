@@ -16,7 +16,8 @@ import { simulateShift } from './simulateShift';
 // Reports show eight weeks. Only quick cars can finish in the first ten days, so those fall outside that range.
 const HISTORY_DAYS = 66;
 const CURRENT_QUEUE_HOURS = 7;
-const QUEUE_HOURS_SAVED_PER_DAY = 0.5;
+// Queues shrink fastest in the latest weeks, so that the improvement exceeds the weekly noise in the Speed report.
+const QUEUE_HOURS_PER_ROOT_DAY = 4;
 const SUNDAY = 0;
 
 /** Two months of work through the real rules, ending part-way through a shift whatever the time of day. */
@@ -40,7 +41,7 @@ export function createDemoState(initialState: WorkspaceState, now: string): Work
     simulateShift(simulator, {
       start: getZonedTimestamp(date, '08:05', timeZone),
       end: getZonedTimestamp(date, '16:30', timeZone),
-      queueHours: CURRENT_QUEUE_HOURS + daysAgo * QUEUE_HOURS_SAVED_PER_DAY,
+      queueHours: CURRENT_QUEUE_HOURS + Math.sqrt(daysAgo) * QUEUE_HOURS_PER_ROOT_DAY,
     });
   }
   simulateShift(simulator, {
