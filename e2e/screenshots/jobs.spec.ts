@@ -36,7 +36,7 @@ test('job screens', async ({ page, signInToDemo }) => {
   await signInToDemo('bodyTechnician');
   await selectTab(page, 'My jobs');
   await captureScreen(page, 'jobs-mine');
-  await getButton(page, /about/).first().click();
+  await getButton(page, /about/i).first().click();
   await captureScreen(page, 'jobs-detail');
 });
 

@@ -3,7 +3,7 @@ import { actions, addMs, combineActions } from '@prepline/domain';
 import { endTrial } from '../../server/tests/support/accountRequests';
 import { PARKING, setPosition } from '../support/location';
 import { captureScreen, test } from '../support/screenshots';
-import { getButton, getText, pressButton, selectTab, signIn } from '../support/steps';
+import { getText, pressButton, selectTab, signIn } from '../support/steps';
 
 const MAX_AMOUNT_PENCE = 100_000_000;
 const HOUR_MS = 3_600_000;
@@ -103,7 +103,7 @@ test.describe('long names and large amounts', () => {
     await pressButton(page, '2 vehicles here');
     await captureScreen(page, 'work-long-cluster');
     await capturePath(page, '/jobs', 'Pause', 'work-long-mine');
-    await getButton(page, /^Start: Repair/).scrollIntoViewIfNeeded();
+    await page.getByRole('tab', { name: /^To do/ }).evaluate((tab) => tab.scrollIntoView());
     await captureScreen(page, 'work-long-mine-list');
     await capturePath(page, '/clock', 'Clock out', 'work-long-clock');
     await capturePath(page, `/vehicles/${work.vehicle.id}/find`, '38 m', 'work-long-find');

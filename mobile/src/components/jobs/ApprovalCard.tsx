@@ -26,9 +26,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const { approveJobs, openRejectSheet } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
   const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
-  const showsCount = hasChoice && !isDisabled;
-  const rejectLabel = showsCount ? approvalStrings.formatRejectSelection(selectedJobs.length) : approvalStrings.reject;
-  const approveLabel = showsCount
+  const approveLabel = hasChoice && !isDisabled
     ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
     : approvalStrings.approve;
 
@@ -51,7 +49,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
       </Column>
       {jobs.length > 0 && !isReadOnly && (
         <Row isWrapping>
-          <CardButton {...buttonProps} variant="secondary" label={rejectLabel} onPress={openRejectSheet} />
+          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={openRejectSheet} />
           <CardButton
             {...buttonProps}
             icon={hasChoice ? undefined : 'check'}

@@ -15,7 +15,7 @@ import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { describeStartBlocker } from '@/lib/jobs/jobText';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
-import { joinDetails } from '@/lib/text';
+import { capitaliseFirst, joinDetails } from '@/lib/text';
 import { formatMinutes } from '@/lib/time';
 import { describePriority } from '@/lib/vehicles/vehicleBadges';
 import { formatVehicleAppearance } from '@/lib/parking/parkingText';
@@ -44,11 +44,8 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const blocker = isOpen && findStartBlocker(member, settings, vehicle, job);
   // Start implies approval, so the badge is news only to the member who was waiting for the decision.
   const isOwnDecidedRequest = job.requestedBy === member.uid && job.decidedBy !== null && job.decidedBy !== member.uid;
-  const vehicleDetails = joinDetails(
-    formatVehicleAppearance(vehicle),
+  const details = joinDetails(
     isOpen && vehicle.keyTag !== null && vehicleFieldStrings.formatKeyTag(vehicle.keyTag),
-  );
-  const jobDetails = joinDetails(
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
     isOpen && job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
     job.assigneeUid !== null && job.assigneeUid !== member.uid && getMemberName(settings, job.assigneeUid),
@@ -57,7 +54,7 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
 
   return (
     <Card>
-      <Row isWrapping>
+      <Row gap="md" isWrapping>
         <Column gap="none" style={styles.content}>
           <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
             <Row gap="xs" isWrapping>
@@ -71,8 +68,8 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
               <AppText variant="bodyStrong" numberOfLines={3}>
                 {job.title}
               </AppText>
-              <DetailText text={vehicleDetails} />
-              <DetailText text={jobDetails} />
+              <DetailText text={formatVehicleAppearance(vehicle)} />
+              <DetailText text={capitaliseFirst(details)} />
               {reworkReason ? <DetailText isWarning text={reworkReason} /> : null}
               {blocker && <DetailText isWarning text={describeStartBlocker(blocker, vehicle, job, settings)} />}
             </Column>
