@@ -55,7 +55,7 @@ export const InboxCard = memo(function InboxCard({ item, isUnread, timeAgo }: In
           <AppText variant="caption" tone="secondary" numberOfLines={2}>
             {item.detail}
           </AppText>
-          <Row justify="space-between" isWrapping>
+          <Row justify={item.registration === undefined ? 'flex-end' : 'space-between'} isWrapping>
             {item.registration !== undefined && <NumberPlate registration={item.registration} size="small" />}
             <AppText variant="caption" tone="secondary">
               {timeAgo}

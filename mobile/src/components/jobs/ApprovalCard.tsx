@@ -26,9 +26,10 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const { approveJobs, openRejectSheet } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
   const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
-  const approveLabel = hasChoice && !isDisabled
-    ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
-    : approvalStrings.approve;
+  const approveLabel =
+    hasChoice && !isDisabled
+      ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
+      : approvalStrings.approve;
 
   return (
     <Card style={styles.card}>
