@@ -55,8 +55,11 @@ test('the bay on a card guides the user to the vehicle offline', async ({ page, 
 
   await pressButton(page, 'Find AB12 CDE: Row C, 14');
   await expect(getText(page, '38 m')).toBeVisible();
-  await setHeading(page, 0);
-  await expect(getText(page, 'Ahead, to your right')).toBeVisible();
+  // A compass reports continuously; a single event can precede the screen's subscription.
+  await expect(async () => {
+    await setHeading(page, 0);
+    await expect(getText(page, 'Ahead, to your right')).toBeVisible({ timeout: 1000 });
+  }).toPass();
   await setPosition(page, { latitude: PARKING.lat, longitude: PARKING.lng });
 
   await expect(getText(page, 'You’re there')).toBeVisible();
