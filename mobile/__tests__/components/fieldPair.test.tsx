@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Dimensions, StyleSheet, View } from 'react-native';
-import { FieldPair } from '@/components/vehicles/FieldPair';
+import { FieldPair } from '@/components/ui/FieldPair';
 
 it.each([
   [1, 'row'],

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MoneyField, Row, TextField } from '@/components/ui';
+import { FieldPair, MoneyField, TextField } from '@/components/ui';
 import type { Form } from '@/hooks/forms/useForm';
 import { useIsManager } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
@@ -13,16 +13,15 @@ export function JobFormFields({ form, children }: { form: Form<JobFormValues>; c
       <TextField label={jobStrings.title} returnKeyType="done" {...form.getTextProps('title')} />
       {children}
       {isManager && (
-        <Row align="flex-start">
-          <MoneyField isFlexible label={jobStrings.estimate} {...form.getTextProps('estimatePence')} />
+        <FieldPair>
+          <MoneyField label={jobStrings.estimate} {...form.getTextProps('estimatePence')} />
           <TextField
-            isFlexible
             label={jobStrings.labourMinutes}
             inputMode="numeric"
             returnKeyType="done"
             {...form.getTextProps('labourMinutes')}
           />
-        </Row>
+        </FieldPair>
       )}
       <TextField label={jobStrings.note} multiline {...form.getTextProps('note')} />
     </>

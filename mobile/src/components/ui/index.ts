@@ -12,6 +12,7 @@ export * from './DateTimeField';
 export * from './Divider';
 export * from './EmptyState';
 export * from './Field';
+export * from './FieldPair';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

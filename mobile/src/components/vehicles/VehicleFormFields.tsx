@@ -1,5 +1,5 @@
 import { vehicleLookupSchema } from '@prepline/domain';
-import { Banner, DateTimeField, SelectField, TextField } from '@/components/ui';
+import { Banner, DateTimeField, FieldPair, SelectField, TextField } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Form } from '@/hooks/forms/useForm';
 import { useToday } from '@/hooks/useNow';
@@ -8,7 +8,6 @@ import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { listSiteOptions } from '@/lib/settingNames';
 import { getMileageWarning } from '@/lib/vehicles/vehicleBadges';
 import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
-import { FieldPair } from './FieldPair';
 
 const MILEAGE_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus

@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Column, Row } from '@/components/ui';
+import { Column, Row } from './Stack';
 
 /** The least window width, in dp at the default text size, at which half of it shows a whole value. */
 const MIN_TWO_COLUMN_WIDTH = 300;
