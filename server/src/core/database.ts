@@ -12,6 +12,8 @@ export interface Queryable {
 /** Statements run in call order. Those started together, as in `Promise.all`, share one round trip. */
 export interface Transaction extends Queryable {
   workspaceId: string;
+  /** Inside a transaction, NOTIFY would make the commits of all workspaces wait for each other's disk writes. */
+  notifyAfterCommit(channel: string, payload: string): void;
 }
 
 type TransactionBody<T> = (transaction: Transaction) => Promise<T>;
@@ -81,11 +83,15 @@ export function createDatabase(config: Config, logger: Logger): Database {
   async function runTransaction<T>(workspaceId: string, beginSql: string, body: TransactionBody<T>): Promise<T> {
     const client = await pool.connect();
     let isOpen = true;
+    const commitStatements = new Set(['COMMIT']);
     const transaction: Transaction = {
       workspaceId,
       async query(text, values) {
         if (!isOpen) throw new Error(`the transaction of workspaceId ${workspaceId} has ended`);
         return sendQuery(client, { name: getStatementName(text), text, values });
+      },
+      notifyAfterCommit(channel, payload) {
+        commitStatements.add(`NOTIFY ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
       },
     };
     try {
@@ -96,7 +102,8 @@ export function createDatabase(config: Config, logger: Logger): Database {
         }),
         body(transaction),
       ]).finally(() => (isOpen = false));
-      await client.query('COMMIT');
+      // One message, which PostgreSQL completes even if this process is killed after the commit.
+      await client.query([...commitStatements].join('; '));
       client.release();
       return result;
     } catch (error) {

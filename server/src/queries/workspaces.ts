@@ -71,12 +71,11 @@ export async function listWorkspaceIds(pool: Queryable): Promise<string[]> {
   return rows.map((row) => row.id);
 }
 
-/** Delivered on commit. */
-export async function notifyChange(transaction: Transaction): Promise<void> {
-  await transaction.query('SELECT pg_notify($1, $2)', [CHANGE_CHANNEL, transaction.workspaceId]);
+export function notifyChange(transaction: Transaction): void {
+  transaction.notifyAfterCommit(CHANGE_CHANNEL, transaction.workspaceId);
 }
 
-/** Closes the member's event streams on commit. */
-export async function notifyAccessRevoked(transaction: Transaction, uid: string): Promise<void> {
-  await transaction.query('SELECT pg_notify($1, $2)', [CHANGE_CHANNEL, `${transaction.workspaceId}/${uid}`]);
+/** Closes the member's event streams. */
+export function notifyAccessRevoked(transaction: Transaction, uid: string): void {
+  transaction.notifyAfterCommit(CHANGE_CHANNEL, `${transaction.workspaceId}/${uid}`);
 }

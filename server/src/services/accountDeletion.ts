@@ -80,7 +80,7 @@ export async function deleteWorkspace(dependencies: Dependencies, identity: Iden
   await writeAsMember(dependencies, identity, async (transaction, { member }) => {
     requireAdmin(member);
     const { members } = await getSettings(transaction);
-    for (const { uid } of members) await notifyAccessRevoked(transaction, uid);
+    for (const { uid } of members) notifyAccessRevoked(transaction, uid);
     await deleteWorkspaceRows(transaction);
     await enqueueTasks(transaction, 'delete_workspace_media', [{ payload: { workspaceId: transaction.workspaceId } }]);
   });

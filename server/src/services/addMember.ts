@@ -25,6 +25,6 @@ export async function addMember(
     rethrowEmailConflict,
   );
   await savePasswordHash(transaction, member.uid, passwordHash);
-  await notifyChange(transaction);
+  notifyChange(transaction);
   return member;
 }

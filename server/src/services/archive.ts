@@ -52,7 +52,7 @@ function archiveBatch(dependencies: Dependencies, workspaceId: string, now: stri
     const source = { operationId: randomUUID(), uid: null, timestamp: now };
     const archivedVehicles = vehicles.map((vehicle) => archiveVehicle(vehicle, source));
     await saveVehicles(transaction, vehicles, archivedVehicles);
-    await notifyChange(transaction);
+    notifyChange(transaction);
     return vehicles.length;
   });
 }

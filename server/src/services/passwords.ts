@@ -20,7 +20,7 @@ import { readAsMember, writeAsMember } from './transactions';
 export async function revokeAccess(transaction: Transaction, uid: string, retainedSessionId?: string): Promise<void> {
   await revokeMemberCodes(transaction, uid);
   await deleteMemberSessions(transaction, uid, retainedSessionId);
-  await notifyAccessRevoked(transaction, uid);
+  notifyAccessRevoked(transaction, uid);
 }
 
 /** A mismatch is 403, because the app answers a 401 by refreshing its tokens and repeating the request. */

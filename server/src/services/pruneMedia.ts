@@ -23,7 +23,7 @@ async function deleteOrphanedRecords(transaction: VersionedTransaction, cutoff: 
     vehicles,
     vehicles.map((vehicle) => ({ ...vehicle, media: vehicle.media.filter(({ id }) => !orphanIds.has(id)) })),
   );
-  await notifyChange(transaction);
+  notifyChange(transaction);
 }
 
 async function deleteStrayFiles({ database, mediaStorage }: Dependencies, workspaceId: string, cutoff: Date) {

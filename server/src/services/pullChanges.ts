@@ -41,7 +41,7 @@ async function listClockEntries(
 /** A change makes every phone of a workspace pull at once. Snapshots of one version are equal, so they share results. */
 function shareQueries({ caches }: Dependencies, transaction: Transaction, { epoch, version }: SyncHead): Transaction {
   return {
-    workspaceId: transaction.workspaceId,
+    ...transaction,
     query(text, values) {
       const key = JSON.stringify([transaction.workspaceId, epoch, version, values]) + text;
       const result = caches.pullQueries.get(key) ?? transaction.query(text, values);

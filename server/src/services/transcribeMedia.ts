@@ -43,7 +43,7 @@ async function updateDamageItems(transaction: VersionedTransaction, media: Media
   );
   if (isDeepStrictEqual(damageItems, vehicle.damageItems)) return;
   await saveVehicles(transaction, [vehicle], [{ ...vehicle, damageItems }]);
-  await notifyChange(transaction);
+  notifyChange(transaction);
 }
 
 export async function requestTranscription(transaction: VersionedTransaction, media: Media): Promise<void> {
@@ -88,7 +88,7 @@ async function runAttempt(
     await finishTranscription(transaction, mediaId, result);
     await updateDamageItems(transaction, media);
     // Wakes the waiting request even when no damage item holds the recording.
-    await notifyChange(transaction);
+    notifyChange(transaction);
   });
 }
 

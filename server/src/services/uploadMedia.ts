@@ -38,7 +38,7 @@ async function saveUpload(dependencies: Dependencies, identity: Identity, fields
     const storageKey = `${transaction.workspaceId}/${fields.id}`;
     const media = { ...fields, ...details, storageKey, uploaded: true, createdAt: now };
     await saveVehicles(transaction, [vehicle], [{ ...vehicle, media: [...vehicle.media, media] }]);
-    await notifyChange(transaction);
+    notifyChange(transaction);
     await mediaStorage.saveFile(storageKey, path);
     if (thumbnailPath) await mediaStorage.saveFile(getThumbnailKey(storageKey), thumbnailPath);
     return media;

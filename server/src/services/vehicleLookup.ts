@@ -88,6 +88,6 @@ export async function completePendingLookup(
     // A registration corrected during the request has enqueued its own look-up.
     if (vehicle?.registration !== pendingVehicle.registration) return;
     await saveVehicles(transaction, [vehicle], [applyLookupResult(vehicle, lookup)]);
-    await notifyChange(transaction);
+    notifyChange(transaction);
   });
 }

@@ -25,7 +25,7 @@ export function changeTrial(
   return writeAsSystem(dependencies, workspaceId, async (transaction, { workspace }) => {
     const changedWorkspace = { ...workspace, ...getChange(workspace) };
     await updateTrial(transaction, changedWorkspace);
-    await notifyChange(transaction);
+    notifyChange(transaction);
     return changedWorkspace;
   });
 }
@@ -36,7 +36,7 @@ export async function rotateSyncEpochs(dependencies: Dependencies): Promise<numb
   for (const workspaceId of workspaceIds) {
     await writeAsSystem(dependencies, workspaceId, async (transaction) => {
       await rotateEpoch(transaction);
-      await notifyChange(transaction);
+      notifyChange(transaction);
     });
   }
   return workspaceIds.length;

@@ -90,6 +90,6 @@ export async function saveState(
   await Promise.all([
     saveVehicles(transaction, previousVehicles, vehicles),
     upsertRecords(transaction, CLOCK_ENTRIES_TABLE, clockEntries),
-    notifyChange(transaction),
   ]);
+  notifyChange(transaction);
 }
