@@ -73,7 +73,7 @@ test('photo and video without signal', async ({ page, context, dealership }) => 
 
   await page.route(/\/media$/, (route) => route.fulfill({ status: 413 }));
   await context.setOffline(false);
-  await getText(page, 'Some changes need you').waitFor();
+  await getText(page, 'Some changes were not sent').waitFor();
   await captureScreen(page, 'damage-sync-refused');
 });
 
