@@ -19,10 +19,10 @@ export async function openInbox(durableStorage: JsonStorage, uid: string) {
   const storage = durableStorage.createScope('inbox');
   const storedState = Object.fromEntries(await storage.readAll());
   const store = createStore<InboxState>(() => ({ ...DEFAULT_STATE, ...storedState }));
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   function updateState(getChanges: (state: InboxState) => Partial<InboxState>): Promise<void> {
-    return enqueue(() => {
+    return enqueueTask(() => {
       const changes = getChanges(store.getState());
       store.setState(changes);
       return storage.write(Object.entries(changes));
