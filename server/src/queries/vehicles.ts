@@ -144,7 +144,7 @@ function hasChangedFields(previous: Vehicle | undefined, vehicle: Vehicle): bool
   return fields.some((field) => field !== 'updatedAt' && vehicle[field] !== previous?.[field]);
 }
 
-/** For vehicles of which only the children changed. It costs a third of an upsert. */
+/** For vehicles of which only the children changed. It avoids sending and parsing their fields. */
 async function updateVehicleVersions(transaction: VersionedTransaction, vehicles: readonly Vehicle[]): Promise<void> {
   if (vehicles.length === 0) return;
   await transaction.query(
