@@ -3,9 +3,16 @@ import { StyleSheet } from 'react-native';
 import { AppText, Field, IconButton, Row } from '@/components/ui';
 import { reviewStrings } from '@/i18n/damage';
 
-export function PanelCountField({ value, onChange }: { value: number; onChange: (panelCount: number) => void }) {
+interface PanelCountFieldProps {
+  label?: string;
+  hint?: string;
+  value: number;
+  onChange: (panelCount: number) => void;
+}
+
+export function PanelCountField({ label = reviewStrings.panels, hint, value, onChange }: PanelCountFieldProps) {
   return (
-    <Field label={reviewStrings.panels}>
+    <Field label={label} hint={hint}>
       <Row gap="xs" style={styles.stepper}>
         <IconButton
           icon="remove"
