@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { captureStrings } from '@/i18n/damage';
 import type { CaptureTarget } from '@/types/media';
 import { CaptureButton } from './CaptureButton';
-import { CaptureLayout, useIsShortWindow } from './CaptureLayout';
+import { CaptureLayout } from './CaptureLayout';
 import { PermissionNotice } from './PermissionNotice';
 
 const VIEWFINDER_PATH =

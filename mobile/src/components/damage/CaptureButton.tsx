@@ -2,8 +2,8 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText, Icon, Touchable } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
-import { useIsShortWindow } from './CaptureLayout';
 
 interface CaptureButtonProps {
   icon: IconName;

@@ -1,16 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText, Card, Column } from '@/components/ui';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { captureStrings } from '@/i18n/damage';
 
-const SHORT_WINDOW_HEIGHT = 720;
 /** Taller instructions, as with large text, go below the controls so that the capture button stays in view. */
 const MAX_LEADING_HINT_HEIGHT = 170;
-
-/** On a short window everything shrinks, so that the capture button needs no scrolling. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
-}
 
 /** A mode's instructions, with its controls spread over the remaining height. */
 export function CaptureLayout({ mode, children }: { mode: keyof typeof captureStrings.modes; children: ReactNode }) {

@@ -4,9 +4,9 @@ import { AppText, Column, Row } from '@/components/ui';
 import { MAX_VOICE_SECONDS } from '@/constants/capture';
 import { RADIUS } from '@/constants/theme';
 import type { VoiceRecorder } from '@/device/capture/types';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { formatTimer } from '@/lib/time';
-import { useIsShortWindow } from './CaptureLayout';
 
 const SAMPLE_INTERVAL_MS = 100;
 const BAR_COUNT = 36;
