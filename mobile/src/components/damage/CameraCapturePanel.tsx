@@ -3,6 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { Icon } from '@/components/ui';
 import type { CameraMode } from '@/device/capture/types';
 import { useCameraCapture } from '@/hooks/damage/useCameraCapture';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTheme } from '@/hooks/useTheme';
 import { captureStrings } from '@/i18n/damage';
 import type { CaptureTarget } from '@/types/media';
