@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { AccessibilityInfo } from 'react-native';
@@ -8,6 +7,7 @@ import { notificationAdapters } from './notifications';
 import { sharingAdapters } from './sharing';
 import { documentAdapters } from './documents';
 import { DateTimePicker } from './DateTimePicker';
+import { keyValueStorage } from './keyValueStorage';
 import { lifecycle } from './lifecycle';
 import { createNetwork } from './createNetwork';
 import { playHaptic } from './playHaptic';
@@ -17,7 +17,7 @@ import type { Adapters } from './types';
 export function createDeviceAdapters(): Adapters {
   return {
     network: createNetwork(process.env.EXPO_PUBLIC_API_URL),
-    keyValueStorage: AsyncStorage,
+    keyValueStorage,
     secureStorage,
     lifecycle,
     createId: randomUUID,
