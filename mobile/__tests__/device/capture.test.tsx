@@ -92,6 +92,24 @@ describe('camera', () => {
     expect(original.exists).toBe(false);
   });
 
+  describe('when the re-encoded photo cannot be written', () => {
+    let original;
+    beforeEach(async () => {
+      original = createFile(Paths.cache, 'original.jpg');
+      mockCameraAsset({ type: 'image', uri: original.uri, width: 4032, height: 3024 });
+      image.saveAsync.mockRejectedValueOnce(new Error('no space left on device'));
+      await expect(camera.capture('photo')).rejects.toThrow('no space left on device');
+    });
+
+    it('releases both bitmaps', () => {
+      expect([context.release.mock.calls.length, image.release.mock.calls.length]).toEqual([1, 1]);
+    });
+
+    it('deletes the full-size original', () => {
+      expect(original.exists).toBe(false);
+    });
+  });
+
   it('limits a video to one minute', async () => {
     mockCameraAsset({ type: 'video', uri: 'file:///cache/clip.mp4' });
 

@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchCameraAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { MAX_PHOTO_EDGE_PIXELS, MAX_VIDEO_SECONDS, PHOTO_QUALITY } from '@/constants/capture';
 import { deleteIfPresent } from '../deleteIfPresent';
@@ -7,15 +7,19 @@ import type { Camera, CapturedFile } from './types';
 
 async function compressPhoto({ uri, width, height }: ImagePickerAsset): Promise<CapturedFile> {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS)
-    context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-  // Both hold a decoded bitmap, which would otherwise stay in memory until garbage collection.
-  context.release();
-  image.release();
-  deleteIfPresent(new File(uri));
-  return { kind: 'photo', uri: result.uri, contentType: 'image/jpeg', extension: '.jpg' };
+  let image: ImageRef | undefined;
+  try {
+    if (Math.max(width, height) > MAX_PHOTO_EDGE_PIXELS)
+      context.resize(width >= height ? { width: MAX_PHOTO_EDGE_PIXELS } : { height: MAX_PHOTO_EDGE_PIXELS });
+    image = await context.renderAsync();
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+    return { kind: 'photo', uri: result.uri, contentType: 'image/jpeg', extension: '.jpg' };
+  } finally {
+    // Both hold a decoded bitmap, which would otherwise stay in memory until garbage collection.
+    context.release();
+    image?.release();
+    deleteIfPresent(new File(uri));
+  }
 }
 
 function describeVideo({ uri, duration }: ImagePickerAsset): CapturedFile {
