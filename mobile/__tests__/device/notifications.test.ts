@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -17,6 +18,13 @@ const { notifications } = notificationAdapters;
 const TARGET = { path: '/approvals', itemId: 'approval/1' };
 const listener = jest.fn();
 const buildResponse = (data) => ({ notification: { request: { content: { data } } } });
+
+function mockLaunchTap() {
+  ExpoNotifications.getLastNotificationResponse.mockReturnValue(buildResponse(TARGET));
+  ExpoNotifications.clearLastNotificationResponse.mockImplementation(() =>
+    ExpoNotifications.getLastNotificationResponse.mockReturnValue(null),
+  );
+}
 
 beforeEach(() => jest.resetAllMocks());
 
@@ -46,10 +54,7 @@ it('shows a notification at once, carrying its target', async () => {
 });
 
 it('reports the tap that launched the app to the first subscriber only', () => {
-  ExpoNotifications.getLastNotificationResponse.mockReturnValue(buildResponse(TARGET));
-  ExpoNotifications.clearLastNotificationResponse.mockImplementation(() =>
-    ExpoNotifications.getLastNotificationResponse.mockReturnValue(null),
-  );
+  mockLaunchTap();
 
   notifications.subscribeToTaps(listener);
   notifications.subscribeToTaps(listener);
@@ -65,4 +70,19 @@ it('reports later taps that carry a target', () => {
   emitResponse(buildResponse(TARGET));
 
   expect(listener.mock.calls).toEqual([[TARGET]]);
+});
+
+it('removes delivered notifications when cleared', async () => {
+  await notifications.clearAll();
+
+  expect(ExpoNotifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+it('discards an unreported tap when cleared', async () => {
+  mockLaunchTap();
+
+  await notifications.clearAll();
+  notifications.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
 });

@@ -62,10 +62,11 @@ export function createServices(adapters: Adapters) {
   }
 
   async function signOut(): Promise<void> {
-    const { refreshToken } = await readTokens(secureStorage);
+    // Android's keystore can fail to decrypt a token permanently, and only a new sign-in replaces it.
+    const tokens = await readTokens(secureStorage).catch(() => null);
     await closeSession(false);
     // Signing out works offline: the tokens are already deleted, and an unrevoked one expires on the server.
-    void Promise.allSettled([logOut(http, refreshToken)]);
+    if (tokens) void Promise.allSettled([logOut(http, tokens.refreshToken)]);
   }
 
   return {

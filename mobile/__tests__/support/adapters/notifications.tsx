@@ -9,6 +9,7 @@ export function createNotificationAdapters() {
     hasPermission: async () => notifications.isGranted,
     requestPermission: async () => (notifications.isGranted = notifications.promptResult),
     showNotification: async (notification) => void notifications.shownNotifications.push(notification),
+    clearAll: async () => void Object.assign(notifications, { shownNotifications: [], launchTarget: null }),
     subscribeToTaps(listener) {
       if (notifications.launchTarget) listener(notifications.launchTarget);
       notifications.launchTarget = null;

@@ -2,6 +2,7 @@ import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
   clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   requestPermissionsAsync,
@@ -36,6 +37,11 @@ const notifications: Notifications = {
       content: { title, body, data: target, sound: true },
       trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
     });
+  },
+
+  async clearAll() {
+    clearLastNotificationResponse();
+    await dismissAllNotificationsAsync();
   },
 
   subscribeToTaps(listener) {
