@@ -28,6 +28,20 @@ test('one tap shows what is on hold, and why', async ({ page, dealership }) => {
   await expect(getButton(page, /^AB12 CDE Parts · Wing mirror/)).toBeInViewport();
 });
 
+test('a job list has columns on a tablet', async ({ page, dealership }) => {
+  await dealership.checkIn({ processes: ['MOT', 'Valet'] });
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await signIn(page, dealership.admin);
+  const getTop = async (name) => (await getButton(page, name).boundingBox())?.y;
+
+  await selectTab(page, /^Jobs/);
+  await selectTab(page, /^To do/);
+
+  await expect
+    .poll(async () => (await getTop(/^AB12 CDE.*MOT test/)) - (await getTop(/^AB12 CDE.*Full valet/)))
+    .toBe(0);
+});
+
 test('the board has columns on a tablet', async ({ page, dealership }) => {
   await page.setViewportSize({ width: 1024, height: 768 });
   await signIn(page, dealership.admin);

@@ -17,25 +17,25 @@ async function openJob(page, account, job) {
 test('board and approval screens', async ({ page, signInToDemo }) => {
   await signInToDemo('manager');
   await selectTab(page, 'Approvals');
-  await captureScreen(page, 'jobs-approvals');
+  await captureScreen(page, 'jobs-approvals', { includesTablet: true });
   await selectTab(page, /^Jobs/);
   await captureScreen(page, 'jobs-board', { includesTablet: true });
   await pressButton(page, /^Workshop/);
-  await captureScreen(page, 'jobs-process');
+  await captureScreen(page, 'jobs-process', { includesTablet: true });
   await pressButton(page, 'Back');
   await selectTab(page, /^Waiting/);
-  await captureScreen(page, 'jobs-waiting');
+  await captureScreen(page, 'jobs-waiting', { includesTablet: true });
   await selectTab(page, /^To do/);
   await captureScreen(page, 'jobs-to-do', { includesTablet: true });
   await page.goto('/holds');
   await page.getByRole('heading', { name: 'On hold' }).waitFor();
-  await captureScreen(page, 'jobs-holds');
+  await captureScreen(page, 'jobs-holds', { includesTablet: true });
 });
 
 test('job screens', async ({ page, signInToDemo }) => {
   await signInToDemo('bodyTechnician');
   await selectTab(page, 'My jobs');
-  await captureScreen(page, 'jobs-mine');
+  await captureScreen(page, 'jobs-mine', { includesTablet: true });
   await getButton(page, /about/i).first().click();
   await captureScreen(page, 'jobs-detail');
 });
@@ -86,7 +86,7 @@ test('a running job with a long title, and a failed test', async ({ page, dealer
   await pressButton(page, 'Clock in and start');
   await captureScreen(page, 'jobs-running-long-title');
   await pressButton(page, 'Start: MOT test');
-  await captureScreen(page, 'jobs-running');
+  await captureScreen(page, 'jobs-running', { includesTablet: true });
   await pressButton(page, 'Complete');
   await captureScreen(page, 'jobs-test-result');
   await pressButton(page, 'Fail');

@@ -53,7 +53,7 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const reworkReason = job.sourceJobId !== null && job.note;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Row gap="md" isWrapping>
         <Column gap="none" style={styles.content}>
           <Touchable onPress={() => router.navigate(getJobPath(job))} style={styles.summary}>
@@ -83,6 +83,7 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
 });
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   // Takes nearly all spare width, so the button grows only when it wraps to its own line.
   content: { flexGrow: 100, flexBasis: '58%' },
   summary: { gap: SPACING.xs + 2 },

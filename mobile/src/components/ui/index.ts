@@ -3,6 +3,7 @@ export * from './Badge';
 export * from './Banner';
 export * from './Button';
 export * from './Card';
+export * from './CardGrid';
 export * from './CardList';
 export * from './Chip';
 export * from './ChipField';

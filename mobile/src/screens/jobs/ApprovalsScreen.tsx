@@ -2,7 +2,7 @@ import { ApprovalCard } from '@/components/jobs/ApprovalCard';
 import { CardShiftContext } from '@/components/jobs/CardButton';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { CardList, EmptyState } from '@/components/ui';
+import { CardGrid, EmptyState } from '@/components/ui';
 import { useApprovalQueue } from '@/hooks/jobs/useApprovalQueue';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { approvalStrings } from '@/i18n/jobs';
@@ -17,9 +17,9 @@ function Approvals() {
       : approvalStrings.formatCarsToCheck(vehicles.length);
 
   return (
-    <TabScreen isScrollable={false} title={approvalStrings.title} overline={summary}>
+    <TabScreen isWide isScrollable={false} title={approvalStrings.title} overline={summary}>
       <CardShiftContext value={isInert}>
-        <CardList
+        <CardGrid
           data={vehicles}
           renderItem={({ item }) => <ApprovalCard vehicle={item} />}
           keyExtractor={(vehicle) => vehicle.id}

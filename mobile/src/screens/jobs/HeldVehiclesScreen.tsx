@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import { HeldVehicleRow } from '@/components/jobs/HeldVehicleRow';
 import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { Card, CardList, EmptyState } from '@/components/ui';
+import { Card, CardGrid, EmptyState } from '@/components/ui';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { holdStrings } from '@/i18n/holds';
 import { boardStrings } from '@/i18n/jobs';
@@ -15,11 +16,11 @@ export function HeldVehiclesScreen() {
   const heldVehicles = useMemo(() => listHeldVehicles(vehicles), [vehicles]);
   return (
     <RoleGate minimumRole="manager">
-      <StackScreen isScrollable={false} title={holdStrings.onHold} header={<SyncBanner />}>
-        <CardList
+      <StackScreen isWide isScrollable={false} title={holdStrings.onHold} header={<SyncBanner />}>
+        <CardGrid
           data={heldVehicles}
           renderItem={({ item }) => (
-            <Card>
+            <Card style={styles.card}>
               <HeldVehicleRow {...item} />
             </Card>
           )}
@@ -33,3 +34,5 @@ export function HeldVehiclesScreen() {
     </RoleGate>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -6,7 +6,7 @@ import { CurrentJob } from '@/components/jobs/CurrentJob';
 import { EmptyJobList } from '@/components/jobs/EmptyJobList';
 import { JobCard } from '@/components/jobs/JobCard';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { CardList, SegmentedControl } from '@/components/ui';
+import { CardGrid, SegmentedControl } from '@/components/ui';
 import { useRunningJob, useShiftLabel } from '@/hooks/clock/useClock';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { useToday } from '@/hooks/useNow';
@@ -57,7 +57,7 @@ export function JobsScreen() {
   return (
     <TabScreen isScrollable={false} isWide={isManager} {...heading}>
       <CardShiftContext value={isInert}>
-        <CardList
+        <CardGrid
           data={view === 'board' ? [] : stages[view]}
           renderItem={({ item }) => <JobCard {...item} />}
           keyExtractor={({ job }) => job.id}

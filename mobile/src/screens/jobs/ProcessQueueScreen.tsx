@@ -5,7 +5,7 @@ import { SiteFilterChip } from '@/components/jobs/SiteFilterChip';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { CardList, EmptyState, SegmentedControl } from '@/components/ui';
+import { CardGrid, EmptyState, SegmentedControl } from '@/components/ui';
 import { ProcessGate } from '@/components/workflow/ProcessGate';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
 import { boardStrings } from '@/i18n/jobs';
@@ -21,8 +21,8 @@ function ProcessQueue({ process }: { process: Process }) {
   }));
 
   return (
-    <StackScreen isScrollable={false} title={process.name} header={<SyncBanner />}>
-      <CardList
+    <StackScreen isWide isScrollable={false} title={process.name} header={<SyncBanner />}>
+      <CardGrid
         data={queues[state]}
         renderItem={({ item }) => <ProcessVehicleCard vehicle={item} processId={process.id} />}
         keyExtractor={({ id }) => id}
