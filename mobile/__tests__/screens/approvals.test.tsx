@@ -37,7 +37,7 @@ it('opens one job of several', async () => {
 it('rejects with a reason', async () => {
   await renderApprovals();
 
-  await press('button', 'Reject');
+  await press('button', 'Reject 2');
   await press('radio', 'Not needed');
   await press('button', 'Reject 2 jobs');
 
@@ -47,7 +47,7 @@ it('rejects with a reason', async () => {
 it('refuses a rejection without a reason', async () => {
   await renderApprovals();
 
-  await press('button', 'Reject');
+  await press('button', 'Reject 2');
   await press('button', 'Reject 2 jobs');
 
   expect(screen.getByText('Choose or type a reason')).toBeOnTheScreen();

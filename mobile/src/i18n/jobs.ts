@@ -170,6 +170,7 @@ export const approvalStrings = {
   formatApproveSelection: (count: number, total: string) => `Approve ${count} · ${total}`,
   formatApproved: (count: number) => `${formatCount(count, 'job')} approved`,
   reject: 'Reject',
+  formatRejectSelection: (count: number) => `Reject ${count}`,
   formatReject: (count: number) => (count === 1 ? 'Reject job' : `Reject ${count} jobs`),
   formatRejected: (count: number) => `${formatCount(count, 'job')} rejected`,
   rejectReasons: ['Too expensive', 'Not needed', 'Get another quote', 'Going to trade'],

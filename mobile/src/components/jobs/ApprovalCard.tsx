@@ -26,10 +26,11 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   const { approveJobs, openRejectSheet } = useApprovalActions(selectedJobs);
   const isDisabled = selectedJobs.length === 0;
   const buttonProps = { isFlexible: true, size: 'standard', isDisabled } as const;
-  const approveLabel =
-    hasChoice && !isDisabled
-      ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
-      : approvalStrings.approve;
+  const showsCount = hasChoice && !isDisabled;
+  const rejectLabel = showsCount ? approvalStrings.formatRejectSelection(selectedJobs.length) : approvalStrings.reject;
+  const approveLabel = showsCount
+    ? approvalStrings.formatApproveSelection(selectedJobs.length, formatEstimateTotal(selectedJobs))
+    : approvalStrings.approve;
 
   return (
     <Card style={styles.card}>
@@ -50,7 +51,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
       </Column>
       {jobs.length > 0 && !isReadOnly && (
         <Row isWrapping>
-          <CardButton {...buttonProps} variant="secondary" label={approvalStrings.reject} onPress={openRejectSheet} />
+          <CardButton {...buttonProps} variant="secondary" label={rejectLabel} onPress={openRejectSheet} />
           <CardButton
             {...buttonProps}
             icon={hasChoice ? undefined : 'check'}
@@ -64,4 +65,4 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   );
 });
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, paddingTop: SPACING.sm } });
