@@ -112,7 +112,7 @@ test.describe('long names and large amounts', () => {
 });
 
 test('offline with an unsent change', async ({ page, dealership }) => {
-  const { runningJob } = await createWork(dealership, {});
+  const { vehicle, runningJob } = await createWork(dealership, {});
   await signIn(page, dealership.admin);
   await page.route(/\/(sync\/|events|auth\/|exports\/)/, (route) => route.abort());
   await selectTab(page, 'Clock');
@@ -125,6 +125,13 @@ test('offline with an unsent change', async ({ page, dealership }) => {
   await capturePath(page, `/processes/${runningJob.processId}`, /1 change/, 'work-offline-process');
   await capturePath(page, '/holds', /1 change/, 'work-offline-holds');
   await capturePath(page, getJobPath(runningJob), /1 change/, 'work-offline-job');
+  await setPosition(page);
+  await capturePath(page, `/vehicles/${vehicle.id}/find`, /1 change/, 'work-offline-find');
+  await capturePath(page, `/vehicles/${vehicle.id}/park`, /1 change/, 'work-offline-park');
+  await page.goto('/');
+  await pressButton(page, 'Show map');
+  await getText(page, /1 change/).waitFor();
+  await captureScreen(page, 'work-offline-lot');
   await page.goto('/settings/export');
   await pressButton(page, /^Timesheets/);
   await getText(page, /^Not exported/).waitFor();

@@ -17,6 +17,18 @@ async function openScreen({ parking = PARKING, adapters = {} } = {}) {
   return services.adapters.location;
 }
 
+it('shows the offline banner', async () => {
+  const dealership = createTestDealership();
+  const { connection, returnToForeground } = await renderApp(dealership, {
+    url: `/vehicles/${dealership.checkIn().id}/find`,
+  });
+
+  connection.isOnline = false;
+  await returnToForeground();
+
+  expect(screen.getByRole('button', { name: /^Offline/ })).toBeOnTheScreen();
+});
+
 it('gives a compass bearing while there is no heading', async () => {
   const location = await openScreen();
 

@@ -31,6 +31,15 @@ it('opens Find vehicle instead in a read-only workspace', async () => {
   expect(screen).toHavePathname(`/vehicles/${vehicle.id}/find`);
 });
 
+it('shows the offline banner', async () => {
+  const { connection, returnToForeground } = await openScreen();
+
+  connection.isOnline = false;
+  await returnToForeground();
+
+  expect(screen.getByRole('button', { name: /^Offline/ })).toBeOnTheScreen();
+});
+
 describe('permission', () => {
   it('starts searching after the user accepts the first prompt', async () => {
     await openScreen('undetermined');

@@ -5,6 +5,7 @@ import { ParkingDetails } from '@/components/parking/ParkingDetails';
 import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
 import { VehicleMap } from '@/components/parking/VehicleMap';
 import { VehicleGate } from '@/components/shell/VehicleGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, EmptyState } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { useIsReadOnly } from '@/hooks/useNow';
@@ -41,7 +42,7 @@ function FindVehicle({ vehicle }: { vehicle: Vehicle }) {
   );
 
   return (
-    <VehicleScreenFrame vehicle={vehicle} title={findStrings.title} footer={footer}>
+    <VehicleScreenFrame vehicle={vehicle} title={findStrings.title} header={<SyncBanner />} footer={footer}>
       {!fix && (
         <EmptyState
           icon="parking"

@@ -6,6 +6,7 @@ import { PositionStatusCard } from '@/components/parking/PositionStatusCard';
 import { RecentBayNotes } from '@/components/parking/RecentBayNotes';
 import { VehicleMap } from '@/components/parking/VehicleMap';
 import { VehicleGate } from '@/components/shell/VehicleGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, IconButton, TextField } from '@/components/ui';
 import { VehicleScreenFrame } from '@/components/vehicles/VehicleScreenFrame';
 import { SPACING } from '@/constants/theme';
@@ -25,7 +26,7 @@ function RecordParking({ vehicle }: { vehicle: Vehicle }) {
   );
 
   return (
-    <VehicleScreenFrame vehicle={vehicle} title={parkingStrings.title} footer={footer}>
+    <VehicleScreenFrame vehicle={vehicle} title={parkingStrings.title} header={<SyncBanner />} footer={footer}>
       {pin ? (
         <>
           <VehicleMap coordinate={pin} accuracyM={pin.accuracyM} onMovePin={setPlacedCoordinate}>
