@@ -111,7 +111,7 @@ test('acceptance check 10: a job needs a clock-in and records two minutes', asyn
   await expect.poll(async () => (await dealership.admin.pull()).vehicles[0].timeEntries).toHaveLength(1);
 
   await advanceClocks(2 * 60_000);
-  await expect(page.getByRole('timer')).toHaveText(/^2:/);
+  await expect(page.getByRole('timer')).toHaveText(/^2m/);
   await pressButton(page, 'Complete');
 
   await expect(getText(page, 'AB12 CDE is ready')).toBeVisible();

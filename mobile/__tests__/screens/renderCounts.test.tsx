@@ -88,8 +88,9 @@ it('re-renders only the timer on a tick', async () => {
 
   await advanceTime(1000);
 
-  expect(AppText.mock.calls.map(([props]) => props.children)).toEqual([
-    expect.stringMatching(/^0:0\d$/),
+  expect(AppText.mock.calls.flatMap(([props]) => props.children).filter((child) => typeof child === 'string')).toEqual([
+    '0m',
+    expect.stringMatching(/^ 0\ds$/),
     expect.stringMatching(/^of /),
   ]);
 });

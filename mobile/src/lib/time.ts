@@ -1,6 +1,6 @@
 import { getCalendarDate, getElapsedMs, getWallClockTime } from '@prepline/domain';
 import { format, parseISO } from 'date-fns';
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { commonStrings, formatCount } from '@/i18n/common';
 
 /** Formats a `YYYY-MM-DD` calendar date, by default as "14 Mar 2027". */
@@ -34,7 +34,13 @@ export function formatDuration(durationMs: number): string {
   return formatMinutes(Math.round(durationMs / millisecondsInMinute));
 }
 
-/** "42:10" or "1:02:05" */
+/** A running job's time as ["1h 02m", "05s"]. Without units, "29:22" reads as hours and minutes. */
+export function formatElapsedParts(durationMs: number): [minutes: string, seconds: string] {
+  const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
+  return [formatMinutes(Math.floor(totalSeconds / 60)), `${String(totalSeconds % 60).padStart(2, '0')}s`];
+}
+
+/** A recording's length: "0:42" or "1:02:05" */
 export function formatTimer(durationMs: number): string {
   const totalSeconds = Math.max(0, Math.floor(durationMs / 1000));
   const hours = Math.floor(totalSeconds / 3600);
@@ -43,15 +49,15 @@ export function formatTimer(durationMs: number): string {
   return hours === 0 ? `${minutes}:${seconds}` : `${hours}:${String(minutes).padStart(2, '0')}:${seconds}`;
 }
 
-/** "35 min", "2 h" or "3 days" */
+/** "35m", "2h" or "3 days" */
 export function formatAge(timestamp: string, now: string): string {
   const ageMs = getElapsedMs(timestamp, now);
-  if (ageMs < millisecondsInHour) return `${Math.max(1, Math.floor(ageMs / millisecondsInMinute))} min`;
-  if (ageMs < millisecondsInDay) return `${Math.floor(ageMs / millisecondsInHour)} h`;
+  if (ageMs < millisecondsInHour) return formatMinutes(Math.max(1, Math.floor(ageMs / millisecondsInMinute)));
+  if (ageMs < millisecondsInDay) return formatMinutes(Math.floor(ageMs / millisecondsInHour) * minutesInHour);
   return formatCount(Math.floor(ageMs / millisecondsInDay), 'day');
 }
 
-/** "just now" or "25 min ago" */
+/** "just now" or "25m ago" */
 export function formatTimeAgo(timestamp: string, now: string): string {
   return getElapsedMs(timestamp, now) < millisecondsInMinute
     ? commonStrings.justNow

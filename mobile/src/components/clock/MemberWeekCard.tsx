@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, Column, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -22,8 +21,14 @@ function DayCell({ day, isFlagged }: { day: DaySummary; isFlagged: boolean }) {
       <AppText variant="micro" tone={isEmpty ? 'secondary' : tone}>
         {formatDate(day.date, 'EEEEE')}
       </AppText>
-      <AppText variant="captionStrong" tone={isEmpty ? 'secondary' : tone} numberOfLines={1} adjustsFontSizeToFit>
-        {day.clockedMs > 0 ? (day.clockedMs / millisecondsInHour).toFixed(1) : '–'}
+      <AppText
+        variant="captionStrong"
+        tone={isEmpty ? 'secondary' : tone}
+        isCentred
+        numberOfLines={2}
+        adjustsFontSizeToFit
+      >
+        {day.clockedMs > 0 ? formatDuration(day.clockedMs).replace(' ', '\n') : '–'}
       </AppText>
     </Column>
   );
@@ -58,7 +63,7 @@ export function MemberWeekCard({ timesheet: { member, records, flaggedRecords },
         {hasRecords && <AppText variant="subheading">{formatDuration(week.clockedMs)}</AppText>}
       </Row>
       {hasRecords && (
-        <Row gap="xs" aria-hidden>
+        <Row gap="xs" align="stretch" aria-hidden>
           {week.days.map((day) => (
             <DayCell key={day.date} day={day} isFlagged={isDayFlagged(day)} />
           ))}

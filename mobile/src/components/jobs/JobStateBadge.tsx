@@ -5,7 +5,7 @@ import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getDisplayState } from '@/lib/jobs/jobText';
 import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
-import { formatTimer } from '@/lib/time';
+import { formatElapsedParts } from '@/lib/time';
 
 const STATE_STYLES = {
   planned: { tone: 'neutral', icon: 'prepPlan' },
@@ -24,6 +24,6 @@ export function JobStateBadge({ vehicle, job }: VehicleJob) {
   const state = getDisplayState(vehicle, job);
   const isRunning = state === 'in_progress';
   const now = useNow(isRunning ? 1000 : null);
-  const timer = isRunning ? ` ${formatTimer(sumWorkedMs(listJobTimeEntries(vehicle, job), now))}` : '';
+  const timer = isRunning ? ` ${formatElapsedParts(sumWorkedMs(listJobTimeEntries(vehicle, job), now)).join(' ')}` : '';
   return <Badge {...STATE_STYLES[state]} label={jobStrings.states[state] + timer} />;
 }

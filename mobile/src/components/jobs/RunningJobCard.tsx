@@ -14,17 +14,19 @@ import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
 import { formatVehicleAppearance } from '@/lib/parking/parkingText';
-import { formatMinutes, formatTimer } from '@/lib/time';
+import { formatElapsedParts, formatMinutes } from '@/lib/time';
 
 function LiveTimer({ vehicle, job }: VehicleJob) {
   const theme = useTheme();
   const workedMs = sumWorkedMs(listJobTimeEntries(vehicle, job), useNow(1000));
+  const [minutes, seconds] = formatElapsedParts(workedMs);
   const hasAllowance = job.labourMinutes > 0;
   return (
     <Column gap="sm">
       <Row align="baseline" isWrapping>
         <AppText variant="display" tone="onFill" role="timer">
-          {formatTimer(workedMs)}
+          {minutes}
+          <AppText variant="heading" tone="onFill">{` ${seconds}`}</AppText>
         </AppText>
         {hasAllowance && (
           <AppText tone="onFill">{jobStrings.formatAllowance(formatMinutes(job.labourMinutes))}</AppText>

@@ -1,0 +1,18 @@
+import { formatAge, formatElapsedParts } from '@/lib/time';
+
+it.each([
+  ['2027-01-07T11:59:50Z', '1m'],
+  ['2027-01-07T11:25:00Z', '35m'],
+  ['2027-01-06T20:20:00Z', '15h'],
+  ['2027-01-04T09:00:00Z', '3 days'],
+])('formats the age of %s at noon on 7 January as %s', (timestamp, expected) => {
+  expect(formatAge(timestamp, '2027-01-07T12:00:00Z')).toBe(expected);
+});
+
+it.each([
+  [-500, ['0m', '00s']],
+  [1_762_000, ['29m', '22s']],
+  [3_725_000, ['1h 02m', '05s']],
+])('formats %i ms of job time as %j', (durationMs, expected) => {
+  expect(formatElapsedParts(durationMs)).toEqual(expected);
+});
