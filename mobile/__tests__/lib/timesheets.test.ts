@@ -29,6 +29,10 @@ it('does not list a shift that ends at midnight on the next day', () => {
   expect(listRecordCounts(buildShift('2027-10-25T20:00:00Z', '2027-10-25T23:00:00Z'))).toEqual([1, 0, 0, 0, 0, 0, 0]);
 });
 
+it('does not list a shift that ends seconds after midnight on the next day', () => {
+  expect(listRecordCounts(buildShift('2027-10-25T20:00:00Z', '2027-10-25T23:00:20Z'))).toEqual([1, 0, 0, 0, 0, 0, 0]);
+});
+
 describe('a shift left open from Friday to Monday', () => {
   const shift = buildShift('2027-10-29T07:00:00.000Z', null);
 

@@ -99,6 +99,22 @@ it('shows a member who corrected their shift and why', async () => {
   expect(screen.getByText('Left early · Olivia Hart · 7 Jan, 9:41')).toBeOnTheScreen();
 });
 
+it('labels a shift that a manager confirmed without a change as checked', async () => {
+  const { id, inAt, outAt } = recordShift(dealership, valeter, '05T08:00', '05T18:00')();
+  dealership.performAction(actions.correctClockEntry(id, { inAt, outAt, reason: 'Times are right' }));
+  await renderClock();
+
+  await press('button', /Checked/);
+
+  expect(screen.getByText('Times not changed')).toBeOnTheScreen();
+});
+
+it('omits a shift of less than a minute', async () => {
+  recordShift(dealership, valeter, '05T08:00', '05T08:00');
+  await renderClock();
+  expect(screen.getByText('No hours yet this week')).toBeOnTheScreen();
+});
+
 it('offers only Clock out in a read-only workspace', async () => {
   recordShift(dealership, valeter, '07T07:58');
   expireTrial(dealership);

@@ -91,6 +91,51 @@ it('keeps a shift in progress open when its start is corrected', async () => {
   expect(getEntry()).toMatchObject({ inAt: '2027-01-07T08:00:00.000Z', outAt: null });
 });
 
+it('confirms a shift whose times are right as checked', async () => {
+  recordShift(dealership, valeter, '05T08:00', '05T16:00');
+  await renderApp(dealership, { url: `/timesheets/${valeter.uid}` });
+
+  await press('button', /^Shift/);
+  await press('radio', 'Times are right');
+  await press('button', 'Confirm times');
+
+  expect(screen.getByText('8:00 – 16:00 · Checked')).toBeOnTheScreen();
+});
+
+describe('job time of less than a minute', () => {
+  let jobUrl;
+  beforeEach(() => {
+    const { vehicleId, url } = startValet('07T08:00');
+    const [job] = dealership.getVehicle(vehicleId).jobs;
+    dealership.performAction(actions.pauseTimer(job.id), { member: valeter, now: '2027-01-07T08:00:20.000Z' });
+    dealership.performAction(actions.startJob(job), { member: valeter, now: createTimestamp('07T09:00') });
+    jobUrl = url;
+  });
+
+  it('is omitted from the job', async () => {
+    await renderApp(dealership, { url: jobUrl });
+    expect(screen.getAllByText(/^7 Jan/)).toEqual([screen.getByText('7 Jan, 9:00 – now')]);
+  });
+
+  it("is omitted from the member's week", async () => {
+    await renderApp(dealership, { url: `/timesheets/${valeter.uid}` });
+    expect(screen.getAllByRole('button', { name: /^Full valet/ })).toHaveLength(1);
+  });
+});
+
+it('omits a shift of less than a minute from a day with hours', async () => {
+  recordShift(dealership, valeter, '05T08:00', '05T08:00');
+  recordShift(dealership, valeter, '05T08:05', '05T16:00');
+  await renderApp(dealership, { url: `/timesheets/${valeter.uid}` });
+  expect(screen.getAllByRole('button', { name: /^Shift/ })).toHaveLength(1);
+});
+
+it('keeps a shift of less than a minute correctable on a day without hours', async () => {
+  recordShift(dealership, valeter, '05T17:00', '05T17:00');
+  await renderApp(dealership, { url: `/timesheets/${valeter.uid}` });
+  expect(screen.getByRole('button', { name: /^Shift/ })).toHaveTextContent(/17:00 – 17:00/);
+});
+
 it('corrects flagged job time from the job', async () => {
   const { vehicleId, url } = startValet('05T08:00');
   await renderApp(dealership, { url });

@@ -63,6 +63,8 @@ export const correctionStrings = {
   endTime: 'Finish time',
   submit: 'Save correction',
   saved: 'Correction saved',
+  confirm: 'Confirm times',
+  confirmed: 'Times confirmed',
   reasons: {
     clock: ['Forgot to clock out', 'Forgot to clock in', 'Times are right'],
     job: ['Timer left running', 'Timer started late', 'Wrong job'],
@@ -75,7 +77,9 @@ export const correctionStrings = {
   formatTotal: (duration: string) => `Counts as ${duration}`,
   staysOpen: 'Stays clocked in',
   corrected: 'Corrected',
-  history: 'Corrections',
+  checked: 'Checked',
+  history: 'Checks and corrections',
+  unchanged: 'Times not changed',
   formatPrevious: (period: string) => `Was ${period}`,
   stillRunning: 'still running',
 };

@@ -1,4 +1,4 @@
-import { createInterval, createShiftInterval, exceedsShiftLimit } from '@prepline/domain';
+import { exceedsShiftLimit } from '@prepline/domain';
 import { useState } from 'react';
 import { Banner, ReasonSheet } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
@@ -8,16 +8,27 @@ import { correctionStrings } from '@/i18n/clock';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
-import { createCorrectionAction, findPeriodProblem, suggestCorrectedPeriod } from '@/lib/clock/timeCorrections';
-import { formatPeriod, isRecordFlagged, type Period, type TimeRecord } from '@/lib/clock/timeRecords';
+import {
+  createCorrectionAction,
+  findPeriodProblem,
+  isSamePeriod,
+  listCorrectionOutcomes,
+  suggestCorrectedPeriod,
+} from '@/lib/clock/timeCorrections';
+import {
+  createRecordInterval,
+  formatPeriod,
+  isRecordFlagged,
+  type Period,
+  type TimeRecord,
+} from '@/lib/clock/timeRecords';
 import { showToast } from '@/stores/showToast';
 import { CorrectionHistory } from './CorrectionHistory';
 import { TimestampFields } from './TimestampFields';
 
 function PeriodTotal({ kind, period: { start, end } }: { kind: TimeRecord['kind']; period: Period }) {
   if (end === null) return <Banner icon="clock" message={correctionStrings.staysOpen} />;
-  const interval =
-    kind === 'clock' ? createShiftInterval({ inAt: start, outAt: end }, end) : createInterval(start, end);
+  const interval = createRecordInterval(kind, { start, end }, end);
   const message = correctionStrings.formatTotal(formatDuration(interval.endMs - interval.startMs));
   return <Banner icon="clock" tone={exceedsShiftLimit(start, end) ? 'warning' : 'action'} message={message} />;
 }
@@ -30,6 +41,7 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
   const [suggestedPeriod] = useState(() => suggestCorrectedPeriod(record, now));
   const [period, setPeriod] = useState(suggestedPeriod);
   const problem = findPeriodProblem(record.kind, period, now);
+  const isUnchanged = isSamePeriod(record, period);
   const canStayOpen = record.kind === 'clock' && record.end === null && !isRecordFlagged(record, now);
 
   async function saveCorrection(reason: string): Promise<boolean> {
@@ -38,7 +50,7 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
       return false;
     }
     const isSaved = await submitAction(createCorrectionAction(record, period, reason));
-    if (isSaved) showToast({ message: correctionStrings.saved });
+    if (isSaved) showToast({ message: isUnchanged ? correctionStrings.confirmed : correctionStrings.saved });
     return isSaved;
   }
 
@@ -46,12 +58,12 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
     <ReasonSheet
       title={correctionStrings.titles[record.kind]}
       subtitle={joinDetails(getMemberName(settings, record.entry.uid), formatPeriod(record, timeZone))}
-      confirmLabel={correctionStrings.submit}
+      confirmLabel={isUnchanged ? correctionStrings.confirm : correctionStrings.submit}
       suggestions={correctionStrings.reasons[record.kind]}
       hasUnsavedInput={period !== suggestedPeriod}
       onSubmit={saveCorrection}
     >
-      <CorrectionHistory corrections={record.entry.corrections} />
+      <CorrectionHistory corrections={listCorrectionOutcomes(record)} />
       <TimestampFields
         dateLabel={correctionStrings.startDate}
         timeLabel={correctionStrings.startTime}

@@ -6,7 +6,7 @@ import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
 import { formatRecordRegistration, getRecordDurationMs, getRecordTitle } from '@/lib/clock/timeRecords';
-import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
+import { formatRecordTimes, listCorrectableRecords, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
 import { TimeRecordRow } from './TimeRecordRow';
 
 function DayRecords({ day, now }: { day: DaySummary; now: string }) {
@@ -16,7 +16,7 @@ function DayRecords({ day, now }: { day: DaySummary; now: string }) {
       title={formatDate(day.date, 'EEEE d MMM')}
       trailing={<AppText variant="subheading">{formatDuration(day.clockedMs)}</AppText>}
     >
-      {day.records.map((record) => (
+      {listCorrectableRecords(day, now).map((record) => (
         <TimeRecordRow
           key={record.entry.id}
           record={record}

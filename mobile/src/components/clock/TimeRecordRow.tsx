@@ -2,9 +2,9 @@ import { Icon, ListRow, Row } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useWorkspaceState';
-import { correctionStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
+import { describeCorrections, listCorrectionOutcomes } from '@/lib/clock/timeCorrections';
 import { isRecordFlagged, type TimeRecord } from '@/lib/clock/timeRecords';
 import { openSheet } from '@/stores/sheetStore';
 import { CorrectionHistorySheet } from './CorrectionHistory';
@@ -25,7 +25,7 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
   const isManager = useIsManager();
   const isReadOnly = useIsReadOnly();
   const isFlagged = isRecordFlagged(record, useNow(null));
-  const { corrections } = record.entry;
+  const corrections = listCorrectionOutcomes(record);
   const canCorrect = isManager && !isReadOnly;
   const isPressable = canCorrect || corrections.length > 0;
   const flaggedTrailing = (
@@ -41,7 +41,7 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
     <ListRow
       {...rowProps}
       {...(isFlagged ? { trailing: flaggedTrailing } : { value: formatDuration(durationMs) })}
-      subtitle={joinDetails(subtitle, corrections.length > 0 && correctionStrings.corrected)}
+      subtitle={joinDetails(subtitle, describeCorrections(corrections))}
       onPress={isPressable ? openRecord : undefined}
     />
   );

@@ -5,9 +5,10 @@ import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { useWeekDays } from '@/hooks/clock/useTimeRecords';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
-import { clockStrings, correctionStrings } from '@/i18n/clock';
+import { clockStrings } from '@/i18n/clock';
 import { formatDate, formatDuration } from '@/lib/time';
-import { isRecordFlagged, type TimeRecord } from '@/lib/clock/timeRecords';
+import { describeCorrections, listCorrectionOutcomes } from '@/lib/clock/timeCorrections';
+import { isRecordEmpty, isRecordFlagged, type TimeRecord } from '@/lib/clock/timeRecords';
 import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
 import { openSheet } from '@/stores/sheetStore';
 import { CorrectionHistorySheet } from './CorrectionHistory';
@@ -15,7 +16,7 @@ import { FlaggedBadge } from './FlaggedBadge';
 
 function DayRow({ day, now }: { day: DaySummary; now: string }) {
   const { timeZone } = useWorkspace();
-  const corrections = day.records.flatMap((record) => record.entry.corrections);
+  const corrections = day.records.flatMap(listCorrectionOutcomes);
   const flaggedCount = day.records.filter((record) => isRecordFlagged(record, now)).length;
 
   const content = (
@@ -31,7 +32,7 @@ function DayRow({ day, now }: { day: DaySummary; now: string }) {
         ))}
         {corrections.length > 0 && (
           <AppText variant="captionStrong" tone="action">
-            {correctionStrings.corrected}
+            {describeCorrections(corrections)}
           </AppText>
         )}
       </Column>
@@ -64,7 +65,7 @@ interface WeekListProps {
 
 export function WeekList({ title, records, weekStartDate, emptyState }: WeekListProps) {
   const now = useNow();
-  const shifts = records.filter((record) => record.kind === 'clock');
+  const shifts = records.filter((record) => record.kind === 'clock' && !isRecordEmpty(record, now));
   const week = summariseWeek(shifts, useWeekDays(weekStartDate), now);
   const workedDays = week.days.filter((day) => day.records.length > 0).reverse();
   const hasFlaggedShift = workedDays.some((day) => day.records.some((record) => isRecordFlagged(record, now)));

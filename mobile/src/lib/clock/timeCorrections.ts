@@ -1,5 +1,7 @@
-import { actions, addMs, exceedsShiftLimit, type Action } from '@prepline/domain';
+import { actions, addMs, exceedsShiftLimit, type Action, type TimeCorrection } from '@prepline/domain';
+import { isSameMinute } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
+import { correctionStrings } from '@/i18n/clock';
 import { isRecordFlagged, type Period, type TimeRecord } from './timeRecords';
 
 export const DEFAULT_SHIFT_MS = 8 * millisecondsInHour;
@@ -25,4 +27,35 @@ export function createCorrectionAction(record: TimeRecord, { start, end }: Perio
   if (record.kind === 'clock')
     return actions.correctClockEntry(record.entry.id, { inAt: start, outAt: end ?? undefined, reason });
   return (context) => actions.correctTimeEntry(record.entry, { start, end: end ?? context.now, reason })(context);
+}
+
+/** Compares to the minute, which is all that the form can set. */
+export function isSamePeriod(first: Period, second: Period): boolean {
+  const isSameEnd =
+    first.end === null || second.end === null ? first.end === second.end : isSameMinute(first.end, second.end);
+  return isSameEnd && isSameMinute(first.start, second.start);
+}
+
+export interface CorrectionOutcome extends TimeCorrection {
+  /** False when the manager confirmed the times as they were. */
+  hasChangedTimes: boolean;
+}
+
+/** A correction stores only the period before it, so its result is read from the next one, or from the record. */
+export function listCorrectionOutcomes(record: TimeRecord): CorrectionOutcome[] {
+  const { corrections } = record.entry;
+  return corrections.map((correction, index) => {
+    const { previousStart, previousEnd, correctedAt } = correction;
+    const next = corrections[index + 1];
+    const { start, end } = next ? { start: next.previousStart, end: next.previousEnd } : record;
+    const wasLeftOpen = previousEnd === null && end !== null && end > correctedAt;
+    const result = { start, end: wasLeftOpen ? null : end };
+    return { ...correction, hasChangedTimes: !isSamePeriod({ start: previousStart, end: previousEnd }, result) };
+  });
+}
+
+/** "Corrected", "Checked", or undefined without any correction. */
+export function describeCorrections(outcomes: readonly CorrectionOutcome[]): string | undefined {
+  if (outcomes.length === 0) return undefined;
+  return outcomes.some((outcome) => outcome.hasChangedTimes) ? correctionStrings.corrected : correctionStrings.checked;
 }

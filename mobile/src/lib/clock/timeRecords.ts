@@ -1,5 +1,7 @@
 import {
   clipIntervals,
+  createInterval,
+  createShiftInterval,
   isClockEntryFlagged,
   isTimeEntryFlagged,
   listClockedIntervals,
@@ -10,6 +12,7 @@ import {
   type TimeEntry,
   type Vehicle,
 } from '@prepline/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { clockStrings, timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDateTime, formatTime, formatTimestampDate } from '@/lib/time';
@@ -22,15 +25,17 @@ export interface Period {
   end: string | null;
 }
 
+type ClockTimeRecord = Period & { kind: 'clock'; entry: ClockEntry };
+type JobTimeRecord = Period & { kind: 'job'; entry: TimeEntry; vehicle: Vehicle };
+
 /** A shift or a job timer, which timesheets list and correct alike. */
-export type TimeRecord = Period &
-  ({ kind: 'clock'; entry: ClockEntry } | { kind: 'job'; entry: TimeEntry; vehicle: Vehicle });
+export type TimeRecord = ClockTimeRecord | JobTimeRecord;
 
 export function createClockRecord(entry: ClockEntry): TimeRecord {
   return { kind: 'clock', entry, start: entry.inAt, end: entry.outAt };
 }
 
-export function createJobRecord(vehicle: Vehicle, entry: TimeEntry): TimeRecord {
+export function createJobRecord(vehicle: Vehicle, entry: TimeEntry): JobTimeRecord {
   return { kind: 'job', entry, vehicle, start: entry.start, end: entry.end };
 }
 
@@ -48,6 +53,18 @@ export function groupRecordsByUid(clockEntries: Iterable<ClockEntry>, vehicles: 
 
 export function isRecordFlagged(record: TimeRecord, now: string): boolean {
   return record.kind === 'clock' ? isClockEntryFlagged(record.entry, now) : isTimeEntryFlagged(record.entry, now);
+}
+
+/** A shift counts in whole minutes, and job time exactly. */
+export function createRecordInterval(kind: TimeRecord['kind'], { start, end }: Period, now: string): Interval {
+  return kind === 'clock' ? createShiftInterval({ inAt: start, outAt: end }, now) : createInterval(start, end ?? now);
+}
+
+/** A closed record of less than a minute, such as an undo leaves, with no flag or correction to show. */
+export function isRecordEmpty(record: TimeRecord, now: string): boolean {
+  if (record.end === null || record.entry.corrections.length > 0 || isRecordFlagged(record, now)) return false;
+  const { startMs, endMs } = createRecordInterval(record.kind, record, now);
+  return endMs - startMs < millisecondsInMinute;
 }
 
 /** One member's time within `period`. Flagged records add nothing, and overlaps count once. */

@@ -3,7 +3,6 @@ import {
   CLOCK_HISTORY_DAYS,
   compareStrings,
   createDaysInterval,
-  createInterval,
   getWeekStartDate,
   type ClockEntry,
   type Interval,
@@ -13,7 +12,14 @@ import { daysInWeek } from 'date-fns/constants';
 import { clockStrings } from '@/i18n/clock';
 import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
 import { formatTime } from '@/lib/time';
-import { isRecordFlagged, sumRecordTimes, type Period, type TimeRecord } from './timeRecords';
+import {
+  createRecordInterval,
+  isRecordEmpty,
+  isRecordFlagged,
+  sumRecordTimes,
+  type Period,
+  type TimeRecord,
+} from './timeRecords';
 
 const { compare: compareNames } = new Intl.Collator('en-GB');
 
@@ -57,7 +63,11 @@ export function summariseWeek(records: readonly TimeRecord[], days: readonly Day
   // A flagged record's end is not trusted, so it is listed on its first day only.
   const spans = records.map((record) => ({
     record,
-    ...createInterval(record.start, isRecordFlagged(record, now) ? record.start : (record.end ?? now)),
+    ...createRecordInterval(
+      record.kind,
+      isRecordFlagged(record, now) ? { start: record.start, end: record.start } : record,
+      now,
+    ),
   }));
   const summaries = days.map((day): DaySummary => {
     const dayRecords = spans
@@ -71,6 +81,13 @@ export function summariseWeek(records: readonly TimeRecord[], days: readonly Day
     clockedMs: summaries.reduce((total, day) => total + day.clockedMs, 0),
     jobMs: summaries.reduce((total, day) => total + day.jobMs, 0),
   };
+}
+
+/** Omits empty records, except shifts on a day without hours: correcting one is how a manager enters that day. */
+export function listCorrectableRecords(day: DaySummary, now: string): TimeRecord[] {
+  return day.records.filter(
+    (record) => !isRecordEmpty(record, now) || (record.kind === 'clock' && day.clockedMs === 0),
+  );
 }
 
 /** The part of `period` within `day`: "7:58 – now", "22:00 – 24:00" or "0:00 – 2:00". */
