@@ -31,6 +31,7 @@ export const ICONS = {
   edit: 'create-outline',
   error: 'alert-circle',
   expand: 'chevron-down',
+  filter: 'options-outline',
   flag: 'flag',
   forward: 'chevron-forward',
   hide: 'eye-off-outline',
