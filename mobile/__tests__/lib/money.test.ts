@@ -1,4 +1,4 @@
-import { formatPence, formatPenceInput, parsePence } from '@/lib/money';
+import { formatPence, formatPenceInput, parsePence, removeMisplacedCommas } from '@/lib/money';
 
 it.each([
   ['45', 4500],
@@ -23,8 +23,20 @@ it('formats pence as pounds with a thousands separator', () => {
 
 it.each([
   [4550, '45.50'],
+  [120_000, '1,200.00'],
   [0, '0.00'],
   [null, ''],
 ])('starts a field for %s pence as "%s"', (pence, expected) => {
   expect(formatPenceInput(pence)).toBe(expected);
+});
+
+it.each([
+  ['1,200.00', '1,20.00', '120.00'],
+  ['1,200.00', '1,2500.00', '12500.00'],
+  ['1,200.00', ',200.00', '200.00'],
+  ['1,200.00', '11,200.00', '11,200.00'],
+  ['1', '1,', '1,'],
+  ['1,2', '1,20', '1,20'],
+])('stores an edit from "%s" to "%s" as "%s"', (previousText, text, expected) => {
+  expect(removeMisplacedCommas(text, previousText)).toBe(expected);
 });

@@ -39,6 +39,16 @@ describe('prices', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter an amount such as 45 or 1,200.50');
   });
 
+  it('accepts a prefilled amount after a digit behind its comma is deleted', async () => {
+    dealership.performAction(actions.updateSetting('priceEntries', getEntry().id, { amountPence: 120_000 }));
+    await openPrice();
+
+    await fillField('Price per panel', '1,20.00');
+    await press('button', 'Save');
+
+    expect(getEntry().amountPence).toBe(12_000);
+  });
+
   it('removes the example mark from a price that is saved unchanged', async () => {
     await openPrice();
 
