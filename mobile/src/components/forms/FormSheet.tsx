@@ -9,6 +9,7 @@ import { commonStrings } from '@/i18n/common';
 import { shellStrings } from '@/i18n/shell';
 import { closeSheet, openSheet } from '@/stores/sheetStore';
 import { SubmitButton } from './SubmitButton';
+import { WorkspaceFieldset } from './WorkspaceFieldset';
 
 interface Deletion {
   label: string;
@@ -67,16 +68,18 @@ export function FormSheet<Values extends object, Output>({
   });
 
   return (
-    <Sheet
-      title={title}
-      subtitle={isReadOnly ? shellStrings.readOnly : subtitle}
-      hasUnsavedInput={form.isDirty}
-      footer={<SubmitButton form={form} label={submitLabel} isDisabled={isReadOnly} />}
-    >
-      {children(form)}
-      {deletion && !isReadOnly && (
-        <Button variant="dangerText" icon="delete" label={deletion.label} onPress={() => confirmDeletion(deletion)} />
-      )}
-    </Sheet>
+    <WorkspaceFieldset>
+      <Sheet
+        title={title}
+        subtitle={isReadOnly ? shellStrings.readOnly : subtitle}
+        hasUnsavedInput={form.isDirty}
+        footer={<SubmitButton form={form} label={submitLabel} />}
+      >
+        {children(form)}
+        {deletion && !isReadOnly && (
+          <Button variant="dangerText" icon="delete" label={deletion.label} onPress={() => confirmDeletion(deletion)} />
+        )}
+      </Sheet>
+    </WorkspaceFieldset>
   );
 }

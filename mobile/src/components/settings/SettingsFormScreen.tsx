@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { SubmitButton, type SubmitButtonProps } from '@/components/forms/SubmitButton';
+import { WorkspaceFieldset } from '@/components/forms/WorkspaceFieldset';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { useIsReadOnly } from '@/hooks/useNow';
 import { commonStrings } from '@/i18n/common';
 
 interface SettingsFormScreenProps {
@@ -11,17 +11,18 @@ interface SettingsFormScreenProps {
   children: ReactNode;
 }
 
-/** The frame of a settings form, which cannot be submitted in a read-only workspace. */
+/** The frame of a settings form, which is disabled in a read-only workspace. */
 export function SettingsFormScreen({
   title,
   form,
   submitLabel = commonStrings.save,
   children,
 }: SettingsFormScreenProps) {
-  const isReadOnly = useIsReadOnly();
   return (
-    <StackScreen title={title} footer={<SubmitButton form={form} label={submitLabel} isDisabled={isReadOnly} />}>
-      {children}
-    </StackScreen>
+    <WorkspaceFieldset>
+      <StackScreen title={title} footer={<SubmitButton form={form} label={submitLabel} />}>
+        {children}
+      </StackScreen>
+    </WorkspaceFieldset>
   );
 }

@@ -3,6 +3,7 @@ import type { IconName } from '@/constants/icons';
 import { RADIUS, SPACING, TARGET_SIZE, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -46,13 +47,14 @@ export function Button({
   variant = 'primary',
   size,
   icon,
-  isDisabled,
+  isDisabled: isDisabledByProp,
   isInert,
   isLoading,
   isFlexible,
   style,
 }: ButtonProps) {
   const colours = getColours(useTheme())[variant];
+  const isDisabled = useIsFieldsetDisabled() || isDisabledByProp;
   const isTextOnly = variant === 'text' || variant === 'dangerText';
   const isLarge = size === 'large';
   return (

@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { SPACING, TARGET_SIZE, type Theme } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText } from './AppText';
 import { ChoiceTouchable } from './ChoiceTouchable';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 
 interface ChipProps {
@@ -16,9 +17,18 @@ interface ChipProps {
   kind?: 'radio' | 'checkbox' | 'menu' | 'button';
 }
 
+function getColours(theme: Theme, isSelected: boolean, isDisabled: boolean) {
+  if (isDisabled)
+    return isSelected
+      ? ({ fill: theme.tones.action.background, border: theme.tones.action.text, tone: 'action' } as const)
+      : ({ fill: 'transparent', border: theme.border, tone: 'secondary' } as const);
+  return isSelected
+    ? ({ fill: theme.actionFill, border: theme.actionFill, tone: 'onFill' } as const)
+    : ({ fill: theme.surface, border: theme.border, tone: 'primary' } as const);
+}
+
 export function Chip({ label, onPress, accessibilityLabel, isSelected = false, icon, kind = 'radio' }: ChipProps) {
-  const theme = useTheme();
-  const tone = isSelected ? 'onFill' : 'primary';
+  const { fill, border, tone } = getColours(useTheme(), isSelected, useIsFieldsetDisabled());
   const isCheckable = kind === 'radio' || kind === 'checkbox';
   return (
     <ChoiceTouchable
@@ -26,13 +36,7 @@ export function Chip({ label, onPress, accessibilityLabel, isSelected = false, i
       aria-checked={isCheckable ? isSelected : undefined}
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[
-        styles.chip,
-        {
-          backgroundColor: isSelected ? theme.actionFill : theme.surface,
-          borderColor: isSelected ? theme.actionFill : theme.border,
-        },
-      ]}
+      style={[styles.chip, { backgroundColor: fill, borderColor: border }]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
       <AppText variant="label" tone={tone}>

@@ -34,7 +34,15 @@ export function Field({ label, error, hint, isFlexible, children }: FieldProps &
   );
 }
 
-export function getControlStyle(theme: Theme, { error, isFocused }: { error?: string; isFocused?: boolean }) {
+interface ControlState {
+  error?: string;
+  isFocused?: boolean;
+  isDisabled: boolean;
+}
+
+export function getControlStyle(theme: Theme, { error, isFocused, isDisabled }: ControlState) {
+  // A disabled control loses its fill but is not dimmed, because its value must stay legible.
+  if (isDisabled) return [styles.control, { borderColor: theme.border }];
   const idleBorderColour = isFocused ? theme.actionFill : theme.borderStrong;
   return [styles.control, { backgroundColor: theme.surface, borderColor: error ? theme.dangerFill : idleBorderColour }];
 }

@@ -5,6 +5,7 @@ import { SPACING, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { AppText, type TextTone } from './AppText';
 import { ChoiceTouchable } from './ChoiceTouchable';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Touchable } from './Touchable';
@@ -69,7 +70,8 @@ interface ChoiceRowProps extends RowContentProps {
   onPress: () => void;
 }
 
-export function ChoiceRow({ kind, isSelected, isDisabled, onPress, ...content }: ChoiceRowProps) {
+export function ChoiceRow({ kind, isSelected, isDisabled: isDisabledByProp, onPress, ...content }: ChoiceRowProps) {
+  const isDisabled = useIsFieldsetDisabled() || isDisabledByProp;
   return (
     <ChoiceTouchable role={kind} aria-checked={isSelected} disabled={isDisabled} onPress={onPress} style={styles.row}>
       <Icon
@@ -84,12 +86,12 @@ export function ChoiceRow({ kind, isSelected, isDisabled, onPress, ...content }:
 
 interface SwitchRowProps extends Pick<RowContentProps, 'title' | 'subtitle' | 'icon'> {
   isOn: boolean;
-  isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
 }
 
-export function SwitchRow({ isOn, isDisabled, onChange, ...content }: SwitchRowProps) {
+export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
   const theme = useTheme();
+  const isDisabled = useIsFieldsetDisabled();
   return (
     <Row gap="md">
       {/* The label widens the switch's touch target; screen readers use the switch itself. */}

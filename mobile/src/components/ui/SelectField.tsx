@@ -6,6 +6,7 @@ import { commonStrings } from '@/i18n/common';
 import { openSheet } from '@/stores/sheetStore';
 import { AppText } from './AppText';
 import { Field, getControlStyle, type FieldProps } from './Field';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 import { OptionSheet, type Option } from './OptionSheet';
 import { Touchable } from './Touchable';
@@ -26,17 +27,19 @@ export function PickerField({
   ...fieldProps
 }: PickerFieldProps) {
   const theme = useTheme();
+  const isDisabled = useIsFieldsetDisabled();
   return (
     <Field {...fieldProps}>
       <Touchable
         aria-label={`${fieldProps.label}: ${valueLabel ?? placeholder}`}
+        disabled={isDisabled}
         onPress={onPress}
-        style={getControlStyle(theme, fieldProps)}
+        style={[getControlStyle(theme, { error: fieldProps.error, isDisabled }), styles.control]}
       >
-        <AppText isFlexible style={styles.value} tone={valueLabel ? 'primary' : 'secondary'}>
+        <AppText style={styles.value} tone={valueLabel ? 'primary' : 'secondary'}>
           {valueLabel ?? placeholder}
         </AppText>
-        <Icon name={icon} size={18} />
+        {!isDisabled && <Icon name={icon} size={18} />}
       </Touchable>
     </Field>
   );
@@ -60,4 +63,8 @@ export function SelectField<Value>({ options, value, onChange, ...fieldProps }: 
   );
 }
 
-const styles = StyleSheet.create({ value: { paddingVertical: SPACING.xs } });
+const styles = StyleSheet.create({
+  // A flexible value would make Yoga measure the field at its parent's whole width, and `PickerPair` would always wrap.
+  control: { justifyContent: 'space-between' },
+  value: { paddingVertical: SPACING.xs },
+});

@@ -3,12 +3,14 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_FONT_SCALE, SPACING, TARGET_SIZE, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { commonStrings } from '@/i18n/common';
+import { removeMisplacedCommas } from '@/lib/money';
 import { AppText } from './AppText';
 import { Field, getControlStyle, type FieldProps } from './Field';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
-interface TextControlProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
+interface TextControlProps extends Omit<TextInputProps, 'style' | 'editable' | 'onFocus' | 'onBlur'> {
   label: string;
   error?: string;
   leading?: ReactNode;
@@ -21,9 +23,10 @@ export type TextFieldProps = TextControlProps & FieldProps;
 /** A text input without a visible label. */
 export function TextControl({ label, error, leading, trailing, ...props }: TextControlProps) {
   const theme = useTheme();
+  const isDisabled = useIsFieldsetDisabled();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[getControlStyle(theme, { error, isFocused }), Boolean(trailing) && styles.withTrailing]}>
+    <View style={[getControlStyle(theme, { error, isFocused, isDisabled }), Boolean(trailing) && styles.withTrailing]}>
       {leading}
       <TextInput
         aria-label={label}
@@ -31,6 +34,7 @@ export function TextControl({ label, error, leading, trailing, ...props }: TextC
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={theme.textSecondary}
         {...props}
+        editable={!isDisabled}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[styles.input, { color: theme.text }, props.multiline && styles.multiline]}
@@ -75,7 +79,7 @@ export function PasswordField(props: TextFieldProps) {
   );
 }
 
-export function MoneyField(props: TextFieldProps) {
+export function MoneyField({ value = '', onChangeText, ...props }: TextFieldProps) {
   return (
     <TextField
       inputMode="decimal"
@@ -86,6 +90,8 @@ export function MoneyField(props: TextFieldProps) {
         </AppText>
       }
       {...props}
+      value={value}
+      onChangeText={(text) => onChangeText?.(removeMisplacedCommas(text, value))}
     />
   );
 }

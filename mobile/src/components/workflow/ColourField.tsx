@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { ChoiceTouchable, Field, Icon, Row } from '@/components/ui';
+import { ChoiceTouchable, Field, Icon, Row, useIsFieldsetDisabled } from '@/components/ui';
 import { PROCESS_COLOURS } from '@/constants/processColours';
 import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { processSettingStrings } from '@/i18n/workflow';
 
 export function ColourField({ value, onChange }: { value: string; onChange: (hex: string) => void }) {
+  const isDisabled = useIsFieldsetDisabled();
   return (
     <Field label={processSettingStrings.colour}>
       <Row isWrapping role="radiogroup" aria-label={processSettingStrings.colour}>
@@ -15,7 +16,7 @@ export function ColourField({ value, onChange }: { value: string; onChange: (hex
             aria-label={processSettingStrings.colours[name]}
             aria-checked={hex === value}
             onPress={() => onChange(hex)}
-            style={[styles.swatch, { backgroundColor: hex }]}
+            style={[styles.swatch, { backgroundColor: hex }, isDisabled && hex !== value && styles.disabled]}
           >
             {hex === value && <Icon name="check" size={26} tone="onFill" />}
           </ChoiceTouchable>
@@ -35,4 +36,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.control,
   },
+  disabled: { opacity: 0.3 },
 });

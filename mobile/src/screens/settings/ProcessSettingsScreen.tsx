@@ -1,4 +1,5 @@
 import { actions, type Process, type SettingFields } from '@prepline/domain';
+import { WorkspaceFieldset } from '@/components/forms/WorkspaceFieldset';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { ColourDot, ListGroup, ListRow, SwitchRow } from '@/components/ui';
@@ -27,22 +28,22 @@ function ProcessSettings({ process }: { process: Process }) {
           onPress={() => openSheet(<ProcessSheet process={process} />)}
         />
       </ListGroup>
-      <ListGroup title={processSettingStrings.rules}>
-        <SwitchRow
-          title={processSettingStrings.requiresApproval}
-          subtitle={processSettingStrings.requiresApprovalDescription}
-          isOn={process.requiresApproval}
-          isDisabled={isReadOnly}
-          onChange={(requiresApproval) => updateProcess({ requiresApproval })}
-        />
-        <SwitchRow
-          title={processSettingStrings.waits}
-          subtitle={processSettingStrings.waitsDescription}
-          isOn={process.waitsForEarlierProcesses}
-          isDisabled={isReadOnly}
-          onChange={(waitsForEarlierProcesses) => updateProcess({ waitsForEarlierProcesses })}
-        />
-      </ListGroup>
+      <WorkspaceFieldset>
+        <ListGroup title={processSettingStrings.rules}>
+          <SwitchRow
+            title={processSettingStrings.requiresApproval}
+            subtitle={processSettingStrings.requiresApprovalDescription}
+            isOn={process.requiresApproval}
+            onChange={(requiresApproval) => updateProcess({ requiresApproval })}
+          />
+          <SwitchRow
+            title={processSettingStrings.waits}
+            subtitle={processSettingStrings.waitsDescription}
+            isOn={process.waitsForEarlierProcesses}
+            onChange={(waitsForEarlierProcesses) => updateProcess({ waitsForEarlierProcesses })}
+          />
+        </ListGroup>
+      </WorkspaceFieldset>
       <StandardJobList process={process} />
       {!isReadOnly && (
         <ListGroup>
