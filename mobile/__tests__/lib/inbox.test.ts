@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { actions, getCalendarDate } from '@prepline/domain';
+import { actions, combineActions, getCalendarDate } from '@prepline/domain';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createInboxSelector } from '@/lib/inbox/createInboxSelector';
-import { listInboxItems } from '@/lib/inbox/inboxItems';
+import { getUnreadIds, listInboxItems } from '@/lib/inbox/inboxItems';
 import { createScenario } from '../../../domain/tests/support/createScenario';
 
 const MINUTES_PER_DAY = 1440;
@@ -65,6 +65,57 @@ describe('approvals', () => {
     scenario.performAction(scenario.admin, actions.approveJob(requestJob()));
 
     expect(listItems(manager, 'approval_needed')).toEqual([]);
+  });
+});
+
+describe('a request for three jobs', () => {
+  let jobs;
+  beforeEach(() => {
+    const plannedJobs = Array.from({ length: 3 }, () => scenario.addJob(vehicle, 'Bodyshop'));
+    scenario.performAction(bodyTechnician, combineActions(...plannedJobs.map(actions.requestJob)));
+    jobs = plannedJobs.map((job) => scenario.getJob(job));
+  });
+  const listDetails = () => listItems(manager, 'approval_needed').map((item) => item.detail);
+  const countUnread = (readIds) => getUnreadIds(createInboxSelector(manager.uid)(buildSource()), new Set(readIds)).size;
+  const getLegacyId = (job) => `approval/${job.id}/${job.requestedAt}`;
+
+  it('is one item with the job count and total', () => {
+    expect(listDetails()).toEqual(['3 jobs · £540.00 · Olivia Hart']);
+  });
+
+  it('omits a decided job from the count and total', () => {
+    scenario.performAction(manager, actions.approveJob(jobs[0]));
+
+    expect(listDetails()).toEqual(['2 jobs · £360.00 · Olivia Hart']);
+  });
+
+  it('is separate from a later request', () => {
+    scenario.advanceMinutes(1);
+    requestJob();
+
+    expect(listDetails()).toHaveLength(2);
+  });
+
+  it("is separate from a colleague's simultaneous request", () => {
+    requestJob(scenario.admin);
+
+    expect(listDetails()).toHaveLength(2);
+  });
+
+  it('stays read when one job is decided', () => {
+    const [{ id }] = listItems(manager, 'approval_needed');
+
+    scenario.performAction(manager, actions.approveJob(jobs[0]));
+
+    expect(countUnread([id])).toBe(0);
+  });
+
+  it("is read when every job's legacy id is stored", () => {
+    expect(countUnread(jobs.map(getLegacyId))).toBe(0);
+  });
+
+  it("is unread when one job's legacy id is not stored", () => {
+    expect(countUnread(jobs.slice(1).map(getLegacyId))).toBe(1);
   });
 });
 

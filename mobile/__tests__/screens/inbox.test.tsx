@@ -1,4 +1,4 @@
-import { actions } from '@prepline/domain';
+import { actions, combineActions } from '@prepline/domain';
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { createServices } from '@/services/createServices';
@@ -15,10 +15,12 @@ beforeEach(() => {
   ({ notifications } = createNotificationAdapters());
 });
 
-const requestJob = (title = 'Respray') =>
-  dealership.performAction(actions.requestJob(dealership.addJob(vehicle.id, 'Bodyshop', { title })), {
-    member: technician,
-  });
+/** Each call is a separate request, with its own timestamp. */
+function requestJobs(...titles) {
+  const jobs = titles.map((title) => dealership.addJob(vehicle.id, 'Bodyshop', { title }));
+  dealership.performAction(combineActions(...jobs.map(actions.requestJob)), { member: technician });
+  jest.setSystemTime(Date.now() + 1);
+}
 const openInbox = () => renderApp(dealership, { url: '/inbox', adapters: { notifications } });
 
 /** A new process without views, on the same phone. */
@@ -36,7 +38,7 @@ it('explains an empty inbox', async () => {
 });
 
 it('returns to the existing tabs for an approval', async () => {
-  requestJob();
+  requestJobs('Respray');
   await renderApp(dealership);
   await press('button', 'Inbox, 1 unread');
 
@@ -46,9 +48,18 @@ it('returns to the existing tabs for an approval', async () => {
   expect(router.canDismiss()).toBe(false);
 });
 
+it('shows a request for several jobs as one item', async () => {
+  requestJobs('Bonnet', 'Roof', 'Wing');
+
+  await openInbox();
+
+  expect(screen.getAllByRole('button', { name: /Approval needed/ })).toHaveLength(1);
+  expect(screen.getByText('3 jobs · £540.00 · Vicky Shaw')).toBeOnTheScreen();
+});
+
 it('marks only the opened item as read', async () => {
-  requestJob('Respray');
-  requestJob('New wing');
+  requestJobs('Respray');
+  requestJobs('New wing');
   await renderApp(dealership);
   await press('button', 'Inbox, 2 unread');
 
@@ -58,7 +69,7 @@ it('marks only the opened item as read', async () => {
 });
 
 it('keeps the read state across a sign-out', async () => {
-  requestJob();
+  requestJobs('Respray');
   const { services } = await openInbox();
   await press('button', 'Mark all read');
   screen.unmount();
@@ -73,7 +84,7 @@ describe('notifications', () => {
   it('raises none before the member opts in', async () => {
     notifications.isGranted = true;
     const { services } = await openInbox();
-    requestJob();
+    requestJobs('Respray');
 
     await runHeadlessSync(services);
 
@@ -81,10 +92,10 @@ describe('notifications', () => {
   });
 
   it('raises one for each item that arrives after opting in', async () => {
-    requestJob('Respray');
+    requestJobs('Respray');
     const { services } = await openInbox();
     await switchNotifications(true);
-    requestJob('New wing');
+    requestJobs('New wing');
 
     await runHeadlessSync(services);
     await runHeadlessSync(services);
@@ -94,10 +105,24 @@ describe('notifications', () => {
     ]);
   });
 
+  it('raises none for a request that was notified under its legacy id', async () => {
+    const { services } = await openInbox();
+    await switchNotifications(true);
+    requestJobs('Respray');
+    const [{ id, requestedAt }] = dealership.getVehicle(vehicle.id).jobs;
+    await act(() =>
+      services.sessionStore.getState().memberServices.inbox.markNotified([`approval/${id}/${requestedAt}`]),
+    );
+
+    await runHeadlessSync(services);
+
+    expect(notifications.shownNotifications).toEqual([]);
+  });
+
   it('summarises more than three new items', async () => {
     const { services } = await openInbox();
     await switchNotifications(true);
-    for (const title of ['Bonnet', 'Roof', 'Wing', 'Sill']) requestJob(title);
+    for (const title of ['Bonnet', 'Roof', 'Wing', 'Sill']) requestJobs(title);
 
     await runHeadlessSync(services);
 

@@ -18,6 +18,7 @@ export const inboxStrings = {
 export const inboxItemStrings = {
   you: 'you',
   approvalNeeded: 'Approval needed',
+  formatJobCount: (count: number) => formatCount(count, 'job'),
   formatApproved: (name: string) => `${name} approved your request`,
   formatRejected: (name: string) => `${name} rejected your request`,
   formatWorkArrived: (processName: string) => `Ready for ${processName}`,

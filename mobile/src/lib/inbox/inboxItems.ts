@@ -14,6 +14,10 @@ export function listInboxItems(events: readonly InboxEvent[], settings: Settings
   return events.map(getItemSelector(settings));
 }
 
+export function isEventInSet({ id, legacyIds }: InboxEvent, ids: ReadonlySet<string>): boolean {
+  return ids.has(id) || (legacyIds?.every((legacyId) => ids.has(legacyId)) ?? false);
+}
+
 export function getUnreadIds(events: readonly InboxEvent[], readIds: ReadonlySet<string>): Set<string> {
-  return new Set(events.map((event) => event.id).filter((id) => !readIds.has(id)));
+  return new Set(events.filter((event) => !isEventInSet(event, readIds)).map((event) => event.id));
 }

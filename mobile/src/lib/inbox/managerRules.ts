@@ -1,29 +1,50 @@
-import { findOpenHold, getLater } from '@prepline/domain';
+import { findOpenHold, getLater, type Job } from '@prepline/domain';
 import { activityStrings } from '@/i18n/activity';
 import { inboxItemStrings as strings } from '@/i18n/inbox';
 import { isDamageDraft } from '@/lib/damage/damageItems';
 import { getJobPath } from '@/lib/jobs/getJobPath';
 import { isAwaitingApproval } from '@/lib/jobs/jobLists';
-import { formatJobEstimate } from '@/lib/jobs/jobText';
+import { formatEstimateTotal, formatJobEstimate } from '@/lib/jobs/jobText';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatMakeAndModel } from '@/lib/vehicles/vehicleText';
 import { getActorName } from './getActorName';
 import type { InboxRule } from './types';
 
-const listApprovals: InboxRule = (vehicle, { member }) =>
-  vehicle.jobs
-    .filter((job) => isAwaitingApproval(job) && job.requestedBy !== member.uid)
-    .map((job) => ({
-      id: `approval/${job.id}/${job.requestedAt}`,
+/** The operations of one action share a timestamp, so the jobs of one request share `requestedAt`. */
+function groupJobsByRequest(jobs: readonly Job[]): Map<string, Job[]> {
+  const jobsByRequestKey = new Map<string, Job[]>();
+  for (const job of jobs) {
+    const requestKey = `${job.requestedBy}/${job.requestedAt}`;
+    jobsByRequestKey.set(requestKey, [...(jobsByRequestKey.get(requestKey) ?? []), job]);
+  }
+  return jobsByRequestKey;
+}
+
+function describeRequestedJobs(jobs: readonly Job[]): string {
+  return jobs.length === 1
+    ? joinDetails(formatJobEstimate(jobs[0]!), jobs[0]!.title)
+    : joinDetails(strings.formatJobCount(jobs.length), formatEstimateTotal(jobs));
+}
+
+const listApprovals: InboxRule = (vehicle, { member }) => {
+  const requestedJobs = vehicle.jobs.filter((job) => isAwaitingApproval(job) && job.requestedBy !== member.uid);
+  if (requestedJobs.length === 0) return [];
+  return Array.from(groupJobsByRequest(requestedJobs), ([requestKey, jobs]) => {
+    const { requestedAt, requestedBy, createdAt } = jobs[0]!;
+    return {
+      id: `request/${vehicle.id}/${requestKey}`,
+      legacyIds: jobs.map((job) => `approval/${job.id}/${requestedAt}`),
       kind: 'approval_needed',
-      occurredAt: job.requestedAt ?? job.createdAt,
+      occurredAt: requestedAt ?? createdAt,
       describe: (settings) => ({
         title: strings.approvalNeeded,
-        detail: joinDetails(formatJobEstimate(job), job.title, getMemberName(settings, job.requestedBy)),
+        detail: joinDetails(describeRequestedJobs(jobs), getMemberName(settings, requestedBy)),
         path: '/approvals',
       }),
-    }));
+    };
+  });
+};
 
 const listFailedTests: InboxRule = (vehicle, { member, recentSince }) =>
   vehicle.jobs.flatMap((job) => {

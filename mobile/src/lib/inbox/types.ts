@@ -31,6 +31,8 @@ interface InboxContent {
 
 /** What a rule finds. The badge only counts events, so their content is formatted on demand. */
 export interface InboxEvent extends InboxFacts {
+  /** The ids under which earlier releases stored this event's read state, as one item for each job. */
+  legacyIds?: readonly string[];
   describe(settings: Settings): InboxContent;
 }
 

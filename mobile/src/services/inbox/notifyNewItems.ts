@@ -1,7 +1,7 @@
 import { getCalendarDate } from '@prepline/domain';
 import type { Notifications } from '@/device/notifications/types';
 import { createNotifications } from '@/lib/inbox/createNotifications';
-import { listInboxItems } from '@/lib/inbox/inboxItems';
+import { isEventInSet, listInboxItems } from '@/lib/inbox/inboxItems';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import type { MemberServices } from '../openMemberServices';
 
@@ -19,7 +19,7 @@ export async function notifyNewItems(
   const entries = createVehicleIndex(view.workspace)(view.vehicles);
   const knownIds = new Set([...readIds, ...notifiedIds]);
   const events = inbox.selectEvents({ ...view, entries, timeZone, today: getCalendarDate(now, timeZone), now });
-  const newEvents = events.filter((event) => !knownIds.has(event.id));
+  const newEvents = events.filter((event) => !isEventInSet(event, knownIds));
   if (newEvents.length === 0) return;
 
   for (const notification of createNotifications(listInboxItems(newEvents, view.settings)))
