@@ -27,6 +27,9 @@ const EDIT_BUILDERS = {
   reorderProcess: ({ process, choice }) => actions.updateSetting('processes', process.id, { order: choice % 10 }),
   archiveProcess: ({ process }) => actions.updateSetting('processes', process.id, { archived: true }),
   toggleMember: ({ worker }) => actions.updateMember(worker.uid, { active: !worker.active }),
+  toggleRole: ({ worker }) =>
+    actions.updateMember(worker.uid, { role: worker.role === 'manager' ? 'process_user' : 'manager' }),
+  setMemberProcess: ({ worker, process }) => actions.updateMember(worker.uid, { processIds: [process.id] }),
   setTargetDays: ({ choice }) => actions.updateWorkspace({ targetDays: 1 + (choice % 5) }),
 };
 

@@ -324,6 +324,26 @@ it('keeps the events when a member is renamed', () => {
   expect(selectEvents(buildSource())).toBe(events);
 });
 
+it("lists the work of a process that is added to the member's processIds", () => {
+  const job = scenario.addJob(vehicle, 'Bodyshop');
+  const selectEvents = createInboxSelector(manager.uid);
+  selectEvents(buildSource());
+
+  scenario.performAction(scenario.admin, actions.updateMember(manager.uid, { processIds: [job.processId] }));
+
+  expect(selectEvents(buildSource())).toMatchObject([{ kind: 'work_arrived' }]);
+});
+
+it("reuses the other events when the member's processIds change", () => {
+  const job = requestJob();
+  const selectEvents = createInboxSelector(manager.uid);
+  const [event] = selectEvents(buildSource());
+
+  scenario.performAction(scenario.admin, actions.updateMember(manager.uid, { processIds: [job.processId] }));
+
+  expect(selectEvents(buildSource())).toContain(event);
+});
+
 it('shows the new name of a renamed member', () => {
   requestJob();
   const events = createInboxSelector(manager.uid)(buildSource());

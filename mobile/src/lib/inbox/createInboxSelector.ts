@@ -9,14 +9,14 @@ import {
 import { startOfMinute } from 'date-fns';
 import { concatLists } from '@/lib/concatLists';
 import { createSortedIndex } from '@/lib/createSortedIndex';
-import { serialiseScope } from '@/lib/serialiseScope';
 import { memoiseByKey, memoiseLast } from '@/lib/memoise';
 import { formatDate } from '@/lib/time';
 import type { IndexedVehicle } from '@/lib/vehicles/createVehicleIndex';
 import { createOverdueSelector } from './createOverdueSelector';
 import { listClockEvents } from './listClockEvents';
+import { listProcessEvents } from './listProcessEvents';
 import { listVehicleEvents } from './listVehicleEvents';
-import type { InboxContext, InboxEvent } from './types';
+import type { InboxContext, InboxEvent, InboxReader } from './types';
 
 export const MAX_INBOX_ITEM_COUNT = 500;
 const RETENTION_DAYS = 14;
@@ -33,7 +33,14 @@ function compareNewestFirst(first: InboxEvent, second: InboxEvent): number {
   return compareStrings(second.occurredAt, first.occurredAt);
 }
 
-function createEventSelector(member: MemberScope, timeZone: string, today: string) {
+function createEventIndex(listEvents: (vehicle: Vehicle) => InboxEvent[]) {
+  return createSortedIndex(
+    listEvents,
+    (first, second) => compareNewestFirst(first, second) || compareStrings(first.id, second.id),
+  );
+}
+
+function createEventSelector(member: InboxReader, timeZone: string, today: string) {
   const context: InboxContext = {
     member,
     timeZone,
@@ -43,10 +50,7 @@ function createEventSelector(member: MemberScope, timeZone: string, today: strin
     getDayEnd: memoiseByKey(new Map(), (date: string) => getDayStart(addCalendarDays(date, 1), timeZone)),
     formatDueDate: memoiseByKey(new Map(), (date: string) => formatDate(date, 'd MMM')),
   };
-  const selectVehicleEvents = createSortedIndex(
-    (vehicle: Vehicle) => listVehicleEvents(vehicle, context),
-    (first, second) => compareNewestFirst(first, second) || compareStrings(first.id, second.id),
-  );
+  const selectVehicleEvents = createEventIndex((vehicle) => listVehicleEvents(vehicle, context));
   const selectOverdueEvents = memoiseLast(createOverdueSelector(context));
   const selectClockEvents = memoiseLast((clockEntries: InboxSource['clockEntries'], minute: string) =>
     listClockEvents(clockEntries.values(), context, minute),
@@ -55,8 +59,9 @@ function createEventSelector(member: MemberScope, timeZone: string, today: strin
     concatLists(lists).sort(compareNewestFirst).slice(0, MAX_INBOX_ITEM_COUNT),
   );
 
-  return ({ vehicles, entries, clockEntries, now }: InboxSource) =>
+  return ({ vehicles, entries, clockEntries, now }: InboxSource, processEvents: readonly InboxEvent[]) =>
     mergeEvents(
+      processEvents,
       selectVehicleEvents(vehicles),
       selectOverdueEvents(entries),
       selectClockEvents(clockEntries, startOfMinute(now).toISOString()),
@@ -68,15 +73,21 @@ function createEventSelector(member: MemberScope, timeZone: string, today: strin
  * vehicle derives only that vehicle's events again.
  */
 export function createInboxSelector(uid: string): (source: InboxSource) => readonly InboxEvent[] {
-  const getEventSelector = memoiseLast(createEventSelector, (member, timeZone, today) => [
-    serialiseScope(member),
+  const getEventSelector = memoiseLast(createEventSelector, ({ role, siteIds }, timeZone, today) => [
+    role,
+    siteIds.join(),
     timeZone,
     today,
   ]);
+  const getProcessEventIndex = memoiseLast(
+    (member: MemberScope) => createEventIndex((vehicle) => listProcessEvents(vehicle, member)),
+    ({ processIds }) => [processIds.join()],
+  );
 
   return (source) => {
     const member = source.settings.members.find((candidate) => candidate.uid === uid);
     if (!member) throw new Error(`settings.members does not contain uid ${uid}`);
-    return getEventSelector(member, source.timeZone, source.today)(source);
+    const processEvents = getProcessEventIndex(member)(source.vehicles);
+    return getEventSelector(member, source.timeZone, source.today)(source, processEvents);
   };
 }

@@ -38,8 +38,10 @@ export interface InboxEvent extends InboxFacts {
 
 export interface InboxItem extends InboxFacts, InboxContent {}
 
+export type InboxReader = Omit<MemberScope, 'processIds'>;
+
 export interface InboxContext {
-  member: MemberScope;
+  member: InboxReader;
   timeZone: string;
   today: string;
   /** Decisions and mentions before this timestamp have expired. */
