@@ -1,4 +1,5 @@
-import { applyOperations } from '@prepline/domain';
+import { randomUUID } from 'node:crypto';
+import { actions, applyOperations, createOperations } from '@prepline/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { diffRecords } from '@/lib/diffRecords';
@@ -39,4 +40,20 @@ it('merges a page into the view exactly as a replay of every waiting operation w
     expect(mergedView).toEqual(applyOperations(confirmed, operations, context).state);
   });
   fc.assert(property, { seed: SEED, numRuns: RUN_COUNT });
+});
+
+it('keeps the identity of an edited vehicle that pulled settings do not affect', () => {
+  const scenario = createScenario();
+  const { id } = scenario.checkIn();
+  const context = { uid: scenario.admin.uid, now: scenario.getNow() };
+  const previous = scenario.getState();
+  const action = actions.updateVehicle(id, { mileage: 30_000 });
+  const operations = createOperations(action, { ...context, state: previous, createId: randomUUID });
+  const view = applyOperations(previous, operations, context).state;
+  scenario.performAction(scenario.admin, actions.updateMember(scenario.manager.uid, { displayName: 'Mark Reid' }));
+  const merge = { changedVehicleIds: [], previous, confirmed: scenario.getState(), operations };
+
+  const mergedView = mergePageIntoView(view, merge, context);
+
+  expect(mergedView.vehicles.get(id)).toBe(view.vehicles.get(id));
 });

@@ -8,6 +8,8 @@ import {
   type Vehicle,
   type WorkspaceState,
 } from '@prepline/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { diffRecords } from '@/lib/diffRecords';
 import { memoiseByIdentity } from '@/lib/memoise';
 import { mergeRecords } from './mergeRecords';
 
@@ -47,6 +49,15 @@ function copyVehicles(target: WorkspaceState, source: WorkspaceState, vehicleIds
   return { ...target, vehicles: mergeRecords(target.vehicles, vehicles, absentIds) };
 }
 
+/** A replay copies every vehicle that it edits. Keeping the equal ones from `view` spares their rows a re-render. */
+function reuseEqualVehicles(replayed: WorkspaceState, view: WorkspaceState, pulledIds: string[]): WorkspaceState {
+  const pulledIdSet = new Set(pulledIds);
+  const vehicles = diffRecords(view.vehicles, replayed.vehicles)
+    .added.filter(({ id }) => !pulledIdSet.has(id))
+    .map((vehicle) => replaceEqualDeep(view.vehicles.get(vehicle.id), vehicle));
+  return { ...replayed, vehicles: mergeRecords(replayed.vehicles, vehicles, []) };
+}
+
 /**
  * Equals a replay of `operations` over `confirmed`, but replays only those whose outcome the page can change. An
  * isolated operation reads one vehicle. The others, such as a check-in or a timer start, are shared: they are replayed
@@ -60,7 +71,8 @@ export function mergePageIntoView(
   const replayOperations = (subset: readonly Operation[]) => applyOperations(confirmed, subset, context).state;
   const haveSettingsChanged = (state: WorkspaceState) =>
     state.settings !== previous.settings || state.workspace !== previous.workspace;
-  if (operations.length === 0 || haveSettingsChanged(confirmed)) return replayOperations(operations);
+  if (operations.length === 0) return replayOperations(operations);
+  if (haveSettingsChanged(confirmed)) return reuseEqualVehicles(replayOperations(operations), view, changedVehicleIds);
 
   const sharedOperations = operations.filter((operation) => getIsolation(operation).vehicleId === undefined);
   const requirements = listStateRequirements(sharedOperations, context);
