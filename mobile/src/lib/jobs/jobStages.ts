@@ -11,7 +11,6 @@ import {
 import { concatLists } from '@/lib/concatLists';
 import { createChunkSplitter } from '@/lib/createChunkSplitter';
 import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
-import { serialiseScope } from '@/lib/serialiseScope';
 import { sortVehicleJobs, type VehicleJob } from './jobLists';
 import { listWorkingUids } from './jobTimers';
 
@@ -38,8 +37,8 @@ const getVehicleJobSelector = memoiseLast(
       return sortVehicleJobs(listedJobs, settings).map((job) => ({ vehicle, job }));
     }),
   (member, { processes }, doneSince) => [
-    serialiseScope(member),
-    JSON.stringify(processes.map(({ id, order }) => [id, order])),
+    member.uid,
+    JSON.stringify(processes.map(({ id, order }) => [id, order, canChangeJobsIn(member, id)])),
     doneSince,
   ],
 );

@@ -14,16 +14,16 @@ export function listUnrequestedJobs(vehicle: Vehicle, settings: Settings): Job[]
 
 const getVehicleSelector = memoiseLast(
   (settings: Settings) =>
-    memoiseFlatMap(({ vehicle }: IndexedVehicle) => {
+    memoiseFlatMap((vehicle: Vehicle) => {
       if (vehicle.jobs.some(isAwaitingApproval)) return [];
       return vehicle.damageItems.some(isDamageDraft) || listUnrequestedJobs(vehicle, settings).length > 0
         ? vehicle
         : [];
     }),
-  ({ processes }) => [processes],
+  ({ processes }) => [JSON.stringify(processes.map(({ id, requiresApproval }) => [id, requiresApproval]))],
 );
 
 /** The vehicles that have a damage draft or an unrequested job, and no job that awaits approval. */
 export function listVehiclesToCheck(entries: readonly IndexedVehicle[], settings: Settings): readonly Vehicle[] {
-  return getVehicleSelector(settings)(entries);
+  return getVehicleSelector(settings)(entries.map(({ vehicle }) => vehicle));
 }
