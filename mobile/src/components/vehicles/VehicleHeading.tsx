@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { AppText, Badge, Column, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
-import { joinDetails } from '@/lib/text';
 import { listWarningBadges } from '@/lib/vehicles/vehicleBadges';
 import { findOpenRetest } from '@/lib/vehicles/vehicleJobs';
 import { formatRecordText, formatVehicleName, getNamePlaceholder } from '@/lib/vehicles/vehicleText';
+import { DetailsCaption } from './DetailsCaption';
 import { FailedTestBadge } from './FailedTestBadge';
 import { KeyHolderBadge } from './KeyHolder';
 import { PriorityBadge } from './PriorityBadge';
@@ -28,23 +28,19 @@ function WarningBadges({ vehicle }: { vehicle: Vehicle }) {
 /** The name, followed by the badges, which wrap below it when they do not fit beside it. */
 export function VehicleHeading({ vehicle }: { vehicle: Vehicle }) {
   const { colour, fuelType, stockNo, keyTag, lookupPending } = vehicle;
-  const details = joinDetails(
+  const details = [
     formatRecordText(colour),
     formatRecordText(fuelType),
     stockNo,
     keyTag && vehicleFieldStrings.formatKeyTag(keyTag),
-  );
+  ];
   return (
     <Row isWrapping>
       <Column gap="none" style={styles.name}>
         <AppText variant="heading" role="heading" numberOfLines={3}>
           {formatVehicleName(vehicle) || getNamePlaceholder(lookupPending)}
         </AppText>
-        {details ? (
-          <AppText variant="caption" tone="secondary">
-            {details}
-          </AppText>
-        ) : null}
+        <DetailsCaption details={details} />
       </Column>
       <PriorityBadge vehicle={vehicle} />
       {vehicle.status !== 'archived' && <WarningBadges vehicle={vehicle} />}
