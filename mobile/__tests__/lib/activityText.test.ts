@@ -27,19 +27,28 @@ it.each([
   ['hold_started', { holdReason: 'parts', text: 'Mirror' }, 'Marcus Reid put it on hold', 'Waiting for parts · Mirror'],
   ['process_started', { processId: 'valet' }, 'Reached Valet', ''],
 ])('describes %s with %j', (type, details, headline, detail) => {
-  expect(describeActivityEvent({ type, details, actorUid: 'marcus' }, SETTINGS)).toEqual({ headline, detail });
+  expect(describeActivityEvent({ type, details, actorUid: 'marcus' }, SETTINGS, [])).toEqual({ headline, detail });
 });
 
 it('attributes a scheduled change to the app', () => {
-  expect(describeActivityEvent({ type: 'archived', details: {}, actorUid: null }, SETTINGS).headline).toBe(
+  expect(describeActivityEvent({ type: 'archived', details: {}, actorUid: null }, SETTINGS, []).headline).toBe(
     'Prepline archived it',
   );
 });
 
 it('explains a hold that ended without an actor', () => {
-  expect(describeActivityEvent({ type: 'hold_ended', details: {}, actorUid: null }, SETTINGS).headline).toBe(
+  expect(describeActivityEvent({ type: 'hold_ended', details: {}, actorUid: null }, SETTINGS, []).headline).toBe(
     'Hold ended: it is ready',
   );
+});
+
+it.each([
+  [true, 'MOT test · Passed'],
+  [false, 'MOT test'],
+])('describes a completed job with asksTestResult %s as "%s"', (asksTestResult, detail) => {
+  const event = { type: 'job_completed', actorUid: 'marcus', details: { jobId: 'mot', title: 'MOT test' } };
+
+  expect(describeActivityEvent(event, SETTINGS, [{ id: 'mot', asksTestResult }]).detail).toBe(detail);
 });
 
 it("groups events by the date in the workspace's time zone", () => {

@@ -47,6 +47,15 @@ export const ACTIVITY_HEADLINES: Record<ActivityEvent['type'], (terms: ActivityT
   time_corrected: ({ actor }) => `${actor} corrected the time on a job`,
 };
 
+/** The headlines of the job events that share a row when one action writes several. */
+export const BATCH_HEADLINES: Partial<Record<ActivityEvent['type'], (actor: string, jobCount: number) => string>> = {
+  job_added: (actor, jobCount) => `${actor} added ${jobCount} jobs`,
+  job_requested: (actor, jobCount) => `${actor} asked for approval of ${jobCount} jobs`,
+  job_approved: (actor, jobCount) => `${actor} approved ${jobCount} jobs`,
+  job_rejected: (actor, jobCount) => `${actor} rejected ${jobCount} jobs`,
+  job_cancelled: (actor, jobCount) => `${actor} cancelled ${jobCount} jobs`,
+};
+
 export const activityStrings = {
   today: 'Today',
   yesterday: 'Yesterday',
@@ -56,6 +65,8 @@ export const activityStrings = {
     decision: 'Waiting for a decision',
   } satisfies Record<HoldReason, string>,
   holdEndedWhenReady: 'Hold ended: it is ready',
+  testPassed: 'Passed',
+  formatAssignedProcesses: (names: string[]) => `Prep: ${names.join(', ')}`,
   showEarlier: 'Show earlier activity',
   earlierFailed: 'Earlier activity could not be loaded',
   comment: 'Comment',

@@ -1,24 +1,25 @@
-import { splitMentions, type ActivityEvent, type Settings } from '@prepline/domain';
+import { splitMentions, type Job, type Settings } from '@prepline/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Column, Row } from '@/components/ui';
 import { ACTIVITY_ICONS } from '@/constants/activityIcons';
 import { SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { describeActivityEvent } from '@/lib/activity/activityText';
+import { describeActivityEntry, type ActivityEntry } from '@/lib/activity/activityEntries';
 import { formatTime } from '@/lib/time';
 import { EventIcon } from './EventIcon';
 
 interface ActivityRowProps {
-  event: ActivityEvent;
+  entry: ActivityEntry;
+  jobs: readonly Job[];
   settings: Settings;
   timeZone: string;
   /** Ends the line that joins a day's events. */
   isLast: boolean;
 }
 
-function CommentBubble({ event, settings }: Pick<ActivityRowProps, 'event' | 'settings'>) {
-  const { text, mentionedUids = [] } = event.details;
+function CommentBubble({ entry, settings }: Pick<ActivityRowProps, 'entry' | 'settings'>) {
+  const { text, mentionedUids = [] } = entry.details;
   const mentionedMembers = settings.members.filter((member) => mentionedUids.includes(member.uid));
   return (
     <Card style={styles.bubble}>
@@ -37,11 +38,10 @@ function CommentBubble({ event, settings }: Pick<ActivityRowProps, 'event' | 'se
   );
 }
 
-export const ActivityRow = memo(function ActivityRow({ event, settings, timeZone, isLast }: ActivityRowProps) {
+export const ActivityRow = memo(function ActivityRow({ entry, jobs, settings, timeZone, isLast }: ActivityRowProps) {
   const theme = useTheme();
-  const [icon, tone] = ACTIVITY_ICONS[event.type];
-  const { headline, detail } = describeActivityEvent(event, settings);
-  const isComment = event.type === 'comment';
+  const [icon, tone] = ACTIVITY_ICONS[entry.type];
+  const { headline, detailLines } = describeActivityEntry(entry, settings, jobs);
 
   return (
     <Row gap="md" align="stretch" accessible>
@@ -55,14 +55,17 @@ export const ActivityRow = memo(function ActivityRow({ event, settings, timeZone
             {headline}
           </AppText>
           <AppText variant="caption" tone="secondary">
-            {formatTime(event.occurredAt, timeZone)}
+            {formatTime(entry.occurredAt, timeZone)}
           </AppText>
         </Row>
-        {isComment && <CommentBubble event={event} settings={settings} />}
-        {!isComment && detail !== '' && (
-          <AppText variant="caption" tone="secondary">
-            {detail}
-          </AppText>
+        {entry.type === 'comment' ? (
+          <CommentBubble entry={entry} settings={settings} />
+        ) : (
+          detailLines.map((line, index) => (
+            <AppText key={index} variant="caption" tone="secondary">
+              {line}
+            </AppText>
+          ))
         )}
       </Column>
     </Row>

@@ -9,6 +9,7 @@ import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { activityStrings } from '@/i18n/activity';
 import { commonStrings } from '@/i18n/common';
 import { describeErrorCode } from '@/i18n/errors';
+import { listActivityEntries } from '@/lib/activity/activityEntries';
 import { formatActivityDay, groupEventsByDay } from '@/lib/activity/activityText';
 import { getErrorCode } from '@/services/api/ApiError';
 import { ActivityRow } from './ActivityRow';
@@ -20,7 +21,7 @@ export function VehicleActivityTab({ vehicle }: { vehicle: Vehicle }) {
   const today = useToday();
   const { canWrite } = useVehiclePermissions(vehicle);
   const { events, error, isFetching, hasEarlier, loadEarlier } = useVehicleActivity(vehicle);
-  const days = useMemo(() => groupEventsByDay(events, timeZone), [events, timeZone]);
+  const days = useMemo(() => groupEventsByDay(listActivityEntries(events), timeZone), [events, timeZone]);
 
   return (
     <Column gap="lg">
@@ -31,13 +32,14 @@ export function VehicleActivityTab({ vehicle }: { vehicle: Vehicle }) {
             {formatActivityDay(day.date, today)}
           </AppText>
           <View>
-            {day.events.map((event) => (
+            {day.events.map((entry) => (
               <ActivityRow
-                key={event.id}
-                event={event}
+                key={entry.id}
+                entry={entry}
+                jobs={vehicle.jobs}
                 settings={settings}
                 timeZone={timeZone}
-                isLast={event === day.events.at(-1)}
+                isLast={entry === day.events.at(-1)}
               />
             ))}
           </View>

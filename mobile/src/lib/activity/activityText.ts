@@ -1,4 +1,4 @@
-import { addCalendarDays, getCalendarDate, type ActivityEvent, type Settings } from '@prepline/domain';
+import { addCalendarDays, getCalendarDate, type ActivityEvent, type Job, type Settings } from '@prepline/domain';
 import { ACTIVITY_HEADLINES, activityStrings } from '@/i18n/activity';
 import { commonStrings } from '@/i18n/common';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
@@ -12,18 +12,26 @@ function getFieldLabel(field: string): string | undefined {
   return typeof label === 'string' ? label : undefined;
 }
 
-export function describeActivityEvent({ type, actorUid, details }: ActivityEvent, settings: Settings) {
-  const { siteId, processId, amountPence, date, title, holdReason, text, fields = [] } = details;
+export function getActorName({ actorUid }: ActivityEvent, settings: Settings): string {
+  return actorUid === null ? commonStrings.appName : getMemberName(settings, actorUid);
+}
+
+export function describeActivityEvent(event: ActivityEvent, settings: Settings, jobs: readonly Job[]) {
+  const { type, actorUid, details } = event;
+  const { jobId, siteId, processId, amountPence, date, title, holdReason, text, fields = [] } = details;
   const headline = ACTIVITY_HEADLINES[type]({
-    actor: actorUid === null ? commonStrings.appName : getMemberName(settings, actorUid),
+    actor: getActorName(event, settings),
     site: siteId ? getSiteName(settings, siteId) : '',
     process: processId ? getProcessName(settings, processId) : '',
     amount: typeof amountPence === 'number' ? formatPence(amountPence) : '',
     date: date ? formatDate(date) : '',
   });
   const isAutomaticRelease = type === 'hold_ended' && actorUid === null;
+  // A failed test writes `test_failed` instead, so a completed one has passed.
+  const isPassedTest = type === 'job_completed' && jobs.some((job) => job.id === jobId && job.asksTestResult);
   const detail = joinDetails(
     title,
+    isPassedTest && activityStrings.testPassed,
     holdReason && activityStrings.holdReasons[holdReason],
     text,
     ...fields.map(getFieldLabel),
@@ -32,8 +40,8 @@ export function describeActivityEvent({ type, actorUid, details }: ActivityEvent
 }
 
 /** Groups consecutive events. An event made offline keeps its own time, so a date can occur twice. */
-export function groupEventsByDay(events: readonly ActivityEvent[], timeZone: string) {
-  const days: { key: string; date: string; events: ActivityEvent[] }[] = [];
+export function groupEventsByDay<Event extends ActivityEvent>(events: readonly Event[], timeZone: string) {
+  const days: { key: string; date: string; events: Event[] }[] = [];
   for (const event of events) {
     const date = getCalendarDate(event.occurredAt, timeZone);
     const lastDay = days.at(-1);
