@@ -80,7 +80,12 @@ test('a vehicle becomes ready', async ({ page, dealership }) => {
   await dealership.admin.performAction(combineActions(...jobs.map((job) => actions.completeJob(job))));
   await captureWithText(page, 'vehicles-detail-ready', 'AB12 CDE is ready');
   await pressButton(page, 'More actions');
-  await captureSheet(page, /^Archive/, 'vehicles-archive-confirmation');
+  await captureSheet(page, 'Mark sold', 'vehicles-mark-sold');
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Archive/);
+  await captureScreen(page, 'vehicles-archive-confirmation');
+  await pressButton(page, 'Archive');
+  await captureWithText(page, 'vehicles-archived', 'AB12 CDE archived');
 });
 
 test('activity and comments', async ({ page, context, dealership }) => {
@@ -98,6 +103,17 @@ test('activity and comments', async ({ page, context, dealership }) => {
   await pressButton(page, 'Send comment');
   await fillField(page, 'Comment', 'Thanks @');
   await captureScreen(page, 'vehicles-activity-unsent');
+});
+
+test('the activity of a check-in with a prep plan', async ({ page, dealership }) => {
+  await signIn(page, dealership.admin);
+  await pressButton(page, 'Check in');
+  await fillField(page, 'Registration', 'AB12CDE');
+  await page.getByRole('radio', { name: 'Used retail' }).click();
+  await pressButton(page, 'Check in vehicle');
+  await selectTab(page, 'Activity');
+  await scrollToText(page, /checked it in/);
+  await captureScreen(page, 'vehicles-activity-check-in');
 });
 
 test("a process user's vehicle", async ({ page, dealership }) => {

@@ -22,9 +22,11 @@ const VEHICLE = {
 
 it.each([
   ['Day 2 of 5', 'neutral', {}],
-  ['Day 6 of 5', 'warning', { checkedInAt: '2027-01-04T08:00:00.000Z' }],
+  ['Day 5 of 5', 'neutral', { checkedInAt: '2027-01-05T08:00:00.000Z' }],
+  ['1 day overdue', 'warning', { checkedInAt: '2027-01-04T08:00:00.000Z' }],
+  ['3 days overdue', 'warning', { dueDate: '2027-01-06' }],
   ['Sold · due today', 'danger', { isSold: true, dueDate: TODAY }],
-  ['Sold · 2 days late', 'danger', { isSold: true, dueDate: '2027-01-07' }],
+  ['Sold · 2 days overdue', 'danger', { isSold: true, dueDate: '2027-01-07' }],
   ['Sold · due Tue', 'action', { isSold: true, dueDate: '2027-01-12' }],
   ['Due tomorrow', 'neutral', { dueDate: '2027-01-10' }],
   ['Due 16 Jan', 'neutral', { dueDate: '2027-01-16' }],

@@ -141,6 +141,26 @@ describe('menu', () => {
     expect(screen.getByText('Sold · due tomorrow')).toBeOnTheScreen();
   });
 
+  it('marks a ready vehicle sold without the switch being pressed', async () => {
+    dealership.performAction(actions.completeJob(vehicle.jobs[0]));
+    await renderVehicle();
+
+    await selectMenuItem('Mark sold');
+    await press('button', 'Save');
+
+    expect(getSavedVehicle().isSold).toBe(true);
+  });
+
+  it('sets the due date of an unfinished vehicle without marking it sold', async () => {
+    await renderVehicle();
+
+    await selectMenuItem('Mark sold or set due date');
+    await press('radio', 'Tomorrow');
+    await press('button', 'Save');
+
+    expect(screen.getByText('Due tomorrow')).toBeOnTheScreen();
+  });
+
   it('moves a vehicle to another site', async () => {
     const siteId = randomUUID();
     dealership.performAction(actions.createSetting('sites', siteId, { name: 'York', lat: null, lng: null }));
@@ -195,7 +215,16 @@ describe('menu', () => {
     expect(getSavedVehicle().status).toBe('archived');
   });
 
+  it('omits Find vehicle until parking is recorded', async () => {
+    await renderVehicle();
+
+    await press('button', 'More actions');
+
+    expect(screen.queryByRole('button', { name: 'Find vehicle' })).toBeNull();
+  });
+
   it('opens Find vehicle', async () => {
+    dealership.performAction(actions.recordParking(vehicle.id, { bayNote: 'Row C' }));
     await renderVehicle({ member: addValeter() });
 
     await selectMenuItem('Find vehicle');
@@ -209,6 +238,67 @@ describe('menu', () => {
     await press('button', 'More actions');
 
     expect(screen.queryByRole('button', { name: /Mark sold|Put on hold|Edit vehicle|Archive/ })).toBeNull();
+  });
+});
+
+describe('undoing an archive', () => {
+  async function archiveVehicle() {
+    await selectMenuItem(/^Archive/);
+    await press('button', 'Archive');
+  }
+
+  it('restores a vehicle that has left the phone', async () => {
+    await renderVehicle();
+    await archiveVehicle();
+
+    await press('button', 'Undo');
+
+    expect(getSavedVehicle().status).toBe('in_prep');
+  });
+
+  it('lists the vehicle again while offline', async () => {
+    const { connection } = await renderVehicle();
+    connection.isOnline = false;
+    await archiveVehicle();
+
+    await press('button', 'Undo');
+
+    expect(screen.getByRole('button', { name: /^AB12 CDE/ })).toBeOnTheScreen();
+  });
+
+  it('sends an offline undo after reconnecting', async () => {
+    const { connection, returnToForeground } = await renderVehicle();
+    connection.isOnline = false;
+    await archiveVehicle();
+    await press('button', 'Undo');
+
+    connection.isOnline = true;
+    await returnToForeground();
+
+    expect(getSavedVehicle().activityEvents.slice(-2)).toMatchObject([{ type: 'archived' }, { type: 'restored' }]);
+  });
+
+  it('offers a retry when the connection is lost after the archive was confirmed', async () => {
+    const { connection } = await renderVehicle();
+    await archiveVehicle();
+    connection.isOnline = false;
+    await press('button', 'Undo');
+
+    connection.isOnline = true;
+    await press('button', 'Try again');
+
+    expect(getSavedVehicle().status).toBe('in_prep');
+  });
+
+  it('starts the ended hold again', async () => {
+    const hold = { reason: 'parts', note: 'Mirror', chaseDate: '2030-03-14' };
+    dealership.performAction(actions.startHold(vehicle.id, hold));
+    await renderVehicle();
+    await archiveVehicle();
+
+    await press('button', 'Undo');
+
+    expect(getSavedVehicle().holds.at(-1)).toMatchObject({ ...hold, endedAt: null });
   });
 });
 

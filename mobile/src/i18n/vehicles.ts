@@ -23,6 +23,9 @@ export const vehicleStrings = {
   },
   sort: 'Sort by',
   sortOrders: { urgency: 'Most urgent', newest: 'Newest', registration: 'Registration' },
+  showFilters: 'Show filters',
+  hideFilters: 'Hide filters',
+  formatFilterCount: (count: number) => `${count} on`,
   showMap: 'Show map',
   showList: 'Show list',
   emptyTitle: 'No vehicles yet — check one in',
@@ -36,10 +39,12 @@ export const vehicleStrings = {
   processUserEmptyTitle: 'No vehicles for you yet',
   processUserEmptyMessage: 'A car appears here as soon as it has a job in one of your processes.',
   noResultsTitle: 'No vehicles match',
-  noResultsMessage: 'Check the registration, or clear the search and filters.',
+  noResultsMessage: 'No car passes these filters. Clear them to see every car.',
+  noSearchResultsMessage: 'Check the registration. A car that has left is in the archive.',
   clearFilters: 'Clear search and filters',
   unknownVehicle: 'No details yet',
   lookupPending: 'Details to follow',
+  checkRegistration: 'Check the registration',
   noProcesses: 'No processes yet',
   sold: 'Sold',
   formatDay: (dayNumber: number) => `Day ${dayNumber}`,
@@ -47,7 +52,7 @@ export const vehicleStrings = {
   dueToday: 'due today',
   dueTomorrow: 'due tomorrow',
   formatDueDate: (date: string) => `due ${date}`,
-  formatLate: (dayCount: number) => `${formatCount(dayCount, 'day')} late`,
+  formatOverdue: (dayCount: number) => `${formatCount(dayCount, 'day')} overdue`,
 };
 
 export const vehicleFieldStrings = {
@@ -118,6 +123,7 @@ export const recallStrings = {
 
 export const priorityStrings = {
   open: 'Mark sold or set due date',
+  markSold: 'Mark sold',
   title: 'Sale and due date',
   soldDescription: 'Sold cars go to the top of every list',
   dueDate: 'Due date',

@@ -12,7 +12,8 @@ const priorityFormSchema = vehicleFieldsSchema.pick({ isSold: true, dueDate: tru
 
 export function PrioritySheet({ vehicle }: { vehicle: Vehicle }) {
   const workspace = useWorkspace();
-  const initialValues = { isSold: vehicle.isSold, dueDate: vehicle.dueDate };
+  const isReady = vehicle.status === 'ready';
+  const savedValues = { isSold: vehicle.isSold, dueDate: vehicle.dueDate };
   const targetDate = formatDate(getDueDate({ ...vehicle, dueDate: null }, workspace), 'EEE d MMM');
   const defaultDateHint = priorityStrings.formatDefaultDueDate(targetDate, workspace.targetDays);
 
@@ -21,9 +22,10 @@ export function PrioritySheet({ vehicle }: { vehicle: Vehicle }) {
       title={priorityStrings.title}
       subtitle={formatRegistration(vehicle.registration)}
       schema={priorityFormSchema}
-      initialValues={initialValues}
+      // A ready vehicle has no preparation to schedule, so its sheet is opened to record a sale.
+      initialValues={{ ...savedValues, isSold: vehicle.isSold || isReady }}
       createSaveAction={(fields, values) =>
-        actions.updateVehicle(vehicle.id, pickChangedFields(fields, values, initialValues))
+        actions.updateVehicle(vehicle.id, pickChangedFields(fields, values, savedValues))
       }
     >
       {(form) => (
@@ -39,7 +41,7 @@ export function PrioritySheet({ vehicle }: { vehicle: Vehicle }) {
           </ListGroup>
           <QuickDateField
             label={priorityStrings.dueDate}
-            hint={form.values.dueDate === null ? defaultDateHint : undefined}
+            hint={form.values.dueDate === null && !isReady ? defaultDateHint : undefined}
             error={form.getError('dueDate')}
             value={form.values.dueDate}
             onChange={(date) => form.setValue('dueDate', date)}

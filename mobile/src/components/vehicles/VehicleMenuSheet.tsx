@@ -1,4 +1,4 @@
-import { findOpenHold, type Vehicle } from '@prepline/domain';
+import { findCurrentParkingFix, findOpenHold, type Vehicle } from '@prepline/domain';
 import { router } from 'expo-router';
 import type { ComponentType } from 'react';
 import { PrintRecordSheet } from '@/components/records/PrintRecordSheet';
@@ -22,11 +22,17 @@ import { HoldSheet } from './HoldSheet';
 import { MoveVehicleSheet } from './MoveVehicleSheet';
 import { PrioritySheet } from './PrioritySheet';
 
+function getPriorityLabel({ isSold, status }: Vehicle): string {
+  if (isSold) return priorityStrings.title;
+  return status === 'ready' ? priorityStrings.markSold : priorityStrings.open;
+}
+
 export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
   const { canManage } = useVehiclePermissions(vehicle);
   const { completeVehicle, confirmArchiving } = useVehicleClosingActions(vehicle);
   const hasOtherSites = useSettings().sites.length > 1;
   const isArchived = vehicle.status === 'archived';
+  const isParked = findCurrentParkingFix(vehicle) !== undefined;
   // The edit form stays reachable in a read-only workspace, where saving explains the refusal.
   const canOpenEditForm = useIsManager() && !isArchived;
 
@@ -43,8 +49,7 @@ export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
       title={formatRegistration(vehicle.registration)}
       subtitle={formatVehicleName(vehicle)}
       items={[
-        canManage &&
-          createSheetItem(vehicle.isSold ? priorityStrings.title : priorityStrings.open, 'flag', PrioritySheet),
+        canManage && createSheetItem(getPriorityLabel(vehicle), 'flag', PrioritySheet),
         canManage && createSheetItem(processStrings.assign, 'process', AssignProcessesSheet),
         canManage && !findOpenHold(vehicle) && createSheetItem(holdStrings.start, 'hold', HoldSheet),
         canManage && hasOtherSites && createSheetItem(strings.move, 'move', MoveVehicleSheet),
@@ -54,11 +59,12 @@ export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
           icon: 'edit',
           onPress: () => router.navigate(`/vehicles/${vehicle.id}/edit`),
         },
-        !isArchived && {
-          label: findStrings.title,
-          icon: 'navigate',
-          onPress: () => router.navigate(`/vehicles/${vehicle.id}/find`),
-        },
+        !isArchived &&
+          isParked && {
+            label: findStrings.title,
+            icon: 'navigate',
+            onPress: () => router.navigate(`/vehicles/${vehicle.id}/find`),
+          },
         createSheetItem(strings.preparationRecord, 'document', PrintRecordSheet),
         canManage &&
           vehicle.status !== 'ready' && { label: strings.markComplete, icon: 'check', onPress: completeVehicle },

@@ -22,7 +22,7 @@ export interface BadgeDescription {
 
 function describeDueDate(dueDate: string, today: string): string {
   const daysLeft = countCalendarDays(today, dueDate);
-  if (daysLeft < 0) return vehicleStrings.formatLate(-daysLeft);
+  if (daysLeft < 0) return vehicleStrings.formatOverdue(-daysLeft);
   if (daysLeft <= 1) return daysLeft === 0 ? vehicleStrings.dueToday : vehicleStrings.dueTomorrow;
   return vehicleStrings.formatDueDate(formatDate(dueDate, daysLeft < 7 ? 'EEE' : 'd MMM'));
 }
@@ -47,9 +47,10 @@ export function describePriority(vehicle: Vehicle, policy: DuePolicy, today: str
       tone: dueDate <= today ? 'warning' : 'neutral',
       icon: 'calendar',
     };
+  if (dueDate < today) return { label: describeDueDate(dueDate, today), tone: 'warning', icon: 'clockSelected' };
 
   const label = `${vehicleStrings.formatDay(getPrepDayNumber(vehicle, policy, today))} ${vehicleStrings.formatTarget(policy.targetDays)}`;
-  return dueDate < today ? { label, tone: 'warning', icon: 'clockSelected' } : { label, tone: 'neutral' };
+  return { label, tone: 'neutral' };
 }
 
 export function listTestBadges(
