@@ -145,6 +145,32 @@ test('an archived vehicle is found online and restored', async ({ page, dealersh
   expect((await dealership.admin.pull()).vehicles).toMatchObject([{ status: 'in_prep' }]);
 });
 
+test('an archive is undone with its hold', async ({ page, dealership }) => {
+  const { id } = await dealership.checkIn({ processes: ['Valet'] });
+  await dealership.admin.performAction(actions.startHold(id, { reason: 'parts' }));
+  await signIn(page, dealership.admin);
+  await openVehicle(page);
+  await selectMenuItem(page, /^Archive/);
+  await pressButton(page, 'Archive');
+
+  await pressButton(page, 'Undo');
+
+  await expect(getCards(page)).toHaveText([/AB12 CDE.*On hold · Parts/]);
+  await expect.poll(async () => (await dealership.admin.pull()).vehicles).toMatchObject([{ status: 'in_prep' }]);
+});
+
+test('a 320 by 568 phone shows two whole cards', async ({ page, dealership }) => {
+  const fields = { year: 2019, make: 'FORD', model: 'FOCUS', colour: 'BLUE', processes: ['Valet'] };
+  await dealership.checkIn(fields);
+  await dealership.checkIn({ ...fields, registration: 'YK71RTO' });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await signIn(page, await dealership.addMember('manager'));
+
+  for (const name of [/^AB12 CDE/, /^YK71 RTO/])
+    await expect(getButton(page, name).locator('..')).toBeInViewport({ ratio: 1 });
+});
+
 test('a link to the activity scrolls to it', async ({ page, dealership }) => {
   const vehicle = await dealership.checkIn({ recallStatus: 'outstanding', processes: ['Workshop', 'Valet'] });
   await dealership.admin.performAction(actions.startHold(vehicle.id, { reason: 'parts' }));

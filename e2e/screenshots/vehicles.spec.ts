@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { actions } from '@prepline/domain';
+import { actions, addCalendarDays, getCalendarDate } from '@prepline/domain';
 import { findSampleVehicle } from '../../dev/stand-ins/sampleVehicleRecords';
 import { captureScreen, test } from '../support/screenshots';
 import { fillField, pressButton, signIn } from '../support/steps';
@@ -18,6 +18,14 @@ test('vehicle list', async ({ page, signInToDemo }) => {
   await captureSheet(page, 'Sort by: Most urgent', 'vehicles-sort');
   await pressButton(page, 'Show map');
   await captureScreen(page, 'vehicles-map', { includesTablet: true });
+});
+
+test('expanded filters on a small phone', async ({ page, signInToDemo }) => {
+  await signInToDemo('manager');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await pressButton(page, 'Show filters');
+  await page.getByRole('checkbox', { name: /^Overdue/ }).click();
+  await captureScreen(page, 'vehicles-overdue');
 });
 
 test("an admin's first vehicles", async ({ page, context, dealership }) => {
@@ -56,7 +64,8 @@ test("a manager's empty site", async ({ page, dealership }) => {
 test("a process user's vehicles", async ({ page, dealership }) => {
   await signIn(page, await dealership.addMember('process_user', { processes: ['Valet'] }));
   await captureScreen(page, 'vehicles-process-user-empty');
-  await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['Valet'] });
+  const dueDate = addCalendarDays(getCalendarDate(new Date().toISOString(), 'Europe/London'), -2);
+  await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), isSold: true, dueDate, processes: ['Valet'] });
   await captureWithText(page, 'vehicles-process-user', 'AB12 CDE');
 });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { actions, getCalendarDate } from '@prepline/domain';
 import { screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { createTestDealership } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 
@@ -122,6 +123,27 @@ describe('with vehicles', () => {
     expect(screen.getByText('Vicky Shaw has the keys')).toBeOnTheScreen();
   });
 
+  it.each([
+    [1, { lookupPending: false }],
+    [0, { lookupPending: true }],
+    [0, { make: 'FORD' }],
+  ])('shows %d registration warnings for a vehicle with %j', async (warningCount, fields) => {
+    dealership.performAction(actions.updateVehicle(vehicle.id, fields));
+    await renderApp(dealership);
+
+    await fillField('Registration or stock number', 'AB12');
+
+    expect(screen.queryAllByText('Check the registration')).toHaveLength(warningCount);
+  });
+
+  it('points to the archive when a search has no results', async () => {
+    await renderApp(dealership);
+
+    await fillField('Registration or stock number', 'ZZ99');
+
+    expect(screen.getByText(/A car that has left is in the archive/)).toBeOnTheScreen();
+  });
+
   it('keeps the search when switching to the map', async () => {
     await renderApp(dealership);
     await fillField('Registration or stock number', 'AB12');
@@ -157,5 +179,40 @@ describe('with vehicles', () => {
     await renderApp(dealership, { member: dealership.addMember('manager', { siteIds: [siteId] }) });
 
     expect(screen.getByText('No vehicles at this site')).toBeOnTheScreen();
+  });
+});
+
+describe('in a short window', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => {
+    Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } });
+    dealership.checkIn({ registration: 'YK71RTO' });
+    dealership.checkIn({ processes: ['Valet'] });
+  });
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  it('starts with the tiles and chips collapsed', async () => {
+    await renderApp(dealership);
+
+    expect(screen.queryByLabelText(/^(In prep|Status): /)).toBeNull();
+  });
+
+  it('filters with a tile after the filters are expanded', async () => {
+    await renderApp(dealership);
+
+    await press('button', 'Show filters');
+    await press('checkbox', 'In prep: 1');
+
+    expect(listPlates()).toEqual(['AB12 CDE']);
+  });
+
+  it('counts the active filters on the collapsed button', async () => {
+    await renderApp(dealership);
+    await press('button', 'Show filters');
+    await press('checkbox', 'In prep: 1');
+
+    await press('button', /^Hide filters/);
+
+    expect(screen.getByRole('button', { name: 'Show filters · 1 on' })).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { archiveStrings } from '@/i18n/archive';
 import { lookupStrings } from '@/i18n/vehicles';
 import { formatTimestampDate } from '@/lib/time';
+import { hasMissingDetails } from '@/lib/vehicles/vehicleText';
 import { HoldCard } from './HoldCard';
 import { ObsoleteAdvisoryBanner } from './ObsoleteAdvisoryBanner';
 import { RecallBanner } from './RecallBanner';
@@ -15,7 +16,6 @@ import { RecallBanner } from './RecallBanner';
 export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
   const { timeZone } = useWorkspace();
   const { canManage } = useVehiclePermissions(vehicle);
-  const hasMissingDetails = vehicle.make === null && vehicle.model === null && !vehicle.lookupPending;
 
   if (vehicle.archivedAt !== null) {
     const message = archiveStrings.formatArchivedOn(formatTimestampDate(vehicle.archivedAt, timeZone));
@@ -23,7 +23,7 @@ export function VehicleAlerts({ vehicle }: { vehicle: Vehicle }) {
   }
   return (
     <>
-      {canManage && hasMissingDetails && (
+      {canManage && hasMissingDetails(vehicle) && (
         <Banner
           icon="edit"
           message={lookupStrings.missingDetails}

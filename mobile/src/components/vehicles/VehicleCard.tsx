@@ -7,12 +7,13 @@ import { ParkingLink } from '@/components/parking/ParkingLink';
 import { AppText, Badge, Card, ColourBadge, Row, Touchable } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { useSettings } from '@/hooks/useWorkspaceState';
+import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { listStepsByProgress } from '@/lib/vehicles/listStepsByProgress';
 import { getSiteName } from '@/lib/settingNames';
 import { describeRecall } from '@/lib/vehicles/vehicleBadges';
 import { findOpenRetest } from '@/lib/vehicles/vehicleJobs';
+import { hasMissingDetails } from '@/lib/vehicles/vehicleText';
 import { FailedTestBadge } from './FailedTestBadge';
 import { HoldBadge } from './HoldBadge';
 import { KeyHolderBadge } from './KeyHolder';
@@ -50,6 +51,7 @@ interface VehicleCardProps {
 
 export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: VehicleCardProps) {
   const settings = useSettings();
+  const isManager = useIsManager();
   const steps = listStepsByProgress(vehicle, settings);
   const activeSteps = steps.filter(({ assignment }) => assignment.state === 'active');
   const hold = findOpenHold(vehicle);
@@ -83,6 +85,9 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: 
               <ColourBadge key={process.id} label={process.name} colour={process.colour} />
             ))}
             {vehicle.status === 'checked_in' && <Badge label={vehicleStrings.noProcesses} />}
+            {isManager && hasMissingDetails(vehicle) && (
+              <Badge tone="warning" icon="warning" label={vehicleStrings.checkRegistration} />
+            )}
             {retest && <FailedTestBadge retest={retest} />}
             {hasOutstandingRecall(vehicle) && <Badge {...describeRecall(vehicle.recallStatus)} />}
             <DamageDraftBadge vehicle={vehicle} />

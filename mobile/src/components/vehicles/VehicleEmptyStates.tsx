@@ -53,9 +53,14 @@ export function NoVehicles() {
 
 export function NoMatchingVehicles({ searchText, onClear }: { searchText: string; onClear: () => void }) {
   return (
-    <EmptyState icon="search" tone="neutral" title={strings.noResultsTitle} message={strings.noResultsMessage}>
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={strings.noResultsTitle}
+      message={searchText ? strings.noSearchResultsMessage : strings.noResultsMessage}
+    >
+      {searchText !== '' && <SearchArchiveButton searchText={searchText} />}
       <Button size="standard" variant="secondary" label={strings.clearFilters} onPress={onClear} />
-      <SearchArchiveButton searchText={searchText} />
     </EmptyState>
   );
 }

@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip, Column, IconButton, OptionSheet, Row } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useSiteVehicles } from '@/hooks/vehicles/useVehicleIndex';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { listProcessOptions } from '@/lib/processOptions';
+import { joinDetails } from '@/lib/text';
 import { SORT_ORDERS, STATUS_FILTERS, type SortOrder, type VehicleFilters } from '@/lib/vehicles/vehicleFilters';
 import { openSheet } from '@/stores/sheetStore';
 import { FilterChip } from './FilterChip';
+import { StatusTiles } from './StatusTiles';
 import { VehicleSearchField } from './VehicleSearchField';
 
 /** The least window width, in dp at the default text size, that fits the chips beside the search field. */
@@ -31,6 +34,28 @@ export function SortChip({ value, onChange }: { value: SortOrder; onChange: (ord
   );
 }
 
+interface FilterToggleProps {
+  filters: VehicleFilters;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+function FilterToggle({ filters: { status, processId }, isExpanded, onPress }: FilterToggleProps) {
+  const filterCount = [status, processId].filter((value) => value !== null).length;
+  return (
+    <IconButton
+      icon="filter"
+      tone={isExpanded ? 'action' : 'primary'}
+      label={joinDetails(
+        isExpanded ? vehicleStrings.hideFilters : vehicleStrings.showFilters,
+        filterCount > 0 && vehicleStrings.formatFilterCount(filterCount),
+      )}
+      badgeCount={filterCount}
+      onPress={onPress}
+    />
+  );
+}
+
 interface VehicleFilterBarProps {
   filters: VehicleFilters;
   onChange: (filters: VehicleFilters) => void;
@@ -40,11 +65,16 @@ interface VehicleFilterBarProps {
   children?: ReactNode;
 }
 
+/** The status tiles, search field and chips. A short window keeps the list's tiles and chips behind a button. */
 export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap, children }: VehicleFilterBarProps) {
   const processOptions = listProcessOptions(useSettings());
   const hasVehicles = useSiteVehicles().length > 0;
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= MIN_SINGLE_ROW_WIDTH;
+  const isCollapsible = useIsShortWindow() && !isSingleRow && !isMapVisible;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = isCollapsible && !isExpanded;
+  const isSearching = filters.searchText !== '';
   const searchField = (
     <VehicleSearchField
       value={filters.searchText}
@@ -54,7 +84,12 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
   // Search stays available without vehicles, because it also covers other sites and the archive.
   if (!hasVehicles && !isMapVisible) return searchField;
 
-  const mapToggle = (
+  // The tiles are hidden during a search, so that the first result is above the keyboard.
+  const tiles = !isMapVisible && !isSearching && !isCollapsed && (
+    <StatusTiles value={filters.status} onChange={(status) => onChange({ ...filters, status })} />
+  );
+  // Two buttons would leave a small phone's search field too narrow for a registration.
+  const mapToggle = !(isCollapsible && isSearching) && (
     <IconButton
       icon={isMapVisible ? 'list' : 'map'}
       label={isMapVisible ? vehicleStrings.showList : vehicleStrings.showMap}
@@ -82,12 +117,17 @@ export function VehicleFilterBar({ filters, onChange, isMapVisible, onToggleMap,
   );
   return (
     <>
+      {!isCollapsible && tiles}
       <Row>
         <Column isFlexible>{searchField}</Column>
         {isSingleRow && chips}
         {mapToggle}
+        {isCollapsible && (
+          <FilterToggle filters={filters} isExpanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} />
+        )}
       </Row>
-      {!isSingleRow && (
+      {isCollapsible && tiles}
+      {!isSingleRow && !isCollapsed && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

@@ -1,4 +1,4 @@
-import type { VehicleLookup } from '@prepline/domain';
+import type { Vehicle, VehicleLookup } from '@prepline/domain';
 import { vehicleStrings } from '@/i18n/vehicles';
 import { capitaliseFirst, joinDetails } from '@/lib/text';
 
@@ -50,4 +50,9 @@ export function getNamePlaceholder(isLookupPending = false): string {
 
 export function formatMakeAndModel({ make, model }: Pick<VehicleLookup, 'make' | 'model'>): string {
   return formatVehicleName({ make, model });
+}
+
+/** True when the look-up has finished and neither it nor a member has named the vehicle. */
+export function hasMissingDetails({ make, model, lookupPending }: Vehicle): boolean {
+  return make === null && model === null && !lookupPending;
 }

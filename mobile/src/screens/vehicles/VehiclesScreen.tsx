@@ -6,7 +6,6 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { TrialBanner } from '@/components/shell/TrialBanner';
 import { Column, Row } from '@/components/ui';
 import { CheckInButton } from '@/components/vehicles/CheckInButton';
-import { StatusTiles } from '@/components/vehicles/StatusTiles';
 import { NoMatchingVehicles, NoVehicles, SearchArchiveButton } from '@/components/vehicles/VehicleEmptyStates';
 import { SortChip, VehicleFilterBar } from '@/components/vehicles/VehicleFilterBar';
 import { VehicleList } from '@/components/vehicles/VehicleList';
@@ -72,9 +71,6 @@ export function VehiclesScreen() {
             {/* These are hidden during a search, so that the first result is above the keyboard. */}
             {!isSearching && <TrialBanner />}
             {!isSearching && <SetupChecklist />}
-            {!isSearching && siteEntries.length > 0 && (
-              <StatusTiles value={filters.status} onChange={(status) => setFilters({ ...filters, status })} />
-            )}
             {filterBar}
           </>
         }
