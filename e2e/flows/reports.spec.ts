@@ -35,7 +35,7 @@ test('a cold start without the API shows the stored report with its age', async 
   await openCostsReport(page);
 
   await expect(getText(page, 'They will update when you are back online.')).toBeVisible();
-  await expect(getText(page, /^Figures from (just now|\d min ago)$/)).toBeVisible();
+  await expect(getText(page, /^Figures from (just now|\dm ago)$/)).toBeVisible();
 });
 
 test('a report downloads as CSV with a byte-order mark and CRLF line endings', async ({ page }) => {
