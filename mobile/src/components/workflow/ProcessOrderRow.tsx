@@ -1,15 +1,15 @@
 import type { Process } from '@prepline/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
-import { Card, ColourDot, Column, Icon, ListRow } from '@/components/ui';
-import { SPACING, TARGET_SIZE } from '@/constants/theme';
+import { StyleSheet } from 'react-native';
+import { Card, ColourDot, Column, ListRow } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { useIsReadOnly } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
 import { processSettingStrings } from '@/i18n/workflow';
 import { listStandardJobs } from '@/lib/settings/listStandardJobs';
 import { joinDetails } from '@/lib/text';
+import { ProcessDragHandle } from './ProcessDragHandle';
 
 /** With `moveButtons`, the row shows them in place of its link. */
 export function ProcessOrderRow({ process, moveButtons }: { process: Process; moveButtons: ReactNode }) {
@@ -24,13 +24,7 @@ export function ProcessOrderRow({ process, moveButtons }: { process: Process; mo
 
   return (
     <Card style={[styles.card, !isReadOnly && styles.withHandle]}>
-      {!isReadOnly && (
-        <Sortable.Handle>
-          <View testID={`drag-handle-${process.id}`} style={styles.handle}>
-            <Icon name="dragHandle" size={26} tone="secondary" />
-          </View>
-        </Sortable.Handle>
-      )}
+      {!isReadOnly && <ProcessDragHandle processId={process.id} />}
       <Column isFlexible>
         <ListRow
           title={process.name}
@@ -52,5 +46,4 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
   },
   withHandle: { paddingLeft: 0 },
-  handle: { width: TARGET_SIZE.standard, height: 60, alignItems: 'center', justifyContent: 'center' },
 });
