@@ -21,6 +21,14 @@ it('appends a comment with its author and mentions', () => {
   expect(listComments()).toMatchObject([{ actorUid: scenario.valeter.uid, details }]);
 });
 
+it('stores the current name of a member who was renamed after the comment was written', () => {
+  const { uid, displayName } = scenario.manager;
+
+  addComment({ text: 'Ask @Old Name', mentionedUids: [uid], mentionedNames: { [uid]: 'Old Name' } });
+
+  expect(listComments()[0].details.text).toBe(`Ask @${displayName}`);
+});
+
 it.each([
   ['blank text', ' \n'],
   ['text over 4,000 characters', 'a'.repeat(4001)],

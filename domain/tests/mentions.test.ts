@@ -1,16 +1,14 @@
 import { expect, it } from 'vitest';
-import { anonymiseMentions } from '../src';
+import { renameMentions } from '../src';
 
-const MEMBERS = [
-  { uid: 'sam', displayName: 'Sam' },
-  { uid: 'lee', displayName: 'Sam Lee' },
-];
+const SAM_TO_JO = { previousName: 'Sam', name: 'Jo' };
 
 it.each([
-  ['@Sam, mats please @Sam', ['sam'], '@Former team member, mats please @Former team member'],
-  ['@Sam Lee and @Sam', ['sam', 'lee'], '@Sam Lee and @Former team member'],
-  ['@Samantha and @Sam', ['sam'], '@Samantha and @Former team member'],
-  ['@Sam Lee', ['lee'], '@Sam Lee'],
-])('anonymises only the mentions of Sam in "%s"', (text, mentionedUids, expectedText) => {
-  expect(anonymiseMentions({ details: { text, mentionedUids } }, 'sam', MEMBERS).details.text).toBe(expectedText);
+  ['@Sam, mats please @Sam', [SAM_TO_JO], '@Jo, mats please @Jo'],
+  ['@Sam Lee and @Sam', [SAM_TO_JO, { previousName: 'Sam Lee', name: 'Sam Lee' }], '@Sam Lee and @Jo'],
+  ['@Samantha and @Sam', [SAM_TO_JO], '@Samantha and @Jo'],
+  ['@Sam and @Jo', [SAM_TO_JO, { previousName: 'Jo', name: 'Sam' }], '@Jo and @Sam'],
+  ['@Sam Lee and @Sam', [{ previousName: 'Sam', name: 'Sam Lee' }], '@Sam Lee and @Sam Lee'],
+])('renames only the changed mentions in "%s"', (text, renames, expectedText) => {
+  expect(renameMentions(text, renames)).toBe(expectedText);
 });

@@ -26,7 +26,11 @@ const deleteWorkspace = (member, password = member.password) =>
   member.request('POST', '/workspace/delete', { password });
 
 function mentionValeter(displayName) {
-  const comment = { text: `Mats please @${displayName}`, mentionedUids: [valeter.uid] };
+  const comment = {
+    text: `Mats please @${displayName}`,
+    mentionedUids: [valeter.uid],
+    mentionedNames: { [valeter.uid]: displayName },
+  };
   return dealership.admin.performAction(actions.addComment(vehicle.id, comment));
 }
 
@@ -72,6 +76,25 @@ describe('account deletion', () => {
     await deleteAccount(valeter);
 
     expect(await listTablesContaining('Priya Nair')).toEqual([]);
+  });
+
+  it('leaves an earlier name in no table', async () => {
+    await valeter.performAction(actions.updateMember(valeter.uid, { displayName: 'Anita Rao' }));
+    await mentionValeter('Anita Rao');
+    await valeter.performAction(actions.updateMember(valeter.uid, { displayName: 'Anita Cole' }));
+
+    await deleteAccount(valeter);
+
+    expect(await listTablesContaining('Anita Rao')).toEqual([]);
+  });
+
+  it('leaves the name in no table when a mention arrives after the deletion', async () => {
+    await valeter.performAction(actions.updateMember(valeter.uid, { displayName: 'Maya Osei' }));
+    await deleteAccount(valeter);
+
+    await mentionValeter('Maya Osei');
+
+    expect(await listTablesContaining('Maya Osei')).toEqual([]);
   });
 
   it('sends an anonymised mention to phones that hold the comment', async () => {

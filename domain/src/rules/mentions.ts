@@ -1,14 +1,19 @@
-import { DELETED_MEMBER_NAME, type ActivityEvent, type Member } from '../model';
+import type { Member } from '../model';
 
 export interface TextSegment {
   text: string;
   isMention: boolean;
 }
 
+export interface MemberRename {
+  previousName: string;
+  name: string;
+}
+
 const NAME_CONTINUATION = /^[\wÀ-ɏ]/;
 
 /** Splits `text` at each "@Name" of `members`. The longest name wins, so "@Sam Lee" does not mention Sam. */
-export function splitMentions(text: string, members: readonly Member[]): TextSegment[] {
+export function splitMentions(text: string, members: readonly Pick<Member, 'displayName'>[]): TextSegment[] {
   const mentions = members
     .map((member) => `@${member.displayName}`)
     .sort((first, second) => second.length - first.length);
@@ -26,15 +31,14 @@ export function splitMentions(text: string, members: readonly Member[]): TextSeg
   return [...segments, { text: text.slice(startIndex), isMention: false }].filter((segment) => segment.text !== '');
 }
 
-/** Replaces the mentions of `uid` by the name that they have in `members`. */
-export function anonymiseMentions(comment: ActivityEvent, uid: string, members: readonly Member[]): ActivityEvent {
-  const { text, mentionedUids = [] } = comment.details;
-  const mentionedMembers = members.filter((member) => mentionedUids.includes(member.uid));
-  const member = mentionedMembers.find((candidate) => candidate.uid === uid);
-  if (!text || !member) return comment;
-
-  const texts = splitMentions(text, mentionedMembers).map((segment) =>
-    segment.isMention && segment.text === `@${member.displayName}` ? `@${DELETED_MEMBER_NAME}` : segment.text,
-  );
-  return { ...comment, details: { ...comment.details, text: texts.join('') } };
+/** `renames` covers every member that `text` mentions, so that an unchanged name is not taken for a shorter one. */
+export function renameMentions(text: string, renames: readonly MemberRename[]): string {
+  const names = renames.flatMap(({ previousName, name }) => [{ displayName: previousName }, { displayName: name }]);
+  const changes = renames.filter(({ previousName, name }) => previousName !== name);
+  return splitMentions(text, names)
+    .map((segment) => {
+      const change = changes.find(({ previousName }) => segment.isMention && segment.text === `@${previousName}`);
+      return change ? `@${change.name}` : segment.text;
+    })
+    .join('');
 }

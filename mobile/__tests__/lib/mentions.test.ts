@@ -1,5 +1,5 @@
 import { splitMentions } from '@prepline/domain';
-import { findMentionQuery, listMentionedUids, suggestMembers } from '@/lib/activity/mentions';
+import { createCommentInput, findMentionQuery, suggestMembers } from '@/lib/activity/mentions';
 
 const MEMBERS = [
   { uid: 'sam', displayName: 'Sam' },
@@ -13,7 +13,11 @@ it.each([
   ['@Samantha has the keys', []],
   ['Sam has the keys', []],
 ])('finds the mentions in "%s"', (text, expected) => {
-  expect(listMentionedUids(text, MEMBERS)).toEqual(expected);
+  expect(createCommentInput(text, MEMBERS).mentionedUids).toEqual(expected);
+});
+
+it('records the name by which each member is mentioned', () => {
+  expect(createCommentInput('@Sam Lee has the keys', MEMBERS).mentionedNames).toEqual({ 'sam-lee': 'Sam Lee' });
 });
 
 it.each([

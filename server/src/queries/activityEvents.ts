@@ -20,12 +20,16 @@ export async function listActivityEventsBefore(
   return rows;
 }
 
-export async function listCommentsMentioning(transaction: Transaction, uid: string): Promise<ActivityEvent[]> {
+export async function listCommentsMentioning(
+  transaction: Transaction,
+  uids: readonly string[],
+): Promise<ActivityEvent[]> {
+  if (uids.length === 0) return [];
   const { rows } = await transaction.query<ActivityEvent>(
     `SELECT ${VEHICLE_CHILD_TABLES.activityEvents.selectList}
        FROM activity_events
-      WHERE workspace_id = $1 AND type = 'comment' AND (details -> 'mentionedUids')::jsonb ? $2`,
-    [transaction.workspaceId, uid],
+      WHERE workspace_id = $1 AND type = 'comment' AND (details -> 'mentionedUids')::jsonb ?| $2`,
+    [transaction.workspaceId, uids],
   );
   return rows;
 }

@@ -160,6 +160,19 @@ async function updateVehicleVersions(transaction: VersionedTransaction, vehicles
   );
 }
 
+/** Makes phones pull the vehicles again, without counting as activity on them. */
+export async function markVehiclesChanged(
+  transaction: VersionedTransaction,
+  vehicleIds: readonly string[],
+): Promise<void> {
+  if (vehicleIds.length === 0) return;
+  await transaction.query('UPDATE vehicles SET version = $2 WHERE workspace_id = $1 AND id = ANY($3)', [
+    transaction.workspaceId,
+    transaction.version,
+    vehicleIds,
+  ]);
+}
+
 /** `previousVehicles` holds the loaded version of each of `vehicles` that already existed. */
 export async function saveVehicles(
   transaction: VersionedTransaction,

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   actions,
-  anonymiseMentions,
   applyOperations,
   createOperations,
   DELETED_MEMBER_NAME,
@@ -16,13 +15,9 @@ import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
 import { deleteCredential } from '../queries/accounts';
-import { listCommentsMentioning } from '../queries/activityEvents';
 import { deleteMemberCodes } from '../queries/oneTimeCodes';
-import { upsertRecords, type VersionedTransaction } from '../queries/recordTable';
 import { getSettings } from '../queries/settings';
 import { enqueueTasks } from '../queries/tasks';
-import { listVehicles, saveVehicles } from '../queries/vehicles';
-import { VEHICLE_CHILD_TABLES } from '../queries/vehicleTables';
 import { deleteWorkspaceRows } from '../queries/workspaceLifecycle';
 import { notifyAccessRevoked } from '../queries/workspaces';
 import { confirmPassword } from './passwords';
@@ -38,17 +33,6 @@ function closeOpenEntries(state: WorkspaceState, context: OperationContext): Wor
 
 function anonymiseMember(member: Member): Member {
   return { ...member, email: null, displayName: DELETED_MEMBER_NAME, active: false };
-}
-
-/** `members` must still hold the name of `uid`. */
-async function anonymiseComments(transaction: VersionedTransaction, uid: string, members: Member[]): Promise<void> {
-  const comments = await listCommentsMentioning(transaction, uid);
-  const anonymisedComments = comments.map((comment) => anonymiseMentions(comment, uid, members));
-  await upsertRecords(transaction, VEHICLE_CHILD_TABLES.activityEvents, anonymisedComments);
-
-  // Saving raises each vehicle's version, so that phones replace their copy of the comments.
-  const vehicles = await listVehicles(transaction, [...new Set(comments.map((comment) => comment.vehicleId))]);
-  await saveVehicles(transaction, vehicles, vehicles);
 }
 
 /** The member row stays, anonymised, because the work history refers to its uid. */
@@ -70,7 +54,6 @@ export async function deleteAccount(dependencies: Dependencies, identity: Identi
       ...closeOpenEntries(state, context),
       settings: { ...state.settings, members },
     });
-    await anonymiseComments(transaction, uid, state.settings.members);
   });
 }
 

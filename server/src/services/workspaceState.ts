@@ -13,6 +13,7 @@ import {
 } from '../queries/vehicles';
 import { notifyChange, updateWorkspace, type WorkspaceHead } from '../queries/workspaces';
 import { revokeAccess } from './passwords';
+import { renameStoredMentions } from './renameStoredMentions';
 
 function indexById<T extends { id: string }>(records: readonly T[]): Map<string, T> {
   return new Map(records.map((record) => [record.id, record]));
@@ -91,5 +92,6 @@ export async function saveState(
     saveVehicles(transaction, previousVehicles, vehicles),
     upsertRecords(transaction, CLOCK_ENTRIES_TABLE, clockEntries),
   ]);
+  if (hasSettingsChanged) await renameStoredMentions(transaction, previous.settings.members, state.settings.members);
   notifyChange(transaction);
 }

@@ -8,9 +8,9 @@ import { activityStrings } from '@/i18n/activity';
 import { describeInputIssue } from '@/i18n/validation';
 import {
   completeMention,
+  createCommentInput,
   findMentionQuery,
   listMentionableMembers,
-  listMentionedUids,
   startMention,
   suggestMembers,
 } from '@/lib/activity/mentions';
@@ -40,7 +40,7 @@ export function CommentComposer({ vehicle }: { vehicle: Vehicle }) {
   async function sendComment(): Promise<void> {
     // Cleared first, so that a double tap sends once.
     setText('');
-    const input = { text, mentionedUids: listMentionedUids(text, colleagues) };
+    const input = createCommentInput(text, colleagues);
     if (!(await submitAction(actions.addComment(vehicle.id, input)))) setText(text);
   }
 

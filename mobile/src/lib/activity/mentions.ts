@@ -1,4 +1,4 @@
-import { canViewVehicle, splitMentions, type Member, type Vehicle } from '@prepline/domain';
+import { canViewVehicle, splitMentions, type CommentInput, type Member, type Vehicle } from '@prepline/domain';
 
 const MAX_SUGGESTION_COUNT = 8;
 const UNFINISHED_MENTION = /(^|\s)@([^@\n]*)$/;
@@ -30,7 +30,12 @@ export function completeMention(text: string, member: Member): string {
   return `${text.slice(0, text.lastIndexOf('@'))}@${member.displayName} `;
 }
 
-export function listMentionedUids(text: string, members: readonly Member[]): string[] {
+export function createCommentInput(text: string, members: readonly Member[]): CommentInput {
   const mentions = splitMentions(text, members).flatMap((segment) => (segment.isMention ? [segment.text] : []));
-  return members.filter((member) => mentions.includes(`@${member.displayName}`)).map((member) => member.uid);
+  const mentionedMembers = members.filter((member) => mentions.includes(`@${member.displayName}`));
+  return {
+    text,
+    mentionedUids: mentionedMembers.map(({ uid }) => uid),
+    mentionedNames: Object.fromEntries(mentionedMembers.map(({ uid, displayName }) => [uid, displayName])),
+  };
 }
