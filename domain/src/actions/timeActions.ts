@@ -1,4 +1,5 @@
 import type { Job, TimeEntry } from '../model';
+import type { AddedShiftInput } from '../operations';
 import { findOpenTimer } from '../rules';
 import { combineActions, createSingleAction, type Action } from './action';
 
@@ -36,6 +37,11 @@ export function clockOut(entryId: string, outAt?: string): Action {
   return combineActions(pauseTimer(undefined, outAt), ({ now }) => [
     { op: 'update', path: `clock-entries/${entryId}`, payload: { outAt: outAt ?? now } },
   ]);
+}
+
+/** A manager's entry of a shift for which the member never clocked in. */
+export function addShift(shift: AddedShiftInput): Action {
+  return ({ createId }) => [{ op: 'set', path: `clock-entries/${createId()}`, payload: shift }];
 }
 
 export function correctClockEntry(

@@ -1,5 +1,6 @@
 export * from './applyOperation';
 export { archiveVehicle } from './effects/vehicleStatus';
+export type { AddedShiftInput } from './handlers/clockEntries';
 export type { CommentInput } from './handlers/comments';
 export type { SettingCollection, SettingFields, SettingRecord } from './handlers/createSettingHandlers';
 export type { DamageUpdate, NewDamageInput } from './handlers/damageItems';

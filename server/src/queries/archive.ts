@@ -1,5 +1,7 @@
-import { isManager, type MemberScope, type VehicleFields } from '@prepline/domain';
+import { addMs, isManager, MAX_SHIFT_MS, type MemberScope, type VehicleFields } from '@prepline/domain';
 import type { Transaction } from '../core/database';
+import type { ArchivedTime } from '../schemas/archive';
+import { VEHICLE_CHILD_TABLES } from './vehicleTables';
 
 export interface ArchivedVehicleSummary extends Pick<
   VehicleFields,
@@ -35,6 +37,23 @@ export async function listArchivedVehicles(
                LIMIT $8))
       ORDER BY archived_at DESC, id DESC`,
     [transaction.workspaceId, ...cursor, searchText, isManager(member), member.siteIds, member.processIds, limit],
+  );
+  return rows;
+}
+
+/** The entries that overlap the period. One that started over `MAX_SHIFT_MS` before it is flagged, and adds nothing. */
+export async function listArchivedTimeEntries(
+  transaction: Transaction,
+  { start, end, uid }: { start: string; end: string; uid: string | undefined },
+): Promise<ArchivedTime['timeEntries']> {
+  const { rows } = await transaction.query<ArchivedTime['timeEntries'][number]>(
+    `SELECT entries.*, jobs.title AS "jobTitle", registration
+       FROM (SELECT ${VEHICLE_CHILD_TABLES.timeEntries.selectList} FROM time_entries
+              WHERE workspace_id = $1 AND start >= $2 AND "end" >= $3 AND start < $4
+                AND ($5::uuid IS NULL OR uid = $5)) entries
+       JOIN vehicles ON vehicles.workspace_id = $1 AND vehicles.id = "vehicleId" AND status = 'archived'
+       JOIN jobs ON jobs.workspace_id = $1 AND jobs.vehicle_id = "vehicleId" AND jobs.id = "jobId"`,
+    [transaction.workspaceId, addMs(start, -MAX_SHIFT_MS), start, end, uid],
   );
   return rows;
 }

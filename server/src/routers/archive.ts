@@ -1,8 +1,8 @@
 import { Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { authenticateRequest } from '../middlewares/authenticateRequest';
-import { archivedVehicleParamsSchema, archiveQuerySchema } from '../schemas/archive';
-import { getArchivedVehicle, searchArchive } from '../services/archive';
+import { archivedTimeQuerySchema, archivedVehicleParamsSchema, archiveQuerySchema } from '../schemas/archive';
+import { getArchivedTime, getArchivedVehicle, searchArchive } from '../services/archive';
 
 export function createArchiveRouter(dependencies: Dependencies): Router {
   const router = Router();
@@ -16,6 +16,11 @@ export function createArchiveRouter(dependencies: Dependencies): Router {
     const identity = await authenticateRequest(request, dependencies);
     const { vehicleId } = archivedVehicleParamsSchema.parse(request.params);
     response.json(await getArchivedVehicle(dependencies, identity, vehicleId));
+  });
+
+  router.get('/archive/time-entries', async (request, response) => {
+    const identity = await authenticateRequest(request, dependencies);
+    response.json(await getArchivedTime(dependencies, identity, archivedTimeQuerySchema.parse(request.query)));
   });
 
   return router;

@@ -1,4 +1,12 @@
-import { createTextSchema, idSchema, MAX_NAME_LENGTH, timestampSchema, vehicleFieldsSchema } from '@prepline/domain';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  MAX_NAME_LENGTH,
+  timeEntrySchema,
+  timestampSchema,
+  vehicleFieldsSchema,
+} from '@prepline/domain';
 import { z } from 'zod';
 import { describeRoute } from './describeRoute';
 import { vehicleResponseSchema } from './sync';
@@ -32,6 +40,19 @@ const archivePageSchema = z
   .object({ vehicles: z.array(archivedVehicleSummarySchema), nextCursor: z.string().nullable() })
   .meta({ id: 'ArchivePage' });
 
+export const archivedTimeQuerySchema = z.object({
+  startDate: dateSchema,
+  uid: idSchema
+    .optional()
+    .meta({ description: 'Omit for every member. A process user receives only their own entries.' }),
+});
+
+const archivedTimeSchema = z
+  .object({ timeEntries: z.array(timeEntrySchema.extend({ jobTitle: z.string(), registration: z.string() })) })
+  .meta({ id: 'ArchivedTime' });
+
+export type ArchivedTimeQuery = z.infer<typeof archivedTimeQuerySchema>;
+export type ArchivedTime = z.infer<typeof archivedTimeSchema>;
 export type ArchiveQuery = z.infer<typeof archiveQuerySchema>;
 export type ArchivePage = z.infer<typeof archivePageSchema>;
 
@@ -49,5 +70,12 @@ export const archiveRoutes = [
     summary: 'Read one archived vehicle',
     params: archivedVehicleParamsSchema,
     response: vehicleResponseSchema,
+  }),
+  describeRoute({
+    method: 'get',
+    path: '/archive/time-entries',
+    summary: 'List job time on archived vehicles in the seven days from startDate',
+    query: archivedTimeQuerySchema,
+    response: archivedTimeSchema,
   }),
 ];

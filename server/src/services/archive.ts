@@ -1,13 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { addMs, archiveVehicle, isWorkspaceReadOnly, type Vehicle } from '@prepline/domain';
-import { millisecondsInDay } from 'date-fns/constants';
+import {
+  addCalendarDays,
+  addMs,
+  archiveVehicle,
+  getDayStart,
+  isManager,
+  isWorkspaceReadOnly,
+  type Vehicle,
+} from '@prepline/domain';
+import { daysInWeek, millisecondsInDay } from 'date-fns/constants';
 import { HttpError } from '../core/HttpError';
 import type { Identity } from '../core/tokens';
 import type { Dependencies } from '../dependencies';
-import { listArchivedVehicles, listIdleReadyVehicleIds } from '../queries/archive';
+import { listArchivedTimeEntries, listArchivedVehicles, listIdleReadyVehicleIds } from '../queries/archive';
 import { listVehicles, saveVehicles } from '../queries/vehicles';
 import { listWorkspaceIds, notifyChange } from '../queries/workspaces';
-import type { ArchivePage, ArchiveQuery } from '../schemas/archive';
+import type { ArchivedTime, ArchivedTimeQuery, ArchivePage, ArchiveQuery } from '../schemas/archive';
 import { requireVisibleVehicle } from './requireVisibleVehicle';
 import { readAsMember, writeAsSystem } from './transactions';
 
@@ -38,6 +46,21 @@ export function getArchivedVehicle(
     if (vehicle.status !== 'archived') throw new HttpError(404, 'not_found', `vehicleId ${vehicleId} is not archived`);
     return vehicle;
   });
+}
+
+/** Phones do not hold archived vehicles, so a timesheet reads their job time from here. */
+export function getArchivedTime(
+  dependencies: Dependencies,
+  identity: Identity,
+  { startDate, uid }: ArchivedTimeQuery,
+): Promise<ArchivedTime> {
+  return readAsMember(dependencies, identity, async (transaction, { member, workspace: { timeZone } }) => ({
+    timeEntries: await listArchivedTimeEntries(transaction, {
+      start: getDayStart(startDate, timeZone),
+      end: getDayStart(addCalendarDays(startDate, daysInWeek), timeZone),
+      uid: isManager(member) ? uid : member.uid,
+    }),
+  }));
 }
 
 /** Returns the number of vehicles archived. A read-only workspace is skipped, because it could not restore them. */

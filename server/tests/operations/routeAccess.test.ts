@@ -16,6 +16,7 @@ const EXPECTED_STATUSES = {
   'GET /vehicles/{vehicleId}/activity': [404, 200, 200, 404],
   'GET /archive/vehicles': [200, 200, 200, 200],
   'GET /archive/vehicles/{vehicleId}': [404, 200, 200, 404],
+  'GET /archive/time-entries': [200, 200, 200, 200],
   'POST /damage/analyse': [404, 200, 200, 404],
   'GET /exports/{name}.csv': [403, 200, 200, 200],
   'GET /exports/workspace.json': [403, 403, 200, 200],

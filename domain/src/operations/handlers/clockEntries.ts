@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, noteSchema, timestampSchema, type ClockEntry } from '../../model';
 import { findOpenClockEntry, getEarlier } from '../../rules';
 import { closeShift } from '../effects/timers';
-import { requireRecord } from '../guards';
+import { requireMember, requireRecord } from '../guards';
 import { parseInput } from '../parseInput';
 import { RejectionError } from '../rejections';
 import type { HandlerContext, Operation, StateChanges } from '../types';
@@ -15,26 +15,37 @@ const correctionSchema = z.strictObject({
   outAt: timestampSchema.optional(),
   reason: noteSchema,
 });
+const addedShiftSchema = clockInSchema.extend({ uid: idSchema, outAt: timestampSchema, reason: noteSchema });
 
-export function clockIn(context: HandlerContext, payload: unknown): StateChanges {
-  const { uid, recordId } = context;
-  if (context.clockEntries.has(recordId)) return {};
+export type AddedShiftInput = z.input<typeof addedShiftSchema>;
+
+function createClockEntry(context: HandlerContext, fields: Pick<ClockEntry, 'uid' | 'siteId' | 'inAt'>): ClockEntry {
+  requireRecord(context.settings.sites, fields.siteId, 'siteId');
+  const { recordId: id, workspace } = context;
+  return { id, workspaceId: workspace.id, ...fields, outAt: null, needsCorrection: false, corrections: [] };
+}
+
+function clockIn(context: HandlerContext, payload: unknown): StateChanges {
+  const { uid } = context;
   const { siteId, inAt } = parseInput(clockInSchema, payload);
-  requireRecord(context.settings.sites, siteId, 'siteId');
+  const entry = createClockEntry(context, { uid, siteId, inAt: getEarlier(inAt, context.now) });
   const openEntry = findOpenClockEntry(context.clockEntries.values(), uid);
   if (openEntry) throw new RejectionError('already_clocked_in', `uid ${uid} has an open clock entry`, openEntry.id);
-
-  const entry: ClockEntry = {
-    id: recordId,
-    workspaceId: context.workspace.id,
-    uid,
-    siteId,
-    inAt: getEarlier(inAt, context.now),
-    outAt: null,
-    needsCorrection: false,
-    corrections: [],
-  };
   return { clockEntries: [entry] };
+}
+
+/** The audit record of an added shift is a correction whose previous period is empty. */
+function addShift(context: HandlerContext, payload: unknown): StateChanges {
+  const { outAt, reason, ...fields } = parseInput(addedShiftSchema, payload);
+  const start = fields.inAt;
+  const correction = createCorrection(context, { start, end: start }, { start, end: outAt }, reason);
+  requireMember(context, fields.uid);
+  return { clockEntries: [{ ...createClockEntry(context, fields), outAt, corrections: [correction] }] };
+}
+
+export function insertClockEntry(context: HandlerContext, payload: Operation['payload']): StateChanges {
+  if (context.clockEntries.has(context.recordId)) return {};
+  return 'reason' in payload ? addShift(context, payload) : clockIn(context, payload);
 }
 
 function clockOut(context: HandlerContext, entry: ClockEntry, payload: unknown): StateChanges {

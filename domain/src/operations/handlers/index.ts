@@ -1,5 +1,5 @@
 import type { HandlerContext, Operation, StateChanges } from '../types';
-import { clockIn, updateClockEntry } from './clockEntries';
+import { insertClockEntry, updateClockEntry } from './clockEntries';
 import { addComment } from './comments';
 import { discardDamageDraft, reportDamage, updateDamage } from './damageItems';
 import { releaseHold, startHold, updateHold } from './holds';
@@ -31,7 +31,7 @@ export const HANDLERS = new Map<string, Partial<Record<Operation['op'], Handler>
   ['vehicles/{id}/parking-fixes/{id}', { set: recordParking }],
   ['vehicles/{id}/holds/{id}', { set: startHold, update: updateHold, delete: releaseHold }],
   ['vehicles/{id}/comments/{id}', { set: addComment }],
-  ['clock-entries/{id}', { set: clockIn, update: updateClockEntry }],
+  ['clock-entries/{id}', { set: insertClockEntry, update: updateClockEntry }],
   ['workspace', { update: updateWorkspace }],
   ['members/{id}', { update: updateMember }],
   ['sites/{id}', siteHandlers],

@@ -48,6 +48,7 @@ export async function createRouteScenario(server) {
     startDate: addCalendarDays(TODAY, -7),
     endDate: addCalendarDays(TODAY, 1),
     siteIds: siteId,
+    uid: admin.uid,
     inviteId: invite.id,
   };
   const inputsByRoute = {
