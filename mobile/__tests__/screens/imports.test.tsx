@@ -54,6 +54,18 @@ it('imports only the new rows, with the chosen site and prep plan', async () => 
   });
 });
 
+it.each([
+  [1, 'Fix row 4, then import the file again.'],
+  [12, 'Fix rows 4, 5, 6, 7, 8, 9, 10, 11, 12, 13 and 2 more, then import the file again.'],
+])('names the %d invalid rows in the result', async (invalidCount, expected) => {
+  const rows = buildRows(2 + invalidCount).map((row, index) => (index < 2 ? row : { ...row, status: 'invalid' }));
+  await renderImport({ rows });
+
+  await importFile(/^Trade/);
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
 it('shows each problem with its row', async () => {
   await renderImport({
     rows: [{ ...buildRows(1)[0], status: 'invalid', message: 'Mileage “lots” is not a mileage.' }],

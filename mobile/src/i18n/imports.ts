@@ -1,6 +1,8 @@
 import { MAX_STOCK_FILE_MEGABYTES, MAX_STOCK_ROWS } from '@prepline/domain';
 import { formatCount } from './common';
 
+const MAX_LISTED_ROW_COUNT = 10;
+
 export const importStrings = {
   title: 'Import stock',
   introTitle: 'Bring in your stock list',
@@ -48,6 +50,13 @@ export const importStrings = {
   resume: 'Carry on',
   formatImported: (count: number) => `${formatCount(count, 'car')} imported`,
   formatSkipped: (count: number) => `${formatCount(count, 'car was', 'cars were')} already checked in.`,
+  formatLeftOut: (count: number) => `${formatCount(count, 'row was', 'rows were')} left out`,
+  formatLeftOutDetail(rowNumbers: number[]) {
+    const unlistedCount = rowNumbers.length - MAX_LISTED_ROW_COUNT;
+    const list =
+      rowNumbers.slice(0, MAX_LISTED_ROW_COUNT).join(', ') + (unlistedCount > 0 ? ` and ${unlistedCount} more` : '');
+    return `Fix ${rowNumbers.length === 1 ? 'row' : 'rows'} ${list}, then import the file again.`;
+  },
   doneMessage: 'Your stock is in the vehicle list.',
   viewVehicles: 'View vehicles',
 };

@@ -1,10 +1,16 @@
 import { router } from 'expo-router';
 import { StackScreen } from '@/components/shell/StackScreen';
-import { AppText, Button, EmptyState, ProgressBar } from '@/components/ui';
+import { AppText, Banner, Button, EmptyState, ProgressBar } from '@/components/ui';
 import type { StockImport } from '@/hooks/imports/useStockImport';
 import { importStrings } from '@/i18n/imports';
+import type { ImportRow } from '@/lib/stockImport';
 
-export function ImportProgressScreen({ stockImport }: { stockImport: StockImport }) {
+interface ImportProgressScreenProps {
+  stockImport: StockImport;
+  invalidRows: readonly ImportRow[];
+}
+
+export function ImportProgressScreen({ stockImport, invalidRows }: ImportProgressScreenProps) {
   const { status, sentCount, importedCount, totalCount, errorMessage, resumeImport } = stockImport;
 
   if (status === 'success') {
@@ -19,7 +25,15 @@ export function ImportProgressScreen({ stockImport }: { stockImport: StockImport
           tone="success"
           title={importStrings.formatImported(importedCount)}
           message={skippedCount > 0 ? importStrings.formatSkipped(skippedCount) : importStrings.doneMessage}
-        />
+        >
+          {invalidRows.length > 0 && (
+            <Banner
+              tone="warning"
+              message={importStrings.formatLeftOut(invalidRows.length)}
+              detail={importStrings.formatLeftOutDetail(invalidRows.map((row) => row.rowNumber))}
+            />
+          )}
+        </EmptyState>
       </StackScreen>
     );
   }

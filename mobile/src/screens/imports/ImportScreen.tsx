@@ -20,7 +20,8 @@ function ImportSteps() {
   const stockImport = useStockImport();
   const rowsByStatus = useMemo(() => groupRowsByStatus(selection?.preview.rows ?? []), [selection]);
 
-  if (stockImport.status !== 'idle') return <ImportProgressScreen stockImport={stockImport} />;
+  if (stockImport.status !== 'idle')
+    return <ImportProgressScreen stockImport={stockImport} invalidRows={rowsByStatus.invalid} />;
 
   function openOptions(): void {
     const vehicles = rowsByStatus.new.map((row) => row.vehicle);
