@@ -72,6 +72,26 @@ test('a failed MOT', async ({ page, dealership }) => {
   await captureScreen(page, 'vehicles-detail-failed-test');
 });
 
+test('a passed MOT, a job without approval and a repeated stock number', async ({ page, dealership }) => {
+  await dealership.checkIn({ registration: 'YK71RTO', stockNo: 'H101' });
+  const { id, jobs } = await dealership.checkIn({
+    ...findSampleVehicle('AB12CDE'),
+    stockNo: 'H101',
+    processes: ['MOT'],
+  });
+  await dealership.addJob(id, 'Workshop');
+  await dealership.admin.performAction(actions.completeJob(jobs[0], 'pass'));
+  await signIn(page, dealership.admin);
+  await captureWithText(page, 'vehicles-unassigned', '1 car needs processes');
+  await fillField(page, 'Registration or stock number', 'H101');
+  await captureScreen(page, 'vehicles-stock-search');
+  await openVehicle(page);
+  await captureWithText(page, 'vehicles-detail-passed-test', /^MOT passed/);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Edit vehicle');
+  await captureWithText(page, 'vehicles-edit-repeated-stock', 'H101 is already on YK71 RTO');
+});
+
 test('a vehicle becomes ready', async ({ page, dealership }) => {
   const { jobs } = await dealership.checkIn({ ...findSampleVehicle('AB12CDE'), processes: ['Workshop', 'Valet'] });
   await signIn(page, dealership.admin);

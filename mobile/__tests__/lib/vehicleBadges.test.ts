@@ -18,6 +18,7 @@ const VEHICLE = {
   mileage: 41_260,
   lastTestMileage: 38_412,
   recallStatus: 'none_found',
+  jobs: [],
 };
 
 it.each([
@@ -59,5 +60,23 @@ it('names the last test mileage in the mileage warning', () => {
 });
 
 it('lists no warnings for a vehicle without problems', () => {
-  expect(listWarningBadges(VEHICLE, TODAY)).toEqual([]);
+  expect(listWarningBadges(VEHICLE, TODAY, POLICY.timeZone)).toEqual([]);
+});
+
+describe('with a short MOT on record', () => {
+  const buildTest = (testResult, date) => ({ testResult, completedAt: `${date}T10:00:00.000Z` });
+
+  it.each([
+    ['a pass that the record lacks', [buildTest('pass', '2027-01-08')], 'MOT passed 8 Jan 2027'],
+    ['the pass that the record holds', [buildTest('pass', '2026-03-15')], 'Short MOT until 14 Mar 2027'],
+    [
+      'a failure after a pass',
+      [buildTest('fail', '2027-01-08'), buildTest('pass', '2027-01-07')],
+      'Short MOT until 14 Mar 2027',
+    ],
+  ])('labels %s', (_, jobs, label) => {
+    const vehicle = { ...VEHICLE, testExpiry: '2027-03-14', jobs };
+
+    expect(listWarningBadges(vehicle, TODAY, POLICY.timeZone)).toMatchObject([{ label }]);
+  });
 });

@@ -61,6 +61,25 @@ describe('jobs', () => {
     expect(getSavedVehicle().jobs.map(({ state }) => state)).toEqual(['approved', 'requested', 'requested']);
   });
 
+  it('counts separately the requested jobs that need no approval', async () => {
+    dealership.addJob(vehicle.id, 'Bodyshop');
+    dealership.addJob(vehicle.id, 'Valet');
+    await renderVehicle();
+
+    await press('button', 'Request all');
+
+    expect(screen.getByText('1 job requested, 1 job needs no approval')).toBeOnTheScreen();
+  });
+
+  it('offers a manager no approval where the process needs none', async () => {
+    dealership.addJob(vehicle.id, 'Valet');
+
+    await renderVehicle();
+
+    expect(screen.getByText('No approval is needed.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Approve job' })).toBeNull();
+  });
+
   it('lets a manager approve every planned job in one step', async () => {
     dealership.addJob(vehicle.id, 'Bodyshop');
     dealership.addJob(vehicle.id, 'Valet');
@@ -72,9 +91,9 @@ describe('jobs', () => {
   });
 
   it('offers a process user no approval of a planned job', async () => {
-    dealership.addJob(vehicle.id, 'Valet');
+    dealership.addJob(vehicle.id, 'Bodyshop');
 
-    await renderVehicle({ member: addValeter() });
+    await renderVehicle({ member: dealership.addMember('process_user', { processes: ['Bodyshop'] }) });
 
     expect(screen.getByRole('button', { name: 'Request job' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Approve job' })).toBeNull();
@@ -194,6 +213,25 @@ describe('menu', () => {
     await press('button', 'Save');
 
     expect(getSavedVehicle()).toMatchObject({ stockNo: 'U10482', keyTag: '117' });
+  });
+
+  it('warns of a stock number that another vehicle has', async () => {
+    dealership.checkIn({ registration: 'YK71RTO', stockNo: 'H101' });
+    await renderVehicle();
+    await selectMenuItem('Edit vehicle');
+
+    await fillField('Stock number', 'h101');
+
+    expect(screen.getByText('H101 is already on YK71 RTO')).toBeOnTheScreen();
+  });
+
+  it("does not warn of the vehicle's own stock number", async () => {
+    updateVehicle({ stockNo: 'H101' });
+    await renderVehicle();
+
+    await selectMenuItem('Edit vehicle');
+
+    expect(screen.queryByText(/is already on/)).toBeNull();
   });
 
   it('marks a vehicle with open jobs complete after a reason', async () => {

@@ -87,6 +87,24 @@ describe('with vehicles', () => {
     expect(listPlates()).toEqual(['AB12 CDE']);
   });
 
+  it('counts and filters the vehicles without processes', async () => {
+    dealership.checkIn({ registration: 'LM22HWP' });
+    await renderApp(dealership);
+
+    await press('button', /1 car needs processes/);
+
+    expect(listPlates()).toEqual(['LM22 HWP']);
+  });
+
+  it('shows the stock number on a search result', async () => {
+    dealership.performAction(actions.updateVehicle(vehicle.id, { stockNo: 'H101' }));
+    await renderApp(dealership);
+
+    await fillField('Registration or stock number', 'H10');
+
+    expect(screen.getByText('Stock H101')).toBeOnTheScreen();
+  });
+
   it('shows what must leave today in two taps', async () => {
     const dueDate = getCalendarDate(new Date().toISOString(), 'Europe/London');
     dealership.performAction(actions.updateVehicle(vehicle.id, { isSold: true, dueDate }));

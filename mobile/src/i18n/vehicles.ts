@@ -44,6 +44,7 @@ export const vehicleStrings = {
   clearFilters: 'Clear search and filters',
   unknownVehicle: 'No details yet',
   lookupPending: 'Details to follow',
+  formatUnassigned: (count: number) => `${formatCount(count, 'car needs', 'cars need')} processes`,
   checkRegistration: 'Check the registration',
   noProcesses: 'No processes yet',
   sold: 'Sold',
@@ -73,6 +74,8 @@ export const vehicleFieldStrings = {
   keyTag: 'Key tag',
   checkedInAt: 'Checked in',
   completedAt: 'First ready',
+  formatStockNo: (stockNo: string) => `Stock ${stockNo}`,
+  formatDuplicateStockNo: (stockNo: string, registration: string) => `${stockNo} is already on ${registration}`,
   formatKeyTag: (keyTag: string) => `Key ${keyTag}`,
   formatMileage: (mileage: number) => formatCount(mileage, 'mile'),
   testStatuses: {
@@ -87,6 +90,7 @@ export const vehicleFieldStrings = {
   formatShortTest: (date: string) => `Short MOT until ${date}`,
   formatTestExpired: (date: string) => `MOT expired ${date}`,
   formatFirstTestDue: (date: string) => `First MOT due ${date}`,
+  formatTestPassed: (date: string) => `MOT passed ${date}`,
   testFailed: 'Last MOT failed',
   lastTestMileage: 'Mileage at last MOT',
   formatLowMileage: (lastTestMileage: number) =>
@@ -221,7 +225,12 @@ export const plannedJobStrings = {
   formatSummary: (count: number, estimate: string) => `${formatCount(count, 'job')} planned · ${estimate}`,
   formatRequest: (count: number) => (count === 1 ? 'Request job' : 'Request all'),
   formatApprove: (count: number) => (count === 1 ? 'Approve job' : 'Approve all'),
-  formatRequested: (count: number) => `${formatCount(count, 'job')} requested`,
+  noApprovalNeeded: 'No approval is needed.',
+  formatRequested(requestedCount: number, exemptCount: number) {
+    const exemption = `${formatCount(exemptCount, 'job needs', 'jobs need')} no approval`;
+    if (requestedCount === 0) return exemption;
+    return `${formatCount(requestedCount, 'job')} requested${exemptCount > 0 ? `, ${exemption}` : ''}`;
+  },
 };
 
 export const processStrings = {

@@ -65,7 +65,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         />
       )}
       {isEditingDetails && <DescriptionFields form={form} />}
-      <StockFields form={form} lastTestMileage={lookup?.lastTestMileage ?? null} />
+      <StockFields vehicleId={checkIn.vehicleId} form={form} lastTestMileage={lookup?.lastTestMileage ?? null} />
       <PrepPlanField value={checkIn.prepPlanId} onChange={checkIn.setPrepPlanId} />
       {lookup && (
         <AdvisoryField

@@ -1,7 +1,7 @@
-import { actions, combineActions, type Action, type Job } from '@prepline/domain';
+import { actions, combineActions, isApprovalRequired, type Action, type Job } from '@prepline/domain';
 import { Button, Row, type ButtonProps } from '@/components/ui';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
-import { useIsManager } from '@/hooks/useWorkspaceState';
+import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
 import { approvalStrings } from '@/i18n/jobs';
 import { plannedJobStrings as strings } from '@/i18n/vehicles';
 import { showToast } from '@/stores/showToast';
@@ -11,10 +11,12 @@ interface PlannedJobButtonsProps extends Pick<ButtonProps, 'size' | 'isInert'> {
   onSubmitted?: () => void;
 }
 
-/** Requests planned jobs. A manager can also approve them in the same step. */
+/** Requests planned jobs. A manager can also approve them in the same step, if any needs approval. */
 export function PlannedJobButtons({ jobs, onSubmitted, ...buttonProps }: PlannedJobButtonsProps) {
   const submitAction = useSubmitAction();
-  const isManager = useIsManager();
+  const settings = useSettings();
+  const approvalCount = jobs.filter((job) => isApprovalRequired(settings, job.processId)).length;
+  const canApprove = useIsManager() && approvalCount > 0;
   const requestAction = combineActions(...jobs.map(actions.requestJob));
   const approveAction = combineActions(requestAction, ...jobs.map(actions.approveJob));
 
@@ -29,11 +31,11 @@ export function PlannedJobButtons({ jobs, onSubmitted, ...buttonProps }: Planned
       <Button
         {...buttonProps}
         isFlexible
-        variant={isManager ? 'secondary' : 'primary'}
+        variant={canApprove ? 'secondary' : 'primary'}
         label={strings.formatRequest(jobs.length)}
-        onPress={() => submitJobs(requestAction, strings.formatRequested(jobs.length))}
+        onPress={() => submitJobs(requestAction, strings.formatRequested(approvalCount, jobs.length - approvalCount))}
       />
-      {isManager && (
+      {canApprove && (
         <Button
           {...buttonProps}
           isFlexible

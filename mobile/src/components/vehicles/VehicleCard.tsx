@@ -8,7 +8,7 @@ import { AppText, Badge, Card, ColourBadge, Row, Touchable } from '@/components/
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useIsManager, useSettings } from '@/hooks/useWorkspaceState';
-import { vehicleStrings } from '@/i18n/vehicles';
+import { vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
 import { listStepsByProgress } from '@/lib/vehicles/listStepsByProgress';
 import { getSiteName } from '@/lib/settingNames';
 import { describeRecall } from '@/lib/vehicles/vehicleBadges';
@@ -47,9 +47,10 @@ function StepBar({ steps }: { steps: ProcessStep[] }) {
 interface VehicleCardProps {
   vehicle: Vehicle;
   hasSiteBadge: boolean;
+  hasStockNumberBadge: boolean;
 }
 
-export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: VehicleCardProps) {
+export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge, hasStockNumberBadge }: VehicleCardProps) {
   const settings = useSettings();
   const isManager = useIsManager();
   const steps = listStepsByProgress(vehicle, settings);
@@ -91,6 +92,9 @@ export const VehicleCard = memo(function VehicleCard({ vehicle, hasSiteBadge }: 
             {retest && <FailedTestBadge retest={retest} />}
             {hasOutstandingRecall(vehicle) && <Badge {...describeRecall(vehicle.recallStatus)} />}
             <DamageDraftBadge vehicle={vehicle} />
+            {hasStockNumberBadge && vehicle.stockNo !== null && (
+              <Badge label={vehicleFieldStrings.formatStockNo(vehicle.stockNo)} />
+            )}
             {hasSiteBadge && <Badge icon="site" label={getSiteName(settings, vehicle.siteId)} />}
           </Row>
           <View style={styles.parking}>

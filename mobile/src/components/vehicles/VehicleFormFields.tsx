@@ -4,12 +4,13 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Form } from '@/hooks/forms/useForm';
 import { useToday } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
+import { useStockNumberWarning } from '@/hooks/vehicles/useStockNumberWarning';
 import { vehicleFieldStrings as labels, vehicleStrings } from '@/i18n/vehicles';
 import { listSiteOptions } from '@/lib/settingNames';
 import { getMileageWarning } from '@/lib/vehicles/vehicleBadges';
 import { vehicleFormSchema, type VehicleFormValues } from '@/lib/vehicles/vehicleForm';
 
-const MILEAGE_DEBOUNCE_MS = 700;
+const WARNING_DEBOUNCE_MS = 700;
 const TEST_STATUS_OPTIONS = vehicleLookupSchema.shape.testStatus
   .unwrap()
   .options.map((value) => ({ value, label: labels.testStatuses[value] }));
@@ -17,21 +18,25 @@ const CODE_INPUT = { autoCapitalize: 'characters', autoCorrect: false, returnKey
 const NAME_INPUT = { ...CODE_INPUT, autoCapitalize: 'words' } as const;
 const NUMBER_INPUT = { ...CODE_INPUT, inputMode: 'numeric' } as const;
 
-/** What the dealership knows about the car. */
-export function StockFields({
-  form,
-  lastTestMileage,
-}: {
+interface StockFieldsProps {
+  vehicleId: string;
   form: Form<VehicleFormValues>;
   lastTestMileage: number | null;
-}) {
+}
+
+/** What the dealership knows about the car. */
+export function StockFields({ vehicleId, form, lastTestMileage }: StockFieldsProps) {
   const siteOptions = listSiteOptions(useSettings());
   const mileage = vehicleFormSchema.shape.mileage.safeParse(form.values.mileage).data ?? null;
   // Every mileage is too low while its first digits are being typed.
   const mileageWarning = getMileageWarning({
-    mileage: useDebouncedValue(mileage, MILEAGE_DEBOUNCE_MS),
+    mileage: useDebouncedValue(mileage, WARNING_DEBOUNCE_MS),
     lastTestMileage,
   });
+  const stockNumberWarning = useStockNumberWarning(
+    vehicleId,
+    useDebouncedValue(form.values.stockNo ?? '', WARNING_DEBOUNCE_MS),
+  );
   return (
     <>
       <FieldPair>
@@ -45,6 +50,7 @@ export function StockFields({
         )}
         <TextField label={labels.stockNo} {...CODE_INPUT} {...form.getTextProps('stockNo')} />
       </FieldPair>
+      {stockNumberWarning ? <Banner tone="warning" message={stockNumberWarning} /> : null}
       <FieldPair>
         <TextField label={labels.mileage} {...NUMBER_INPUT} {...form.getTextProps('mileage')} />
         <TextField label={labels.keyTag} {...CODE_INPUT} {...form.getTextProps('keyTag')} />

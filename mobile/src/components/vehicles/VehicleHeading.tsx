@@ -2,6 +2,7 @@ import type { Vehicle } from '@prepline/domain';
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Column, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useNow';
+import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
 import { listWarningBadges } from '@/lib/vehicles/vehicleBadges';
 import { findOpenRetest } from '@/lib/vehicles/vehicleJobs';
@@ -12,7 +13,7 @@ import { KeyHolderBadge } from './KeyHolder';
 import { PriorityBadge } from './PriorityBadge';
 
 function WarningBadges({ vehicle }: { vehicle: Vehicle }) {
-  const warnings = listWarningBadges(vehicle, useToday());
+  const warnings = listWarningBadges(vehicle, useToday(), useWorkspace().timeZone);
   const retest = findOpenRetest(vehicle);
   return (
     <>

@@ -11,15 +11,19 @@ interface VehicleListProps {
   vehicles: readonly Vehicle[];
   /** The one site that the screen's heading names. A vehicle at any other site shows its own. */
   selectedSiteId: string | undefined;
+  /** A search can match a stock number, so its results show theirs. */
+  isSearching: boolean;
   header: ReactNode;
   emptyState: ReactElement;
   footer: ReactElement | null;
 }
 
-export function VehicleList({ vehicles, selectedSiteId, header, emptyState, footer }: VehicleListProps) {
+export function VehicleList({ vehicles, selectedSiteId, isSearching, header, emptyState, footer }: VehicleListProps) {
   const renderVehicle = useCallback(
-    ({ item }: { item: Vehicle }) => <VehicleCard vehicle={item} hasSiteBadge={item.siteId !== selectedSiteId} />,
-    [selectedSiteId],
+    ({ item }: { item: Vehicle }) => (
+      <VehicleCard vehicle={item} hasSiteBadge={item.siteId !== selectedSiteId} hasStockNumberBadge={isSearching} />
+    ),
+    [selectedSiteId, isSearching],
   );
 
   return (

@@ -69,6 +69,7 @@ export function useCheckInForm(defaults: CheckInDefaults, onCheckedIn: (result: 
   }
 
   return {
+    vehicleId,
     form,
     lookup,
     lookupStatus,

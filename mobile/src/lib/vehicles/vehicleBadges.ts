@@ -1,5 +1,6 @@
 import {
   countCalendarDays,
+  getCalendarDate,
   getDueDate,
   getPrepDayNumber,
   isMileageBelowLastTest,
@@ -13,6 +14,7 @@ import type { Tone } from '@/constants/theme';
 import { advisoryStrings, recallStrings, vehicleFieldStrings, vehicleStrings } from '@/i18n/vehicles';
 import { capitaliseFirst, joinDetails } from '@/lib/text';
 import { formatDate } from '@/lib/time';
+import { findLatestTest } from './vehicleJobs';
 
 export interface BadgeDescription {
   label: string;
@@ -101,9 +103,20 @@ export function getMileageWarning({
   return vehicleFieldStrings.formatLowMileage(lastTestMileage);
 }
 
+/** The national record can lag, so a pass recorded here replaces the MOT warnings that predate it. */
+function listTestWarnings(vehicle: Vehicle, today: string, timeZone: string): BadgeDescription[] {
+  const listWarningsOn = (date: string) => listTestBadges(vehicle, date).filter(({ tone }) => tone !== 'success');
+  const latestTest = findLatestTest(vehicle);
+  if (latestTest?.testResult !== 'pass' || latestTest.completedAt === null) return listWarningsOn(today);
+
+  const passDate = getCalendarDate(latestTest.completedAt, timeZone);
+  if (listWarningsOn(passDate).length === 0) return listWarningsOn(today);
+  return [{ label: vehicleFieldStrings.formatTestPassed(formatDate(passDate)), tone: 'success', icon: 'test' }];
+}
+
 /** The MOT, mileage and recall-check problems of a vehicle. An outstanding recall has a banner of its own. */
-export function listWarningBadges(vehicle: Vehicle, today: string): BadgeDescription[] {
-  const badges = listTestBadges(vehicle, today).filter(({ tone }) => tone !== 'success');
+export function listWarningBadges(vehicle: Vehicle, today: string, timeZone: string): BadgeDescription[] {
+  const badges = listTestWarnings(vehicle, today, timeZone);
   const mileageWarning = getMileageWarning(vehicle);
   if (mileageWarning) badges.push({ label: mileageWarning, tone: 'warning', icon: 'warning' });
   if (vehicle.recallStatus === 'unavailable') badges.push(describeRecall(vehicle.recallStatus));

@@ -1,10 +1,18 @@
-import { getJobCostPence, isJobCosted, isJobOpen, type Job, type Vehicle } from '@prepline/domain';
+import { compareStrings, getJobCostPence, isJobCosted, isJobOpen, type Job, type Vehicle } from '@prepline/domain';
 
 /** The open job that repeats a failed test. */
 export function findOpenRetest({ jobs }: Vehicle): Job | undefined {
   return jobs.find(
     (job) => isJobOpen(job) && jobs.some(({ id, testResult }) => id === job.sourceJobId && testResult === 'fail'),
   );
+}
+
+/** The job with the most recent test result. */
+export function findLatestTest({ jobs }: Vehicle): Job | undefined {
+  return jobs
+    .filter((job) => job.testResult !== null)
+    .sort((first, second) => compareStrings(first.completedAt ?? '', second.completedAt ?? ''))
+    .at(-1);
 }
 
 export function isJobUnpriced(job: Job): boolean {

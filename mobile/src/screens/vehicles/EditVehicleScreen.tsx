@@ -47,7 +47,7 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
           />
         </ListGroup>
       )}
-      <StockFields form={form} lastTestMileage={lastTestMileage} />
+      <StockFields vehicleId={vehicle.id} form={form} lastTestMileage={lastTestMileage} />
       <DescriptionFields form={form} />
     </StackScreen>
   );
