@@ -55,6 +55,31 @@ it('says which job a clock-out paused', async () => {
   expect(screen.getByText('AB12 CDE: Full valet paused')).toBeOnTheScreen();
 });
 
+it('offers to return the keys still held at clock-out', async () => {
+  const { id } = dealership.checkIn({ processes: ['Valet'] });
+  recordShift(dealership, valeter, '07T07:58');
+  dealership.performAction(actions.takeKeys(id), { member: valeter });
+  await renderClock();
+
+  await press('button', 'Clock out');
+  expect(screen.getByText('You still have the keys to AB12 CDE')).toBeOnTheScreen();
+  await press('button', 'Keys returned');
+
+  expect(dealership.getVehicle(id).keyHolderUid).toBeNull();
+});
+
+it('names the timer that a forgotten shift left running', async () => {
+  const now = createTimestamp('05T15:30');
+  const [job] = dealership.checkIn({ processes: ['Valet'], now }).jobs;
+  recordShift(dealership, valeter, '05T08:00');
+  dealership.performAction(actions.startJob(job), { member: valeter, now });
+  await renderClock();
+
+  await press('button', 'Enter finish time');
+
+  expect(screen.getByText(/^You started Full valet at 15:30/)).toBeOnTheScreen();
+});
+
 it('splits a shift across midnight between its days', async () => {
   recordShift(dealership, valeter, '04T22:00', '05T02:00');
   await renderClock();

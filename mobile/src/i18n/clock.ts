@@ -4,6 +4,8 @@ export const clockStrings = {
   clockOut: 'Clock out',
   formatClockedIn: (time: string) => `Clocked in since ${time}`,
   clockedOut: 'Not clocked in',
+  formatHeldKeys: (plates: string[]) =>
+    `You still have the keys to ${plates.length === 1 ? plates[0] : `${plates.length} cars`}`,
   today: 'today',
   formatJobTime: (duration: string) => `${duration} on jobs`,
   thisWeek: 'This week',
@@ -18,6 +20,8 @@ export const clockStrings = {
   forgottenTitle: 'When did you finish?',
   formatForgottenMessage: (start: string) =>
     `You clocked in on ${start} and did not clock out. A manager checks the time that you give.`,
+  formatForgottenTimer: (title: string, time: string) =>
+    `You started ${title} at ${time}. Its timer stops at your finish time.`,
   finishTime: 'Finish time',
   saveFinishTime: 'Save finish time',
   enterFinishTime: 'Enter finish time',

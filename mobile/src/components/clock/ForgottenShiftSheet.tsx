@@ -1,12 +1,21 @@
-import { actions, addCalendarDays, addMs, getCalendarDate, getZonedTimestamp, type ClockEntry } from '@prepline/domain';
+import {
+  actions,
+  addCalendarDays,
+  addMs,
+  findOpenTimer,
+  getCalendarDate,
+  getZonedTimestamp,
+  type ClockEntry,
+} from '@prepline/domain';
 import { formatInTimeZone } from 'date-fns-tz';
 import { useState } from 'react';
-import { AppText, Button, DateTimeField, Sheet } from '@/components/ui';
+import { AppText, Banner, Button, DateTimeField, Sheet } from '@/components/ui';
+import { useRunningJob } from '@/hooks/clock/useClock';
 import { useNow } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
-import { formatDateTime } from '@/lib/time';
+import { formatDateTime, formatTime } from '@/lib/time';
 import { DEFAULT_SHIFT_MS } from '@/lib/clock/timeCorrections';
 import { closeSheet } from '@/stores/sheetStore';
 
@@ -14,6 +23,8 @@ export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; on
   const { timeZone } = useWorkspace();
   const now = useNow();
   const submitAction = useSubmitAction();
+  const runningJob = useRunningJob();
+  const timer = runningJob && findOpenTimer([runningJob.vehicle], entry.uid);
   const [time, setTime] = useState(() => formatInTimeZone(addMs(entry.inAt, DEFAULT_SHIFT_MS), timeZone, 'HH:mm'));
   const startDate = getCalendarDate(entry.inAt, timeZone);
   const sameDayOutAt = getZonedTimestamp(startDate, time, timeZone);
@@ -32,6 +43,12 @@ export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; on
       footer={<Button label={clockStrings.saveFinishTime} isDisabled={outAt > now} onPress={saveFinishTime} />}
     >
       <AppText tone="secondary">{clockStrings.formatForgottenMessage(formatDateTime(entry.inAt, timeZone))}</AppText>
+      {runningJob && timer && (
+        <Banner
+          icon="timer"
+          message={clockStrings.formatForgottenTimer(runningJob.job.title, formatTime(timer.entry.start, timeZone))}
+        />
+      )}
       <DateTimeField
         mode="time"
         label={clockStrings.finishTime}

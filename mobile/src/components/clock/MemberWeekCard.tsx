@@ -8,6 +8,9 @@ import { formatDate, formatDuration } from '@/lib/time';
 import { summariseWeek, type Day, type DaySummary, type MemberTimesheet } from '@/lib/clock/timesheets';
 import { FlaggedBadge } from './FlaggedBadge';
 
+/** Seven cells share the card's width. */
+const MAX_CELL_FONT_SCALE = 1.4;
+
 function DayCell({ day, isFlagged }: { day: DaySummary; isFlagged: boolean }) {
   const theme = useTheme();
   const tone = isFlagged ? 'warning' : 'action';
@@ -27,6 +30,7 @@ function DayCell({ day, isFlagged }: { day: DaySummary; isFlagged: boolean }) {
         isCentred
         numberOfLines={2}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
       >
         {day.clockedMs > 0 ? formatDuration(day.clockedMs).replace(' ', '\n') : '–'}
       </AppText>

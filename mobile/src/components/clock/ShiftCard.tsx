@@ -2,35 +2,29 @@ import { actions, createDaysInterval, isClockEntryFlagged } from '@prepline/doma
 import { StyleSheet } from 'react-native';
 import { AppText, Badge, Button, Card, Column } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { useOpenClockEntry, useRunningJob, useShiftLabel } from '@/hooks/clock/useClock';
+import { useOpenClockEntry, useShiftLabel } from '@/hooks/clock/useClock';
+import { useClockOut } from '@/hooks/clock/useClockOut';
 import { useIsReadOnly, useNow, useToday } from '@/hooks/useNow';
 import { useRepeatGuard } from '@/hooks/useRepeatGuard';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
-import { describePausedJob } from '@/lib/jobs/jobText';
 import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
 import { sumRecordTimes, type TimeRecord } from '@/lib/clock/timeRecords';
 import { openSheet } from '@/stores/sheetStore';
-import { showToast } from '@/stores/showToast';
 import { ForgottenShiftSheet } from './ForgottenShiftSheet';
 
 export function ShiftCard({ records, siteId }: { records: TimeRecord[]; siteId: string }) {
   const now = useNow();
   const openEntry = useOpenClockEntry();
-  const runningJob = useRunningJob();
+  const clockOut = useClockOut();
   const isReadOnly = useIsReadOnly();
   const shiftLabel = useShiftLabel();
   const submitAction = useSubmitAction();
   const isInert = useRepeatGuard(openEntry?.id);
   const today = createDaysInterval(useToday(), 1, useWorkspace().timeZone);
   const { clockedMs, jobMs } = sumRecordTimes(records, today, now);
-
-  async function clockOut(entryId: string): Promise<void> {
-    if ((await submitAction(actions.clockOut(entryId))) && runningJob)
-      showToast({ message: describePausedJob(runningJob) });
-  }
 
   function describeShift() {
     if (!openEntry)

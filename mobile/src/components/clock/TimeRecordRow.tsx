@@ -1,4 +1,4 @@
-import { Icon, ListRow, Row } from '@/components/ui';
+import { ListRow } from '@/components/ui';
 import type { IconName } from '@/constants/icons';
 import { useIsReadOnly, useNow } from '@/hooks/useNow';
 import { useIsManager } from '@/hooks/useWorkspaceState';
@@ -28,19 +28,13 @@ export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }:
   const corrections = listCorrectionOutcomes(record);
   const canCorrect = isManager && !isReadOnly;
   const isPressable = canCorrect || corrections.length > 0;
-  const flaggedTrailing = (
-    <Row>
-      <FlaggedBadge />
-      {isPressable && <Icon name="forward" size={18} tone="secondary" />}
-    </Row>
-  );
   const openRecord = () =>
     openSheet(canCorrect ? <CorrectionSheet record={record} /> : <CorrectionHistorySheet corrections={corrections} />);
 
   return (
     <ListRow
       {...rowProps}
-      {...(isFlagged ? { trailing: flaggedTrailing } : { value: formatDuration(durationMs) })}
+      {...(isFlagged ? { badge: <FlaggedBadge /> } : { value: formatDuration(durationMs) })}
       subtitle={joinDetails(subtitle, describeCorrections(corrections))}
       onPress={isPressable ? openRecord : undefined}
     />
