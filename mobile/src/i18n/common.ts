@@ -28,6 +28,8 @@ export const commonStrings = {
   reasonRequired: 'Choose or type a reason',
   unknownPerson: 'Someone',
   roles: { admin: 'Admin', manager: 'Manager', process_user: 'Process user' },
+  today: 'Today',
+  yesterday: 'Yesterday',
   justNow: 'just now',
   formatAgo: (age: string) => `${age} ago`,
 };

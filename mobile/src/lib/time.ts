@@ -1,6 +1,12 @@
-import { getCalendarDate, getElapsedMs, getWallClockTime } from '@prepline/domain';
-import { format, parseISO } from 'date-fns';
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
+import { getCalendarDate, getDayStart, getElapsedMs, getWallClockTime } from '@prepline/domain';
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import {
+  daysInWeek,
+  millisecondsInDay,
+  millisecondsInHour,
+  millisecondsInMinute,
+  minutesInHour,
+} from 'date-fns/constants';
 import { commonStrings, formatCount } from '@/i18n/common';
 
 /** Formats a `YYYY-MM-DD` calendar date, by default as "14 Mar 2027". */
@@ -62,4 +68,15 @@ export function formatTimeAgo(timestamp: string, now: string): string {
   return getElapsedMs(timestamp, now) < millisecondsInMinute
     ? commonStrings.justNow
     : commonStrings.formatAgo(formatAge(timestamp, now));
+}
+
+/** "25m ago" today, then "Yesterday, 14:05", "Monday, 14:05" or "4 Jan". A timestamp at midnight stands for its whole day. */
+export function formatRecentTime(timestamp: string, now: string, timeZone: string): string {
+  const date = getCalendarDate(timestamp, timeZone);
+  const dayCount = differenceInCalendarDays(parseISO(getCalendarDate(now, timeZone)), parseISO(date));
+  const isWholeDay = timestamp === getDayStart(date, timeZone);
+  if (dayCount <= 0) return isWholeDay ? commonStrings.today : formatTimeAgo(timestamp, now);
+  if (dayCount >= daysInWeek) return formatDate(date, 'd MMM');
+  const day = dayCount === 1 ? commonStrings.yesterday : formatDate(date, 'EEEE');
+  return isWholeDay ? day : `${day}, ${formatTime(timestamp, timeZone)}`;
 }

@@ -29,17 +29,17 @@ const KIND_ICONS: Record<InboxItemKind, [IconName, Tone]> = {
 interface InboxCardProps {
   item: InboxItem;
   isUnread: boolean;
-  timeAgo: string;
+  timeLabel: string;
 }
 
-export const InboxCard = memo(function InboxCard({ item, isUnread, timeAgo }: InboxCardProps) {
+export const InboxCard = memo(function InboxCard({ item, isUnread, timeLabel }: InboxCardProps) {
   const theme = useTheme();
   const { openTarget } = useInboxActions();
   const [icon, tone] = KIND_ICONS[item.kind];
 
   return (
     <Card
-      aria-label={joinDetails(isUnread && inboxStrings.unread, formatItemHeading(item), item.detail, timeAgo)}
+      aria-label={joinDetails(isUnread && inboxStrings.unread, formatItemHeading(item), item.detail, timeLabel)}
       style={!isUnread && { backgroundColor: theme.background }}
       onPress={() => openTarget({ path: item.path, itemId: item.id })}
     >
@@ -58,7 +58,7 @@ export const InboxCard = memo(function InboxCard({ item, isUnread, timeAgo }: In
           <Row justify={item.registration === undefined ? 'flex-end' : 'space-between'} isWrapping>
             {item.registration !== undefined && <NumberPlate registration={item.registration} size="small" />}
             <AppText variant="caption" tone="secondary">
-              {timeAgo}
+              {timeLabel}
             </AppText>
           </Row>
         </Column>

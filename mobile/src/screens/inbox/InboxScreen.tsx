@@ -5,13 +5,14 @@ import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button, CardList, EmptyState } from '@/components/ui';
 import { useInbox } from '@/hooks/inbox/useInbox';
 import { useInboxActions } from '@/hooks/inbox/useInboxActions';
-import { useIsManager } from '@/hooks/useWorkspaceState';
+import { useIsManager, useWorkspace } from '@/hooks/useWorkspaceState';
 import { inboxStrings } from '@/i18n/inbox';
-import { formatTimeAgo } from '@/lib/time';
+import { formatRecentTime } from '@/lib/time';
 
 export function InboxScreen() {
   const { items, unreadIds, now } = useInbox();
   const { markRead } = useInboxActions();
+  const { timeZone } = useWorkspace();
   const emptyMessage = useIsManager() ? inboxStrings.managerEmptyMessage : inboxStrings.processUserEmptyMessage;
 
   return (
@@ -29,7 +30,11 @@ export function InboxScreen() {
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
-          <InboxCard item={item} isUnread={unreadIds.has(item.id)} timeAgo={formatTimeAgo(item.occurredAt, now)} />
+          <InboxCard
+            item={item}
+            isUnread={unreadIds.has(item.id)}
+            timeLabel={formatRecentTime(item.occurredAt, now, timeZone)}
+          />
         )}
         header={<NotificationSwitch items={items} />}
         ListEmptyComponent={
