@@ -21,7 +21,13 @@ function isReportEmpty({ total, processes, approvals }: Report): boolean {
 }
 
 function createProcessDurationBar({ processId, name, colour, averageDays }: Report['processes'][number]): Bar {
-  return { id: processId, label: name, colour, value: averageDays, valueLabel: formatDayCount(averageDays) };
+  return {
+    id: processId,
+    label: name,
+    colour,
+    value: averageDays,
+    valueLabel: formatWait(averageDays * millisecondsInDay),
+  };
 }
 
 function createSiteDurationBar({
