@@ -95,3 +95,53 @@ it('counts only the planned jobs that need approval as not requested', async () 
 
   expect(screen.getByText('1 job not requested yet')).toBeOnTheScreen();
 });
+
+describe('an active process without open jobs', () => {
+  const STALLED_LABEL = /^Bodyshop has no jobs to do/;
+  let vehicleId;
+  beforeEach(() => {
+    vehicleId = dealership.checkIn({ registration: 'LM22HWP', processes: ['Bodyshop'] }).id;
+  });
+
+  function rejectOnlyJob() {
+    const job = dealership.addJob(vehicleId, 'Bodyshop', { state: 'requested' });
+    dealership.performAction(actions.rejectJob(job, 'Not needed'));
+  }
+
+  it('opens its vehicle when its only job was rejected', async () => {
+    rejectOnlyJob();
+    await renderApprovals();
+
+    await press('button', STALLED_LABEL);
+
+    expect(screen).toHavePathname(`/vehicles/${vehicleId}`);
+  });
+
+  it('is listed when another process is queued behind it', async () => {
+    dealership.addJob(vehicleId, 'Valet', { state: 'requested' });
+    await renderApprovals();
+
+    expect(screen.getByText(STALLED_LABEL)).toBeOnTheScreen();
+  });
+
+  it('is not listed before its first job', async () => {
+    await renderApprovals();
+    expect(screen.queryByText(STALLED_LABEL)).toBeNull();
+  });
+
+  it('is not listed while its vehicle is on hold', async () => {
+    rejectOnlyJob();
+    dealership.performAction(actions.startHold(vehicleId, { reason: 'decision', note: null, chaseDate: null }));
+    await renderApprovals();
+
+    expect(screen.queryByText(STALLED_LABEL)).toBeNull();
+  });
+});
+
+it('counts the vehicles to check on the tab while no job is requested', async () => {
+  for (const job of listBodyshopJobs()) dealership.performAction(actions.approveJob(job));
+  dealership.performAction(actions.reportDamage(vehicle.id, randomUUID(), { source: 'manual', transcript: 'Dent' }));
+  await renderApp(dealership);
+
+  expect(screen.getByRole('tab', { name: 'Approvals, 1 waiting' })).toBeOnTheScreen();
+});

@@ -49,6 +49,15 @@ it('offers a process user neither actual cost nor send back', async () => {
   expect(screen.queryByText(/Record actual cost|Send back/)).toBeNull();
 });
 
+it('offers a repair job on the retest of a failed test', async () => {
+  dealership.performAction(actions.completeJob(testJob, 'fail'));
+  await renderJob(dealership.getVehicle(vehicle.id).jobs.find((job) => job.sourceJobId === testJob.id));
+
+  await press('button', 'Add repair job');
+
+  expect(screen.getByRole('heading', { name: 'Add repair job' })).toBeOnTheScreen();
+});
+
 describe('after a send back', () => {
   beforeEach(async () => {
     dealership.performAction(actions.completeJob(valetJob));

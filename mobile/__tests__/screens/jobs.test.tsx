@@ -92,7 +92,28 @@ describe('My jobs', () => {
 
     await press('button', 'Add repair job');
 
-    expect(screen.getByRole('heading', { name: 'Add job' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Add repair job' })).toBeOnTheScreen();
+  });
+
+  it('names the open repair on a retest', async () => {
+    const { id, jobs } = dealership.checkIn({ registration: 'LM22HWP', processes: ['MOT'] });
+    dealership.performAction(actions.completeJob(jobs[0], 'fail'));
+    dealership.addJob(id, 'Workshop', { title: 'Front brake pipes', state: 'requested' });
+    await renderMyJobs();
+
+    expect(screen.getByText('Repair first: Front brake pipes')).toBeOnTheScreen();
+  });
+
+  it('gives the time worked on a paused job', async () => {
+    const job = findJob('Full valet');
+    startJob('Full valet');
+    const [entry] = dealership.getVehicle(vehicle.id).timeEntries;
+    const period = { start: addMs(entry.start, -80 * 60_000), end: entry.start };
+    dealership.performAction(actions.pauseTimer(job.id), { member });
+    dealership.performAction(actions.correctTimeEntry(entry, { ...period, reason: 'Timer started late' }));
+    await renderMyJobs();
+
+    expect(screen.getByText(/1h\s20m\sof\s1h\s30m/)).toBeOnTheScreen();
   });
 
   it('gives the colour and key tag of each job’s vehicle', async () => {
@@ -284,4 +305,13 @@ describe('board', () => {
 
     expect(screen.getByText('Not available for your role')).toBeOnTheScreen();
   });
+});
+
+it('lists a vehicle without processes on the board', async () => {
+  const { id } = dealership.checkIn({ registration: 'SK22HJD' });
+  await renderApp(dealership, { url: '/jobs' });
+
+  await press('button', /^SK22 HJD/);
+
+  expect(screen).toHavePathname(`/vehicles/${id}`);
 });

@@ -146,6 +146,17 @@ it('corrects flagged job time from the job', async () => {
   expect(dealership.getVehicle(vehicleId).timeEntries).toMatchObject([{ end: '2027-01-05T10:30:00.000Z' }]);
 });
 
+it('labels a job whose timer was left running', async () => {
+  await renderApp(dealership, { url: startValet('05T08:00').url });
+  expect(screen.getByText('Timer left running')).toBeOnTheScreen();
+});
+
+it('shows a timer that was left running on the board', async () => {
+  startValet('05T08:00');
+  await renderApp(dealership, { url: '/jobs' });
+  expect(screen.getByText(/Vicky Shaw · AB12 CDE · Timer left running/)).toBeOnTheScreen();
+});
+
 it('does not let a process user correct job time', async () => {
   await renderApp(dealership, { member: valeter, url: startValet('05T08:00').url });
 

@@ -18,6 +18,8 @@ export const jobStrings = {
   formatUnpriced: (count: number) => `plus ${count} unpriced`,
   formatAbout: (duration: string) => `about ${duration}`.replaceAll(' ', NO_BREAK_SPACE),
   formatAllowance: (duration: string) => `of ${duration}`,
+  formatProgress: (worked: string, allowed: string) => `${worked} of ${allowed}`.replaceAll(' ', NO_BREAK_SPACE),
+  timerLeftRunning: 'Timer left running',
   requestNow: 'Request approval now',
   states: {
     planned: 'Planned',
@@ -102,6 +104,8 @@ export const testResultStrings = {
   formatPassed: (title: string) => `${title} passed`,
   formatFailed: (title: string) => `${title} failed. Retest added.`,
   addRepair: 'Add repair job',
+  repairs: 'Repairs',
+  formatRepairFirst: (titles: string) => `Repair first: ${titles}`,
 };
 
 export const routingReviewStrings = {
@@ -125,6 +129,7 @@ export const boardStrings = {
   formatOldest: (plate: string) => `Oldest: ${plate}`,
   formatTimeInProcess: (age: string) => `Here ${age}`,
   formatTimeOnHold: (age: string) => `On hold for ${age}`,
+  unassigned: 'No processes yet',
   nobodyWorking: 'Nobody is working here now',
   formatAllHolds: (count: number) => `All ${count} cars on hold`,
   noHoldsTitle: 'No cars on hold',
@@ -159,6 +164,7 @@ export const approvalStrings = {
   formatCarsToCheck: (count: number) => (count === 0 ? 'Nothing waiting' : `${formatCount(count, 'car')} to check`),
   formatDamageToCheck: (count: number) => `${formatCount(count, 'damage report')} to check`,
   formatUnrequested: (count: number) => `${formatCount(count, 'job')} not requested yet`,
+  stalledDetail: 'The car waits here until you add a job or mark it done.',
   formatWaiting: (age: string) => `waiting ${age}`.replaceAll(' ', NO_BREAK_SPACE),
   formatAlreadyApproved: (total: string) => `${total} already approved on this car`,
   budget: 'Budget used',

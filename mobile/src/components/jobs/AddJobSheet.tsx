@@ -3,13 +3,21 @@ import { useState } from 'react';
 import { FormSheet } from '@/components/forms/FormSheet';
 import { ChipField, SwitchRow } from '@/components/ui';
 import { useAdapters } from '@/hooks/useServices';
-import { useMember, useSettings } from '@/hooks/useWorkspaceState';
+import { useMember, useSettings, useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { jobStrings } from '@/i18n/jobs';
 import { createJobFormValues, jobFormSchema } from '@/lib/jobs/jobForm';
 import { listProcessOptions } from '@/lib/processOptions';
+import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { JobFormFields } from './JobFormFields';
 
-export function AddJobSheet({ vehicleId, processId }: { vehicleId: string; processId?: string }) {
+interface AddJobSheetProps {
+  vehicleId: string;
+  processId?: string;
+  title?: string;
+}
+
+export function AddJobSheet({ vehicleId, processId, title = jobStrings.add }: AddJobSheetProps) {
+  const registration = useWorkspaceState((state) => state.vehicles.get(vehicleId)?.registration);
   const member = useMember();
   const settings = useSettings();
   const [jobId] = useState(useAdapters().createId);
@@ -19,7 +27,8 @@ export function AddJobSheet({ vehicleId, processId }: { vehicleId: string; proce
 
   return (
     <FormSheet
-      title={jobStrings.add}
+      title={title}
+      subtitle={registration && formatRegistration(registration)}
       submitLabel={jobStrings.add}
       schema={jobFormSchema}
       initialValues={createJobFormValues(initialOption?.value ?? '')}

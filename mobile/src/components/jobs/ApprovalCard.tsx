@@ -15,7 +15,7 @@ import { toggleItem } from '@/lib/toggleItem';
 import { ApprovalJobRow } from './ApprovalJobRow';
 import { BudgetForecast } from './BudgetForecast';
 import { CardButton } from './CardButton';
-import { UnrequestedWorkBanners } from './UnrequestedWorkBanners';
+import { VehicleCheckBanners } from './VehicleCheckBanners';
 
 export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: Vehicle }) {
   const isReadOnly = useIsReadOnly();
@@ -60,7 +60,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
           />
         </Row>
       )}
-      <UnrequestedWorkBanners vehicle={vehicle} />
+      <VehicleCheckBanners vehicle={vehicle} />
     </Card>
   );
 });

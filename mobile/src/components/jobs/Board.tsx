@@ -10,16 +10,18 @@ import { boardStrings } from '@/i18n/jobs';
 import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
 import { BoardHoldsCard } from './BoardHoldsCard';
 import { BoardProcessCard } from './BoardProcessCard';
+import { BoardUnassignedCard } from './BoardUnassignedCard';
 
 const MIN_COLUMN_WIDTH = 300;
 const MAX_PLATE_COUNTS = { phone: 5, tablet: 14 };
 const CELL_PADDING = SPACING.md / 2;
 
-/** Held vehicles, then every process: one column on a phone, several on a tablet. */
+/** Held vehicles, every process, then vehicles without one: one column on a phone, several on a tablet. */
 export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehicle[] }) {
   const [columnCount, setColumnCount] = useState(1);
   const isReadOnly = useIsReadOnly();
   const heldVehicles = listHeldVehicles(vehicles);
+  const unassignedVehicles = vehicles.filter(({ status }) => status === 'checked_in');
   const maxPlateCount = columnCount === 1 ? MAX_PLATE_COUNTS.phone : MAX_PLATE_COUNTS.tablet;
   // Rounded down, because three exact thirds can add up to more than the row and wrap.
   const cellStyle = [styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` as const }];
@@ -51,6 +53,11 @@ export const Board = memo(function Board({ vehicles }: { vehicles: readonly Vehi
           <BoardProcessCard summary={summariseProcess(process, vehicles)} maxPlateCount={maxPlateCount} />
         </View>
       ))}
+      {unassignedVehicles.length > 0 && (
+        <View style={cellStyle}>
+          <BoardUnassignedCard vehicles={unassignedVehicles} />
+        </View>
+      )}
     </View>
   );
 });

@@ -5,8 +5,9 @@ import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import type { IconName } from '@/constants/icons';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useWorkspaceState';
-import { boardStrings } from '@/i18n/jobs';
+import { boardStrings, jobStrings } from '@/i18n/jobs';
 import type { ProcessSummary } from '@/lib/jobs/jobBoard';
+import { hasFlaggedTimer } from '@/lib/jobs/jobTimers';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
@@ -35,9 +36,23 @@ function FactRow({ icon, tone, title, detail }: { icon: IconName; tone: TextTone
   );
 }
 
+function TimerRow({ uid, vehicle, job }: ProcessSummary['timers'][number]) {
+  const isFlagged = hasFlaggedTimer(vehicle, uid, useNow());
+  return (
+    <FactRow
+      icon={isFlagged ? 'flag' : 'play'}
+      tone={isFlagged ? 'warning' : 'action'}
+      title={getMemberName(useSettings(), uid)}
+      detail={joinDetails(
+        formatRegistration(vehicle.registration),
+        isFlagged ? jobStrings.timerLeftRunning : job.title,
+      )}
+    />
+  );
+}
+
 export function BoardProcessCard({ summary, maxPlateCount }: { summary: ProcessSummary; maxPlateCount: number }) {
   const now = useNow();
-  const settings = useSettings();
   const { process, queues, oldest, timers, heldCount, requestedCount, routingReviewCount } = summary;
 
   return (
@@ -84,14 +99,8 @@ export function BoardProcessCard({ summary, maxPlateCount }: { summary: ProcessS
             detail={formatAge(oldest.startedAt, now)}
           />
           {timers.length === 0 && <FactRow icon="person" tone="secondary" detail={boardStrings.nobodyWorking} />}
-          {timers.slice(0, MAX_TIMER_COUNT).map(({ uid, vehicle, job }) => (
-            <FactRow
-              key={uid}
-              icon="play"
-              tone="action"
-              title={getMemberName(settings, uid)}
-              detail={joinDetails(formatRegistration(vehicle.registration), job.title)}
-            />
+          {timers.slice(0, MAX_TIMER_COUNT).map((timer) => (
+            <TimerRow key={timer.uid} {...timer} />
           ))}
           <OverflowCount count={timers.length - MAX_TIMER_COUNT} />
         </Column>

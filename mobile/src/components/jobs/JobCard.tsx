@@ -7,16 +7,16 @@ import { AppText, Badge, Card, Column, Row, Touchable } from '@/components/ui';
 import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { SPACING } from '@/constants/theme';
-import { useToday } from '@/hooks/useNow';
+import { useNow, useToday } from '@/hooks/useNow';
 import { useMember, useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
-import { jobStrings } from '@/i18n/jobs';
+import { testResultStrings } from '@/i18n/jobs';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getJobPath } from '@/lib/jobs/getJobPath';
-import { describeStartBlocker } from '@/lib/jobs/jobText';
+import { describeLabourTime, describeStartBlocker } from '@/lib/jobs/jobText';
+import { listOpenRepairs } from '@/lib/jobs/retests';
 import { getMemberName, getProcessName } from '@/lib/settingNames';
 import { capitaliseFirst, joinDetails } from '@/lib/text';
-import { formatMinutes } from '@/lib/time';
 import { describePriority } from '@/lib/vehicles/vehicleBadges';
 import { formatVehicleAppearance } from '@/lib/parking/parkingText';
 import { JobCardButton } from './JobCardButton';
@@ -40,6 +40,7 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const member = useMember();
   const settings = useSettings();
   const priority = describePriority(vehicle, useWorkspace(), useToday());
+  const now = useNow(null);
   const isOpen = isJobOpen(job);
   const blocker = isOpen && findStartBlocker(member, settings, vehicle, job);
   // Start implies approval, so the badge is news only to the member who was waiting for the decision.
@@ -47,9 +48,12 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
   const details = joinDetails(
     isOpen && vehicle.keyTag !== null && vehicleFieldStrings.formatKeyTag(vehicle.keyTag),
     member.processIds.length !== 1 && getProcessName(settings, job.processId),
-    isOpen && job.labourMinutes > 0 && jobStrings.formatAbout(formatMinutes(job.labourMinutes)),
+    isOpen && describeLabourTime(vehicle, job, now),
     job.assigneeUid !== null && job.assigneeUid !== member.uid && getMemberName(settings, job.assigneeUid),
   );
+  const repairTitles = listOpenRepairs(vehicle, job)
+    .map(({ title }) => title)
+    .join(', ');
   const reworkReason = job.sourceJobId !== null && job.note;
 
   return (
@@ -71,6 +75,7 @@ export const JobCard = memo(function JobCard({ vehicle, job }: VehicleJob) {
               <DetailText text={formatVehicleAppearance(vehicle)} />
               <DetailText text={capitaliseFirst(details)} />
               {reworkReason ? <DetailText isWarning text={reworkReason} /> : null}
+              {repairTitles ? <DetailText isWarning text={testResultStrings.formatRepairFirst(repairTitles)} /> : null}
               {blocker && <DetailText isWarning text={describeStartBlocker(blocker, vehicle, job, settings)} />}
             </Column>
           </Touchable>

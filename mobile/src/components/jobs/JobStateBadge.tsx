@@ -4,7 +4,7 @@ import { useNow } from '@/hooks/useNow';
 import { jobStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getDisplayState } from '@/lib/jobs/jobText';
-import { listJobTimeEntries } from '@/lib/jobs/jobTimers';
+import { hasFlaggedTimer, listJobTimeEntries, listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatElapsedParts } from '@/lib/time';
 
 const STATE_STYLES = {
@@ -24,6 +24,8 @@ export function JobStateBadge({ vehicle, job }: VehicleJob) {
   const state = getDisplayState(vehicle, job);
   const isRunning = state === 'in_progress';
   const now = useNow(isRunning ? 1000 : null);
+  if (isRunning && listWorkingUids(vehicle, job).every((uid) => hasFlaggedTimer(vehicle, uid, now)))
+    return <Badge tone="warning" icon="flag" label={jobStrings.timerLeftRunning} />;
   const timer = isRunning ? ` ${formatElapsedParts(sumWorkedMs(listJobTimeEntries(vehicle, job), now)).join(' ')}` : '';
   return <Badge {...STATE_STYLES[state]} label={jobStrings.states[state] + timer} />;
 }

@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, CountBadge, Icon, Touchable } from '@/components/ui';
 import { RADIUS, SPACING, TARGET_SIZE } from '@/constants/theme';
+import { useApprovalCount } from '@/hooks/jobs/useApprovalCount';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastClearance } from '@/hooks/useToastClearance';
-import { useIsManager, useVehicles } from '@/hooks/useWorkspaceState';
+import { useIsManager } from '@/hooks/useWorkspaceState';
 import { shellStrings } from '@/i18n/shell';
-import { countRequestedJobs } from '@/lib/jobs/jobLists';
 
 const { tabs } = shellStrings;
 
@@ -33,8 +32,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   useToastClearance(TAB_HEIGHT + (selectedRoute === 'index' ? CHECK_IN_BUTTON_CLEARANCE : 0));
   const theme = useTheme();
   const visibleTabs = useIsManager() ? MANAGER_TABS : PROCESS_USER_TABS;
-  const vehicles = useVehicles();
-  const requestedJobCount = useMemo(() => countRequestedJobs(vehicles.values()), [vehicles]);
+  const approvalCount = useApprovalCount();
 
   function selectTab(routeName: string): void {
     // The selected tab's list scrolls to the top on this event.
@@ -53,7 +51,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       {visibleTabs.map(({ route, label, icon }) => {
         const isSelected = route === selectedRoute;
-        const count = route === 'approvals' ? requestedJobCount : 0;
+        const count = route === 'approvals' ? approvalCount : 0;
         const tone = isSelected ? 'action' : 'secondary';
         return (
           <Touchable

@@ -92,7 +92,10 @@ export function useJobTimerActions(vehicle: Vehicle, job: Job) {
     if (!(await submitAction(action))) return;
     const nextStep =
       testResult === 'fail'
-        ? { label: testResultStrings.addRepair, onPress: () => openSheet(<AddJobSheet vehicleId={vehicle.id} />) }
+        ? {
+            label: testResultStrings.addRepair,
+            onPress: () => openSheet(<AddJobSheet vehicleId={vehicle.id} title={testResultStrings.addRepair} />),
+          }
         : { label: parkingStrings.title, onPress: () => router.navigate(`/vehicles/${vehicle.id}/park`) };
     showToast({
       message: describeCompletion(testResult),

@@ -1,16 +1,19 @@
 import {
   listProcessSteps,
   sumEstimates,
+  sumWorkedMs,
   type EstimateTotal,
   type Job,
   type Settings,
   type StartBlocker,
   type Vehicle,
 } from '@prepline/domain';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { actualCostStrings, jobStrings, testResultStrings } from '@/i18n/jobs';
 import { formatPence } from '@/lib/money';
+import { formatDuration, formatMinutes } from '@/lib/time';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
-import { listWorkingUids } from './jobTimers';
+import { listJobTimeEntries, listWorkingUids } from './jobTimers';
 
 const TEST_RESULT_FORMATTERS = { pass: testResultStrings.formatPassed, fail: testResultStrings.formatFailed };
 
@@ -20,6 +23,16 @@ export function getDisplayState(vehicle: Vehicle, job: Job): keyof typeof jobStr
   if (job.testResult !== null) return job.testResult === 'pass' ? 'passed' : 'failed';
   const isPaused = job.state === 'in_progress' && listWorkingUids(vehicle, job).length === 0;
   return isPaused ? 'paused' : job.state;
+}
+
+/** "about 1h 30m", or "1h 20m of 1h 30m" while the job is paused. */
+export function describeLabourTime(vehicle: Vehicle, job: Job, now: string): string | undefined {
+  if (job.labourMinutes === 0) return undefined;
+  const allowed = formatMinutes(job.labourMinutes);
+  const workedMs = getDisplayState(vehicle, job) === 'paused' ? sumWorkedMs(listJobTimeEntries(vehicle, job), now) : 0;
+  return workedMs < millisecondsInMinute
+    ? jobStrings.formatAbout(allowed)
+    : jobStrings.formatProgress(formatDuration(workedMs), allowed);
 }
 
 export function formatJobEstimate(job: Pick<Job, 'isPriceMissing' | 'estimatePence'>): string {

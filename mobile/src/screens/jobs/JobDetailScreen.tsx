@@ -7,6 +7,7 @@ import { JobMenuSheet } from '@/components/jobs/JobMenuSheet';
 import { JobNotes } from '@/components/jobs/JobNotes';
 import { JobStateBadge } from '@/components/jobs/JobStateBadge';
 import { LinkedJobs } from '@/components/jobs/LinkedJobs';
+import { RepairList } from '@/components/jobs/RepairList';
 import { RoutingReviewCard } from '@/components/jobs/RoutingReviewCard';
 import { TimeEntryList } from '@/components/jobs/TimeEntryList';
 import { ParkingLink } from '@/components/parking/ParkingLink';
@@ -61,9 +62,10 @@ function JobDetail({ vehicle, job }: VehicleJob) {
       </Row>
       <RoutingReviewCard job={job} />
       <JobNotes vehicle={vehicle} job={job} />
+      <JobFacts job={job} />
+      <RepairList vehicle={vehicle} job={job} isEditable={isEditable} />
       <JobDamageSection vehicle={vehicle} job={job} />
       <LinkedJobs vehicle={vehicle} job={job} />
-      <JobFacts job={job} />
       <TimeEntryList vehicle={vehicle} job={job} />
       {!isReadOnly && (
         <Button
