@@ -1,7 +1,6 @@
 import { getCalendarDate, getZonedTimestamp } from '@prepline/domain';
 import { formatInTimeZone } from 'date-fns-tz';
-import { StyleSheet, View } from 'react-native';
-import { DateTimeField, Row } from '@/components/ui';
+import { DateTimeField, PickerPair } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 
 interface TimestampFieldsProps {
@@ -27,29 +26,23 @@ export function TimestampFields({
   const date = getCalendarDate(value ?? defaultValue, timeZone);
   const time = formatInTimeZone(value ?? defaultValue, timeZone, 'HH:mm');
   return (
-    <Row align="flex-start">
-      <View style={styles.date}>
-        <DateTimeField
-          mode="date"
-          label={dateLabel}
-          value={value && date}
-          defaultValue={date}
-          onChange={(pickedDate) => onChange(getZonedTimestamp(pickedDate, time, timeZone))}
-          onClear={onClear}
-        />
-      </View>
-      <View style={styles.time}>
-        <DateTimeField
-          mode="time"
-          label={timeLabel}
-          value={value && time}
-          defaultValue={time}
-          onChange={(pickedTime) => onChange(getZonedTimestamp(date, pickedTime, timeZone))}
-          onClear={onClear}
-        />
-      </View>
-    </Row>
+    <PickerPair>
+      <DateTimeField
+        mode="date"
+        label={dateLabel}
+        value={value && date}
+        defaultValue={date}
+        onChange={(pickedDate) => onChange(getZonedTimestamp(pickedDate, time, timeZone))}
+        onClear={onClear}
+      />
+      <DateTimeField
+        mode="time"
+        label={timeLabel}
+        value={value && time}
+        defaultValue={time}
+        onChange={(pickedTime) => onChange(getZonedTimestamp(date, pickedTime, timeZone))}
+        onClear={onClear}
+      />
+    </PickerPair>
   );
 }
-
-const styles = StyleSheet.create({ date: { flex: 4 }, time: { flex: 3 } });

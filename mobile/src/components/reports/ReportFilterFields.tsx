@@ -1,6 +1,5 @@
 import { PERIOD_PRESETS, setPeriodEnd, setPeriodStart } from '@prepline/domain';
-import { StyleSheet } from 'react-native';
-import { ChipField, Column, DateTimeField, PickerField, Row } from '@/components/ui';
+import { ChipField, DateTimeField, PickerField, PickerPair } from '@/components/ui';
 import { useReportFilter } from '@/hooks/reports/useReportFilter';
 import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { reportStrings } from '@/i18n/reports';
@@ -28,21 +27,18 @@ export function ReportFilterFields() {
         onChange={selectPeriod}
         hint={reportStrings.periodHint}
       />
-      <Row isWrapping>
+      <PickerPair>
         {DATE_FIELDS.map(({ name, setDate }) => (
-          <Column key={name} style={styles.dateField}>
-            <DateTimeField
-              mode="date"
-              label={reportStrings[name]}
-              value={filter[name]}
-              defaultValue={filter[name]}
-              onChange={(date) => selectPeriod(setDate(filter, date))}
-            />
-          </Column>
+          <DateTimeField
+            key={name}
+            mode="date"
+            label={reportStrings[name]}
+            value={filter[name]}
+            defaultValue={filter[name]}
+            onChange={(date) => selectPeriod(setDate(filter, date))}
+          />
         ))}
-      </Row>
+      </PickerPair>
     </>
   );
 }
-
-const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: 160 } });
