@@ -24,7 +24,7 @@ describe('prices', () => {
 
     await fillField('Price per panel', '£45.5');
     await fillField('Labour minutes', '50');
-    await press('radio', '2');
+    await press('button', 'More panels');
     await press('button', 'Save');
 
     expect(getEntry()).toMatchObject({ amountPence: 4550, labourMinutes: 50, panelCount: 2 });

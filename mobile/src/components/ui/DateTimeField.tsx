@@ -17,6 +17,10 @@ interface DateTimeFieldProps extends FieldProps {
   onClear?: () => void;
 }
 
+function formatValue(mode: DateTimeFieldProps['mode'], value: string): string {
+  return mode === 'date' ? formatDate(value) : value.replace(/^0/, '');
+}
+
 export function DateTimeField({ mode, value, defaultValue, onChange, onClear, ...fieldProps }: DateTimeFieldProps) {
   const { DateTimePicker } = useAdapters();
 
@@ -45,11 +49,10 @@ export function DateTimeField({ mode, value, defaultValue, onChange, onClear, ..
     );
   }
 
-  const valueLabel = value !== null && mode === 'date' ? formatDate(value) : (value ?? undefined);
   return (
     <PickerField
       {...fieldProps}
-      valueLabel={valueLabel}
+      valueLabel={value === null ? undefined : formatValue(mode, value)}
       placeholder={commonStrings.notSet}
       icon={mode === 'date' ? 'calendar' : 'clock'}
       onPress={openPicker}

@@ -4,6 +4,7 @@ import { RADIUS, TARGET_SIZE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { TextTone } from './AppText';
 import { CountBadge } from './CountBadge';
+import { useIsFieldsetDisabled } from './Fieldset';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -18,8 +19,17 @@ interface IconButtonProps {
   isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, tone, badgeCount = 0, isPlain, isDisabled }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  badgeCount = 0,
+  isPlain,
+  isDisabled: isDisabledByProp,
+}: IconButtonProps) {
   const theme = useTheme();
+  const isDisabled = useIsFieldsetDisabled() || isDisabledByProp;
   return (
     <Touchable
       aria-label={label}

@@ -103,7 +103,7 @@ export function SwitchRow({ isOn, onChange, ...content }: SwitchRowProps) {
         onPress={() => onChange(!isOn)}
         style={[styles.row, styles.switchLabel]}
       >
-        <RowContent {...content} />
+        <RowContent {...content} tone={isDisabled ? 'secondary' : undefined} />
       </Touchable>
       <Switch
         aria-label={content.title}

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useToastClearance } from '@/hooks/useToastClearance';
+import { Fieldset } from './Fieldset';
 import { Column } from './Stack';
 
 export interface ScreenProps {
@@ -46,7 +47,7 @@ export function Screen({ header, children, footer, isScrollable = true, isWide, 
     >
       {header ? (
         <Column gap="sm" style={[styles.header, widthStyle]}>
-          {header}
+          <Fieldset isDisabled={false}>{header}</Fieldset>
         </Column>
       ) : null}
       {isScrollable ? (

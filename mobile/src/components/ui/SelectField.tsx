@@ -36,10 +36,10 @@ export function PickerField({
         onPress={onPress}
         style={[getControlStyle(theme, { error: fieldProps.error, isDisabled }), styles.control]}
       >
-        <AppText style={styles.value} tone={valueLabel ? 'primary' : 'secondary'}>
+        <AppText style={styles.value} tone={valueLabel && !isDisabled ? 'primary' : 'secondary'}>
           {valueLabel ?? placeholder}
         </AppText>
-        {!isDisabled && <Icon name={icon} size={18} />}
+        {isDisabled ? <Icon name="lock" size={14} tone="secondary" /> : <Icon name={icon} size={18} />}
       </Touchable>
     </Field>
   );

@@ -14,6 +14,7 @@ import { commonStrings } from '@/i18n/common';
 import { closeSheet, openSheet } from '@/stores/sheetStore';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Fieldset } from './Fieldset';
 import { IconButton } from './IconButton';
 import { SheetScrollView } from './SheetScrollView';
 import { Column, Row } from './Stack';
@@ -87,7 +88,9 @@ export function Sheet({ title, subtitle, children, footer, hasUnsavedInput = fal
                     </AppText>
                   ) : null}
                 </Column>
-                <IconButton icon="close" label={commonStrings.close} onPress={dismissSheet} />
+                <Fieldset isDisabled={false}>
+                  <IconButton icon="close" label={commonStrings.close} onPress={dismissSheet} />
+                </Fieldset>
               </Row>
             </View>
           </GestureDetector>

@@ -37,9 +37,13 @@ export function TextControl({ label, error, leading, trailing, ...props }: TextC
         editable={!isDisabled}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { color: theme.text }, props.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          { color: isDisabled ? theme.textSecondary : theme.text },
+          props.multiline && styles.multiline,
+        ]}
       />
-      {trailing}
+      {isDisabled ? <Icon name="lock" size={14} tone="secondary" /> : trailing}
     </View>
   );
 }

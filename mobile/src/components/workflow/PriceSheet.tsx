@@ -1,16 +1,12 @@
-import { actions, MAX_PANEL_COUNT, type PriceEntry, type Severity } from '@prepline/domain';
+import { actions, type PriceEntry, type Severity } from '@prepline/domain';
+import { PanelCountField } from '@/components/damage/PanelCountField';
 import { FormSheet } from '@/components/forms/FormSheet';
-import { Banner, ChipField } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { getSeverityLabel } from '@/i18n/damage';
 import { priceStrings } from '@/i18n/workflow';
 import { saveSetting } from '@/lib/settings/workflowActions';
 import { createPriceValues, priceFormSchema } from '@/lib/settings/workflowForms';
 import { PriceFields } from './PriceFields';
-
-const PANEL_OPTIONS = Array.from({ length: MAX_PANEL_COUNT }, (_, index) => ({
-  value: index + 1,
-  label: String(index + 1),
-}));
 
 interface PriceSheetProps {
   repairType: string;
@@ -38,10 +34,9 @@ export function PriceSheet({ repairType, severity, entry }: PriceSheetProps) {
         <>
           {entry?.isExample && <Banner tone="action" message={priceStrings.exampleHint} />}
           <PriceFields priceLabel={priceStrings.price} getTextProps={form.getTextProps} />
-          <ChipField
+          <PanelCountField
             label={priceStrings.panelCount}
             hint={priceStrings.panelCountHint}
-            options={PANEL_OPTIONS}
             value={form.values.panelCount}
             onChange={(panelCount) => form.setValue('panelCount', panelCount)}
           />
