@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import AxeBuilder from '@axe-core/playwright';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo/accounts';
 import { seedDemo } from '../../dev/demo/seedDemo';
 import { expect, test as base } from './fixtures';
@@ -48,8 +48,18 @@ async function checkAccessibility(page: Page, screenName: string) {
   expect.soft(problems, `accessibility of ${screenName}`).toEqual([]);
 }
 
+interface CaptureOptions {
+  includesTablet?: boolean;
+  /** Scrolled into view in each variant. */
+  scrollTarget?: Locator;
+}
+
 /** Saves the screen in each variant and checks its accessibility in light and in dark. */
-export async function captureScreen(page: Page, screenName: string, { includesTablet = false } = {}) {
+export async function captureScreen(
+  page: Page,
+  screenName: string,
+  { includesTablet, scrollTarget }: CaptureOptions = {},
+) {
   const variants = includesTablet ? [TABLET_VARIANT, ...PHONE_VARIANTS] : PHONE_VARIANTS;
   for (const { name, colorScheme, viewport, fontScale } of variants) {
     await scaleText(page, 1);
@@ -61,6 +71,7 @@ export async function captureScreen(page: Page, screenName: string, { includesTa
       await scaleText(page, fontScale);
     }
     await page.waitForTimeout(SETTLE_MS);
+    await scrollTarget?.scrollIntoViewIfNeeded();
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${screenName}.png` });
     if (name === colorScheme) await checkAccessibility(page, `${screenName} (${name})`);
   }
