@@ -1,5 +1,5 @@
 import { captureScreen, test } from '../support/screenshots';
-import { fillField, getButton, getText, pressButton } from '../support/steps';
+import { fillField, getButton, getText, pressButton, selectTab, signIn } from '../support/steps';
 
 test('signed-out screens', async ({ page }) => {
   await page.goto('/');
@@ -19,6 +19,15 @@ test('sign-in without a connection', async ({ page, context }) => {
   await pressButton(page, 'Sign in');
   await getText(page, /^No connection/).waitFor();
   await captureScreen(page, 'auth-sign-in-offline');
+});
+
+test('an expired session', async ({ page, dealership }) => {
+  await signIn(page, dealership.admin);
+  await selectTab(page, 'Clock');
+  await page.route(/\/(sync\/push|auth\/refresh)/, (route) => route.fulfill({ status: 401, json: {} }));
+  await pressButton(page, 'Clock in');
+  await getText(page, /^You have been signed out/).waitFor();
+  await captureScreen(page, 'auth-session-expired');
 });
 
 test('invite code screens', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { createMemoryKeyValueStorage } from '../../../dev/stand-ins/createMemoryStorage';
 import { createTestDealership, TEST_PASSWORD } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 
@@ -31,6 +32,39 @@ it('explains that signing in needs a connection', async () => {
   await submitSignIn(TEST_PASSWORD);
 
   expect(screen.getByText('No connection. Check your signal and try again.')).toBeOnTheScreen();
+});
+
+it('explains that signing in needs free storage', async () => {
+  const keyValueStorage = createMemoryKeyValueStorage();
+  await renderApp(createTestDealership(), { member: null, adapters: { keyValueStorage } });
+  keyValueStorage.multiSet = () => Promise.reject(new Error('database or disk is full'));
+
+  await submitSignIn(TEST_PASSWORD);
+
+  expect(screen.getByText('This phone is out of space. Free some up and try again.')).toBeOnTheScreen();
+});
+
+describe('an expired session', () => {
+  async function expireSession() {
+    const dealership = createTestDealership();
+    const routes = {};
+    await renderApp(dealership, { url: '/clock', routes });
+    routes['POST /sync/push'] = routes['POST /auth/refresh'] = () => ({ status: 401, body: {} });
+    await press('button', 'Clock in');
+    return dealership;
+  }
+
+  it('explains why the sign-in screen appears', async () => {
+    await expireSession();
+
+    expect(screen.getByText('You have been signed out')).toBeOnTheScreen();
+  });
+
+  it("prefills the member's email", async () => {
+    const { admin } = await expireSession();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(admin.email);
+  });
 });
 
 it('shows the minimum length beside a short new password', async () => {

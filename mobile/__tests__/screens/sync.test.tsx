@@ -66,6 +66,18 @@ it('says when a change cannot be stored', async () => {
   expect(screen.getByText(/^Not saved: this phone is out of space/)).toBeOnTheScreen();
 });
 
+it('says what to do when a sync cannot be stored', async () => {
+  const dealership = createTestDealership();
+  const keyValueStorage = createMemoryKeyValueStorage();
+  const { returnToForeground } = await renderApp(dealership, { adapters: { keyValueStorage } });
+  keyValueStorage.multiSet = () => Promise.reject(new Error('database or disk is full'));
+  dealership.checkIn();
+
+  await returnToForeground();
+
+  expect(screen.getByText('Free some space to keep working.')).toBeOnTheScreen();
+});
+
 it('hides an error toast when the next change is saved', async () => {
   const keyValueStorage = createMemoryKeyValueStorage();
   await renderApp(createTestDealership(), { url: '/clock', adapters: { keyValueStorage } });

@@ -84,6 +84,7 @@ export const ICONS = {
   sort: 'swap-vertical',
   spreadsheet: 'grid-outline',
   stop: 'stop',
+  storage: 'phone-portrait-outline',
   success: 'checkmark-circle',
   sync: 'sync',
   synced: 'cloud-done-outline',

@@ -25,6 +25,7 @@ const REJECTION_MESSAGES: Record<RejectionCode, string> = {
 const ERROR_MESSAGES: Record<string, string> = {
   ...REJECTION_MESSAGES,
   storage_failed: 'Not saved: this phone is out of space. Free some up and try again.',
+  storage_full: 'This phone is out of space. Free some up and try again.',
   offline: 'No connection. Check your signal and try again.',
   rate_limited: 'Too many attempts. Wait 15 minutes and try again.',
   invalid_credentials: 'That email and password do not match.',

@@ -1,4 +1,5 @@
 import { formatCount } from './common';
+import { describeErrorCode } from './errors';
 
 export const shellStrings = {
   tabs: {
@@ -36,6 +37,6 @@ export const shellStrings = {
   firstSyncFailedMessages: {
     offline: 'The first load needs a connection. After that, Prepline works without signal.',
     server: 'The server is not responding. Prepline keeps trying.',
-    storage: 'This phone is out of space. Free some up and try again.',
+    storage: describeErrorCode('storage_full'),
   },
 };

@@ -24,8 +24,10 @@ export const syncStrings = {
   failureDetails: {
     offline: 'Keep working. Changes are sent when signal returns.',
     server: 'Keep working. Changes are sent when the server is back.',
-    storage: 'Free some space on this phone so that Prepline can save updates.',
+    storage:
+      'Prepline cannot save your work or fetch updates. Delete some photos or other apps, then tap Sync now. Do not delete Prepline: unsent work would be lost.',
   },
+  storageNextStep: 'Free some space to keep working.',
   formatLastSync: (timeAgo: string) => `Last synced ${timeAgo}`,
   formatSavedChanges,
   nothingWaiting: 'You can keep working.',

@@ -16,7 +16,15 @@ export function SyncBanner() {
   if (rejectedCount > 0)
     return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.formatRejectedCount(rejectedCount)} />;
   if (failure === null) return null;
-  if (failure === 'storage') return <Banner {...BANNER_PROPS} tone="danger" message={syncStrings.failures.storage} />;
+  if (failure === 'storage')
+    return (
+      <Banner
+        {...BANNER_PROPS}
+        tone="danger"
+        message={syncStrings.failures.storage}
+        detail={syncStrings.storageNextStep}
+      />
+    );
   const idleDetail = isReadOnly ? syncStrings.readOnlyOffline : syncStrings.nothingWaiting;
   const detail = waitingCount > 0 ? syncStrings.formatSavedChanges(waitingCount) : idleDetail;
   return <Banner {...BANNER_PROPS} icon="offline" message={`${syncStrings.failures[failure]}. ${detail}`} />;

@@ -6,6 +6,7 @@ import { useAdapters } from '@/hooks/useServices';
 import { describeErrorCode } from '@/i18n/errors';
 import { describeInputIssue, validationStrings } from '@/i18n/validation';
 import { getErrorCode } from '@/services/api/ApiError';
+import { StorageWriteError } from '@/services/storage/createJsonStorage';
 
 type TextFieldName<Values> = { [Name in keyof Values]: string extends Values[Name] ? Name : never }[keyof Values] &
   string;
@@ -16,7 +17,7 @@ interface FormOptions<Values, Output> {
   initialValues: Values;
   /** Replaces the generic message for any problem with a field. */
   messages?: Partial<Record<keyof Values, string>>;
-  /** Resolves to false when nothing was saved. A thrown `ApiError` is shown through `submitError`. */
+  /** Resolves to false when nothing was saved. A thrown error is shown through `submitError`. */
   onSubmit(output: Output, helpers: FormikHelpers<Values> & { values: Values }): Promise<unknown> | void;
 }
 
@@ -57,7 +58,7 @@ export function useForm<Values extends object, Output>({
         const result = await onSubmit(schema.parse(values), { ...helpers, values });
         if (result !== false) setSavedValues(values);
       } catch (error) {
-        const message = describeErrorCode(getErrorCode(error));
+        const message = describeErrorCode(error instanceof StorageWriteError ? 'storage_full' : getErrorCode(error));
         setSubmitError(message);
         signalFailure(message);
       }

@@ -1,3 +1,4 @@
+import { SYNC_FAILURE_STYLES } from '@/constants/syncFailureStyles';
 import { syncStrings } from '@/i18n/sync';
 import { useSyncStatus } from './useSyncStatus';
 import { useUnsentWork } from './useUnsentWork';
@@ -7,8 +8,7 @@ export function useSyncSummary() {
   const { waitingCount, rejectedCount } = useUnsentWork();
   if (failure)
     return {
-      icon: 'offline',
-      tone: 'warning',
+      ...SYNC_FAILURE_STYLES[failure],
       title: syncStrings.failures[failure],
       message: syncStrings.failureDetails[failure],
     } as const;

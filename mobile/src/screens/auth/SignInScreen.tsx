@@ -7,6 +7,7 @@ import { SubmitButton } from '@/components/forms/SubmitButton';
 import { AppText, Banner, Button, Card, Column, EmailField, PasswordField, Screen } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { useAuth } from '@/hooks/account/useAuth';
+import { getLastEmail } from '@/hooks/account/useLastEmail';
 import { useFocusOrder } from '@/hooks/forms/useFocusOrder';
 import { useForm } from '@/hooks/forms/useForm';
 import { useAdapters, useSession } from '@/hooks/useServices';
@@ -15,9 +16,14 @@ import { commonStrings } from '@/i18n/common';
 
 export function SignInScreen() {
   const session = useSession();
+  const wasExpired = session.status === 'signed_out' && session.wasExpired;
   const { sharing } = useAdapters();
   const { signIn } = useAuth();
-  const form = useForm({ schema: loginSchema, initialValues: { email: '', password: '' }, onSubmit: signIn });
+  const form = useForm({
+    schema: loginSchema,
+    initialValues: { email: wasExpired ? getLastEmail() : '', password: '' },
+    onSubmit: signIn,
+  });
   const getFocusProps = useFocusOrder(2, form.submit);
   // Every sign-out ends here, including one that happened in the background.
   useEffect(() => void sharing.deleteCachedFiles(), [sharing]);
@@ -29,10 +35,10 @@ export function SignInScreen() {
         <AppText variant="title" role="heading" style={styles.name}>
           {commonStrings.appName}
         </AppText>
-        <AppText tone="secondary">{authStrings.tagline}</AppText>
+        {!wasExpired && <AppText tone="secondary">{authStrings.tagline}</AppText>}
       </Column>
-      {session.status === 'signed_out' && session.wasExpired && (
-        <Banner tone="warning" message={authStrings.sessionExpired} />
+      {wasExpired && (
+        <Banner tone="warning" message={authStrings.sessionExpired} detail={authStrings.sessionExpiredDetail} />
       )}
       <EmailField
         label={authStrings.email}

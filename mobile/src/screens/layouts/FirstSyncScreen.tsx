@@ -1,4 +1,5 @@
 import { AppText, Button, EmptyState, Screen, Skeleton } from '@/components/ui';
+import { SYNC_FAILURE_STYLES } from '@/constants/syncFailureStyles';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useMemberServices, useServices } from '@/hooks/useServices';
 import { commonStrings } from '@/i18n/common';
@@ -15,8 +16,7 @@ export function FirstSyncScreen() {
       {failure ? (
         <EmptyState
           isCentred
-          icon="offline"
-          tone="warning"
+          {...SYNC_FAILURE_STYLES[failure]}
           title={shellStrings.firstSyncFailedTitle}
           message={shellStrings.firstSyncFailedMessages[failure]}
         >

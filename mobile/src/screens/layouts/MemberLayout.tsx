@@ -3,6 +3,7 @@ import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { RejectionToasts } from '@/components/sync/RejectionToasts';
 import { SheetHost } from '@/components/ui';
+import { useRecordLastEmail } from '@/hooks/account/useLastEmail';
 import { useMediaLifecycle } from '@/hooks/sync/useMediaLifecycle';
 import { CalendarContext, useCalendarValue } from '@/hooks/useNow';
 import { useMemberServices, useSession } from '@/hooks/useServices';
@@ -20,6 +21,7 @@ function createQueryClient(): QueryClient {
 }
 
 function DerivedStateProvider({ children }: { children: ReactNode }) {
+  useRecordLastEmail();
   return (
     <CalendarContext value={useCalendarValue()}>
       <VehicleIndexContext value={useVehicleIndexValue()}>{children}</VehicleIndexContext>
