@@ -13,6 +13,7 @@ import {
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { CHUNK_SIZE } from '@/lib/createChunkSplitter';
+import { isDamageDraft } from '@/lib/damage/damageItems';
 import { createInboxSelector } from '@/lib/inbox/createInboxSelector';
 import { listInboxItems } from '@/lib/inbox/inboxItems';
 import { listHeldVehicles, summariseProcess } from '@/lib/jobs/jobBoard';
@@ -24,6 +25,7 @@ import {
   sortVehicleJobs,
 } from '@/lib/jobs/jobLists';
 import { getJobStage, groupJobsByStage } from '@/lib/jobs/jobStages';
+import { listUnrequestedJobs, listVehiclesToCheck } from '@/lib/jobs/unrequestedWork';
 import { memoiseLast } from '@/lib/memoise';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createScenario } from '../../domain/tests/support/createScenario';
@@ -33,6 +35,7 @@ const scenario = createScenario();
 for (let index = 0; index < 3 * CHUNK_SIZE; index++) {
   const vehicle = scenario.checkIn({ registration: `CAR${index}`, processes: ['MOT', 'Valet'], mode: 'pending' });
   if (index % 4 === 0) scenario.addJob(vehicle, 'Bodyshop', { state: 'requested' });
+  if (index % 4 === 1) scenario.addJob(vehicle, 'Bodyshop');
   scenario.advanceMinutes(45);
 }
 const { admin, manager } = scenario;
@@ -133,6 +136,18 @@ it('lists and counts every request', () => {
 
     expect(listIds(listApprovalQueue(listEntries(state)).jobs)).toEqual(listIds(expectedJobs));
     expect(countRequestedJobs(state.vehicles.values())).toBe(expectedJobs.length);
+  });
+});
+
+it('lists every vehicle with only unrequested work', () => {
+  checkEachState((state) => {
+    const expectedVehicles = listUrgentVehicles(state).filter(
+      (vehicle) =>
+        !vehicle.jobs.some(isAwaitingApproval) &&
+        (vehicle.damageItems.some(isDamageDraft) || listUnrequestedJobs(vehicle, state.settings).length > 0),
+    );
+
+    expect(listIds(listVehiclesToCheck(listEntries(state), state.settings))).toEqual(listIds(expectedVehicles));
   });
 });
 
