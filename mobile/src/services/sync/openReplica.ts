@@ -17,6 +17,7 @@ import { loadConfirmedState, storePulledPage, type ConfirmedState } from './conf
 import { mergePageIntoView } from './mergePageIntoView';
 import type { ServerClock } from './openServerClock';
 import {
+  addOutboxEntries,
   isWaiting,
   listWaitingOperations,
   loadOutbox,
@@ -96,7 +97,7 @@ export async function openReplica({ storage, clock, uid, createId }: ReplicaOpti
   async function storeNewEntries(entries: OutboxEntry[]): Promise<SubmitResult> {
     for (const entry of entries) unstoredEntries.add(entry);
     try {
-      await enqueueWrite(() => writeOutboxEntries(outboxStorage, entries));
+      await enqueueWrite(() => addOutboxEntries(outboxStorage, entries));
       return { ok: true };
     } catch (error) {
       publishState(omitEntries(entries));

@@ -34,6 +34,17 @@ export function removeOutboxEntries(storage: JsonStorage, entries: readonly Outb
   return storage.remove(entries.map((entry) => String(entry.sequence)));
 }
 
+/** Stores all of `entries` or none. iOS keeps a failed write in memory and persists it with the next successful one. */
+export async function addOutboxEntries(storage: JsonStorage, entries: readonly OutboxEntry[]): Promise<void> {
+  try {
+    await writeOutboxEntries(storage, entries);
+  } catch (error) {
+    // The removal also takes effect in memory when it rejects.
+    await Promise.allSettled([removeOutboxEntries(storage, entries)]);
+    throw error;
+  }
+}
+
 /** Includes the comma that separates operations in a batch. */
 export function measureOperationBytes(operation: Operation): number {
   return new TextEncoder().encode(JSON.stringify(operation)).length + 1;
