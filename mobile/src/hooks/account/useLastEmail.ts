@@ -7,7 +7,7 @@ const lastEmailStore = createStore(() => '');
 /** Keeps the member's email in memory, for the sign-in form after their session expires. */
 export function useRecordLastEmail(): void {
   const { email } = useMember();
-  useEffect(() => lastEmailStore.setState(email), [email]);
+  useEffect(() => lastEmailStore.setState(email ?? ''), [email]);
 }
 
 export function getLastEmail(): string {
