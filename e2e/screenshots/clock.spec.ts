@@ -63,4 +63,6 @@ test('timesheet screens', async ({ page, signInToDemo }) => {
     .last()
     .click();
   await captureScreen(page, 'timesheets-person');
+  await pressButton(page, 'Add shift');
+  await captureScreen(page, 'timesheets-add-shift');
 });

@@ -188,3 +188,104 @@ it('is not available to a process user', async () => {
   await renderApp(dealership, { member: valeter, url: '/timesheets' });
   expect(screen.getByRole('heading', { name: /not available/i })).toBeOnTheScreen();
 });
+
+describe('adding a shift', () => {
+  const listShifts = () => [...dealership.getState().clockEntries.values()];
+
+  async function addShift(fields = {}) {
+    await renderApp(dealership, { url: `/timesheets/${valeter.uid}` });
+    await press('button', 'Add shift');
+    for (const [label, value] of Object.entries(fields)) {
+      await press('button', new RegExp(`^${label}`));
+      await fillField(label, value);
+    }
+    await press('radio', 'No phone');
+    await press('button', 'Save shift');
+  }
+
+  it('stores it for that person, on the day before by default', async () => {
+    await addShift();
+
+    expect(listShifts()).toMatchObject([
+      { uid: valeter.uid, inAt: createTimestamp('06T08:00'), outAt: createTimestamp('06T16:00') },
+    ]);
+  });
+
+  it('ends a night shift on the next day', async () => {
+    await addShift({ 'Start time': '22:00', 'Finish time': '06:00' });
+
+    expect(listShifts()).toMatchObject([{ outAt: createTimestamp('07T06:00') }]);
+  });
+
+  it('shows it as added, in its own week', async () => {
+    await addShift({ Date: '2027-01-01' });
+
+    expect(screen.getByText('8:00 – 16:00 · Added')).toBeOnTheScreen();
+  });
+
+  it('refuses one that has not ended', async () => {
+    await addShift({ Date: '2027-01-07' });
+
+    expect(listShifts()).toEqual([]);
+  });
+});
+
+describe('job time on an archived vehicle', () => {
+  let vehicleId, routes;
+  beforeEach(() => {
+    ({ vehicleId } = startValet('07T08:00'));
+    dealership.performAction(actions.pauseTimer(), { member: valeter, now: createTimestamp('07T09:10') });
+    routes = {
+      'GET /archive/time-entries'() {
+        const { status, registration, timeEntries } = dealership.getState().vehicles.get(vehicleId);
+        const labelledEntries = timeEntries.map((entry) => ({ ...entry, registration, jobTitle: 'Full valet' }));
+        return { status: 200, body: { timeEntries: status === 'archived' ? labelledEntries : [] } };
+      },
+    };
+  });
+
+  const archiveVehicle = () => dealership.performAction(actions.archiveVehicle(vehicleId));
+
+  it("counts in the team's week", async () => {
+    archiveVehicle();
+
+    await renderApp(dealership, { url: '/timesheets', routes });
+
+    expect(screen.getByRole('button', { name: /Vicky Shaw/ })).toHaveTextContent(/1h 10m on jobs/);
+  });
+
+  it("stays in today's total when the vehicle leaves the phone", async () => {
+    const { returnToForeground } = await renderApp(dealership, { url: '/clock', member: valeter, routes });
+
+    archiveVehicle();
+    await returnToForeground();
+
+    expect(screen.getByText(/1h 10m on jobs/)).toBeOnTheScreen();
+  });
+
+  it('counts once after the vehicle is restored', async () => {
+    archiveVehicle();
+    const { returnToForeground } = await renderApp(dealership, { url: `/timesheets/${valeter.uid}`, routes });
+    routes['GET /archive/time-entries'] = () => 'offline';
+
+    dealership.performAction(actions.restoreVehicle(vehicleId));
+    await returnToForeground();
+
+    expect(screen.getAllByText('Full valet')).toHaveLength(1);
+  });
+
+  it('is listed without a correction form', async () => {
+    archiveVehicle();
+
+    await renderApp(dealership, { url: `/timesheets/${valeter.uid}`, routes });
+
+    expect(screen.getByText('Full valet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Full valet/ })).toBeNull();
+  });
+
+  it('is reported as possibly missing without a connection', async () => {
+    await renderApp(dealership, { url: '/timesheets', routes: { 'GET /archive/time-entries': () => 'offline' } });
+
+    expect(screen.getByText(/archived cars needs a connection/)).toBeOnTheScreen();
+  });
+});

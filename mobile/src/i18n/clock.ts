@@ -54,7 +54,7 @@ export const timesheetStrings = {
   shift: 'Shift',
   clocked: 'Clocked',
   onJobs: 'On jobs',
-  archivedHint: 'Job time on archived cars is counted in Reports, not here.',
+  archivedTimeUnavailable: 'Job time on archived cars needs a connection, so it may be missing here.',
   missingTitle: 'Person not found',
   missingMessage: 'This link is for someone who is not in your team.',
 };
@@ -82,8 +82,18 @@ export const correctionStrings = {
   staysOpen: 'Stays clocked in',
   corrected: 'Corrected',
   checked: 'Checked',
+  added: 'Added',
+  addedShift: 'Shift added by hand',
   history: 'Checks and corrections',
   unchanged: 'Times not changed',
   formatPrevious: (period: string) => `Was ${period}`,
   stillRunning: 'still running',
+};
+
+export const addShiftStrings = {
+  title: 'Add shift',
+  date: 'Date',
+  submit: 'Save shift',
+  formatSaved: (date: string) => `Shift added on ${date}`,
+  reasons: ['Forgot to clock in', 'No phone', 'Worked off site'],
 };

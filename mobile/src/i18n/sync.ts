@@ -88,6 +88,7 @@ export const OPERATION_LABELS: Record<string, string> = {
 
 export const operationStrings = {
   settingsChange: 'Change settings',
+  addShift: 'Add shift',
   correctTime: 'Correct time',
   cancelJob: 'Cancel job',
   undoCompletion: 'Undo completion',

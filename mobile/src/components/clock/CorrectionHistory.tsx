@@ -7,26 +7,29 @@ import { formatDateTime } from '@/lib/time';
 import type { CorrectionOutcome } from '@/lib/clock/timeCorrections';
 import { formatPeriod } from '@/lib/clock/timeRecords';
 
+function describeOutcome(outcome: CorrectionOutcome, timeZone: string): string {
+  if (outcome.isAddition) return correctionStrings.addedShift;
+  if (!outcome.hasChangedTimes) return correctionStrings.unchanged;
+  const period = { start: outcome.previousStart, end: outcome.previousEnd };
+  return correctionStrings.formatPrevious(formatPeriod(period, timeZone, correctionStrings.stillRunning));
+}
+
 export function CorrectionHistory({ corrections }: { corrections: CorrectionOutcome[] }) {
   const settings = useSettings();
   const { timeZone } = useWorkspace();
   return (
     <ListGroup>
-      {corrections.map(
-        ({ previousStart: start, previousEnd: end, reason, correctedBy, correctedAt, hasChangedTimes }, index) => (
-          <ListRow
-            key={index}
-            title={
-              hasChangedTimes
-                ? correctionStrings.formatPrevious(
-                    formatPeriod({ start, end }, timeZone, correctionStrings.stillRunning),
-                  )
-                : correctionStrings.unchanged
-            }
-            subtitle={joinDetails(reason, getMemberName(settings, correctedBy), formatDateTime(correctedAt, timeZone))}
-          />
-        ),
-      )}
+      {corrections.map((correction, index) => (
+        <ListRow
+          key={index}
+          title={describeOutcome(correction, timeZone)}
+          subtitle={joinDetails(
+            correction.reason,
+            getMemberName(settings, correction.correctedBy),
+            formatDateTime(correction.correctedAt, timeZone),
+          )}
+        />
+      ))}
     </ListGroup>
   );
 }

@@ -1,13 +1,11 @@
-import { exceedsShiftLimit } from '@prepline/domain';
 import { useState } from 'react';
-import { Banner, ReasonSheet } from '@/components/ui';
+import { ReasonSheet } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
 import { correctionStrings } from '@/i18n/clock';
 import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
-import { formatDuration } from '@/lib/time';
 import {
   createCorrectionAction,
   findPeriodProblem,
@@ -15,23 +13,11 @@ import {
   listCorrectionOutcomes,
   suggestCorrectedPeriod,
 } from '@/lib/clock/timeCorrections';
-import {
-  createRecordInterval,
-  formatPeriod,
-  isRecordFlagged,
-  type Period,
-  type TimeRecord,
-} from '@/lib/clock/timeRecords';
+import { formatPeriod, isRecordFlagged, type TimeRecord } from '@/lib/clock/timeRecords';
 import { showToast } from '@/stores/showToast';
 import { CorrectionHistory } from './CorrectionHistory';
+import { PeriodBanner } from './PeriodBanner';
 import { TimestampFields } from './TimestampFields';
-
-function PeriodTotal({ kind, period: { start, end } }: { kind: TimeRecord['kind']; period: Period }) {
-  if (end === null) return <Banner icon="clock" message={correctionStrings.staysOpen} />;
-  const interval = createRecordInterval(kind, { start, end }, end);
-  const message = correctionStrings.formatTotal(formatDuration(interval.endMs - interval.startMs));
-  return <Banner icon="clock" tone={exceedsShiftLimit(start, end) ? 'warning' : 'action'} message={message} />;
-}
 
 export function CorrectionSheet({ record }: { record: TimeRecord }) {
   const now = useNow();
@@ -79,11 +65,7 @@ export function CorrectionSheet({ record }: { record: TimeRecord }) {
         onChange={(end) => setPeriod({ ...period, end })}
         onClear={canStayOpen ? () => setPeriod({ ...period, end: null }) : undefined}
       />
-      {problem ? (
-        <Banner tone="danger" message={correctionStrings.problems[problem]} />
-      ) : (
-        <PeriodTotal kind={record.kind} period={period} />
-      )}
+      <PeriodBanner kind={record.kind} period={period} now={now} />
     </ReasonSheet>
   );
 }

@@ -1,12 +1,4 @@
-import {
-  actions,
-  addCalendarDays,
-  addMs,
-  findOpenTimer,
-  getCalendarDate,
-  getZonedTimestamp,
-  type ClockEntry,
-} from '@prepline/domain';
+import { actions, addMs, findOpenTimer, type ClockEntry } from '@prepline/domain';
 import { formatInTimeZone } from 'date-fns-tz';
 import { useState } from 'react';
 import { AppText, Banner, Button, DateTimeField, Sheet } from '@/components/ui';
@@ -16,7 +8,7 @@ import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { clockStrings } from '@/i18n/clock';
 import { formatDateTime, formatTime } from '@/lib/time';
-import { DEFAULT_SHIFT_MS } from '@/lib/clock/timeCorrections';
+import { DEFAULT_SHIFT_MS, getFinishTimestamp } from '@/lib/clock/timeCorrections';
 import { closeSheet } from '@/stores/sheetStore';
 
 export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; onClosed?: () => void }) {
@@ -26,10 +18,7 @@ export function ForgottenShiftSheet({ entry, onClosed }: { entry: ClockEntry; on
   const runningJob = useRunningJob();
   const timer = runningJob && findOpenTimer([runningJob.vehicle], entry.uid);
   const [time, setTime] = useState(() => formatInTimeZone(addMs(entry.inAt, DEFAULT_SHIFT_MS), timeZone, 'HH:mm'));
-  const startDate = getCalendarDate(entry.inAt, timeZone);
-  const sameDayOutAt = getZonedTimestamp(startDate, time, timeZone);
-  const outAt =
-    sameDayOutAt > entry.inAt ? sameDayOutAt : getZonedTimestamp(addCalendarDays(startDate, 1), time, timeZone);
+  const outAt = getFinishTimestamp(entry.inAt, time, timeZone);
 
   async function saveFinishTime(): Promise<void> {
     if (!(await submitAction(actions.clockOut(entry.id, outAt)))) return;

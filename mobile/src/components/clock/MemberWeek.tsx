@@ -7,6 +7,7 @@ import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
 import { formatRecordRegistration, getRecordDurationMs, getRecordTitle } from '@/lib/clock/timeRecords';
 import { formatRecordTimes, listCorrectableRecords, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
+import { ArchivedTimeNotice } from './ArchivedTimeNotice';
 import { TimeRecordRow } from './TimeRecordRow';
 
 function DayRecords({ day, now }: { day: DaySummary; now: string }) {
@@ -32,7 +33,8 @@ function DayRecords({ day, now }: { day: DaySummary; now: string }) {
 
 export function MemberWeek({ uid, weekStartDate }: { uid: string; weekStartDate: string }) {
   const now = useNow();
-  const week = summariseWeek(useMemberTimeRecords(uid), useWeekDays(weekStartDate), now);
+  const { records, isArchivedTimeUnavailable } = useMemberTimeRecords(uid, weekStartDate);
+  const week = summariseWeek(records, useWeekDays(weekStartDate), now);
 
   if (week.days.every((day) => day.records.length === 0))
     return <EmptyState icon="calendar" title={timesheetStrings.noHours} message={timesheetStrings.noHoursMessage} />;
@@ -42,9 +44,7 @@ export function MemberWeek({ uid, weekStartDate }: { uid: string; weekStartDate:
         <StatTile label={timesheetStrings.clocked} value={formatDuration(week.clockedMs)} />
         <StatTile label={timesheetStrings.onJobs} value={formatDuration(week.jobMs)} />
       </Row>
-      <AppText variant="caption" tone="secondary">
-        {timesheetStrings.archivedHint}
-      </AppText>
+      {isArchivedTimeUnavailable && <ArchivedTimeNotice />}
       {week.days.map((day) => <DayRecords key={day.date} day={day} now={now} />).reverse()}
     </>
   );

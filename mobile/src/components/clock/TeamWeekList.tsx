@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { CardList, EmptyState, SearchField } from '@/components/ui';
+import { useArchivedTime } from '@/hooks/clock/useArchivedTime';
 import { useWeekDays } from '@/hooks/clock/useTimeRecords';
 import { timesheetStrings } from '@/i18n/clock';
 import type { MemberTimesheet } from '@/lib/clock/timesheets';
+import { ArchivedTimeNotice } from './ArchivedTimeNotice';
 import { FlaggedRecordList } from './FlaggedRecordList';
 import { MemberWeekCard } from './MemberWeekCard';
 import { WeekStepper } from './WeekStepper';
@@ -18,6 +20,7 @@ interface TeamWeekListProps {
 
 export function TeamWeekList({ timesheets, weekStartDate, onChangeWeek }: TeamWeekListProps) {
   const days = useWeekDays(weekStartDate);
+  const archivedTime = useArchivedTime(weekStartDate);
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim().toLowerCase();
 
@@ -28,6 +31,7 @@ export function TeamWeekList({ timesheets, weekStartDate, onChangeWeek }: TeamWe
       )}
       {query === '' && <FlaggedRecordList records={timesheets.flatMap((timesheet) => timesheet.flaggedRecords)} />}
       <WeekStepper weekStartDate={weekStartDate} onChange={onChangeWeek} />
+      {archivedTime.isUnavailable && <ArchivedTimeNotice />}
     </>
   );
   return (
@@ -37,7 +41,7 @@ export function TeamWeekList({ timesheets, weekStartDate, onChangeWeek }: TeamWe
       keyExtractor={({ member }) => member.uid}
       renderItem={({ item }) => (
         <MemberWeekCard
-          timesheet={item}
+          timesheet={{ ...item, records: [...item.records, ...(archivedTime.recordsByUid.get(item.member.uid) ?? [])] }}
           days={days}
           onPress={() => router.navigate(`/timesheets/${item.member.uid}?week=${weekStartDate}`)}
         />

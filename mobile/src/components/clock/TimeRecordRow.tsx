@@ -20,13 +20,14 @@ interface TimeRecordRowProps {
   durationMs?: number;
 }
 
-/** Opens the correction form for a manager, and the record's corrections for anyone else. */
+/** Opens the correction form when the record can be corrected, and otherwise its corrections. */
 export function TimeRecordRow({ record, subtitle, durationMs = 0, ...rowProps }: TimeRecordRowProps) {
   const isManager = useIsManager();
   const isReadOnly = useIsReadOnly();
   const isFlagged = isRecordFlagged(record, useNow(null));
   const corrections = listCorrectionOutcomes(record);
-  const canCorrect = isManager && !isReadOnly;
+  const isArchived = record.kind === 'job' && record.vehicle.status === 'archived';
+  const canCorrect = isManager && !isReadOnly && !isArchived;
   const isPressable = canCorrect || corrections.length > 0;
   const openRecord = () =>
     openSheet(canCorrect ? <CorrectionSheet record={record} /> : <CorrectionHistorySheet corrections={corrections} />);

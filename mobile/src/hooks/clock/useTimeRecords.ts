@@ -2,11 +2,11 @@ import { startOfMinute } from 'date-fns';
 import { useMemo } from 'react';
 import { createTimeRecordIndex } from '@/lib/clock/createTimeRecordIndex';
 import { memoiseByIdentity } from '@/lib/memoise';
-import type { TimeRecord } from '@/lib/clock/timeRecords';
 import { listMemberTimesheets, listWeekDays } from '@/lib/clock/timesheets';
 import { useNow } from '@/hooks/useNow';
 import { useMemberServices } from '@/hooks/useServices';
 import { useSettings, useVehicles, useWorkspace, useWorkspaceState } from '@/hooks/useWorkspaceState';
+import { useArchivedTime } from './useArchivedTime';
 
 /** One index a session, shared by every component that reads the records. */
 const getTimeRecordIndex = memoiseByIdentity(createTimeRecordIndex);
@@ -16,8 +16,11 @@ function useRecordsByUid() {
   return getRecordsByUid({ clockEntries: useWorkspaceState((state) => state.clockEntries), vehicles: useVehicles() });
 }
 
-export function useMemberTimeRecords(uid: string): TimeRecord[] {
-  return useRecordsByUid().get(uid) ?? [];
+/** The records that the phone holds for `uid`, and their job time on archived vehicles in one week. */
+export function useMemberTimeRecords(uid: string, weekStartDate: string) {
+  const archivedTime = useArchivedTime(weekStartDate, uid);
+  const records = [useRecordsByUid(), archivedTime.recordsByUid].flatMap((recordsByUid) => recordsByUid.get(uid) ?? []);
+  return { records, isArchivedTimeUnavailable: archivedTime.isUnavailable };
 }
 
 /** Scans every record of the workspace, so it runs on a change or once a minute, and not on each render. */

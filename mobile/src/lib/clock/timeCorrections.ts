@@ -1,4 +1,13 @@
-import { actions, addMs, exceedsShiftLimit, type Action, type TimeCorrection } from '@prepline/domain';
+import {
+  actions,
+  addCalendarDays,
+  addMs,
+  exceedsShiftLimit,
+  getCalendarDate,
+  getZonedTimestamp,
+  type Action,
+  type TimeCorrection,
+} from '@prepline/domain';
 import { isSameMinute } from 'date-fns';
 import { millisecondsInHour } from 'date-fns/constants';
 import { correctionStrings } from '@/i18n/clock';
@@ -14,6 +23,13 @@ export function suggestCorrectedPeriod(record: TimeRecord, now: string): Period 
   if (isRecordFlagged(record, now) && exceedsShiftLimit(start, end ?? now))
     return { start, end: addMs(start, record.kind === 'clock' ? DEFAULT_SHIFT_MS : millisecondsInHour) };
   return { start, end: record.kind === 'job' ? (end ?? now) : end };
+}
+
+/** The first occurrence of the wall-clock `time` after `start`, so a night shift ends on the next day. */
+export function getFinishTimestamp(start: string, time: string, timeZone: string): string {
+  const startDate = getCalendarDate(start, timeZone);
+  const sameDayEnd = getZonedTimestamp(startDate, time, timeZone);
+  return sameDayEnd > start ? sameDayEnd : getZonedTimestamp(addCalendarDays(startDate, 1), time, timeZone);
 }
 
 export function findPeriodProblem(kind: TimeRecord['kind'], { start, end }: Period, now: string) {
@@ -39,6 +55,8 @@ export function isSamePeriod(first: Period, second: Period): boolean {
 export interface CorrectionOutcome extends TimeCorrection {
   /** False when the manager confirmed the times as they were. */
   hasChangedTimes: boolean;
+  /** True when the manager created the shift. */
+  isAddition: boolean;
 }
 
 /** A correction stores only the period before it, so its result is read from the next one, or from the record. */
@@ -50,12 +68,15 @@ export function listCorrectionOutcomes(record: TimeRecord): CorrectionOutcome[] 
     const { start, end } = next ? { start: next.previousStart, end: next.previousEnd } : record;
     const wasLeftOpen = previousEnd === null && end !== null && end > correctedAt;
     const result = { start, end: wasLeftOpen ? null : end };
-    return { ...correction, hasChangedTimes: !isSamePeriod({ start: previousStart, end: previousEnd }, result) };
+    const isAddition = record.kind === 'clock' && index === 0 && previousStart === previousEnd;
+    const hasChangedTimes = !isSamePeriod({ start: previousStart, end: previousEnd }, result);
+    return { ...correction, hasChangedTimes, isAddition };
   });
 }
 
-/** "Corrected", "Checked", or undefined without any correction. */
+/** "Added", "Corrected", "Checked", or undefined without any correction. */
 export function describeCorrections(outcomes: readonly CorrectionOutcome[]): string | undefined {
   if (outcomes.length === 0) return undefined;
+  if (outcomes.every((outcome) => outcome.isAddition)) return correctionStrings.added;
   return outcomes.some((outcome) => outcome.hasChangedTimes) ? correctionStrings.corrected : correctionStrings.checked;
 }

@@ -9,6 +9,7 @@ import {
   sumIntervalsMs,
   type ClockEntry,
   type Interval,
+  type Job,
   type TimeEntry,
   type Vehicle,
 } from '@prepline/domain';
@@ -26,7 +27,8 @@ export interface Period {
 }
 
 type ClockTimeRecord = Period & { kind: 'clock'; entry: ClockEntry };
-type JobTimeRecord = Period & { kind: 'job'; entry: TimeEntry; vehicle: Vehicle };
+type TimedVehicle = Pick<Vehicle, 'id' | 'registration' | 'status'> & { jobs: Pick<Job, 'id' | 'title'>[] };
+type JobTimeRecord = Period & { kind: 'job'; entry: TimeEntry; vehicle: TimedVehicle };
 
 /** A shift or a job timer, which timesheets list and correct alike. */
 export type TimeRecord = ClockTimeRecord | JobTimeRecord;
@@ -35,11 +37,14 @@ export function createClockRecord(entry: ClockEntry): TimeRecord {
   return { kind: 'clock', entry, start: entry.inAt, end: entry.outAt };
 }
 
-export function createJobRecord(vehicle: Vehicle, entry: TimeEntry): JobTimeRecord {
+export function createJobRecord(vehicle: TimedVehicle, entry: TimeEntry): JobTimeRecord {
   return { kind: 'job', entry, vehicle, start: entry.start, end: entry.end };
 }
 
-export function groupRecordsByUid(clockEntries: Iterable<ClockEntry>, vehicles: Iterable<Vehicle>) {
+export function groupRecordsByUid(
+  clockEntries: Iterable<ClockEntry>,
+  vehicles: Iterable<TimedVehicle & Pick<Vehicle, 'timeEntries'>>,
+) {
   const recordsByUid = new Map<string, TimeRecord[]>();
   function addRecord(record: TimeRecord): void {
     const records = recordsByUid.get(record.entry.uid);

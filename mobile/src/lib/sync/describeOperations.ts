@@ -5,7 +5,8 @@ function getOperationLabel({ op, path, payload }: Operation): string {
   const pattern = parsePath(path)?.pattern ?? '';
   if (payload.isCancelled) return operationStrings.cancelJob;
   if (payload.isUndo) return operationStrings.undoCompletion;
-  if (pattern.endsWith('-entries/{id}') && 'reason' in payload) return operationStrings.correctTime;
+  if (pattern.endsWith('-entries/{id}') && 'reason' in payload)
+    return op === 'set' ? operationStrings.addShift : operationStrings.correctTime;
   const isJobUpdate = op === 'update' && pattern === 'vehicles/{id}/jobs/{id}';
   const stateLabel = isJobUpdate ? operationStrings.jobStates[String(payload.state)] : undefined;
   return stateLabel ?? OPERATION_LABELS[`${op} ${pattern}`] ?? operationStrings.settingsChange;

@@ -26,7 +26,7 @@ export function ClockScreen() {
   const settings = useSettings();
   const refresh = usePullToRefresh();
   const openEntry = useOpenClockEntry();
-  const records = useMemberTimeRecords(member.uid);
+  const { records } = useMemberTimeRecords(member.uid, weekStartDate);
   const [chosenSiteId, setChosenSiteId] = useState<string>();
   const siteId = openEntry?.siteId ?? chosenSiteId ?? getDefaultSiteId(settings, member.siteIds);
   const chooseSite = () =>

@@ -12,3 +12,11 @@ export function searchArchive(
 export function getArchivedVehicle(http: HttpClient, vehicleId: string): Promise<ApiSchemas['Vehicle']> {
   return http.request({ url: `/archive/vehicles/${encodeURIComponent(vehicleId)}` });
 }
+
+export function getArchivedTime(
+  http: HttpClient,
+  startDate: string,
+  uid: string | undefined,
+): Promise<ApiSchemas['ArchivedTime']> {
+  return http.request({ url: '/archive/time-entries', params: { startDate, uid } });
+}
