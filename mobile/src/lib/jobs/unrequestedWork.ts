@@ -42,7 +42,3 @@ const getVehicleSelector = memoiseLast(
 export function listVehiclesToCheck(entries: readonly IndexedVehicle[], settings: Settings): readonly Vehicle[] {
   return getVehicleSelector(settings)(entries.map(({ vehicle }) => vehicle));
 }
-
-export function countVehiclesToCheck(vehicles: Iterable<Vehicle>, settings: Settings): number {
-  return getVehicleSelector(settings)(Array.from(vehicles)).length;
-}
