@@ -25,7 +25,7 @@ import {
   sortVehicleJobs,
 } from '@/lib/jobs/jobLists';
 import { getJobStage, groupJobsByStage } from '@/lib/jobs/jobStages';
-import { listUnrequestedJobs, listVehiclesToCheck } from '@/lib/jobs/unrequestedWork';
+import { listStalledProcessIds, listUnrequestedJobs, listVehiclesToCheck } from '@/lib/jobs/unrequestedWork';
 import { memoiseLast } from '@/lib/memoise';
 import { createVehicleIndex } from '@/lib/vehicles/createVehicleIndex';
 import { createScenario } from '../../domain/tests/support/createScenario';
@@ -139,12 +139,14 @@ it('lists and counts every request', () => {
   });
 });
 
-it('lists every vehicle with only unrequested work', () => {
+it('lists every vehicle to check', () => {
   checkEachState((state) => {
     const expectedVehicles = listUrgentVehicles(state).filter(
       (vehicle) =>
         !vehicle.jobs.some(isAwaitingApproval) &&
-        (vehicle.damageItems.some(isDamageDraft) || listUnrequestedJobs(vehicle, state.settings).length > 0),
+        (vehicle.damageItems.some(isDamageDraft) ||
+          listUnrequestedJobs(vehicle, state.settings).length > 0 ||
+          listStalledProcessIds(vehicle).length > 0),
     );
 
     expect(listIds(listVehiclesToCheck(listEntries(state), state.settings))).toEqual(listIds(expectedVehicles));
