@@ -9,13 +9,14 @@ export interface Notice {
 }
 
 const VISIBLE_MS = 3500;
-const VISIBLE_WITH_ACTIONS_MS = 8000;
+const LONG_VISIBLE_MS = 8000;
 
 const latestNoticeStore = createStore<Notice | null>(() => null);
 
 export function showToast(notice: Notice): void {
   latestNoticeStore.setState(notice, true);
-  Toast.show({ type: 'notice', props: notice, visibilityTime: notice.actions ? VISIBLE_WITH_ACTIONS_MS : VISIBLE_MS });
+  const needsAttention = notice.actions !== undefined || notice.tone === 'danger';
+  Toast.show({ type: 'notice', props: notice, visibilityTime: needsAttention ? LONG_VISIBLE_MS : VISIBLE_MS });
   AccessibilityInfo.announceForAccessibility(notice.message);
 }
 
