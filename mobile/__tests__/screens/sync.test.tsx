@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { actions, combineActions } from '@prepline/domain';
 import { act, screen } from 'expo-router/testing-library';
 import { createMemoryKeyValueStorage } from '../../../dev/stand-ins/createMemoryStorage';
@@ -53,6 +54,42 @@ it('discards a rejected change after a confirmation', async () => {
   await press('button', 'Discard');
 
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
+});
+
+describe('adding a duplicate check-in to the existing vehicle', () => {
+  async function mergeDuplicate(existingFields) {
+    const dealership = createTestDealership();
+    const { services, connection } = await renderApp(dealership, { url: '/settings/sync' });
+    const { replica } = services.sessionStore.getState().memberServices;
+    connection.isOnline = false;
+    const fields = { registration: 'AB12CDE', siteId: dealership.siteId, keyTag: '7', stockNo: 'U1' };
+    await act(() => replica.submit(actions.checkInVehicle(randomUUID(), fields)));
+    await advanceTime();
+    const { id } = dealership.checkIn(existingFields);
+    connection.isOnline = true;
+    await press('button', 'Sync now');
+    await press('button', 'Add to existing vehicle');
+    return dealership.getVehicle(id);
+  }
+
+  it('fills its blank details', async () => {
+    expect(await mergeDuplicate({})).toMatchObject({ keyTag: '7', stockNo: 'U1' });
+  });
+
+  it('keeps the details that it has', async () => {
+    expect(await mergeDuplicate({ stockNo: 'H101' })).toMatchObject({ stockNo: 'H101' });
+  });
+});
+
+it('keeps an error toast for longer than a confirmation', async () => {
+  const keyValueStorage = createMemoryKeyValueStorage();
+  await renderApp(createTestDealership(), { url: '/clock', adapters: { keyValueStorage } });
+  keyValueStorage.multiSet = () => Promise.reject(new Error('database or disk is full'));
+  await press('button', 'Clock in');
+
+  await advanceTime(5000);
+
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
 });
 
 it('says when a change cannot be stored', async () => {

@@ -1,10 +1,13 @@
+import { actions } from '@prepline/domain';
 import { router } from 'expo-router';
 import { AppText, Banner, Button, Card, Column, Row } from '@/components/ui';
 import { NumberPlate } from '@/components/vehicles/NumberPlate';
 import { useMemberServices } from '@/hooks/useServices';
+import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useWorkspaceState } from '@/hooks/useWorkspaceState';
 import { syncStrings } from '@/i18n/sync';
 import { describeOperations } from '@/lib/sync/describeOperations';
+import { pickMissingDetails } from '@/lib/sync/pickMissingDetails';
 import { formatDateTime } from '@/lib/time';
 import { redirectDependants, type RejectedGroup } from '@/services/sync/rejectedGroups';
 import { showStorageFailure } from '@/stores/showStorageFailure';
@@ -17,13 +20,23 @@ const REDIRECT_LABELS: Record<string, string> = {
 
 export function RejectedGroupCard({ group }: { group: RejectedGroup }) {
   const { replica } = useMemberServices();
+  const submitAction = useSubmitAction();
   const state = useWorkspaceState((view) => view);
   const { cause, dependants, rejection } = group;
   const { existingId } = rejection;
   const entries = [cause, ...dependants];
-  const redirectLabel = dependants.length > 0 ? REDIRECT_LABELS[rejection.code] : undefined;
+  const existingVehicle = existingId ? state.vehicles.get(existingId) : undefined;
+  const missingDetails =
+    existingVehicle &&
+    pickMissingDetails(
+      cause.operation,
+      dependants.map(({ operation }) => operation),
+      existingVehicle,
+    );
+  const redirectLabel = dependants.length > 0 || missingDetails ? REDIRECT_LABELS[rejection.code] : undefined;
 
   async function applyToExistingRecord(recordId: string): Promise<void> {
+    if (missingDetails && !(await submitAction(actions.updateVehicle(recordId, missingDetails)))) return;
     await replica.resend(redirectDependants(group, recordId));
     await replica.discard([cause]);
   }
