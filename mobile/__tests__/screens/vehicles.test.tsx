@@ -96,7 +96,7 @@ describe('with vehicles', () => {
     expect(listPlates()).toEqual(['LM22 HWP']);
   });
 
-  it('shows the stock number on a search result', async () => {
+  it('shows the stock number that a search matched', async () => {
     dealership.performAction(actions.updateVehicle(vehicle.id, { stockNo: 'H101' }));
     await renderApp(dealership);
 

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardGrid } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { matchesStockNumber } from '@/lib/vehicles/vehicleFilters';
 import { VehicleCard } from './VehicleCard';
 
 const getVehicleKey = (vehicle: Vehicle) => vehicle.id;
@@ -11,19 +12,23 @@ interface VehicleListProps {
   vehicles: readonly Vehicle[];
   /** The one site that the screen's heading names. A vehicle at any other site shows its own. */
   selectedSiteId: string | undefined;
-  /** A search can match a stock number, so its results show theirs. */
-  isSearching: boolean;
+  /** A vehicle shows its stock number when this text matches it. */
+  searchText: string;
   header: ReactNode;
   emptyState: ReactElement;
   footer: ReactElement | null;
 }
 
-export function VehicleList({ vehicles, selectedSiteId, isSearching, header, emptyState, footer }: VehicleListProps) {
+export function VehicleList({ vehicles, selectedSiteId, searchText, header, emptyState, footer }: VehicleListProps) {
   const renderVehicle = useCallback(
     ({ item }: { item: Vehicle }) => (
-      <VehicleCard vehicle={item} hasSiteBadge={item.siteId !== selectedSiteId} hasStockNumberBadge={isSearching} />
+      <VehicleCard
+        vehicle={item}
+        hasSiteBadge={item.siteId !== selectedSiteId}
+        hasStockNumberBadge={matchesStockNumber(item, searchText)}
+      />
     ),
-    [selectedSiteId, isSearching],
+    [selectedSiteId, searchText],
   );
 
   return (

@@ -5,6 +5,7 @@ import {
   findVehicleProcess,
   isVehicleLeavingToday,
   isVehicleOverdue,
+  type Vehicle,
 } from '@prepline/domain';
 import type { IndexedVehicle } from './createVehicleIndex';
 
@@ -47,6 +48,11 @@ export function matchesStatus({ vehicle, dueDate }: IndexedVehicle, status: Stat
     default:
       return vehicle.status === status;
   }
+}
+
+export function matchesStockNumber({ stockNo }: Vehicle, searchText: string): boolean {
+  const searchKey = createSearchKey(searchText);
+  return stockNo !== null && searchKey !== '' && createSearchKey(stockNo).includes(searchKey);
 }
 
 export function filterVehicles(

@@ -66,7 +66,7 @@ export function VehiclesScreen() {
       <VehicleList
         vehicles={vehicles}
         selectedSiteId={siteFilter.siteIds.length === 1 ? siteFilter.siteIds[0] : undefined}
-        isSearching={isSearching}
+        searchText={filters.searchText}
         header={
           <>
             {/* These are hidden during a search, so that the first result is above the keyboard. */}
