@@ -85,8 +85,8 @@ test('acceptance check 12: an ended trial blocks a vehicle edit and shows the re
 
   await runOperatorCommand(server, 'set-trial-end', dealership.admin.email, '2020-01-01');
   await expect(getText(page, 'Your trial has ended. Prepline is read-only.')).toBeVisible();
-  await pressButton(page, 'Save');
 
-  await expect(getText(page, 'Your trial has ended, so changes cannot be saved.')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Stock number' })).not.toBeEditable();
+  await expect(getButton(page, 'Save')).toBeDisabled();
   expect((await dealership.admin.getVehicle(vehicle.id)).stockNo).toBeNull();
 });

@@ -74,6 +74,12 @@ it('disables a switch', async () => {
   expect(screen.getByLabelText('Wait for earlier processes')).toHaveProp('disabled', true);
 });
 
+it('disables the number plate input', async () => {
+  await renderReadOnlyApp('/check-in');
+
+  expect(screen.getByLabelText('Registration')).toBeDisabled();
+});
+
 it('keeps the password form editable', async () => {
   await renderReadOnlyApp('/settings/password');
 

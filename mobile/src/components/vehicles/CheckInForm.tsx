@@ -5,7 +5,6 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { Button, Row } from '@/components/ui';
 import { useCheckInForm, type CheckInDefaults, type CheckInResult } from '@/hooks/vehicles/useCheckInForm';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
-import { useIsReadOnly } from '@/hooks/useNow';
 import { commonStrings } from '@/i18n/common';
 import { checkInStrings } from '@/i18n/vehicles';
 import { AdvisoryField } from './Advisories';
@@ -26,7 +25,6 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { form, lookup, existingVehicle, isDuplicate, ...checkIn } = useCheckInForm(defaults, onCheckedIn);
   useDiscardGuard(form.isDirty && !form.isSubmitting);
-  const isBlocked = useIsReadOnly() || isDuplicate;
   const visibleNotice = form.values.registration === '' && notice;
 
   const footer = (
@@ -35,7 +33,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         isFlexible
         variant="secondary"
         label={checkInStrings.submitAndRepeat}
-        isDisabled={isBlocked}
+        isDisabled={isDuplicate}
         onPress={() => checkIn.submitCheckIn({ shouldAddAnother: true })}
       />
       {visibleNotice ? (
@@ -44,7 +42,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
         <Button
           isFlexible
           label={checkInStrings.submit}
-          isDisabled={isBlocked}
+          isDisabled={isDuplicate}
           onPress={() => checkIn.submitCheckIn({ shouldAddAnother: false })}
         />
       )}

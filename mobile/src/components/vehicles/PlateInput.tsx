@@ -1,5 +1,5 @@
 import { StyleSheet, TextInput } from 'react-native';
-import { AppText, Column } from '@/components/ui';
+import { AppText, Column, useIsFieldsetDisabled } from '@/components/ui';
 import { PLATE, RADIUS } from '@/constants/theme';
 import { vehicleFieldStrings } from '@/i18n/vehicles';
 
@@ -10,6 +10,7 @@ interface PlateInputProps {
 }
 
 export function PlateInput({ value, error, onChangeText }: PlateInputProps) {
+  const isEditable = !useIsFieldsetDisabled();
   return (
     <Column gap="xs">
       <TextInput
@@ -21,7 +22,8 @@ export function PlateInput({ value, error, onChangeText }: PlateInputProps) {
         onChangeText={onChangeText}
         // Rewriting the text on each keystroke makes some Android keyboards repeat characters.
         onBlur={() => onChangeText(value.toUpperCase())}
-        autoFocus
+        editable={isEditable}
+        autoFocus={isEditable}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,5 +1,5 @@
 import { vehicleLookupSchema } from '@prepline/domain';
-import { Banner, DateTimeField, FieldPair, SelectField, TextField } from '@/components/ui';
+import { Banner, DateTimeField, FieldPair, PickerPair, SelectField, TextField } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Form } from '@/hooks/forms/useForm';
 import { useToday } from '@/hooks/useNow';
@@ -73,7 +73,7 @@ export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
       </FieldPair>
       <TextField label={labels.fuelType} {...NAME_INPUT} {...form.getTextProps('fuelType')} />
       <TextField label={labels.vin} {...CODE_INPUT} {...form.getTextProps('vin')} />
-      <FieldPair>
+      <PickerPair>
         <DateTimeField
           mode="date"
           label={labels.testExpiry}
@@ -88,7 +88,7 @@ export function DescriptionFields({ form }: { form: Form<VehicleFormValues> }) {
           value={form.values.testStatus}
           onChange={(status) => form.setValue('testStatus', status)}
         />
-      </FieldPair>
+      </PickerPair>
     </>
   );
 }

@@ -33,7 +33,7 @@ export function VehicleMenuSheet({ vehicle }: { vehicle: Vehicle }) {
   const hasOtherSites = useSettings().sites.length > 1;
   const isArchived = vehicle.status === 'archived';
   const isParked = findCurrentParkingFix(vehicle) !== undefined;
-  // The edit form stays reachable in a read-only workspace, where saving explains the refusal.
+  // The edit form stays reachable in a read-only workspace, where it is disabled under the trial banner.
   const canOpenEditForm = useIsManager() && !isArchived;
 
   function createSheetItem(

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { WorkspaceFieldset } from '@/components/forms/WorkspaceFieldset';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { Banner } from '@/components/ui';
 import { CheckInForm } from '@/components/vehicles/CheckInForm';
@@ -32,13 +33,15 @@ export function CheckInScreen() {
 
   return (
     <RoleGate minimumRole="manager">
-      {/* The key remounts the form, so that a vehicle inherits only `defaults` from the previous one. */}
-      <CheckInForm
-        key={results.length}
-        defaults={previousResult ?? { siteId, prepPlanId }}
-        notice={notice}
-        onCheckedIn={handleCheckedIn}
-      />
+      <WorkspaceFieldset>
+        {/* The key remounts the form, so that a vehicle inherits only `defaults` from the previous one. */}
+        <CheckInForm
+          key={results.length}
+          defaults={previousResult ?? { siteId, prepPlanId }}
+          notice={notice}
+          onCheckedIn={handleCheckedIn}
+        />
+      </WorkspaceFieldset>
     </RoleGate>
   );
 }

@@ -1,4 +1,5 @@
 import type { Vehicle } from '@prepline/domain';
+import { WorkspaceFieldset } from '@/components/forms/WorkspaceFieldset';
 import { RoleGate } from '@/components/shell/RoleGate';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { VehicleGate } from '@/components/shell/VehicleGate';
@@ -56,7 +57,9 @@ function EditVehicleForm({ vehicle }: { vehicle: Vehicle }) {
 export function EditVehicleScreen() {
   return (
     <RoleGate minimumRole="manager">
-      <VehicleGate>{(vehicle) => <EditVehicleForm vehicle={vehicle} />}</VehicleGate>
+      <WorkspaceFieldset>
+        <VehicleGate>{(vehicle) => <EditVehicleForm vehicle={vehicle} />}</VehicleGate>
+      </WorkspaceFieldset>
     </RoleGate>
   );
 }
