@@ -58,7 +58,8 @@ async function readPage(dependencies: Dependencies, snapshot: Transaction, ident
   const serverTime = new Date().toISOString();
   const { position, isReset } = resolveCursor(cursor, head, member);
   const followsChange = position.snapshotVersion > 0 && position.snapshotVersion < head.version;
-  const transaction = followsChange ? shareQueries(dependencies, snapshot, head) : snapshot;
+  const shareResults = (source: Transaction) => (followsChange ? shareQueries(dependencies, source, head) : source);
+  const transaction = shareResults(snapshot);
   const [changedVehicles, clockEntries, settings] = await Promise.all([
     isPositionCurrent(position, head)
       ? []
@@ -78,24 +79,26 @@ async function readPage(dependencies: Dependencies, snapshot: Transaction, ident
   };
   const documents =
     vehicleIds.length > VEHICLES_PER_CHUNK ? undefined : await listVehicleDocuments(transaction, vehicleIds);
-  return { envelope, vehicleIds, documents, version: head.version };
+  // A chunk is read from a later snapshot, so it omits any vehicle that changed after this one.
+  const readChunk = (chunkIds: string[]) =>
+    dependencies.database.read(identity.workspaceId, (laterSnapshot) =>
+      listVehicleDocuments(shareResults(laterSnapshot), chunkIds, { maxVersion: head.version }),
+    );
+  return { envelope, vehicleIds, documents, readChunk };
 }
 
 /**
- * Serialising vehicles is most of a large pull's cost, so chunks are read on several connections. These see later
- * snapshots, so they omit any vehicle that changed after `version`. Returns the number of documents written.
+ * Serialising vehicles is most of a large pull's cost, so chunks are read on several connections.
+ * Returns the number of documents written.
  */
 async function writeDocuments(
-  { database }: Dependencies,
-  { workspaceId }: Identity,
-  { vehicleIds, version }: { vehicleIds: string[]; version: number },
+  vehicleIds: string[],
+  readChunk: (chunkIds: string[]) => Promise<string[]>,
   output: TextOutput,
 ): Promise<number> {
   let documentCount = 0;
   async function writeChunk(chunkIds: string[]): Promise<void> {
-    const documents = await database.read(workspaceId, (transaction) =>
-      listVehicleDocuments(transaction, chunkIds, { maxVersion: version }),
-    );
+    const documents = await readChunk(chunkIds);
     if (documents.length > 0) output.write((documentCount > 0 ? ',' : '') + documents.join());
     documentCount += documents.length;
   }
@@ -110,14 +113,15 @@ export async function pullChanges(
   cursor: string | undefined,
   output: TextOutput,
 ): Promise<void> {
-  const { envelope, documents, ...page } = await dependencies.database.readBatched(identity.workspaceId, (snapshot) =>
-    readPage(dependencies, snapshot, identity, cursor),
+  const { envelope, vehicleIds, documents, readChunk } = await dependencies.database.readBatched(
+    identity.workspaceId,
+    (snapshot) => readPage(dependencies, snapshot, identity, cursor),
   );
   if (documents) return output.end(`{"vehicles":[${documents.join()}],${JSON.stringify(envelope).slice(1)}`);
 
   output.write('{"vehicles":[');
-  const documentCount = await writeDocuments(dependencies, identity, page, output);
+  const documentCount = await writeDocuments(vehicleIds, readChunk, output);
   // An omitted vehicle has a version beyond the cursor, so a later page holds it.
-  const hasMore = envelope.hasMore || documentCount < page.vehicleIds.length;
+  const hasMore = envelope.hasMore || documentCount < vehicleIds.length;
   output.end(`],${JSON.stringify({ ...envelope, hasMore }).slice(1)}`);
 }

@@ -5,8 +5,8 @@ import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { timesheetStrings } from '@/i18n/clock';
 import { joinDetails } from '@/lib/text';
 import { formatDate, formatDuration } from '@/lib/time';
-import { formatRecordRegistration, getRecordDurationMs, getRecordTitle } from '@/lib/clock/timeRecords';
-import { formatRecordTimes, listCorrectableRecords, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
+import { formatRecordRegistration, getRecordDurationMs, getRecordTitle, isRecordEmpty } from '@/lib/clock/timeRecords';
+import { formatRecordTimes, summariseWeek, type DaySummary } from '@/lib/clock/timesheets';
 import { ArchivedTimeNotice } from './ArchivedTimeNotice';
 import { TimeRecordRow } from './TimeRecordRow';
 
@@ -17,16 +17,18 @@ function DayRecords({ day, now }: { day: DaySummary; now: string }) {
       title={formatDate(day.date, 'EEEE d MMM')}
       trailing={<AppText variant="subheading">{formatDuration(day.clockedMs)}</AppText>}
     >
-      {listCorrectableRecords(day, now).map((record) => (
-        <TimeRecordRow
-          key={record.entry.id}
-          record={record}
-          icon={record.kind === 'clock' ? 'clockSelected' : 'jobs'}
-          title={getRecordTitle(record)}
-          subtitle={joinDetails(formatRecordTimes(record, day, timeZone, now), formatRecordRegistration(record))}
-          durationMs={getRecordDurationMs(record, day, now)}
-        />
-      ))}
+      {day.records
+        .filter((record) => !isRecordEmpty(record, now))
+        .map((record) => (
+          <TimeRecordRow
+            key={record.entry.id}
+            record={record}
+            icon={record.kind === 'clock' ? 'clockSelected' : 'jobs'}
+            title={getRecordTitle(record)}
+            subtitle={joinDetails(formatRecordTimes(record, day, timeZone, now), formatRecordRegistration(record))}
+            durationMs={getRecordDurationMs(record, day, now)}
+          />
+        ))}
     </ListGroup>
   );
 }

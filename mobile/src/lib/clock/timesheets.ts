@@ -12,14 +12,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { clockStrings } from '@/i18n/clock';
 import { memoiseByIdentity, memoiseLast } from '@/lib/memoise';
 import { formatTime } from '@/lib/time';
-import {
-  createRecordInterval,
-  isRecordEmpty,
-  isRecordFlagged,
-  sumRecordTimes,
-  type Period,
-  type TimeRecord,
-} from './timeRecords';
+import { createRecordInterval, isRecordFlagged, sumRecordTimes, type Period, type TimeRecord } from './timeRecords';
 
 const { compare: compareNames } = new Intl.Collator('en-GB');
 
@@ -81,13 +74,6 @@ export function summariseWeek(records: readonly TimeRecord[], days: readonly Day
     clockedMs: summaries.reduce((total, day) => total + day.clockedMs, 0),
     jobMs: summaries.reduce((total, day) => total + day.jobMs, 0),
   };
-}
-
-/** Omits empty records, except shifts on a day without hours: correcting one is how a manager enters that day. */
-export function listCorrectableRecords(day: DaySummary, now: string): TimeRecord[] {
-  return day.records.filter(
-    (record) => !isRecordEmpty(record, now) || (record.kind === 'clock' && day.clockedMs === 0),
-  );
 }
 
 /** The part of `period` within `day`: "7:58 – now", "22:00 – 24:00" or "0:00 – 2:00". */
