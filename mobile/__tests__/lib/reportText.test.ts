@@ -9,8 +9,8 @@ import {
 const HOUR_MS = 3_600_000;
 
 it.each([
-  [[4.9, 4.6], 'Last full week 0.3 faster'],
-  [[4.64, 4.66], 'Last full week 0.1 slower'],
+  [[4.9, 4.6], 'Last full week 0.3 days faster'],
+  [[4.64, 4.66], 'Last full week 0.1 days slower'],
   [[4.61, 4.64], undefined],
   [[4.9, null], undefined],
   [[4.9], undefined],

@@ -32,6 +32,18 @@ describe('figures', () => {
     expect(screen.getByText('3.0')).toBeOnTheScreen();
   });
 
+  it('names the target in the tile that measures it', async () => {
+    await openReports();
+
+    expect(screen.getByText('Within 5 days')).toBeOnTheScreen();
+  });
+
+  it('gives a process time below a day in hours', async () => {
+    await openReports();
+
+    expect(screen.getByText('9h 36m')).toBeOnTheScreen();
+  });
+
   it('states how many flagged entries are excluded', async () => {
     await openReports();
 

@@ -60,15 +60,16 @@ export const reportStrings = {
     formatDescription: (count: number) =>
       `From check-in to first ready, nights and weekends included, for the ${formatCount(count, 'car')} finished in this period.`,
     formatTrend: (unit: BucketUnit, days: string, isFaster: boolean) =>
-      `Last full ${unit} ${days} ${isFaster ? 'faster' : 'slower'}`,
+      `Last full ${unit} ${days} days ${isFaster ? 'faster' : 'slower'}`,
     formatPartialBucket: (unit: BucketUnit) => `Outlined bar: part of a ${unit}`,
     formatTarget: (days: number) => `Target ${formatCount(days, 'day')}`,
     formatChartCaption: (unit: BucketUnit) => `By ${unit} finished`,
     formatChartEntry: (date: string, days: string | null) => `${date}: ${days === null ? 'no cars' : `${days} days`}`,
     formatDays: (days: string) => `${days} days`,
-    withinTarget: 'Ready on target',
-    daysWithoutHolds: 'Days in prep per car',
-    heldDays: 'Days on hold per car',
+    formatTargetLabel: (days: number) => `Within ${formatCount(days, 'day')}`,
+    daysWithoutHolds: 'Days in prep',
+    heldDays: 'Days on hold',
+    tilesNote: 'For the cars finished in this period. The days are averages per car.',
     processesTitle: 'Where cars wait',
     processesDescription: 'Average time in each process, from its start to its finish',
     delaysTitle: 'What holds them up',
@@ -77,7 +78,7 @@ export const reportStrings = {
     formatApprovalDetail: (count: number) => `${formatCount(count, 'job')}, from request to decision`,
     holdReasons: { parts: 'On hold for parts', supplier: 'On hold for a supplier', decision: 'On hold for a decision' },
     sitesDescription: 'Average days to completion, fastest first',
-    formatWithinTarget: (percentage: string) => `${percentage} ready on target`,
+    formatWithinTarget: (percentage: string, days: number) => `${percentage} within ${formatCount(days, 'day')}`,
   },
 
   people: {
@@ -101,7 +102,7 @@ export const reportStrings = {
     formatUntimed: (count: number) => `${count} not timed`,
     average: 'Average job',
     typesTitle: 'Time per job type',
-    typesDescription: 'Average time taken. The line marks the labour time allowed.',
+    typesDescription: 'Average time taken. The line marks the time allowed.',
     formatAllowed: (duration: string) => `${duration} allowed`,
     formatTruncation: (shownCount: number, totalCount: number) =>
       `The ${shownCount} that took the most time. The spreadsheet has all ${formatCount(totalCount, 'job type')}.`,

@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { Row, StatTile } from '@/components/ui';
+import { AppText, Column, Row, StatTile } from '@/components/ui';
 import { useWorkspace } from '@/hooks/useWorkspaceState';
 import { reportStrings } from '@/i18n/reports';
 import { listCompleteBuckets } from '@/lib/reports/listCompleteBuckets';
@@ -30,14 +30,11 @@ function createProcessDurationBar({ processId, name, colour, averageDays }: Repo
   };
 }
 
-function createSiteDurationBar({
-  siteId,
-  name,
-  averageDays,
-  vehicleCount,
-  withinTargetCount,
-}: Report['sites'][number]): Bar {
-  const withinTarget = strings.formatWithinTarget(formatPercentage(withinTargetCount, vehicleCount));
+function createSiteDurationBar(
+  { siteId, name, averageDays, vehicleCount, withinTargetCount }: Report['sites'][number],
+  targetDays: number,
+): Bar {
+  const withinTarget = strings.formatWithinTarget(formatPercentage(withinTargetCount, vehicleCount), targetDays);
   const detail = joinDetails(reportStrings.formatCarCount(vehicleCount), withinTarget);
   return { id: siteId, label: name, value: averageDays ?? 0, valueLabel: formatDayCount(averageDays), detail };
 }
@@ -73,14 +70,23 @@ function CompletionCard({ report }: { report: Report }) {
   );
 }
 
-function CompletionTiles({ vehicleCount, withinTargetCount, averageDays, averageHeldDays }: Report['total']) {
+function CompletionTiles({ report: { total, targetDays } }: { report: Report }) {
+  const { vehicleCount, withinTargetCount, averageDays, averageHeldDays } = total;
   if (averageDays === null || averageHeldDays === null) return null;
   return (
-    <Row align="stretch" isWrapping>
-      <StatTile label={strings.withinTarget} value={formatPercentage(withinTargetCount, vehicleCount)} />
-      <StatTile label={strings.heldDays} value={formatDayCount(averageHeldDays)} />
-      <StatTile label={strings.daysWithoutHolds} value={formatDayCount(averageDays - averageHeldDays)} />
-    </Row>
+    <Column gap="xs">
+      <Row align="stretch" isWrapping>
+        <StatTile
+          label={strings.formatTargetLabel(targetDays)}
+          value={formatPercentage(withinTargetCount, vehicleCount)}
+        />
+        <StatTile label={strings.heldDays} value={formatDayCount(averageHeldDays)} />
+        <StatTile label={strings.daysWithoutHolds} value={formatDayCount(averageDays - averageHeldDays)} />
+      </Row>
+      <AppText variant="caption" tone="secondary">
+        {strings.tilesNote}
+      </AppText>
+    </Column>
   );
 }
 
@@ -90,7 +96,7 @@ export function SpeedReport() {
       {(report) => (
         <>
           <CompletionCard report={report} />
-          <CompletionTiles {...report.total} />
+          <CompletionTiles report={report} />
           <BarListCard
             title={strings.processesTitle}
             description={strings.processesDescription}
@@ -105,7 +111,7 @@ export function SpeedReport() {
             <BarListCard
               title={reportStrings.sitesTitle}
               description={strings.sitesDescription}
-              bars={report.sites.map(createSiteDurationBar)}
+              bars={report.sites.map((site) => createSiteDurationBar(site, report.targetDays))}
             />
           )}
         </>
