@@ -146,6 +146,30 @@ test('work that has not reached approval, and a job in a queued process', async 
   await captureScreen(page, 'jobs-approvals-to-check');
 });
 
+test('stalled work, and a retest with its repair', async ({ page, dealership }) => {
+  const { admin } = dealership;
+  await dealership.checkIn({ ...FOCUS, registration: 'SK22HJD' });
+  const stalledVehicle = await dealership.checkIn({ ...FOCUS, registration: 'LM22HWP', processes: ['Bodyshop'] });
+  const rejectedJob = await dealership.addJob(stalledVehicle.id, 'Bodyshop', { state: 'requested' });
+  await admin.performAction(actions.rejectJob(rejectedJob, 'Not needed'));
+  const { id, jobs } = await dealership.checkIn({ ...FOCUS, processes: ['MOT'] });
+  await admin.performAction(actions.completeJob(jobs[0], 'fail'));
+  await dealership.addJob(id, 'Workshop', { title: 'Front brake pipes', state: 'requested' });
+  await signIn(page, admin);
+  await selectTab(page, 'Approvals');
+  await getText(page, 'Bodyshop has no jobs to do').waitFor();
+  await captureScreen(page, 'jobs-approvals-stalled');
+  await selectTab(page, /^Jobs/);
+  await getButton(page, /^SK22 HJD/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'jobs-board-unassigned', { includesTablet: true });
+  await selectTab(page, /^To do/);
+  await captureScreen(page, 'jobs-retest-card');
+  await pressButton(page, /Retest: MOT test.*Repair first/);
+  await captureScreen(page, 'jobs-detail-retest');
+  await pressButton(page, 'Add repair job');
+  await captureScreen(page, 'jobs-add-repair');
+});
+
 test('routing review', async ({ page, dealership }) => {
   const job = { id: randomUUID(), vehicleId: (await dealership.checkIn(FOCUS)).id };
   await dealership.admin.performAction(

@@ -19,6 +19,7 @@ export const jobStrings = {
   formatAbout: (duration: string) => `about ${duration}`.replaceAll(' ', NO_BREAK_SPACE),
   formatAllowance: (duration: string) => `of ${duration}`,
   formatProgress: (worked: string, allowed: string) => `${worked} of ${allowed}`.replaceAll(' ', NO_BREAK_SPACE),
+  formatRunning: (duration: string) => `In progress ${duration.replaceAll(' ', NO_BREAK_SPACE)}`,
   timerLeftRunning: 'Timer left running',
   requestNow: 'Request approval now',
   states: {

@@ -8,6 +8,7 @@ import {
   minutesInHour,
 } from 'date-fns/constants';
 import { commonStrings, formatCount } from '@/i18n/common';
+import { capitaliseFirst } from './text';
 
 /** Formats a `YYYY-MM-DD` calendar date, by default as "14 Mar 2027". */
 export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
@@ -75,7 +76,7 @@ export function formatRecentTime(timestamp: string, now: string, timeZone: strin
   const date = getCalendarDate(timestamp, timeZone);
   const dayCount = differenceInCalendarDays(parseISO(getCalendarDate(now, timeZone)), parseISO(date));
   const isWholeDay = timestamp === getDayStart(date, timeZone);
-  if (dayCount <= 0) return isWholeDay ? commonStrings.today : formatTimeAgo(timestamp, now);
+  if (dayCount <= 0) return isWholeDay ? commonStrings.today : capitaliseFirst(formatTimeAgo(timestamp, now));
   if (dayCount >= daysInWeek) return formatDate(date, 'd MMM');
   const day = dayCount === 1 ? commonStrings.yesterday : formatDate(date, 'EEEE');
   return isWholeDay ? day : `${day}, ${formatTime(timestamp, timeZone)}`;

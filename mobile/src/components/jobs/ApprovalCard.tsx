@@ -34,7 +34,7 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
 
   return (
     <Card style={styles.card}>
-      <Column gap="none">
+      <Column gap="none" style={styles.jobs}>
         <VehicleLink vehicle={vehicle} />
         {jobs.map((job, index) => (
           <Fragment key={job.id}>
@@ -65,4 +65,4 @@ export const ApprovalCard = memo(function ApprovalCard({ vehicle }: { vehicle: V
   );
 });
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, paddingTop: SPACING.sm } });
+const styles = StyleSheet.create({ card: { flexGrow: 1, paddingTop: SPACING.sm }, jobs: { flexGrow: 1 } });

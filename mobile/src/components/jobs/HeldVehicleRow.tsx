@@ -26,7 +26,7 @@ export function HeldVehicleRow({ vehicle, hold: { reason, note, chaseDate, start
         {note && ` · ${note}`}
       </AppText>
       <AppText variant="caption" tone="secondary" numberOfLines={2}>
-        {joinDetails(formatMakeAndModel(vehicle), boardStrings.formatTimeOnHold(formatAge(startedAt, now)))}
+        {joinDetails(boardStrings.formatTimeOnHold(formatAge(startedAt, now)), formatMakeAndModel(vehicle))}
       </AppText>
     </Touchable>
   );

@@ -29,7 +29,7 @@ function DetailText({ text, isWarning }: { text: string; isWarning?: boolean }) 
     <AppText
       variant={isWarning ? 'captionStrong' : 'caption'}
       tone={isWarning ? 'warning' : 'secondary'}
-      numberOfLines={2}
+      numberOfLines={4}
     >
       {text}
     </AppText>

@@ -1,4 +1,5 @@
 import { sumWorkedMs } from '@prepline/domain';
+import { millisecondsInSecond } from 'date-fns/constants';
 import { Badge } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { jobStrings } from '@/i18n/jobs';
@@ -6,6 +7,8 @@ import type { VehicleJob } from '@/lib/jobs/jobLists';
 import { getDisplayState } from '@/lib/jobs/jobText';
 import { hasFlaggedTimer, listJobTimeEntries, listWorkingUids } from '@/lib/jobs/jobTimers';
 import { formatElapsedParts } from '@/lib/time';
+
+const MINUTE_TICK_MS = 10_000;
 
 const STATE_STYLES = {
   planned: { tone: 'neutral', icon: 'prepPlan' },
@@ -20,12 +23,20 @@ const STATE_STYLES = {
   cancelled: { tone: 'neutral', icon: 'cancelled' },
 } as const;
 
-export function JobStateBadge({ vehicle, job }: VehicleJob) {
+/** `showsSeconds` suits a job's own screen. In a list the seconds would not fit beside the plate. */
+export function JobStateBadge({ vehicle, job, showsSeconds = false }: VehicleJob & { showsSeconds?: boolean }) {
   const state = getDisplayState(vehicle, job);
   const isRunning = state === 'in_progress';
-  const now = useNow(isRunning ? 1000 : null);
-  if (isRunning && listWorkingUids(vehicle, job).every((uid) => hasFlaggedTimer(vehicle, uid, now)))
+  const tickMs = showsSeconds ? millisecondsInSecond : MINUTE_TICK_MS;
+  const now = useNow(isRunning ? tickMs : null);
+  if (!isRunning) return <Badge {...STATE_STYLES[state]} label={jobStrings.states[state]} />;
+  if (listWorkingUids(vehicle, job).every((uid) => hasFlaggedTimer(vehicle, uid, now)))
     return <Badge tone="warning" icon="flag" label={jobStrings.timerLeftRunning} />;
-  const timer = isRunning ? ` ${formatElapsedParts(sumWorkedMs(listJobTimeEntries(vehicle, job), now)).join(' ')}` : '';
-  return <Badge {...STATE_STYLES[state]} label={jobStrings.states[state] + timer} />;
+  const [minutes, seconds] = formatElapsedParts(sumWorkedMs(listJobTimeEntries(vehicle, job), now));
+  return (
+    <Badge
+      {...STATE_STYLES[state]}
+      label={jobStrings.formatRunning(showsSeconds ? `${minutes} ${seconds}` : minutes)}
+    />
+  );
 }

@@ -1,7 +1,7 @@
 import { findVehicleProcess, type Job, type Vehicle } from '@prepline/domain';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText, Badge, Column, ListGroup, Row } from '@/components/ui';
+import { AppText, Badge, Card, Column, Divider, Row } from '@/components/ui';
 import { HoldBadge } from '@/components/vehicles/HoldBadge';
 import { VehicleLink } from '@/components/vehicles/VehicleLink';
 import { SPACING } from '@/constants/theme';
@@ -36,7 +36,7 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
   }
 
   return (
-    <ListGroup>
+    <Card style={styles.card}>
       <Column gap="none" style={styles.heading}>
         <VehicleLink vehicle={vehicle} />
         <Row gap="xs" isWrapping>
@@ -49,18 +49,22 @@ export const ProcessVehicleCard = memo(function ProcessVehicleCard({
         </Row>
       </Column>
       {jobs.map((job) => (
-        <JobRow key={job.id} vehicle={vehicle} job={job} detail={formatMemberNames(job)} />
+        <Fragment key={job.id}>
+          <Divider />
+          <JobRow vehicle={vehicle} job={job} detail={formatMemberNames(job)} />
+        </Fragment>
       ))}
       {jobs.length === 0 && (
         <AppText variant="caption" tone="secondary" style={styles.emptyMessage}>
           {boardStrings.noOpenJobs}
         </AppText>
       )}
-    </ListGroup>
+    </Card>
   );
 });
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: 0, paddingVertical: 2 },
   heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  emptyMessage: { paddingVertical: SPACING.md },
+  emptyMessage: { paddingBottom: SPACING.md },
 });

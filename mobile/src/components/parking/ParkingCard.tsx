@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { parkingStrings } from '@/i18n/parking';
 import { formatAccuracy } from '@/lib/parking/parkingText';
 import { getParkingCoordinate } from '@/lib/parking/positionFix';
-import { joinDetails } from '@/lib/text';
+import { capitaliseFirst, joinDetails } from '@/lib/text';
 import { formatTimeAgo } from '@/lib/time';
 import { FindVehicleTouchable } from './FindVehicleTouchable';
 import { VehicleMap } from './VehicleMap';
@@ -23,7 +23,10 @@ function ParkingCaption({ fix, maxFontScale = MAX_FONT_SCALE }: { fix: ParkingFi
         {fix.bayNote ?? parkingStrings.parked}
       </AppText>
       <AppText variant="caption" tone="secondary" maxFontSizeMultiplier={maxFontScale}>
-        {joinDetails(formatTimeAgo(fix.recordedAt, now), fix.accuracyM !== null && formatAccuracy(fix.accuracyM))}
+        {joinDetails(
+          capitaliseFirst(formatTimeAgo(fix.recordedAt, now)),
+          fix.accuracyM !== null && formatAccuracy(fix.accuracyM),
+        )}
       </AppText>
     </>
   );

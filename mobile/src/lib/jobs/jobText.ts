@@ -15,6 +15,7 @@ import { formatDuration, formatMinutes } from '@/lib/time';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
 import { listJobTimeEntries, listWorkingUids } from './jobTimers';
 
+const MAX_TOAST_TITLE_LENGTH = 40;
 const TEST_RESULT_FORMATTERS = { pass: testResultStrings.formatPassed, fail: testResultStrings.formatFailed };
 
 /** The job's state as users see it, which adds Paused, Cancelled and a test's result. */
@@ -66,9 +67,17 @@ export function describeCostVariance({ actualPence, estimatePence, isPriceMissin
     : actualCostStrings.formatUnder(difference);
 }
 
+/** Keeps the outcome that follows the title within a toast's first lines. */
+function shortenTitle(title: string): string {
+  const characters = Array.from(title);
+  return characters.length > MAX_TOAST_TITLE_LENGTH
+    ? `${characters.slice(0, MAX_TOAST_TITLE_LENGTH).join('').trimEnd()}…`
+    : title;
+}
+
 /** "AB12 CDE: Full valet paused" */
 export function describePausedJob({ vehicle, job }: { vehicle: Vehicle; job: Job }): string {
-  return `${formatRegistration(vehicle.registration)}: ${jobStrings.formatPaused(job.title)}`;
+  return `${formatRegistration(vehicle.registration)}: ${jobStrings.formatPaused(shortenTitle(job.title))}`;
 }
 
 /** "AB12 CDE: Full valet completed", or the result of a test. */
@@ -77,7 +86,7 @@ export function describeCompletedJob(
   testResult?: 'pass' | 'fail',
 ): string {
   const formatOutcome = testResult ? TEST_RESULT_FORMATTERS[testResult] : jobStrings.formatCompleted;
-  return `${formatRegistration(vehicle.registration)}: ${formatOutcome(job.title)}`;
+  return `${formatRegistration(vehicle.registration)}: ${formatOutcome(shortenTitle(job.title))}`;
 }
 
 /** "Waiting for Workshop, MOT" */

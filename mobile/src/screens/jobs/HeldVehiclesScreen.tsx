@@ -7,6 +7,7 @@ import { StackScreen } from '@/components/shell/StackScreen';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Card, CardGrid, EmptyState } from '@/components/ui';
 import { useJobVehicles } from '@/hooks/jobs/useJobVehicles';
+import { useSiteFilter } from '@/hooks/useSiteFilter';
 import { holdStrings } from '@/i18n/holds';
 import { boardStrings } from '@/i18n/jobs';
 import { listHeldVehicles } from '@/lib/jobs/jobBoard';
@@ -14,6 +15,7 @@ import { listHeldVehicles } from '@/lib/jobs/jobBoard';
 export function HeldVehiclesScreen() {
   const vehicles = useJobVehicles();
   const heldVehicles = useMemo(() => listHeldVehicles(vehicles), [vehicles]);
+  const hasSiteChoice = useSiteFilter().openPicker !== undefined;
   return (
     <RoleGate minimumRole="manager">
       <StackScreen isWide isScrollable={false} title={holdStrings.onHold} header={<SyncBanner />}>
@@ -25,7 +27,7 @@ export function HeldVehiclesScreen() {
             </Card>
           )}
           keyExtractor={({ vehicle }) => vehicle.id}
-          header={<SiteFilterChip />}
+          header={hasSiteChoice && <SiteFilterChip />}
           ListEmptyComponent={
             <EmptyState icon="hold" title={boardStrings.noHoldsTitle} message={boardStrings.noHoldsMessage} />
           }

@@ -56,7 +56,7 @@ function JobDetail({ vehicle, job }: VehicleJob) {
         {job.title}
       </AppText>
       <Row isWrapping>
-        <JobStateBadge vehicle={vehicle} job={job} />
+        <JobStateBadge showsSeconds vehicle={vehicle} job={job} />
         {process && <ColourBadge label={process.name} colour={process.colour} />}
         <HoldBadge vehicle={vehicle} />
       </Row>
