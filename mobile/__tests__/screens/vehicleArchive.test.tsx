@@ -88,6 +88,26 @@ it('opens the active vehicle after a restore', async () => {
   expect(screen).toHavePathname(`/vehicles/${vehicle.id}`);
 });
 
+it("stays on the archived vehicle while the phone's copy predates the archiving", async () => {
+  dealership.performAction(actions.restoreVehicle(vehicle.id));
+  await renderWithArchive('/archive');
+  dealership.performAction(actions.archiveVehicle(vehicle.id));
+  vehicle = dealership.getVehicle(vehicle.id);
+
+  await press('button', /AB12 CDE/);
+
+  expect(screen).toHavePathname(`/archive/${vehicle.id}`);
+});
+
+it('opens the active vehicle when the archive no longer has it', async () => {
+  dealership.performAction(actions.restoreVehicle(vehicle.id));
+  const routes = { [`GET /archive/vehicles/${vehicle.id}`]: () => ({ status: 404 }) };
+
+  await renderApp(dealership, { url: `/archive/${vehicle.id}`, routes });
+
+  expect(screen).toHavePathname(`/vehicles/${vehicle.id}`);
+});
+
 it('explains a restore that would duplicate a registration', async () => {
   dealership.checkIn();
   await renderWithArchive(`/archive/${vehicle.id}`);

@@ -43,7 +43,7 @@ export function useRestoreVehicle(vehicle: Vehicle) {
     const { view } = replica.store.getState();
     if (!view) throw new Error(`restoring vehicleId ${vehicle.id} requires a completed first pull`);
     // The outbox predicts only vehicles on the phone, where one stays until the server confirms its archiving.
-    if (view.vehicles.has(vehicle.id)) {
+    if (view.vehicles.get(vehicle.id)?.status === 'archived') {
       const result = await replica.submit(action);
       return result.ok ? undefined : result;
     }

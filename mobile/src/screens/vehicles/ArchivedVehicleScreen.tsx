@@ -1,3 +1,4 @@
+import type { Vehicle } from '@prepline/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { UnavailableScreen } from '@/components/shell/UnavailableScreen';
@@ -11,10 +12,18 @@ import { useArchivedVehicle } from '@/hooks/vehicles/useArchive';
 import { archiveStrings } from '@/i18n/archive';
 import { hasStatus } from '@/services/api/ApiError';
 
+function getLastSequence({ activityEvents }: Vehicle): number {
+  return activityEvents.at(-1)?.sequence ?? 0;
+}
+
 export function ArchivedVehicleScreen() {
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
   const { data: vehicle, error, refetch } = useArchivedVehicle(vehicleId);
-  const isRestored = useVehicle(vehicleId)?.archivedAt === null;
+  const localVehicle = useVehicle(vehicleId);
+  // Until the next pull, the phone can still hold an active copy that predates the archiving.
+  const isRestored =
+    localVehicle?.archivedAt === null &&
+    (vehicle ? getLastSequence(localVehicle) > getLastSequence(vehicle) : error !== null);
   const isReadOnly = useIsReadOnly();
   const canRestore = useIsManager() && !isReadOnly;
 
