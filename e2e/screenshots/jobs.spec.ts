@@ -161,7 +161,7 @@ test('stalled work, and a retest with its repair', async ({ page, dealership }) 
   await captureScreen(page, 'jobs-approvals-stalled');
   await selectTab(page, /^Jobs/);
   await getButton(page, /^SK22 HJD/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'jobs-board-unassigned', { includesTablet: true });
+  await captureScreen(page, 'jobs-board-unassigned');
   await selectTab(page, /^To do/);
   await captureScreen(page, 'jobs-retest-card');
   await pressButton(page, /Retest: MOT test.*Repair first/);

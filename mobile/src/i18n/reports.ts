@@ -69,7 +69,7 @@ export const reportStrings = {
     formatTargetLabel: (days: number) => `Within ${formatCount(days, 'day')}`,
     daysWithoutHolds: 'Days in prep',
     heldDays: 'Days on hold',
-    tilesNote: 'For the cars finished in this period. The days are averages per car.',
+    tilesNote: 'Finished cars only. The days are averages per car.',
     processesTitle: 'Where cars wait',
     processesDescription: 'Average time in each process, from its start to its finish',
     delaysTitle: 'What holds them up',

@@ -32,9 +32,19 @@ export function CardGrid<Item>({ renderItem, ...props }: ComponentProps<typeof C
   return (
     <View style={styles.container} onLayout={(event) => setColumnCount(countColumns(event.nativeEvent.layout.width))}>
       {/* The key discards the row heights of the previous grid, which FlashList keeps as minimum heights. */}
-      <CardList key={columnCount} numColumns={columnCount} renderItem={renderCell} {...props} />
+      <CardList
+        key={columnCount}
+        numColumns={columnCount}
+        renderItem={renderCell}
+        ItemSeparatorComponent={null}
+        {...props}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, cell: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  // Padding replaces the separator, which the last cell lacks, so that its card is no taller than the others in its row.
+  cell: { flexGrow: 1, paddingBottom: SPACING.md },
+});
