@@ -57,7 +57,7 @@ test('work on a duplicate offline check-in is added to the existing vehicle', as
   const existingVehicle = await dealership.checkIn();
 
   await context.setOffline(false);
-  await pressButton(page, 'Review');
+  await pressButton(page, 'Review check-in');
   await pressButton(page, 'Add to existing vehicle');
 
   await expect(getText(page, 'Everything is sent')).toBeVisible();

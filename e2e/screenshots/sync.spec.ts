@@ -30,6 +30,19 @@ test('unsent work', async ({ page, context, dealership }) => {
   await captureScreen(page, 'sync-not-sent-banner');
 });
 
+test('a duplicate check-in on its page', async ({ page, context, dealership }) => {
+  await signIn(page, dealership.admin);
+  await context.setOffline(true);
+  await pressButton(page, 'Check in');
+  await fillField(page, 'Registration', 'AB12CDE');
+  await pressButton(page, 'Check in vehicle');
+  await getText(page, 'Details to follow').waitFor();
+  await dealership.checkIn();
+  await context.setOffline(false);
+  await getText(page, 'AB12 CDE is already checked in').waitFor();
+  await captureScreen(page, 'sync-duplicate-check-in');
+});
+
 test('sync with nothing to send', async ({ page, dealership }) => {
   await signIn(page, dealership.admin);
   await openSettingsRow(page, /^Sync/);

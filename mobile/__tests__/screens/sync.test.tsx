@@ -56,6 +56,20 @@ it('discards a rejected change after a confirmation', async () => {
   expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
 });
 
+it('explains on its page that an offline check-in was a duplicate', async () => {
+  const dealership = createTestDealership();
+  const { connection, returnToForeground } = await renderApp(dealership, { url: '/check-in' });
+  connection.isOnline = false;
+  await fillField('Registration', 'AB12CDE');
+  await press('button', 'Check in vehicle');
+  dealership.checkIn();
+  connection.isOnline = true;
+
+  await returnToForeground();
+
+  expect(screen.getByText('AB12 CDE is already checked in')).toBeOnTheScreen();
+});
+
 describe('adding a duplicate check-in to the existing vehicle', () => {
   async function mergeDuplicate(existingFields) {
     const dealership = createTestDealership();

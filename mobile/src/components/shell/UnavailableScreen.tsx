@@ -5,14 +5,23 @@ import { commonStrings } from '@/i18n/common';
 import { shellStrings } from '@/i18n/shell';
 import { BackHeader } from './BackHeader';
 
-export function UnavailableScreen(props: { icon: IconName; title: string; message: string }) {
+const GO_TO_VEHICLES = {
+  label: shellStrings.goToVehicles,
+  onPress: () => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/')),
+};
+
+interface UnavailableScreenProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function UnavailableScreen({ action = GO_TO_VEHICLES, ...props }: UnavailableScreenProps) {
   return (
     <Screen header={<BackHeader title={commonStrings.appName} />}>
       <EmptyState {...props} tone="neutral" isCentred>
-        <Button
-          label={shellStrings.goToVehicles}
-          onPress={() => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))}
-        />
+        <Button {...action} />
       </EmptyState>
     </Screen>
   );
