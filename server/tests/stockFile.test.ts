@@ -108,6 +108,13 @@ describe('cells', () => {
     expect((await parseSingleCell('Mileage', cell)).vehicle.mileage).toBe(41_260);
   });
 
+  it.each([
+    ['58k', 58_000],
+    ['64.1 K miles', 64_100],
+  ])('reads the mileage "%s" in thousands', async (cell, expectedMileage) => {
+    expect((await parseSingleCell('Mileage', cell)).vehicle.mileage).toBe(expectedMileage);
+  });
+
   it.each(['="0042"', "'0042"])('removes the text guard from %s', async (cell) => {
     expect((await parseSingleCell('Stock', cell)).vehicle.stockNo).toBe('0042');
   });

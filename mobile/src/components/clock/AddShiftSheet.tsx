@@ -1,6 +1,6 @@
 import { actions, getZonedTimestamp, type Member } from '@prepline/domain';
 import { useState } from 'react';
-import { DateTimeField, FieldPair, ReasonSheet } from '@/components/ui';
+import { DateTimeField, PickerPair, ReasonSheet } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useSubmitAction } from '@/hooks/useSubmitAction';
 import { useSettings, useWorkspace } from '@/hooks/useWorkspaceState';
@@ -57,10 +57,10 @@ export function AddShiftSheet({ member, defaultDate, onAdded }: AddShiftSheetPro
       onSubmit={saveShift}
     >
       <DateTimeField mode="date" label={addShiftStrings.date} {...getFieldProps('date')} />
-      <FieldPair>
+      <PickerPair>
         <DateTimeField mode="time" label={correctionStrings.startTime} {...getFieldProps('startTime')} />
         <DateTimeField mode="time" label={correctionStrings.endTime} {...getFieldProps('endTime')} />
-      </FieldPair>
+      </PickerPair>
       <PeriodBanner kind="clock" period={{ start, end }} now={now} />
     </ReasonSheet>
   );

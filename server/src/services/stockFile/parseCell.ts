@@ -16,6 +16,7 @@ const TEXT_GUARD = /^="(.*)"$|^'(.*?)'?$/;
 
 /** Each captures the whole miles. "41.260" and "41,26" match none, because they are ambiguous. */
 const MILEAGE_FORMATS = [/^(\d+)(?:\.00?)?$/, /^(\d{4,})[.,]\d\d?$/, /^(\d{1,3}(?:[, '’]\d{3})+)(?:\.\d\d?)?$/];
+const THOUSANDS_OF_MILES = /^(\d{1,3}(?:\.\d)?) ?k$/i;
 
 /** A plate mixes letters and digits, unlike a heading such as "Leeds" or a count. The end of a VIN can be 8 digits. */
 const PLAUSIBLE_REGISTRATION = /[A-Z]\d|\d[A-Z]|^\d{8}$/;
@@ -27,6 +28,8 @@ export function parseRegistration(text: string): string | undefined {
 
 function parseMileage(text: string): number | undefined {
   const numberText = text.replace(/ ?(miles?|mls|mi)\.?$/i, '');
+  const thousands = THOUSANDS_OF_MILES.exec(numberText)?.[1];
+  if (thousands) return Math.round(Number(thousands) * 1000);
   const miles = MILEAGE_FORMATS.map((format) => format.exec(numberText)?.[1]).find(Boolean);
   return miles === undefined ? undefined : Number(miles.replace(/\D/g, ''));
 }
