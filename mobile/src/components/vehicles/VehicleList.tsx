@@ -1,8 +1,6 @@
 import type { Vehicle } from '@prepline/domain';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { CardGrid } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
 import { matchesStockNumber } from '@/lib/vehicles/vehicleFilters';
 import { VehicleCard } from './VehicleCard';
 
@@ -39,9 +37,6 @@ export function VehicleList({ vehicles, selectedSiteId, searchText, header, empt
       header={header}
       ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
     />
   );
 }
-
-const styles = StyleSheet.create({ footer: { paddingTop: SPACING.md } });
