@@ -53,14 +53,6 @@ function getStatementName(text: string): string {
   return statementNames.get(text)!;
 }
 
-/** Sends the statements of one tick in one packet, because each packet costs a system call and a backend wake-up. */
-function sendQuery<Row extends pg.QueryResultRow>(client: pg.PoolClient, query: pg.QueryConfig) {
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-  return client.query<Row>(query);
-}
-
 export function createDatabase(config: Config, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
@@ -88,7 +80,7 @@ export function createDatabase(config: Config, logger: Logger): Database {
       workspaceId,
       async query(text, values) {
         if (!isOpen) throw new Error(`the transaction of workspaceId ${workspaceId} has ended`);
-        return sendQuery(client, { name: getStatementName(text), text, values });
+        return client.query({ name: getStatementName(text), text, values });
       },
       notifyAfterCommit(channel, payload) {
         commitStatements.add(`NOTIFY ${pg.escapeIdentifier(channel)}, ${pg.escapeLiteral(payload)}`);
@@ -97,9 +89,9 @@ export function createDatabase(config: Config, logger: Logger): Database {
     try {
       // If the isolation settings fail, the transaction is aborted and the body's statements fail with it.
       const [, result] = await Promise.all([
-        sendQuery(client, {
-          text: `${beginSql}; SET LOCAL ROLE prepline_app; SET LOCAL prepline.workspace_id = ${pg.escapeLiteral(workspaceId)}`,
-        }),
+        client.query(
+          `${beginSql}; SET LOCAL ROLE prepline_app; SET LOCAL prepline.workspace_id = ${pg.escapeLiteral(workspaceId)}`,
+        ),
         body(transaction),
       ]).finally(() => (isOpen = false));
       // One message, which PostgreSQL completes even if this process is killed after the commit.
