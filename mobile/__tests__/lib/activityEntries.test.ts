@@ -28,7 +28,12 @@ it('merges a check-in with its processes and standard jobs', () => {
   expect(describeEntries()).toEqual([
     {
       headline: 'Olivia Hart checked it in at Leeds',
-      detailLines: ['Prep: Workshop, MOT, Valet', 'Service and inspection · £149.00', 'MOT test · £54.85', 'Full valet · £60.00'],
+      detailLines: [
+        'Prep: Workshop, MOT, Valet',
+        'Service and inspection · £149.00',
+        'MOT test · £54.85',
+        'Full valet · £60.00',
+      ],
     },
   ]);
 });
