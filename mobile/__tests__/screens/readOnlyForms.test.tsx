@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { Switch } from 'react-native';
 import { createTestDealership } from '../support/createTestDealership';
 import { fillField, press, renderApp } from '../support/renderApp';
 
@@ -71,7 +72,8 @@ it('disables a checkbox row', async () => {
 it('disables a switch', async () => {
   await renderReadOnlyApp(`/settings/processes/${dealership.getProcessId('Valet')}`);
 
-  expect(screen.getByLabelText('Wait for earlier processes')).toHaveProp('disabled', true);
+  // The native views name this prop differently on iOS and Android, so it is read from React Native's component.
+  expect(screen.UNSAFE_getAllByType(Switch).map(({ props }) => props.disabled)).toEqual([true, true]);
 });
 
 it('disables the number plate input', async () => {
