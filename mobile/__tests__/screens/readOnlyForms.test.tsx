@@ -82,6 +82,12 @@ it('disables the number plate input', async () => {
   expect(screen.getByLabelText('Registration')).toBeDisabled();
 });
 
+it('does not ask for a registration', async () => {
+  await renderReadOnlyApp('/check-in');
+
+  expect(screen.queryByText('Type the registration to look it up')).toBeNull();
+});
+
 it('keeps the password form editable', async () => {
   await renderReadOnlyApp('/settings/password');
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { navigateBack } from '@/components/shell/BackHeader';
 import { StackScreen } from '@/components/shell/StackScreen';
 import { Button, Row } from '@/components/ui';
+import { useIsReadOnly } from '@/hooks/useNow';
 import { useCheckInForm, type CheckInDefaults, type CheckInResult } from '@/hooks/vehicles/useCheckInForm';
 import { useDiscardGuard } from '@/hooks/forms/useDiscardGuard';
 import { commonStrings } from '@/i18n/common';
@@ -25,6 +26,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
   const [isEditingDetails, setIsEditingDetails] = useState(false);
   const { form, lookup, existingVehicle, isDuplicate, ...checkIn } = useCheckInForm(defaults, onCheckedIn);
   useDiscardGuard(form.isDirty && !form.isSubmitting);
+  const isReadOnly = useIsReadOnly();
   const visibleNotice = form.values.registration === '' && notice;
 
   const footer = (
@@ -54,7 +56,7 @@ export function CheckInForm({ defaults, notice, onCheckedIn }: CheckInFormProps)
       <PlateInput {...form.getTextProps('registration')} onChangeText={checkIn.changeRegistration} />
       {visibleNotice}
       {existingVehicle && <ExistingVehicleBanner vehicle={existingVehicle} isDuplicate={isDuplicate} />}
-      {!isDuplicate && !visibleNotice && (
+      {!isDuplicate && !visibleNotice && !isReadOnly && (
         <LookupResult
           status={checkIn.lookupStatus}
           lookup={lookup}
