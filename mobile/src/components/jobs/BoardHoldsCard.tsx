@@ -1,24 +1,17 @@
 import { router } from 'expo-router';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText, Button, Card, Divider, Icon, Row } from '@/components/ui';
+import { Button, Divider } from '@/components/ui';
 import { holdStrings } from '@/i18n/holds';
 import { boardStrings } from '@/i18n/jobs';
 import type { HeldVehicle } from '@/lib/jobs/jobBoard';
+import { BoardGroupCard } from './BoardGroupCard';
 import { HeldVehicleRow } from './HeldVehicleRow';
 
 const MAX_ROW_COUNT = 3;
 
 export function BoardHoldsCard({ heldVehicles }: { heldVehicles: readonly HeldVehicle[] }) {
   return (
-    <Card style={styles.card}>
-      <Row>
-        <Icon name="hold" size={16} tone="warning" />
-        <AppText variant="subheading" role="heading" isFlexible>
-          {holdStrings.onHold}
-        </AppText>
-        <AppText variant="bodyStrong">{boardStrings.formatCarCount(heldVehicles.length)}</AppText>
-      </Row>
+    <BoardGroupCard icon="hold" tone="warning" title={holdStrings.onHold} vehicleCount={heldVehicles.length}>
       {heldVehicles.slice(0, MAX_ROW_COUNT).map((heldVehicle, index) => (
         <Fragment key={heldVehicle.vehicle.id}>
           {index > 0 && <Divider />}
@@ -33,8 +26,6 @@ export function BoardHoldsCard({ heldVehicles }: { heldVehicles: readonly HeldVe
           onPress={() => router.navigate('/holds')}
         />
       )}
-    </Card>
+    </BoardGroupCard>
   );
 }
-
-const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -12,17 +12,9 @@ import { getMemberName } from '@/lib/settingNames';
 import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
 import { formatRegistration } from '@/lib/vehicles/vehicleText';
+import { OverflowCount } from './OverflowCount';
 
 const MAX_TIMER_COUNT = 4;
-
-function OverflowCount({ count }: { count: number }) {
-  if (count <= 0) return null;
-  return (
-    <AppText variant="captionStrong" tone="secondary">
-      {boardStrings.formatMore(count)}
-    </AppText>
-  );
-}
 
 function FactRow({ icon, tone, title, detail }: { icon: IconName; tone: TextTone; title?: string; detail: string }) {
   return (
