@@ -50,14 +50,18 @@ export function canUndoCompletion(member: MemberScope, job: Job, now: string): b
   return isManager(member) || (job.completedBy === member.uid && getElapsedMs(job.completedAt, now) <= UNDO_WINDOW_MS);
 }
 
+export function isOpenRetest(vehicle: Vehicle, job: Job): boolean {
+  return (
+    job.sourceJobId !== null &&
+    isJobOpen(job) &&
+    vehicle.jobs.some((source) => source.id === job.sourceJobId && source.testResult === 'fail')
+  );
+}
+
 /** True while an active process has the open retest of a failed test. */
 export function isAwaitingRetest(vehicle: Vehicle): boolean {
   return vehicle.jobs.some(
-    (job) =>
-      job.sourceJobId !== null &&
-      isJobOpen(job) &&
-      findVehicleProcess(vehicle, job.processId)?.state === 'active' &&
-      vehicle.jobs.some((source) => source.id === job.sourceJobId && source.testResult === 'fail'),
+    (job) => isOpenRetest(vehicle, job) && findVehicleProcess(vehicle, job.processId)?.state === 'active',
   );
 }
 

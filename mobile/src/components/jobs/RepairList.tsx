@@ -1,7 +1,8 @@
+import { isOpenRetest } from '@prepline/domain';
 import { ListGroup, ListRow } from '@/components/ui';
 import { testResultStrings } from '@/i18n/jobs';
 import type { VehicleJob } from '@/lib/jobs/jobLists';
-import { isOpenRetest, listOpenRepairs } from '@/lib/jobs/retests';
+import { listOpenRepairs } from '@/lib/jobs/retests';
 import { openSheet } from '@/stores/sheetStore';
 import { AddJobSheet } from './AddJobSheet';
 import { JobRow } from './JobRow';

@@ -1,8 +1,4 @@
-import { isJobOpen, type Job, type Vehicle } from '@prepline/domain';
-
-export function isOpenRetest(vehicle: Vehicle, job: Job): boolean {
-  return isJobOpen(job) && vehicle.jobs.some(({ id, testResult }) => id === job.sourceJobId && testResult === 'fail');
-}
+import { isJobOpen, isOpenRetest, type Job, type Vehicle } from '@prepline/domain';
 
 /** The open jobs added since the test failed. Empty unless `job` is an open retest. */
 export function listOpenRepairs(vehicle: Vehicle, job: Job): Job[] {

@@ -1,10 +1,8 @@
-import { compareStrings, getJobCostPence, isJobCosted, isJobOpen, type Job, type Vehicle } from '@prepline/domain';
+import { compareStrings, getJobCostPence, isJobCosted, isOpenRetest, type Job, type Vehicle } from '@prepline/domain';
 
 /** The open job that repeats a failed test. */
-export function findOpenRetest({ jobs }: Vehicle): Job | undefined {
-  return jobs.find(
-    (job) => isJobOpen(job) && jobs.some(({ id, testResult }) => id === job.sourceJobId && testResult === 'fail'),
-  );
+export function findOpenRetest(vehicle: Vehicle): Job | undefined {
+  return vehicle.jobs.find((job) => isOpenRetest(vehicle, job));
 }
 
 /** The job with the most recent test result. */
